@@ -1,0 +1,8 @@
+import os
+
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+os.environ["IS_API_PROCESS"] = "true"
+
+application = get_asgi_application()

@@ -1,0 +1,21 @@
+"""Celery settings. Every periodic job is an idempotent scan, so a repeated or late run is harmless."""
+
+from typing import Any
+
+JOB_INTERVAL_SECONDS = {
+    "lintel.outbox.tasks.send_due_messages": 30,
+    "lintel.users.tasks.delete_expired_tokens": 3600,
+    "lintel.portfolios.tasks.delete_expired_idempotency_records": 3600,
+    "lintel.documents.tasks.delete_unattached_media": 3600,
+}
+
+CELERY_BEAT_SCHEDULE: dict[str, Any] = {
+    task: {"task": task, "schedule": interval, "options": {"expires": interval}}
+    for task, interval in JOB_INTERVAL_SECONDS.items()
+}
+CELERY_BEAT_SCHEDULER = "celery.beat.Scheduler"
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None

@@ -1,0 +1,11 @@
+from importlib.util import find_spec
+
+from django.conf import settings
+from django.urls import include, path
+
+urlpatterns = [
+    path("api/v1/", include(f"{app}.urls")) for app in settings.LINTEL_APPS if find_spec(f"{app}.urls")
+]
+
+handler400 = "lintel.core.exception_handler.handle_bad_request"
+handler404 = "lintel.core.exception_handler.handle_unknown_path"

@@ -1,0 +1,51 @@
+"""Formats values for people, in the active language."""
+
+from copy import copy
+from datetime import date
+from decimal import Decimal
+from functools import cache
+
+from babel import Locale, dates, numbers
+from django.conf import settings
+from django.utils.translation import get_language
+
+from lintel.core.currencies import DECIMAL_PLACES
+from lintel.core.money import round_money
+
+
+@cache
+def _parse_locale(language: str) -> Locale:
+    return Locale.parse(language, sep="-")
+
+
+def get_active_language() -> str:
+    return get_language() or settings.LANGUAGE_CODE
+
+
+def get_locale() -> Locale:
+    return _parse_locale(get_active_language())
+
+
+def format_money(amount: Decimal, currency: str) -> str:
+    # Babel's own decimal places differ from ISO 4217 for some currencies.
+    pattern = copy(get_locale().currency_formats["standard"])
+    pattern.frac_prec = (DECIMAL_PLACES[currency], DECIMAL_PLACES[currency])
+    return numbers.format_currency(
+        round_money(amount, currency), currency, pattern, get_locale(), currency_digits=False
+    )
+
+
+def format_number(value: Decimal | float) -> str:
+    return numbers.format_decimal(value, locale=get_locale())
+
+
+def format_date(value: date) -> str:
+    return dates.format_date(value, "medium", get_locale())
+
+
+def format_month(value: date) -> str:
+    return dates.format_skeleton("yMMMM", value, locale=get_locale())
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())

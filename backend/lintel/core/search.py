@@ -1,0 +1,43 @@
+"""Search that ignores case and accents in any script.
+
+A searchable model stores `normalize_text(...)` in a `search_text` column with a trigram index.
+"""
+
+import re
+import unicodedata
+from typing import Any
+
+from django.contrib.postgres.indexes import GinIndex
+from django.db.models import Q, QuerySet
+from django_filters import rest_framework as filters
+
+
+def normalize_text(*parts: str) -> str:
+    decomposed = unicodedata.normalize("NFKD", " ".join(parts).casefold())
+    return "".join(character for character in decomposed if not unicodedata.combining(character))
+
+
+def build_sort_text(text: str) -> str:
+    """Return a key that sorts the numbers inside `text` by value, so that 2A precedes 10A."""
+    return re.sub(r"\d+", lambda match: match.group().zfill(8), normalize_text(text))
+
+
+def build_search_index(name: str) -> GinIndex:
+    return GinIndex(name=name, fields=["search_text"], opclasses=["gin_trgm_ops"])
+
+
+def build_search_condition(query: str, *columns: str) -> Q:
+    """Match rows in which every word of `query` occurs in one of the normalised `columns`."""
+    condition = Q()
+    for word in normalize_text(query).split():
+        condition &= Q(*[(f"{column}__contains", word) for column in columns], _connector=Q.OR)
+    return condition
+
+
+class SearchFilter(filters.CharFilter):
+    def __init__(self, *columns: str) -> None:
+        self.columns = columns or ("search_text",)
+        super().__init__(max_length=200)
+
+    def filter(self, qs: QuerySet[Any], value: str | None) -> QuerySet[Any]:
+        return qs.filter(build_search_condition(value or "", *self.columns))

@@ -1,0 +1,34 @@
+import unicodedata
+from datetime import date
+from decimal import Decimal
+
+from django import template
+from django.utils.html import format_html
+from django.utils.safestring import SafeString
+
+from lintel.core import formatting
+
+register = template.Library()
+
+
+@register.filter
+def isolate_text(text: object) -> SafeString:
+    """Escape user text and give it an explicit direction, since WeasyPrint ignores dir="auto"."""
+    directions = (unicodedata.bidirectional(character) for character in str(text))
+    first_direction = next((direction for direction in directions if direction in ("L", "R", "AL")), "L")
+    return format_html('<bdi dir="{}">{}</bdi>', "ltr" if first_direction == "L" else "rtl", text)
+
+
+@register.filter
+def format_money(amount: Decimal | str, currency: str) -> str:
+    return formatting.format_money(Decimal(amount), currency)
+
+
+@register.filter
+def format_date(value: date | str) -> str:
+    return formatting.format_date(date.fromisoformat(str(value)))
+
+
+@register.filter
+def format_number(value: Decimal | str) -> str:
+    return formatting.format_number(Decimal(value))

@@ -1,0 +1,16 @@
+from io import BytesIO
+
+from django.core.files.uploadedfile import SimpleUploadedFile
+from PIL import Image
+
+from lintel.documents.services.media import upload_media
+
+
+def create_jpeg_file(size=(40, 30), **save_options):
+    output = BytesIO()
+    Image.new("RGB", size, "steelblue").save(output, "JPEG", **save_options)
+    return SimpleUploadedFile("photo.jpg", output.getvalue(), "image/jpeg")
+
+
+def upload_photo(member):
+    return upload_media(member, create_jpeg_file().read(), "photo.jpg")

@@ -1,0 +1,67 @@
+import logging
+from collections.abc import Callable
+from datetime import timedelta
+
+from django.db import transaction
+from django.utils import timezone
+
+from lintel.outbox.email import send_email
+from lintel.outbox.errors import DeliveryError
+from lintel.outbox.models import DeliveryChannel, DeliveryStatus, FailureReason, OutgoingMessage
+from lintel.outbox.selectors import is_channel_available
+
+logger = logging.getLogger(__name__)
+
+# These values retry a message for about a day.
+MAX_ATTEMPT_COUNT = 30
+FIRST_RETRY_SECONDS = 30
+MAX_RETRY_SECONDS = 3600
+
+SENDERS: dict[str, Callable[[OutgoingMessage], None]] = {DeliveryChannel.EMAIL: send_email}
+
+
+@transaction.atomic
+def deliver_next_message() -> bool:
+    """Attempt one due message, codes and tokens first. Return False when none is due."""
+    message = (
+        OutgoingMessage.objects.filter(status=DeliveryStatus.PENDING, next_attempt_at__lte=timezone.now())
+        .order_by("-has_secret", "next_attempt_at")
+        .select_for_update(skip_locked=True)
+        .first()
+    )
+    if message is None:
+        return False
+    message.attempt_count += 1
+    try:
+        _send_message(message)
+    except DeliveryError as error:
+        _record_failure(message, error.reason)
+    except Exception:
+        # An unexpected error must not leave this message at the head of the queue.
+        logger.exception("Sending message %s failed", message.id)
+        _record_failure(message, FailureReason.SERVER_UNREACHABLE)
+    else:
+        message.status = DeliveryStatus.SENT
+        message.failure_reason = ""
+    if message.has_secret and message.status != DeliveryStatus.PENDING:
+        message.body = message.html_body = ""
+    message.save()
+    return True
+
+
+def _send_message(message: OutgoingMessage) -> None:
+    if message.expires_at and message.expires_at <= timezone.now():
+        raise DeliveryError(FailureReason.EXPIRED)
+    if not is_channel_available(message.channel):
+        raise DeliveryError(FailureReason.CHANNEL_UNAVAILABLE)
+    SENDERS[message.channel](message)
+
+
+def _record_failure(message: OutgoingMessage, reason: FailureReason) -> None:
+    message.failure_reason = reason
+    if reason != FailureReason.SERVER_UNREACHABLE or message.attempt_count >= MAX_ATTEMPT_COUNT:
+        message.status = DeliveryStatus.FAILED
+        return
+    delay_seconds = min(FIRST_RETRY_SECONDS * 2 ** (message.attempt_count - 1), MAX_RETRY_SECONDS)
+    retry_time = timezone.now() + timedelta(seconds=delay_seconds)
+    message.next_attempt_at = min(retry_time, message.expires_at or retry_time)

@@ -1,0 +1,43 @@
+import smtplib
+from email.utils import formataddr
+
+from django.core.mail import EmailMultiAlternatives
+
+from lintel.core.formatting import collapse_whitespace
+from lintel.core.pdf import render_pdf
+from lintel.outbox.errors import DeliveryError
+from lintel.outbox.models import FailureReason, OutgoingMessage
+
+
+def send_email(message: OutgoingMessage) -> None:
+    try:
+        _build_email(message).send()
+    except smtplib.SMTPRecipientsRefused as error:
+        [(status_code, _)] = error.recipients.values()
+        raise DeliveryError(_get_failure_reason(status_code)) from error
+    except smtplib.SMTPDataError as error:
+        raise DeliveryError(_get_failure_reason(error.smtp_code)) from error
+    except UnicodeError as error:
+        raise DeliveryError(FailureReason.RECIPIENT_REFUSED) from error
+    except OSError as error:
+        raise DeliveryError(FailureReason.SERVER_UNREACHABLE) from error
+
+
+def _get_failure_reason(smtp_status_code: int) -> FailureReason:
+    is_permanent = smtp_status_code >= 500
+    return FailureReason.RECIPIENT_REFUSED if is_permanent else FailureReason.SERVER_UNREACHABLE
+
+
+def _build_email(message: OutgoingMessage) -> EmailMultiAlternatives:
+    recipient = formataddr((_sanitize_header(message.recipient_name), message.recipient_address))
+    email = EmailMultiAlternatives(_sanitize_header(message.subject), message.body, to=[recipient])
+    if message.html_body:
+        email.attach_alternative(message.html_body, "text/html")
+    if message.attachment_html:
+        file_name = _sanitize_header(message.attachment_name)
+        email.attach(file_name, render_pdf(message.attachment_html), "application/pdf")
+    return email
+
+
+def _sanitize_header(text: str) -> str:
+    return collapse_whitespace("".join(character if character >= " " else " " for character in text))

@@ -1,0 +1,64 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from lintel.core.fields import CurrencyField, EmailAddressField, PhoneNumberField, TimeZoneField
+from lintel.portfolios.models import Membership, PortfolioType
+from lintel.portfolios.roles import Role
+
+
+class MembershipSerializer(serializers.ModelSerializer[Membership]):
+    """One of the signed-in user's own memberships."""
+
+    portfolio_name = serializers.CharField(source="portfolio.name")
+    portfolio_type = serializers.ChoiceField(PortfolioType.choices, source="portfolio.type")
+    base_currency = serializers.CharField(source="portfolio.base_currency")
+    time_zone = serializers.CharField(source="portfolio.time_zone")
+
+    class Meta:
+        model = Membership
+        fields = [
+            "id",
+            "role",
+            "display_name",
+            "permissions",
+            "is_property_limited",
+            "portfolio",
+            "portfolio_name",
+            "portfolio_type",
+            "base_currency",
+            "time_zone",
+        ]
+
+
+class CreatePortfolioSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField(max_length=120)
+    type = serializers.ChoiceField(PortfolioType.choices)
+    base_currency = CurrencyField()
+    time_zone = TimeZoneField(required=False)
+
+
+class CreatedPortfolioSerializer(serializers.Serializer[Membership]):
+    id = serializers.UUIDField(source="portfolio.id")
+    name = serializers.CharField(source="portfolio.name")
+    type = serializers.ChoiceField(PortfolioType.choices, source="portfolio.type")
+    base_currency = serializers.CharField(source="portfolio.base_currency")
+    membership = MembershipSerializer(source="*")
+
+
+class MemberSerializer(serializers.ModelSerializer[Membership]):
+    has_login = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Membership
+        fields = ["id", "display_name", "role", "email", "phone", "has_login"]
+
+    def get_has_login(self, member: Membership) -> bool:
+        return member.user_id is not None
+
+
+class AddMemberSerializer(serializers.Serializer[Any]):
+    display_name = serializers.CharField(max_length=120)
+    role = serializers.ChoiceField(Role.choices)
+    email = EmailAddressField(required=False, allow_blank=True)
+    phone = PhoneNumberField(required=False, allow_blank=True)

@@ -1,0 +1,44 @@
+from tests.permission_matrix import MANAGERS, RESIDENTS, TEAM, Call, Scope, register_case
+
+
+@register_case("GET /properties", TEAM | RESIDENTS, Scope.PROPERTY)
+@register_case("GET /properties/{pk}", TEAM | RESIDENTS, Scope.PROPERTY)
+def read_property(scenario):
+    return Call(scenario.property.id, marker=scenario.property.id)
+
+
+@register_case("POST /properties", MANAGERS, Scope.NONE)
+def create_property(scenario):
+    return Call(body={"name": "Quay House", "kind": "mixed"})
+
+
+@register_case("PATCH /properties/{pk}", MANAGERS, Scope.PROPERTY)
+@register_case("DELETE /properties/{pk}", MANAGERS, Scope.PROPERTY)
+@register_case("POST /properties/{pk}/archive", MANAGERS, Scope.PROPERTY)
+@register_case("POST /properties/{pk}/restore", MANAGERS, Scope.PROPERTY)
+def change_property(scenario):
+    return Call(scenario.property.id, {"name": "Quay House"})
+
+
+@register_case("GET /units", TEAM | RESIDENTS)
+@register_case("GET /units/{pk}", TEAM | RESIDENTS)
+def read_unit(scenario):
+    return Call(scenario.unit.id, marker=scenario.unit.id)
+
+
+@register_case("POST /units", MANAGERS)
+def create_unit(scenario):
+    return Call(body={"property": scenario.property.id, "label": "9Z", "tenant_member": scenario.tenant.id})
+
+
+@register_case("PATCH /units/{pk}", MANAGERS)
+@register_case("DELETE /units/{pk}", MANAGERS)
+def change_unit(scenario):
+    return Call(scenario.unit.id, {"label": "9Z"})
+
+
+@register_case("POST /units/bulk", MANAGERS, Scope.PROPERTY)
+@register_case("POST /units/bulk/preview", MANAGERS, Scope.PROPERTY)
+def create_units(scenario):
+    layout = {"first_floor": 1, "last_floor": 2, "units_per_floor": 2, "prefix": "N-"}
+    return Call(body={"property": scenario.property.id, **layout})
