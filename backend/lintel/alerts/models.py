@@ -13,6 +13,7 @@ class AlertType(models.TextChoices):
     RENT_OVERDUE = "rent_overdue"
     SERVICE_CHARGE_UPCOMING = "service_charge_upcoming"
     SERVICE_CHARGE_OVERDUE = "service_charge_overdue"
+    STAGE_UPCOMING = "stage_upcoming"
     STAGE_OVERDUE = "stage_overdue"
     PAYMENT_REPORTED = "payment_reported"
     BANK_LINES_UNMATCHED = "bank_lines_unmatched"

@@ -21,6 +21,9 @@ GROUP_TITLES = {
     AlertType.SERVICE_CHARGE_OVERDUE: ngettext_lazy(
         "{count} unit is late on service charges", "{count} units are late on service charges", "count"
     ),
+    AlertType.STAGE_UPCOMING: ngettext_lazy(
+        "{count} buyer has a stage due soon", "{count} buyers have a stage due soon", "count"
+    ),
     AlertType.STAGE_OVERDUE: ngettext_lazy("{count} buyer is late", "{count} buyers are late", "count"),
     AlertType.PAYMENT_REPORTED: ngettext_lazy(
         "{count} reported payment to confirm", "{count} reported payments to confirm", "count"

@@ -20,6 +20,7 @@ class RecordType(models.TextChoices):
     INVOICE = "invoice"
     PAYMENT = "payment"
     PAYMENT_REPORT = "payment_report"
+    REFUND = "refund"
     EXPENSE = "expense"
     EXCHANGE_RATE = "exchange_rate"
     LEASE = "lease"

@@ -1,0 +1,54 @@
+"""Writes many instances of one model without compiling SQL for each value, as the ORM's bulk methods do."""
+
+import json
+from collections.abc import Iterator, Sequence
+from operator import attrgetter
+from typing import TypeVar
+
+from django.db import connection
+from django.db.models import JSONField, Model
+
+ItemT = TypeVar("ItemT")
+
+
+def split_batches(items: Sequence[ItemT], batch_size: int) -> Iterator[Sequence[ItemT]]:
+    for start_index in range(0, len(items), batch_size):
+        yield items[start_index : start_index + batch_size]
+
+
+def insert_instances(instances: Sequence[Model]) -> None:
+    """Insert `instances` with COPY. Their fields must hold plain values, primary keys included."""
+    if not instances:
+        return
+    options = instances[0]._meta
+    fields = options.concrete_fields
+    columns = ", ".join(f'"{field.column}"' for field in fields)
+    get_values = attrgetter(*(field.attname for field in fields))
+    json_indexes = [index for index, field in enumerate(fields) if isinstance(field, JSONField)]
+    with (
+        connection.cursor() as cursor,
+        connection.wrap_database_errors,
+        cursor.copy(f'COPY "{options.db_table}" ({columns}) FROM STDIN') as copy,
+    ):
+        for instance in instances:
+            row = list(get_values(instance))
+            for index in json_indexes:
+                row[index] = None if row[index] is None else json.dumps(row[index])
+            copy.write_row(row)
+            instance._state.adding = False
+            instance._state.db = cursor.db.alias
+
+
+def update_instances(instances: Sequence[Model], columns: Sequence[str]) -> None:
+    """Save `columns` of `instances` with one UPDATE. Name a foreign key by its column, such as `unit_id`."""
+    if not instances:
+        return
+    table = f'"{instances[0]._meta.db_table}"'
+    assignments = ", ".join(f'"{column}" = source."{column}"' for column in columns)
+    rows = [{column: getattr(instance, column) for column in ("id", *columns)} for instance in instances]
+    with connection.cursor() as cursor:
+        cursor.execute(
+            f"UPDATE {table} SET {assignments} FROM json_populate_recordset(NULL::{table}, %s) AS source "
+            f"WHERE {table}.id = source.id",
+            [json.dumps(rows, default=str)],
+        )
