@@ -7,6 +7,9 @@ JOB_INTERVAL_SECONDS = {
     "lintel.users.tasks.delete_expired_tokens": 3600,
     "lintel.portfolios.tasks.delete_expired_idempotency_records": 3600,
     "lintel.documents.tasks.delete_unattached_media": 3600,
+    "lintel.billing.tasks.generate_due_invoices": 3600,
+    "lintel.billing.tasks.review_due_dates": 300,
+    "lintel.billing.tasks.store_missing_receipts": 3600,
 }
 
 CELERY_BEAT_SCHEDULE: dict[str, Any] = {

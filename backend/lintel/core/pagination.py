@@ -29,6 +29,13 @@ class _PageQuerySerializer(serializers.Serializer[Any]):
     page_size = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_PAGE_SIZE)
 
 
+def parse_page_query(request: Request) -> tuple[str, int]:
+    """Return the cursor, which is empty for the first page, and the page size."""
+    query = _PageQuerySerializer(data=request.query_params)
+    query.is_valid(raise_exception=True)
+    return query.validated_data["cursor"], query.validated_data["page_size"]
+
+
 def get_sort_columns(queryset: QuerySet[Any, Any]) -> list[str]:
     ordering = [str(column) for column in queryset.query.order_by]
     columns = [column.removeprefix("-") for column in ordering]
@@ -58,11 +65,9 @@ class KeysetPagination(BasePagination):
     next_url: str | None = None
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
-        query = _PageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        page_size = query.validated_data["page_size"]
+        cursor, page_size = parse_page_query(request)
         columns = get_sort_columns(queryset)
-        if cursor := query.validated_data["cursor"]:
+        if cursor:
             queryset = self._apply_cursor(queryset, cursor)
         rows = list(queryset[: page_size + 1])
         if len(rows) > page_size:

@@ -16,7 +16,15 @@ def record_activity(
     actor: Membership | None, text: StoredText, target: RecordReference, audience: Audience
 ) -> None:
     """Log `text`, whose `{actor}` placeholder is filled here, and publish the change to `audience`."""
-    ActivityLog.objects.create(
+    build_activity(actor, text, target, audience).save()
+    publish_change(target.type, audience)
+
+
+def build_activity(
+    actor: Membership | None, text: StoredText, target: RecordReference, audience: Audience
+) -> ActivityLog:
+    """Build an unsaved log row. A bulk write inserts many and then publishes once."""
+    return ActivityLog(
         member=actor,
         action=text["key"],
         parameters={**text["parameters"], "actor": actor.display_name if actor else SYSTEM_ACTOR_NAME},
@@ -24,7 +32,6 @@ def record_activity(
         target_id=target.id,
         **audience.get_column_values(),
     )
-    publish_change(target.type, audience)
 
 
 def get_group_name(portfolio_id: UUID) -> str:

@@ -67,13 +67,13 @@ class MembershipQuerySet(PortfolioQuerySet["Membership"]):
         return self.filter(id=membership.id)
 
     def filter_for_limited_member(self, membership: "Membership") -> Self:
-        """Hide the residents of other properties."""
+        """Hide the present and former residents of other properties."""
         property_ids = membership.permitted_property_ids
         tenants = Membership.objects.filter(rented_units__property__in=property_ids)
         unit_owners = Membership.objects.filter(owned_units__property__in=property_ids)
-        return self.filter(
-            ~Q(role__in=RESIDENT_ROLES) | Q(created_by=membership) | Q(id__in=tenants) | Q(id__in=unit_owners)
-        )
+        payers = Membership.objects.filter(billing_accounts__property__in=property_ids)
+        is_resident = Q(id__in=tenants) | Q(id__in=unit_owners) | Q(id__in=payers)
+        return self.filter(~Q(role__in=RESIDENT_ROLES) | Q(created_by=membership) | is_resident)
 
 
 class Membership(PortfolioModel):

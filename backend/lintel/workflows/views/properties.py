@@ -1,8 +1,10 @@
+from typing import Any
 from uuid import UUID
 
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
+from lintel.billing.selectors.properties import calculate_property_figures
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import RESIDENT_PERMISSIONS, Permission
@@ -12,9 +14,9 @@ from lintel.properties.serializers import PropertyInputSerializer, PropertySeria
 from lintel.properties.services.properties import (
     create_property,
     delete_property,
-    set_property_archived,
-    update_property,
 )
+from lintel.workflows.serializers.properties import PropertyRowSerializer
+from lintel.workflows.services.properties import archive_property, edit_property, restore_property
 
 
 class PropertyViewSet(PortfolioViewSet[Property]):
@@ -22,9 +24,18 @@ class PropertyViewSet(PortfolioViewSet[Property]):
     serializer_class = PropertySerializer
     filterset_class = PropertyFilter
 
-    @read_operation("listProperties", Permission.VIEW_PROPERTIES, *RESIDENT_PERMISSIONS)
+    @read_operation(
+        "listProperties",
+        Permission.VIEW_PROPERTIES,
+        *RESIDENT_PERMISSIONS,
+        responses=PropertyRowSerializer(many=True),
+    )
     def list(self, request: MemberRequest) -> Response:
-        return self.build_page_response()
+        properties: Any = self.paginate_queryset(self.filter_queryset(self.get_queryset()))
+        figures = calculate_property_figures(request.membership, properties)
+        for property in properties:
+            property.figures = figures[property.id]
+        return self.get_paginated_response(PropertyRowSerializer(properties, many=True).data)
 
     @read_operation("getProperty", Permission.VIEW_PROPERTIES, *RESIDENT_PERMISSIONS)
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
@@ -43,7 +54,7 @@ class PropertyViewSet(PortfolioViewSet[Property]):
     @write_operation("updateProperty", Permission.MANAGE_PROPERTIES, request=PropertyInputSerializer)
     def partial_update(self, request: MemberRequest, pk: UUID) -> Response:
         property = self.get_object()
-        update_property(request.membership, property, **self.validate_body(PropertyInputSerializer))
+        edit_property(request.membership, property, **self.validate_body(PropertyInputSerializer))
         return self.build_response(property)
 
     @write_operation("deleteProperty", Permission.MANAGE_PROPERTIES)
@@ -55,12 +66,12 @@ class PropertyViewSet(PortfolioViewSet[Property]):
     @action(["post"], detail=True, url_path="archive")
     def archive_property(self, request: MemberRequest, pk: UUID) -> Response:
         property = self.get_object()
-        set_property_archived(request.membership, property, is_archived=True)
+        archive_property(request.membership, property)
         return self.build_response(property)
 
     @write_operation("restoreProperty", Permission.MANAGE_PROPERTIES)
     @action(["post"], detail=True, url_path="restore")
     def restore_property(self, request: MemberRequest, pk: UUID) -> Response:
         property = self.get_object()
-        set_property_archived(request.membership, property, is_archived=False)
+        restore_property(request.membership, property)
         return self.build_response(property)

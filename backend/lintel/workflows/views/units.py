@@ -11,12 +11,13 @@ from lintel.properties.models import Unit
 from lintel.properties.serializers import (
     CreateUnitSerializer,
     CreateUnitsSerializer,
-    UnitInputSerializer,
     UnitLabelsSerializer,
     UnitSerializer,
 )
 from lintel.properties.services import units
 from lintel.properties.unit_labels import generate_unit_labels
+from lintel.workflows.serializers.properties import UpdateUnitSerializer
+from lintel.workflows.services.properties import edit_unit
 
 
 class UnitViewSet(PortfolioViewSet[Unit]):
@@ -44,11 +45,11 @@ class UnitViewSet(PortfolioViewSet[Unit]):
         unit = units.create_unit(request.membership, **self.validate_body(CreateUnitSerializer))
         return self.build_response(unit, 201)
 
-    @write_operation("updateUnit", Permission.MANAGE_PROPERTIES, request=UnitInputSerializer)
+    @write_operation("updateUnit", Permission.MANAGE_PROPERTIES, request=UpdateUnitSerializer)
     def partial_update(self, request: MemberRequest, pk: UUID) -> Response:
         unit = self.get_object()
-        units.update_unit(request.membership, unit, **self.validate_body(UnitInputSerializer))
-        return self.build_response(unit)
+        edit_unit(request.membership, unit, **self.validate_body(UpdateUnitSerializer))
+        return self.build_response(self.get_object())
 
     @write_operation("deleteUnit", Permission.MANAGE_PROPERTIES)
     def destroy(self, request: MemberRequest, pk: UUID) -> Response:

@@ -1,0 +1,1 @@
+"""Billing arithmetic as pure functions: no database and no clock."""

@@ -1,0 +1,17 @@
+from lintel.billing.models.accounts import BillingAccount, NumberSequence, PayerChange
+from lintel.billing.models.invoices import Adjustment, Invoice
+from lintel.billing.models.payments import Allocation, Payment, Refund
+from lintel.billing.models.schedules import ChargeSchedule, EarlierTerms
+
+__all__ = [
+    "Adjustment",
+    "Allocation",
+    "BillingAccount",
+    "ChargeSchedule",
+    "EarlierTerms",
+    "Invoice",
+    "NumberSequence",
+    "PayerChange",
+    "Payment",
+    "Refund",
+]

@@ -1,0 +1,58 @@
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from lintel.billing import texts
+from lintel.billing.models import BillingAccount
+from lintel.core.bulk import insert_instances
+from lintel.core.models import RecordType
+from lintel.core.money import Money
+from lintel.core.records import RecordReference
+from lintel.core.stored_text import StoredText, TextParameter, TextTemplate
+from lintel.notifications.models import NotificationType
+from lintel.notifications.services import notify_members
+from lintel.portfolios.activity import build_activity, publish_change
+from lintel.portfolios.models import Membership
+from lintel.portfolios.roles import Permission
+
+
+class AccountActivity(NamedTuple):
+    account: BillingAccount
+    record_id: UUID
+    template: TextTemplate
+    # The template's parameters other than `actor` and `unit`.
+    parameters: Mapping[str, TextParameter]
+
+
+def record_account_activities(
+    actor: Membership | None, record_type: RecordType, activities: Sequence[AccountActivity]
+) -> None:
+    """Log each of `activities`, and publish one change for each of their properties."""
+    insert_instances(
+        [
+            build_activity(
+                actor,
+                template.bind_parameters(unit=account.get_unit_name(), **parameters),
+                RecordReference(record_type, record_id),
+                account.get_audience(),
+            )
+            for account, record_id, template, parameters in activities
+        ]
+    )
+    publish_account_changes(record_type, (activity.account for activity in activities))
+
+
+def publish_account_changes(record_type: RecordType, accounts: Iterable[BillingAccount]) -> None:
+    payer_ids = defaultdict(set)
+    for account in accounts:
+        payer_ids[account.property].add(account.payer_member_id)
+    for property, member_ids in payer_ids.items():
+        publish_change(record_type, property.get_audience(Permission.VIEW_BILLING, *member_ids))
+
+
+def notify_payer(account: BillingAccount, title: StoredText, money: Money, record: RecordReference) -> None:
+    if account.payer_member and account.payer_member.user_id:
+        type = NotificationType.INVOICES if record.type == RecordType.INVOICE else NotificationType.PAYMENTS
+        body = texts.AMOUNT_DETAIL.bind_parameters(amount=money, unit=account.get_unit_name())
+        notify_members([account.payer_member], type, title, body, record)

@@ -1,0 +1,109 @@
+"""The scans that move billing forward in time. Each is idempotent and catches up after downtime."""
+
+import logging
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q, QuerySet
+
+from lintel.billing.calculations.periods import GENERATION_HORIZON
+from lintel.billing.models import ChargeSchedule, Invoice, PayerChange
+from lintel.billing.services.activity import publish_account_changes
+from lintel.billing.services.generation import bill_schedules
+from lintel.billing.services.locks import LockedAccounts, lock_accounts
+from lintel.billing.services.payers import apply_payer_change
+from lintel.billing.services.settlement import ACCOUNT_BATCH_SIZE, refresh_accounts, settle_accounts
+from lintel.core.bulk import split_batches
+from lintel.core.dates import get_local_date
+from lintel.core.errors import InvalidInputError
+from lintel.core.models import RecordType
+from lintel.properties.models import Property
+
+logger = logging.getLogger(__name__)
+
+
+def find_due_schedules(**scope: UUID) -> QuerySet[ChargeSchedule]:
+    has_come = _build_date_condition("next_due_date", scope, GENERATION_HORIZON)
+    return ChargeSchedule.objects.filter_billable().filter(has_come, **scope)
+
+
+def find_invoices_to_review(**scope: UUID) -> QuerySet[Invoice]:
+    return Invoice.objects.filter(_build_date_condition("review_date", scope), **scope)
+
+
+def find_due_payer_changes(**scope: UUID) -> QuerySet[PayerChange]:
+    return PayerChange.objects.filter(_build_date_condition("effective_date", scope), **scope)
+
+
+def run_billing(portfolio_id: UUID) -> None:
+    """Apply planned payer changes, generate invoices, and bring statuses, fees and alerts up to today."""
+    for change in find_due_payer_changes(portfolio_id=portfolio_id):
+        apply_payer_change(change)
+    generate_invoices(portfolio_id)
+    review_invoices(portfolio_id)
+
+
+def generate_invoices(portfolio_id: UUID) -> None:
+    schedules = find_due_schedules(portfolio_id=portfolio_id)
+
+    def bill_accounts(accounts: LockedAccounts) -> None:
+        bill_schedules(list(schedules.filter(billing_account_id__in=accounts).order_by("id")), accounts)
+
+    _process_accounts(_list_account_ids(schedules), bill_accounts)
+
+
+def review_invoices(portfolio_id: UUID) -> None:
+    invoices = find_invoices_to_review(portfolio_id=portfolio_id)
+
+    def review_accounts(accounts: LockedAccounts) -> None:
+        fee_invoices = invoices.filter(billing_account_id__in=accounts).exclude(late_fee_type="")
+        fined_ids = {
+            account_id
+            for account_id, overdue_date in fee_invoices.values_list("billing_account_id", "overdue_date")
+            if overdue_date and overdue_date <= accounts[account_id].property.get_today()
+        }
+        settle_accounts(accounts[account_id] for account_id in fined_ids)
+        refresh_accounts(account for account in accounts.values() if account.id not in fined_ids)
+
+    _process_accounts(_list_account_ids(invoices), review_accounts)
+
+
+def _build_date_condition(column: str, scope: dict[str, UUID], lead_time: timedelta = timedelta()) -> Q:
+    """Match rows whose `column` is at most `lead_time` after today in their property's time zone."""
+    time_zones = defaultdict(list)
+    for time_zone in Property.objects.filter(**scope).values_list("time_zone", flat=True).distinct():
+        time_zones[get_local_date(time_zone) + lead_time].append(time_zone)
+    condition = Q(pk__in=[])
+    for last_date, names in time_zones.items():
+        condition |= Q(**{f"{column}__lte": last_date}, property__time_zone__in=names)
+    return condition
+
+
+def _list_account_ids(records: QuerySet[Any]) -> list[UUID]:
+    return list(
+        records.order_by("billing_account_id").values_list("billing_account_id", flat=True).distinct()
+    )
+
+
+def _process_accounts(
+    account_ids: Sequence[UUID],
+    process_batch: Callable[[LockedAccounts], None],
+    batch_size: int = ACCOUNT_BATCH_SIZE,
+) -> None:
+    """Commit each batch separately, so that a request never waits long for a lock."""
+    for batch in split_batches(account_ids, batch_size):
+        try:
+            with transaction.atomic():
+                accounts = lock_accounts(batch)
+                process_batch(accounts)
+                publish_account_changes(RecordType.INVOICE, accounts.values())
+        except InvalidInputError:
+            # One account whose change is refused must not stop the others.
+            if len(batch) > 1:
+                _process_accounts(batch, process_batch, batch_size=1)
+            else:
+                logger.exception("Billing skipped account %s", batch[0])

@@ -1,0 +1,27 @@
+"""Row locks. Take them in this order: units, accounts, then the number sequence."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from lintel.billing.models import BillingAccount
+from lintel.properties.models import Unit
+
+LockedAccounts = dict[UUID, BillingAccount]
+
+
+def lock_units(unit_ids: Iterable[UUID]) -> dict[UUID, Unit]:
+    """Lock and reload units, which serialises opening their accounts and replacing their payers."""
+    units = Unit.objects.filter(id__in=set(unit_ids)).select_for_update(of=["self"], no_key=True)
+    # Prefetched, not joined: a join returns a stale member when the unit changes during the lock wait.
+    units = units.select_related("portfolio", "property").prefetch_related("tenant_member", "owner_member")
+    return {unit.id: unit for unit in units.order_by("id")}
+
+
+def lock_accounts(account_ids: Iterable[UUID]) -> LockedAccounts:
+    """Lock and reload accounts. Without the lock, concurrent payments would settle the same invoice."""
+    accounts = BillingAccount.objects.filter(id__in=set(account_ids)).select_parties().order_by("id")
+    return {account.id: account for account in accounts.select_for_update(of=["self"], no_key=True)}
+
+
+def lock_account(account_id: UUID) -> BillingAccount:
+    return lock_accounts([account_id])[account_id]

@@ -1,0 +1,97 @@
+"""One payment as staff enter it: for a unit, whose account may be left implicit."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from lintel.billing.account_state import load_account_states
+from lintel.billing.choices import InvoiceKind
+from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
+from lintel.billing.services import documents
+from lintel.billing.services.accounts import AccountRequest, open_accounts, resolve_accounts
+from lintel.billing.services.payments import (
+    PaymentDraft,
+    allocate_new_payments,
+    build_payment,
+    record_payments,
+)
+from lintel.core.errors import InvalidInputError
+from lintel.portfolios.models import Membership
+from lintel.properties.models import Unit
+
+
+@dataclass(frozen=True)
+class PaymentPreview:
+    currency: str
+    # Unsaved, with each invoice as the payment would leave it.
+    allocations: list[Allocation]
+    # The account's figures after the payment.
+    balance_due: Decimal
+    credit_amount: Decimal
+    # Whether the account already has a payment with the same date and amount.
+    is_duplicate: bool
+
+
+@transaction.atomic(savepoint=False)
+def record_unit_payment(
+    actor: Membership,
+    *,
+    unit: Unit,
+    billing_account: BillingAccount | None = None,
+    email_receipt: bool = False,
+    **draft_fields: Any,
+) -> Payment:
+    account = _find_account(unit, billing_account, draft_fields.get("invoice"))
+    account = account or open_accounts([AccountRequest(unit, InvoiceKind.OTHER)])[0]
+    [payment] = record_payments(actor, [PaymentDraft(account=account, **draft_fields)])
+    payer = payment.billing_account.payer_member
+    if email_receipt and payer and documents.can_email_payer(payer.email):
+        documents.email_receipt(actor, payment)
+    return payment
+
+
+def preview_unit_payment(
+    *, unit: Unit, billing_account: BillingAccount | None = None, **draft_fields: Any
+) -> PaymentPreview:
+    """Return what `record_unit_payment` would do. Nothing is saved."""
+    account = _find_account(unit, billing_account, draft_fields.get("invoice"))
+    account = account or resolve_accounts([AccountRequest(unit, InvoiceKind.OTHER)])[0]
+    payment = build_payment(None, PaymentDraft(account=account, **draft_fields), account)
+    state = load_account_states([account])[account.id]
+    is_duplicate = (payment.date, payment.amount) in {
+        (other.date, other.amount) for other in state.payments.values()
+    }
+    allocate_new_payments(state, [payment])
+    allocations = [
+        Allocation(invoice=state.invoices[values.invoice_id], amount=values.amount)
+        for values in state.allocations
+        if values.payment_id == payment.id
+    ]
+    return PaymentPreview(
+        account.currency, allocations, account.balance_due, account.credit_amount, is_duplicate
+    )
+
+
+def _find_account(
+    unit: Unit, account: BillingAccount | None, invoice: Invoice | None
+) -> BillingAccount | None:
+    """Return the account that the payment is for, or None if `unit` has none yet."""
+    if account:
+        if account.unit_id != unit.id:
+            raise InvalidInputError(
+                "billing_account", "other_unit", _("This account belongs to another unit.")
+            )
+        return account
+    if invoice:
+        if invoice.unit_id != unit.id:
+            raise InvalidInputError("invoice", "other_unit", _("This invoice belongs to another unit."))
+        return invoice.billing_account
+    accounts = list(BillingAccount.objects.filter(unit_id=unit.id)[:2])
+    if len(accounts) > 1:
+        raise InvalidInputError(
+            "billing_account", "required", _("This unit has several payers. Choose who paid.")
+        )
+    return accounts[0] if accounts else None

@@ -1,0 +1,137 @@
+from uuid import UUID
+
+from django.db.models import F, Prefetch
+from django.http import HttpResponse
+from rest_framework.decorators import action
+from rest_framework.response import Response
+
+from lintel.billing.filters import AccountRecordFilter, PaymentFilter
+from lintel.billing.models import Allocation, Payment, Refund
+from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.billing.serializers.common import BillingReasonSerializer, EmailBillingDocumentSerializer
+from lintel.billing.serializers.payments import (
+    PaymentDetailSerializer,
+    PaymentPreviewSerializer,
+    PaymentSerializer,
+    RecordPaymentSerializer,
+    RecordRefundSerializer,
+    RefundSerializer,
+)
+from lintel.billing.services.documents import email_receipt, render_receipt, store_receipt
+from lintel.billing.services.payments import reverse_payment
+from lintel.billing.services.refunds import record_refund
+from lintel.billing.services.unit_payments import preview_unit_payment, record_unit_payment
+from lintel.billing.views.base import READ_PERMISSIONS, SEND_PERMISSIONS, BillingViewSet
+from lintel.documents.responses import PDF_RESPONSE, build_media_response
+from lintel.documents.serializers import PrintableDocumentSerializer
+from lintel.portfolios.operations import read_operation, write_operation
+from lintel.portfolios.permissions import MemberRequest
+from lintel.portfolios.roles import Permission
+
+ALLOCATION_ROWS = (
+    Allocation.objects.select_related("invoice")
+    .only("payment_id", "amount", *(f"invoice__{column}" for column in INVOICE_REFERENCE_COLUMNS))
+    .order_by("invoice__expected_date", "invoice__number")
+)
+PAYMENTS = (
+    Payment.objects.annotate_names()
+    .prefetch_related(Prefetch("allocations", ALLOCATION_ROWS, to_attr="allocation_list"))
+    .defer("receipt_data", "search_text")
+    .order_by("-date", "-id")
+)
+
+
+class PaymentViewSet(BillingViewSet[Payment]):
+    queryset = PAYMENTS.annotate_payer_email().annotate(recorded_by_name=F("recorded_by__display_name"))
+    serializer_class = PaymentDetailSerializer
+    filterset_class = PaymentFilter
+
+    @read_operation("listPayments", *READ_PERMISSIONS, responses=PaymentSerializer(many=True))
+    def list(self, request: MemberRequest) -> Response:
+        payments = self.filter_queryset(PAYMENTS.filter_by_membership(request.membership))
+        return self.build_page_response(payments, PaymentSerializer)
+
+    @read_operation("getPayment", *READ_PERMISSIONS)
+    def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
+        return self.build_response(self.get_object())
+
+    @write_operation(
+        "recordPayment",
+        Permission.RECORD_PAYMENTS,
+        moves_money=True,
+        request=RecordPaymentSerializer,
+        responses={201: PaymentDetailSerializer},
+    )
+    def create(self, request: MemberRequest) -> Response:
+        payment = record_unit_payment(request.membership, **self.validate_body(RecordPaymentSerializer))
+        return self.build_reloaded_response(payment, 201)
+
+    @read_operation(
+        "previewPayment",
+        Permission.RECORD_PAYMENTS,
+        request=RecordPaymentSerializer,
+        responses=PaymentPreviewSerializer,
+    )
+    @action(["post"], detail=False, url_path="preview")
+    def preview_payment(self, request: MemberRequest) -> Response:
+        """Shows how the payment would be allocated."""
+        fields = self.validate_body(RecordPaymentSerializer)
+        fields.pop("email_receipt", None)
+        return Response(PaymentPreviewSerializer(preview_unit_payment(**fields)).data)
+
+    @write_operation(
+        "reversePayment", Permission.MANAGE_BILLING, moves_money=True, request=BillingReasonSerializer
+    )
+    @action(["post"], detail=True, url_path="reversal")
+    def reverse_payment(self, request: MemberRequest, pk: UUID) -> Response:
+        payment = self.get_object()
+        reverse_payment(request.membership, payment, **self.validate_body(BillingReasonSerializer))
+        return self.build_reloaded_response(payment)
+
+    @read_operation("getReceiptDocument", *READ_PERMISSIONS, responses=PrintableDocumentSerializer)
+    @action(["get"], detail=True, url_path="receipt")
+    def get_receipt(self, request: MemberRequest, pk: UUID) -> Response:
+        return Response(PrintableDocumentSerializer(render_receipt(self.get_object())).data)
+
+    @read_operation("downloadReceiptPdf", *READ_PERMISSIONS, responses=PDF_RESPONSE)
+    @action(["get"], detail=True, url_path="receipt.pdf")
+    def download_receipt(self, request: MemberRequest, pk: UUID) -> HttpResponse:
+        return build_media_response(store_receipt(self.get_object()))
+
+    @write_operation(
+        "emailReceipt",
+        *SEND_PERMISSIONS,
+        request=EmailBillingDocumentSerializer,
+        responses=EmailBillingDocumentSerializer,
+    )
+    @action(["post"], detail=True, url_path="email")
+    def email_receipt(self, request: MemberRequest, pk: UUID) -> Response:
+        payment = self.get_object()
+        recipient = self.validate_body(EmailBillingDocumentSerializer)
+        return Response({"email": email_receipt(request.membership, payment, **recipient)})
+
+
+class RefundViewSet(BillingViewSet[Refund]):
+    queryset = Refund.objects.annotate_names().order_by("-date", "-id")
+    serializer_class = RefundSerializer
+    filterset_class = AccountRecordFilter
+
+    @read_operation("listRefunds", *READ_PERMISSIONS)
+    def list(self, request: MemberRequest) -> Response:
+        return self.build_page_response()
+
+    @read_operation("getRefund", *READ_PERMISSIONS)
+    def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
+        return self.build_response(self.get_object())
+
+    @write_operation(
+        "recordRefund",
+        Permission.MANAGE_BILLING,
+        moves_money=True,
+        request=RecordRefundSerializer,
+        responses={201: RefundSerializer},
+    )
+    def create(self, request: MemberRequest) -> Response:
+        """Refunds credit, or money on invoices that are not due yet."""
+        refund = record_refund(request.membership, **self.validate_body(RecordRefundSerializer))
+        return self.build_reloaded_response(refund, 201)

@@ -1,0 +1,18 @@
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from lintel.core.errors import AccessDeniedError
+from lintel.portfolios.operations import ANY_MEMBER, read_operation
+from lintel.portfolios.permissions import MemberRequest
+from lintel.portfolios.roles import TEAM_ROLES
+from lintel.reports.selectors.dashboard import get_dashboard
+from lintel.reports.serializers.dashboard import DashboardSerializer
+
+
+class DashboardView(APIView):
+    @read_operation("getDashboard", ANY_MEMBER, responses=DashboardSerializer)
+    def get(self, request: MemberRequest) -> Response:
+        """Returns everything on Home, for any team member."""
+        if request.membership.role not in TEAM_ROLES:
+            raise AccessDeniedError
+        return Response(DashboardSerializer(get_dashboard(request.membership)).data)

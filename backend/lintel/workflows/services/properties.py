@@ -1,0 +1,50 @@
+"""Changes to a property or unit that also affect its billing."""
+
+from datetime import date
+from typing import Any
+
+from django.db import transaction
+
+from lintel.billing.services.accounts import reindex_accounts
+from lintel.billing.services.payers import UNIT_PAYER_FIELDS, replace_payer
+from lintel.billing.services.properties import change_billing_currency, resume_billing, suspend_billing
+from lintel.portfolios.models import Membership
+from lintel.properties.models import Property, Unit
+from lintel.properties.services.properties import set_property_archived, update_property
+from lintel.properties.services.units import update_unit
+
+
+@transaction.atomic
+def edit_property(actor: Membership, property: Property, **changes: Any) -> None:
+    previous_name = property.name
+    if changes.get("currency", property.currency) != property.currency:
+        change_billing_currency(property, changes["currency"])
+    update_property(actor, property, **changes)
+    if property.name != previous_name:
+        reindex_accounts(property.billing_accounts.all())
+
+
+@transaction.atomic
+def archive_property(actor: Membership, property: Property) -> None:
+    if property.archived_at is None:
+        set_property_archived(actor, property, is_archived=True)
+        suspend_billing(property)
+
+
+@transaction.atomic
+def restore_property(actor: Membership, property: Property) -> None:
+    if property.archived_at is not None:
+        set_property_archived(actor, property, is_archived=False)
+        resume_billing(property)
+
+
+@transaction.atomic
+def edit_unit(actor: Membership, unit: Unit, *, effective_date: date | None = None, **changes: Any) -> None:
+    """Change `unit`. A new `tenant_member` or `owner_member` takes over on `effective_date`."""
+    payers = {role: changes.pop(field) for role, field in UNIT_PAYER_FIELDS.items() if field in changes}
+    if changes:
+        update_unit(actor, unit, **changes)
+    if "label" in changes:
+        reindex_accounts(unit.billing_accounts.all())
+    for role, member in payers.items():
+        replace_payer(actor, unit, role, member, effective_date)
