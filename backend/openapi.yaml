@@ -3,6 +3,39 @@ info:
   title: Lintel API
   version: '1'
 paths:
+  /api/v1/adjustments:
+    post:
+      operationId: adjustInvoice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - adjustments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateAdjustmentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Adjustment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/alerts:
     get:
       operationId: listAlerts
@@ -43,6 +76,7 @@ paths:
           - service_charge_upcoming
           - sla_missed
           - stage_overdue
+          - stage_upcoming
           - work_order_stalled
           - work_order_submitted
       tags:
@@ -150,6 +184,411 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts:
+    get:
+      operationId: listBillingAccounts
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: has_balance
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: payer_member
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - billing-accounts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBillingAccountList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts/{id}:
+    get:
+      operationId: getBillingAccount
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - billing-accounts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingAccountDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts/{id}/movements:
+    get:
+      operationId: listAccountMovements
+      description: Lists the account's running statement, newest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - billing-accounts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMovementList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/charge-schedules:
+    get:
+      operationId: listChargeSchedules
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - other
+          - rent
+          - service
+          - sinking
+          - utility
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - charge-schedules
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChargeScheduleList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createChargeSchedule
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - charge-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateChargeScheduleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/charge-schedules/{id}:
+    get:
+      operationId: getChargeSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charge-schedules
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/charge-schedules/{id}/change:
+    post:
+      operationId: changeChargeSchedule
+      description: Changes the periods that start on or after `effective_date`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charge-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeChargeScheduleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/charge-schedules/{id}/end:
+    post:
+      operationId: endChargeSchedule
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charge-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EndChargeScheduleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/charge-schedules/bulk:
+    post:
+      operationId: createChargeSchedules
+      description: Adds the same charge to each of `units`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - charge-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateChargeSchedulesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedChargeSchedules'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/charge-schedules/preview:
+    post:
+      operationId: previewChargeSchedules
+      description: Shows the invoices that saving the charge would create.
+      tags:
+      - charge-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateChargeSchedulesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeSchedulePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/dashboard:
+    get:
+      operationId: getDashboard
+      description: Returns everything on Home, for any team member.
+      tags:
+      - dashboard
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/health:
     get:
       operationId: getHealth
@@ -163,6 +602,370 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices:
+    get:
+      operationId: listInvoices
+      description: Lists invoices by due date. Open ones start with the overdue; paid
+        and void with the newest.
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - deposit
+          - opening_arrears
+          - other
+          - rent
+          - service
+          - sinking
+          - stage
+          - utility
+      - in: query
+        name: ordering
+        schema:
+          type: string
+          enum:
+          - newest_due_first
+          - oldest_due_first
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: schedule
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - due
+          - in_grace
+          - open
+          - overdue
+          - paid
+          - partial
+          - scheduled
+          - unpaid
+          - upcoming
+          - void
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invoices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvoiceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}:
+    get:
+      operationId: getInvoice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}/document:
+    get:
+      operationId: getInvoiceDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}/document.pdf:
+    get:
+      operationId: downloadInvoicePdf
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}/email:
+    post:
+      operationId: emailInvoice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailBillingDocumentRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailBillingDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}/void:
+    post:
+      operationId: voidInvoice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillingReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}/waive-fee:
+    post:
+      operationId: waiveLateFee
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/summary:
+    get:
+      operationId: getInvoiceSummary
+      description: Counts and totals the unpaid invoices for each status filter.
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - deposit
+          - opening_arrears
+          - other
+          - rent
+          - service
+          - sinking
+          - stage
+          - utility
+      - in: query
+        name: ordering
+        schema:
+          type: string
+          enum:
+          - newest_due_first
+          - oldest_due_first
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: schedule
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - due
+          - in_grace
+          - open
+          - overdue
+          - paid
+          - partial
+          - scheduled
+          - unpaid
+          - upcoming
+          - void
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invoices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceSummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -374,6 +1177,366 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payer-changes:
+    get:
+      operationId: listPayerChanges
+      description: Lists the changes of tenant or owner whose effective date has not
+        come yet.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payer-changes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayerChangeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payer-changes/{id}:
+    delete:
+      operationId: cancelPayerChange
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payer-changes
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments:
+    get:
+      operationId: listPayments
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - applied_deposit
+          - money
+          - opening_credit
+          - write_off
+      - in: query
+        name: method
+        schema:
+          type: string
+          enum:
+          - bank
+          - card
+          - cash
+          - other
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: recordPayment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordPaymentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments/{id}:
+    get:
+      operationId: getPayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments/{id}/email:
+    post:
+      operationId: emailReceipt
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailBillingDocumentRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailBillingDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments/{id}/receipt:
+    get:
+      operationId: getReceiptDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments/{id}/receipt.pdf:
+    get:
+      operationId: downloadReceiptPdf
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments/{id}/reversal:
+    post:
+      operationId: reversePayment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillingReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payments/preview:
+    post:
+      operationId: previewPayment
+      description: Shows how the payment would be allocated.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordPaymentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/portfolios:
     post:
       operationId: createPortfolio
@@ -439,7 +1602,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedPropertyList'
+                $ref: '#/components/schemas/PaginatedPropertyRowList'
           description: ''
         4XX:
           description: The request was refused.
@@ -600,6 +1763,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/overview:
+    get:
+      operationId: getPropertyOverview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PropertyOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/properties/{id}/restore:
     post:
       operationId: restoreProperty
@@ -625,6 +1815,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Property'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/unit-grid:
+    get:
+      operationId: listUnitGridCells
+      description: Lists the property's units from the top floor down, each with its
+        payment state.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - properties
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUnitGridCellList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/refunds:
+    get:
+      operationId: listRefunds
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - refunds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRefundList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: recordRefund
+      description: Refunds credit, or money on invoices that are not due yet.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - refunds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordRefundRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refund'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/refunds/{id}:
+    get:
+      operationId: getRefund
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - refunds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refund'
           description: ''
         4XX:
           description: The request was refused.
@@ -752,7 +2095,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedUnitInputRequest'
+              $ref: '#/components/schemas/PatchedUpdateUnitRequest'
       security:
       - sessionToken: []
       responses:
@@ -789,6 +2132,47 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/units/{id}/movements:
+    get:
+      operationId: listUnitMovements
+      description: Lists one running statement, newest first, over the unit's accounts
+        that the member may read.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - units
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMovementList'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -876,6 +2260,34 @@ components:
       required:
       - display_name
       - role
+    Adjustment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        invoice:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        reason:
+          type: string
+        date:
+          type: string
+          format: date
+        by_member_name:
+          type: string
+          nullable: true
+      required:
+      - amount
+      - by_member_name
+      - date
+      - id
+      - invoice
+      - reason
     Alert:
       type: object
       properties:
@@ -930,6 +2342,39 @@ components:
       - severity
       - title
       - type
+    AlertGroup:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/AlertType'
+        severity:
+          $ref: '#/components/schemas/AlertSeverity'
+        title:
+          type: string
+        alert_count:
+          type: integer
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+        earliest_due_date:
+          type: string
+          format: date
+          nullable: true
+        first_alert:
+          $ref: '#/components/schemas/Alert'
+      required:
+      - alert_count
+      - amount
+      - currency
+      - earliest_due_date
+      - first_alert
+      - severity
+      - title
+      - type
     AlertSeverity:
       enum:
       - critical
@@ -942,6 +2387,7 @@ components:
       - rent_overdue
       - service_charge_upcoming
       - service_charge_overdue
+      - stage_upcoming
       - stage_overdue
       - payment_reported
       - bank_lines_unmatched
@@ -955,6 +2401,547 @@ components:
       - abnormal_usage
       - low_tank
       type: string
+    Allocation:
+      type: object
+      description: '`amount` is the part of the payment that went to `invoice`. The
+        other fields describe that invoice.'
+      properties:
+        invoice:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        number:
+          type: string
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        title:
+          type: string
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - due_date
+      - invoice
+      - kind
+      - late_fee_amount
+      - number
+      - outstanding_amount
+      - status
+      - title
+    BillingAccount:
+      type: object
+      description: The money of one payer on one unit.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        payer_member:
+          type: string
+          format: uuid
+          nullable: true
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+        is_sale:
+          type: boolean
+        payment_reference:
+          type: string
+        time_zone:
+          type: string
+        balance_due:
+          type: string
+          format: decimal
+          readOnly: true
+          description: What is outstanding on invoices already due, plus `refund_debt`.
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        oldest_due_date:
+          type: string
+          format: date
+          nullable: true
+        days_late:
+          type: integer
+          readOnly: true
+        credit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        refund_debt:
+          type: string
+          format: decimal
+          readOnly: true
+        deposit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        next_invoice:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceReference'
+          nullable: true
+        can_email:
+          type: boolean
+          readOnly: true
+          description: Whether documents can be e-mailed to the payer.
+      required:
+      - balance_due
+      - can_email
+      - credit_amount
+      - currency
+      - days_late
+      - deposit_amount
+      - id
+      - is_sale
+      - next_invoice
+      - oldest_due_date
+      - overdue_amount
+      - payer_member
+      - payer_name
+      - payer_role
+      - payment_reference
+      - property
+      - property_name
+      - refund_debt
+      - time_zone
+      - unit
+      - unit_label
+    BillingAccountDetail:
+      type: object
+      description: The money of one payer on one unit.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        payer_member:
+          type: string
+          format: uuid
+          nullable: true
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+        is_sale:
+          type: boolean
+        payment_reference:
+          type: string
+        time_zone:
+          type: string
+        balance_due:
+          type: string
+          format: decimal
+          readOnly: true
+          description: What is outstanding on invoices already due, plus `refund_debt`.
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        oldest_due_date:
+          type: string
+          format: date
+          nullable: true
+        days_late:
+          type: integer
+          readOnly: true
+        credit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        refund_debt:
+          type: string
+          format: decimal
+          readOnly: true
+        deposit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        next_invoice:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceReference'
+          nullable: true
+        can_email:
+          type: boolean
+          readOnly: true
+          description: Whether documents can be e-mailed to the payer.
+        refundable_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        payment_instructions:
+          type: string
+      required:
+      - balance_due
+      - can_email
+      - credit_amount
+      - currency
+      - days_late
+      - deposit_amount
+      - id
+      - is_sale
+      - next_invoice
+      - oldest_due_date
+      - overdue_amount
+      - payer_member
+      - payer_name
+      - payer_role
+      - payment_instructions
+      - payment_reference
+      - property
+      - property_name
+      - refund_debt
+      - refundable_amount
+      - time_zone
+      - unit
+      - unit_label
+    BillingReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    ChangeChargeScheduleRequest:
+      type: object
+      properties:
+        effective_date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+      required:
+      - effective_date
+    ChargeFrequency:
+      enum:
+      - monthly
+      - quarterly
+      - yearly
+      - once
+      type: string
+    ChargeKind:
+      enum:
+      - rent
+      - service
+      - sinking
+      - utility
+      - other
+      type: string
+    ChargeSchedule:
+      type: object
+      description: A charge, with the terms that are in force today.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        title:
+          type: string
+        description:
+          type: string
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRule'
+          nullable: true
+        next_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        next_change_date:
+          type: string
+          format: date
+          nullable: true
+        frequency:
+          $ref: '#/components/schemas/ChargeFrequency'
+        day_of_period:
+          type: integer
+        start_date:
+          type: string
+          format: date
+        first_due_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        is_prorated:
+          type: boolean
+        is_active:
+          type: boolean
+      required:
+      - amount
+      - billing_account
+      - currency
+      - day_of_period
+      - description
+      - end_date
+      - first_due_date
+      - frequency
+      - id
+      - is_active
+      - is_prorated
+      - kind
+      - late_fee_rule
+      - next_amount
+      - next_change_date
+      - payer_name
+      - payer_role
+      - property
+      - property_name
+      - start_date
+      - tax_percent
+      - title
+      - unit
+      - unit_label
+    ChargeSchedulePreview:
+      type: object
+      description: '`payer_name` and `invoices` describe the first unit. The counts
+        and totals cover every unit.'
+      properties:
+        currency:
+          type: string
+        first_due_date:
+          type: string
+          format: date
+        first_overdue_date:
+          type: string
+          format: date
+        payer_name:
+          type: string
+          nullable: true
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewedInvoice'
+        invoice_count:
+          type: integer
+        past_invoice_count:
+          type: integer
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - currency
+      - first_due_date
+      - first_overdue_date
+      - invoice_count
+      - invoices
+      - late_fee_amount
+      - past_invoice_count
+      - payer_name
+      - total_amount
+    CreateAdjustmentRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        invoice:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          description: Includes tax. A negative amount lowers the invoice.
+      required:
+      - amount
+      - invoice
+      - reason
+    CreateChargeScheduleRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        description:
+          type: string
+          maxLength: 120
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        frequency:
+          $ref: '#/components/schemas/ChargeFrequency'
+        day_of_period:
+          type: integer
+          maximum: 28
+          minimum: 1
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+        is_prorated:
+          type: boolean
+        waive_past_fees:
+          type: boolean
+        unit:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - frequency
+      - kind
+      - start_date
+      - unit
+    CreateChargeSchedulesRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        description:
+          type: string
+          maxLength: 120
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        frequency:
+          $ref: '#/components/schemas/ChargeFrequency'
+        day_of_period:
+          type: integer
+          maximum: 28
+          minimum: 1
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+        is_prorated:
+          type: boolean
+        waive_past_fees:
+          type: boolean
+        units:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - amount
+      - frequency
+      - kind
+      - start_date
+      - units
     CreatePortfolioRequest:
       type: object
       properties:
@@ -1037,6 +3024,16 @@ components:
       - last_floor
       - property
       - units_per_floor
+    CreatedChargeSchedules:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - ids
     CreatedPortfolio:
       type: object
       properties:
@@ -1057,6 +3054,101 @@ components:
       - membership
       - name
       - type
+    Dashboard:
+      type: object
+      description: The amounts are in the base currency, and null for a member who
+        may not view billing.
+      properties:
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        currency:
+          type: string
+        property_count:
+          type: integer
+          description: Archived properties are not counted.
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        due_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        forecast_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+          description: The sum of paid, due and forecast.
+        arrears_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+          description: What is outstanding from earlier months.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        alert_groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertGroup'
+      required:
+      - alert_groups
+      - arrears_amount
+      - currency
+      - due_amount
+      - forecast_amount
+      - month
+      - paid_amount
+      - property_count
+      - rate_pending_count
+      - total_amount
+    EmailBillingDocument:
+      type: object
+      properties:
+        email:
+          description: Defaults to the payer's address.
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - email
+    EmailBillingDocumentRequest:
+      type: object
+      properties:
+        email:
+          description: Defaults to the payer's address.
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+    EndChargeScheduleRequest:
+      type: object
+      properties:
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: The last billed day. Null removes the end.
+        is_prorated:
+          type: boolean
+      required:
+      - end_date
     ErrorDetail:
       type: object
       properties:
@@ -1091,9 +3183,432 @@ components:
           type: string
       required:
       - status
+    Invoice:
+      type: object
+      description: One charge.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        number:
+          type: string
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        title:
+          type: string
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        description:
+          type: string
+        overdue_date:
+          type: string
+          format: date
+          nullable: true
+        days_late:
+          type: integer
+          readOnly: true
+          description: Days since `due_date` when overdue, otherwise 0.
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - billing_account
+      - currency
+      - days_late
+      - description
+      - due_date
+      - id
+      - kind
+      - late_fee_amount
+      - number
+      - outstanding_amount
+      - overdue_date
+      - paid_amount
+      - payer_name
+      - property
+      - property_name
+      - status
+      - title
+      - unit
+      - unit_label
+    InvoiceDetail:
+      type: object
+      description: '`amount` is the sum of `charge_amount`, `tax_amount`, `late_fee_amount`
+        and `adjustment_amount`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        number:
+          type: string
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        title:
+          type: string
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        description:
+          type: string
+        overdue_date:
+          type: string
+          format: date
+          nullable: true
+        days_late:
+          type: integer
+          readOnly: true
+          description: Days since `due_date` when overdue, otherwise 0.
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        schedule:
+          type: string
+          format: uuid
+          nullable: true
+        issue_date:
+          type: string
+          format: date
+        period_start_date:
+          type: string
+          format: date
+          nullable: true
+        period_end_date:
+          type: string
+          format: date
+          nullable: true
+        full_day_count:
+          type: integer
+          nullable: true
+          description: The days in the whole period, if prorated.
+        charge_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        tax_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        adjustment_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        adjustments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Adjustment'
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRule'
+          nullable: true
+        is_fee_waived:
+          type: boolean
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoicePayment'
+        void_reason:
+          type: string
+        replaced_by:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The invoice issued in place of this void one.
+        payment_reference:
+          type: string
+        can_email:
+          type: boolean
+          readOnly: true
+          description: Whether it can be e-mailed to the payer.
+      required:
+      - adjustment_amount
+      - adjustments
+      - amount
+      - billing_account
+      - can_email
+      - charge_amount
+      - currency
+      - days_late
+      - description
+      - due_date
+      - full_day_count
+      - id
+      - is_fee_waived
+      - issue_date
+      - kind
+      - late_fee_amount
+      - late_fee_rule
+      - number
+      - outstanding_amount
+      - overdue_date
+      - paid_amount
+      - payer_name
+      - payment_reference
+      - payments
+      - period_end_date
+      - period_start_date
+      - property
+      - property_name
+      - replaced_by
+      - schedule
+      - status
+      - tax_amount
+      - tax_percent
+      - title
+      - unit
+      - unit_label
+      - void_reason
+    InvoiceKind:
+      enum:
+      - rent
+      - service
+      - sinking
+      - utility
+      - other
+      - deposit
+      - stage
+      - opening_arrears
+      type: string
+    InvoicePayment:
+      type: object
+      description: The part of one payment that went to an invoice.
+      properties:
+        payment:
+          type: string
+          format: uuid
+        number:
+          type: string
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - date
+      - kind
+      - method
+      - number
+      - payment
+    InvoiceReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        title:
+          type: string
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - due_date
+      - id
+      - kind
+      - late_fee_amount
+      - number
+      - outstanding_amount
+      - status
+      - title
+    InvoiceStatus:
+      enum:
+      - scheduled
+      - due
+      - partial
+      - paid
+      - overdue
+      - void
+      type: string
+    InvoiceSummary:
+      type: object
+      description: Each key is a value of the invoice list's `status` filter.
+      properties:
+        open:
+          $ref: '#/components/schemas/InvoiceTotal'
+        overdue:
+          $ref: '#/components/schemas/InvoiceTotal'
+        in_grace:
+          $ref: '#/components/schemas/InvoiceTotal'
+        due:
+          $ref: '#/components/schemas/InvoiceTotal'
+        partial:
+          $ref: '#/components/schemas/InvoiceTotal'
+        scheduled:
+          $ref: '#/components/schemas/InvoiceTotal'
+      required:
+      - due
+      - in_grace
+      - open
+      - overdue
+      - partial
+      - scheduled
+    InvoiceTotal:
+      type: object
+      properties:
+        invoice_count:
+          type: integer
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+        rate_pending_count:
+          type: integer
+      required:
+      - currency
+      - invoice_count
+      - outstanding_amount
+      - rate_pending_count
     Language:
       enum:
       - en
+      type: string
+    LateFeeRule:
+      type: object
+      properties:
+        grace_days:
+          type: integer
+          maximum: 365
+          minimum: 0
+        type:
+          $ref: '#/components/schemas/LateFeeType'
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        cap_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+          nullable: true
+      required:
+      - cap_percent
+      - grace_days
+      - type
+      - value
+    LateFeeRuleRequest:
+      type: object
+      properties:
+        grace_days:
+          type: integer
+          maximum: 365
+          minimum: 0
+        type:
+          $ref: '#/components/schemas/LateFeeType'
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        cap_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+          nullable: true
+      required:
+      - grace_days
+      - type
+      - value
+    LateFeeType:
+      enum:
+      - flat
+      - percent
       type: string
     Media:
       type: object
@@ -1188,6 +3703,65 @@ components:
       - portfolio_type
       - role
       - time_zone
+    Movement:
+      type: object
+      description: One line of a statement. A positive amount or balance is owed by
+        the payer.
+      properties:
+        id:
+          type: string
+        type:
+          $ref: '#/components/schemas/MovementType'
+        date:
+          type: string
+          format: date
+        title:
+          type: string
+        detail:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        balance:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        payer_name:
+          type: string
+          nullable: true
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        record_id:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - balance
+      - billing_account
+      - currency
+      - date
+      - detail
+      - id
+      - payer_name
+      - record_id
+      - record_type
+      - title
+      - type
+    MovementType:
+      enum:
+      - invoice
+      - late_fee
+      - adjustment
+      - payment
+      - reversal
+      - refund
+      type: string
     PaginatedAlertList:
       type: object
       properties:
@@ -1195,6 +3769,45 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Alert'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedBillingAccountList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BillingAccount'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedChargeScheduleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChargeSchedule'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedInvoiceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
         next:
           type: string
           nullable: true
@@ -1227,13 +3840,78 @@ components:
       required:
       - next
       - results
-    PaginatedPropertyList:
+    PaginatedMovementList:
       type: object
       properties:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Property'
+            $ref: '#/components/schemas/Movement'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPayerChangeList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayerChange'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPaymentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPropertyRowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PropertyRow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedRefundList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedUnitGridCellList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitGridCell'
         next:
           type: string
           nullable: true
@@ -1274,7 +3952,7 @@ components:
         payment_instructions:
           type: string
           maxLength: 2000
-    PatchedUnitInputRequest:
+    PatchedUpdateUnitRequest:
       type: object
       properties:
         label:
@@ -1304,6 +3982,261 @@ components:
           type: string
           format: uuid
           nullable: true
+        effective_date:
+          type: string
+          format: date
+          description: The last billed day of the replaced tenant or owner. Defaults
+            to today.
+    PayerChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+        member:
+          type: string
+          format: uuid
+          nullable: true
+        member_name:
+          type: string
+          nullable: true
+        effective_date:
+          type: string
+          format: date
+      required:
+      - effective_date
+      - id
+      - member
+      - member_name
+      - payer_role
+      - unit
+      - unit_label
+    PayerRole:
+      enum:
+      - tenant
+      - owner
+      type: string
+    Payment:
+      type: object
+      description: Money received, or a credit that settles invoices as money does.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        number:
+          type: string
+          nullable: true
+          description: The receipt number. Only money has a receipt.
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        paid_by_name:
+          type: string
+        reversal_date:
+          type: string
+          format: date
+          nullable: true
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allocation'
+      required:
+      - allocations
+      - amount
+      - billing_account
+      - currency
+      - date
+      - id
+      - kind
+      - method
+      - number
+      - paid_by_name
+      - payer_name
+      - property
+      - property_name
+      - reference
+      - reversal_date
+      - unit
+      - unit_label
+    PaymentDetail:
+      type: object
+      description: Money received, or a credit that settles invoices as money does.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        number:
+          type: string
+          nullable: true
+          description: The receipt number. Only money has a receipt.
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        paid_by_name:
+          type: string
+        reversal_date:
+          type: string
+          format: date
+          nullable: true
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allocation'
+        fx_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          nullable: true
+        unallocated_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        reversal_reason:
+          type: string
+        recorded_by_name:
+          type: string
+          nullable: true
+        receipt_emailed_at:
+          type: string
+          format: date-time
+          nullable: true
+        can_email:
+          type: boolean
+          readOnly: true
+          description: Whether the receipt can be e-mailed to the payer.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - allocations
+      - amount
+      - billing_account
+      - can_email
+      - created_at
+      - currency
+      - date
+      - fx_rate
+      - id
+      - kind
+      - method
+      - number
+      - paid_by_name
+      - payer_name
+      - property
+      - property_name
+      - receipt_emailed_at
+      - recorded_by_name
+      - reference
+      - reversal_date
+      - reversal_reason
+      - unallocated_amount
+      - unit
+      - unit_label
+    PaymentKind:
+      enum:
+      - money
+      - applied_deposit
+      - opening_credit
+      - write_off
+      type: string
+    PaymentMethod:
+      enum:
+      - bank
+      - cash
+      - card
+      - other
+      type: string
+    PaymentPreview:
+      type: object
+      description: The allocations of a payment, and its account's figures after it.
+      properties:
+        currency:
+          type: string
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allocation'
+        balance_due:
+          type: string
+          format: decimal
+          readOnly: true
+        credit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        is_duplicate:
+          type: boolean
+          description: The account has a payment with this date and amount.
+      required:
+      - allocations
+      - balance_due
+      - credit_amount
+      - currency
+      - is_duplicate
     Permission:
       enum:
       - view_properties
@@ -1336,6 +4269,55 @@ components:
       - association
       - developer
       type: string
+    PreviewedInvoice:
+      type: object
+      properties:
+        title:
+          type: string
+        due_date:
+          type: string
+          format: date
+        overdue_date:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        charge_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        tax_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - charge_amount
+      - due_date
+      - late_fee_amount
+      - overdue_date
+      - status
+      - tax_amount
+      - title
+    PrintableDocument:
+      type: object
+      description: The HTML from which the app makes a PDF.
+      properties:
+        file_name:
+          type: string
+        html:
+          type: string
+      required:
+      - file_name
+      - html
     Property:
       type: object
       properties:
@@ -1401,6 +4383,168 @@ components:
       - commercial
       - mixed
       type: string
+    PropertyOverview:
+      type: object
+      description: An amount is null for a member who may not view it.
+      properties:
+        property:
+          $ref: '#/components/schemas/Property'
+        unit_count:
+          type: integer
+        occupied_unit_count:
+          type: integer
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        month:
+          type: string
+          format: date
+          description: The first day of the month that `profit_amount` covers.
+        profit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        profit_currency:
+          type: string
+        rate_pending_count:
+          type: integer
+      required:
+      - month
+      - occupied_unit_count
+      - overdue_amount
+      - profit_amount
+      - profit_currency
+      - property
+      - rate_pending_count
+      - unit_count
+    PropertyRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        kind:
+          $ref: '#/components/schemas/PropertyKind'
+        currency:
+          type: string
+          maxLength: 3
+        address_text:
+          type: string
+          maxLength: 300
+        time_zone:
+          type: string
+        payment_instructions:
+          type: string
+        archived_at:
+          type: string
+          format: date-time
+          nullable: true
+        unit_count:
+          type: integer
+        occupied_unit_count:
+          type: integer
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+          description: Null for a member who may not view billing.
+        rate_pending_count:
+          type: integer
+      required:
+      - address_text
+      - archived_at
+      - currency
+      - id
+      - kind
+      - name
+      - occupied_unit_count
+      - overdue_amount
+      - payment_instructions
+      - rate_pending_count
+      - time_zone
+      - unit_count
+    RecordPaymentRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        fx_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          nullable: true
+        reference:
+          type: string
+          maxLength: 200
+        unit:
+          type: string
+          format: uuid
+        billing_account:
+          type: string
+          format: uuid
+          nullable: true
+        invoice:
+          type: string
+          format: uuid
+          nullable: true
+        currency:
+          type: string
+          minLength: 1
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        paid_by_name:
+          type: string
+          maxLength: 120
+        email_receipt:
+          type: boolean
+          description: If it cannot be sent, the payment is recorded with no `receipt_emailed_at`.
+      required:
+      - amount
+      - date
+      - method
+      - unit
+    RecordRefundRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        fx_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          nullable: true
+        reference:
+          type: string
+          maxLength: 200
+        billing_account:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reason:
+          type: string
+          maxLength: 500
+      required:
+      - amount
+      - billing_account
     RecordType:
       enum:
       - portfolio
@@ -1412,6 +4556,7 @@ components:
       - invoice
       - payment
       - payment_report
+      - refund
       - expense
       - exchange_rate
       - lease
@@ -1425,6 +4570,61 @@ components:
       - bank_import
       - device
       type: string
+    Refund:
+      type: object
+      description: Money paid back to the payer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        reason:
+          type: string
+        is_deposit:
+          type: boolean
+      required:
+      - amount
+      - billing_account
+      - currency
+      - date
+      - id
+      - is_deposit
+      - method
+      - payer_name
+      - property
+      - property_name
+      - reason
+      - reference
+      - unit
+      - unit_label
     RegisterRequest:
       type: object
       properties:
@@ -1555,6 +4755,52 @@ components:
       - tenant_member
       - tenant_name
       - time_zone
+    UnitGridCell:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        floor:
+          type: integer
+          nullable: true
+        tenant_name:
+          type: string
+          nullable: true
+        owner_name:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/UnitStatus'
+        state:
+          $ref: '#/components/schemas/UnitGridState'
+        balance_due:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+      required:
+      - balance_due
+      - currency
+      - floor
+      - id
+      - label
+      - owner_name
+      - state
+      - status
+      - tenant_name
+    UnitGridState:
+      enum:
+      - paid
+      - due
+      - overdue
+      - vacant
+      - occupied
+      type: string
     UnitLabelStyle:
       enum:
       - floor_letter

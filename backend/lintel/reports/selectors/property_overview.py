@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
 from django.db import models
 from django.db.models import Case, Count, F, Max, Min, Q, QuerySet, Sum, When
@@ -76,32 +77,28 @@ def get_property_overview(membership: Membership, property: Property) -> Propert
     return overview
 
 
-def list_grid_units(property: Property) -> QuerySet[Unit]:
+def list_grid_units(property: Property) -> QuerySet[Any]:
     """Return the units from the top floor down, with the annotations that `build_grid_cell` reads."""
-    return (
-        Unit.objects.filter(property=property)
-        .annotate(
-            floor_rank=Coalesce(-F("floor"), NO_FLOOR_RANK, output_field=models.IntegerField()),
-            tenant_name=F("tenant_member__display_name"),
-            owner_name=F("owner_member__display_name"),
-            balance_due=Sum("billing_accounts__balance_due"),
-            overdue_amount=Sum("billing_accounts__overdue_amount"),
-            min_currency=Min("billing_accounts__currency"),
-            max_currency=Max("billing_accounts__currency"),
-        )
-        .order_by("floor_rank", "sort_text", "id")
+    units: QuerySet[Any] = property.units.annotate(
+        floor_rank=Coalesce(-F("floor"), NO_FLOOR_RANK),
+        tenant_name=F("tenant_member__display_name"),
+        owner_name=F("owner_member__display_name"),
+        balance_due=Sum("billing_accounts__balance_due"),
+        overdue_amount=Sum("billing_accounts__overdue_amount"),
+        min_currency=Min("billing_accounts__currency"),
+        max_currency=Max("billing_accounts__currency"),
     )
+    return units.order_by("floor_rank", "sort_text", "id")
 
 
-def build_grid_cell(membership: Membership, property: Property, unit: Unit) -> UnitGridCell:
-    row = vars(unit)
+def build_grid_cell(membership: Membership, unit: Any) -> UnitGridCell:
     is_vacant = unit.get_status() == UnitStatus.VACANT
-    if row["balance_due"] is None or not membership.has_permission(Permission.VIEW_BILLING):
+    if unit.balance_due is None or not membership.has_permission(Permission.VIEW_BILLING):
         state = UnitGridState.VACANT if is_vacant else UnitGridState.OCCUPIED
-        return UnitGridCell(unit, state, None, property.currency)
-    if row["balance_due"]:
-        state = UnitGridState.OVERDUE if row["overdue_amount"] else UnitGridState.DUE
+        return UnitGridCell(unit, state, None, unit.property.currency)
+    if unit.balance_due:
+        state = UnitGridState.OVERDUE if unit.overdue_amount else UnitGridState.DUE
     else:
         state = UnitGridState.VACANT if is_vacant else UnitGridState.PAID
-    has_one_currency = row["min_currency"] == row["max_currency"]
-    return UnitGridCell(unit, state, row["balance_due"] if has_one_currency else None, row["max_currency"])
+    has_one_currency = unit.min_currency == unit.max_currency
+    return UnitGridCell(unit, state, unit.balance_due if has_one_currency else None, unit.max_currency)

@@ -27,8 +27,6 @@ class PropertyOverviewViewSet(PortfolioViewSet[Property]):
     @action(["get"], detail=True, url_path="unit-grid")
     def list_grid_cells(self, request: MemberRequest, pk: UUID) -> Response:
         """Lists the property's units from the top floor down, each with its payment state."""
-        property = self.get_object()
-        grid_units: Any = list_grid_units(property)
-        units: Any = self.paginate_queryset(grid_units)
-        cells: Any = [build_grid_cell(request.membership, property, unit) for unit in units]
+        units: Any = self.paginate_queryset(list_grid_units(self.get_object()))
+        cells: Any = [build_grid_cell(request.membership, unit) for unit in units]
         return self.get_paginated_response(UnitGridCellSerializer(cells, many=True).data)

@@ -13,7 +13,7 @@ from lintel.properties.models import Unit
 
 
 class Command(BaseCommand):
-    help = "Move a unit's billing records back in time, as if that many days had passed, and run the billing job."
+    help = "Move a unit's billing records back by a number of days, and run the billing job."
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("unit_id", type=UUID)

@@ -16,7 +16,7 @@ from lintel.billing.services.payments import PaymentDraft, record_payments, reve
 from lintel.billing.services.schedule_changes import change_schedules
 from lintel.billing.services.schedules import ScheduleDraft, create_schedules
 from lintel.core.dates import add_months
-from lintel.portfolios.models import Membership, Portfolio
+from lintel.portfolios.models import Portfolio
 from lintel.properties.models import Unit
 from lintel_dev.seed.portfolios import SeedPortfolios
 from lintel_dev.seed.timeline import Timeline
@@ -52,7 +52,9 @@ RENTS = {
 
 
 def plan_events(portfolios: SeedPortfolios, timeline: Timeline) -> None:
-    timeline.schedule_on(timeline.start_date - timedelta(days=5), RentHistory(portfolios, timeline).start_billing)
+    timeline.schedule_on(
+        timeline.start_date - timedelta(days=5), RentHistory(portfolios, timeline).start_billing
+    )
     for day_index in range((timeline.today - timeline.start_date).days):
         day = timeline.start_date + timedelta(days=day_index)
         if day.day in JOB_DAYS:
@@ -78,8 +80,12 @@ class RentHistory:
         self.correction_month = add_months(self.overdue_month, -3)
 
     def start_billing(self) -> None:
-        units = {name: unit for name, unit in self.units.items() if unit.tenant_member and name not in LEASED_UNITS}
-        schedules = create_schedules(self.owner, [self._build_rent(name, unit) for name, unit in units.items()])
+        units = {
+            name: unit for name, unit in self.units.items() if unit.tenant_member and name not in LEASED_UNITS
+        }
+        schedules = create_schedules(
+            self.owner, [self._build_rent(name, unit) for name, unit in units.items()]
+        )
         daily_payments = defaultdict(list)
         for name, schedule in zip(units, schedules, strict=True):
             for draft in self._generate_payments(name, schedule):
@@ -108,7 +114,9 @@ class RentHistory:
 
     def _generate_payments(self, name: str, schedule: ChargeSchedule) -> Iterator[PaymentDraft]:
         rent = schedule.amount * (100 + schedule.tax_percent) / 100
-        for period in generate_periods(schedule.get_recurrence(), schedule.first_due_date, self.timeline.today):
+        for period in generate_periods(
+            schedule.get_recurrence(), schedule.first_due_date, self.timeline.today
+        ):
             for delay_days, amount, method in self._list_transfers(name, period.start_date, rent):
                 prefix = {"bank": "TRF-", "other": "Cheque "}.get(method)
                 yield PaymentDraft(
@@ -122,7 +130,10 @@ class RentHistory:
     def _list_transfers(self, name: str, due_date: date, rent: Decimal) -> list[tuple[int, Decimal, str]]:
         """Return the delay in days, the amount and the method of each payment for one month's rent."""
         is_current_period = add_months(due_date, 1) > self.timeline.today
-        if (name, due_date) in ((TWO_MONTHS_LATE_UNIT, self.previous_month), (UNDERPAID_UNIT, self.overdue_month)):
+        if (name, due_date) in (
+            (TWO_MONTHS_LATE_UNIT, self.previous_month),
+            (UNDERPAID_UNIT, self.overdue_month),
+        ):
             return [(2, PART_PAYMENT, "cash")]
         if name in (TWO_MONTHS_LATE_UNIT, UNDERPAID_UNIT, LATE_SHOP_UNIT) and due_date >= self.overdue_month:
             return []
@@ -141,10 +152,14 @@ class RentHistory:
 
     def _reduce_rent(self) -> None:
         invoice = self._get_invoice(ADJUSTED_UNIT, self.correction_month)
-        adjust_invoice(self.owner, invoice=invoice, amount=-GOODWILL_REDUCTION, reason="No hot water for four days")
+        adjust_invoice(
+            self.owner, invoice=invoice, amount=-GOODWILL_REDUCTION, reason="No hot water for four days"
+        )
 
     def _reverse_cheque(self) -> None:
-        reverse_payment(self.manager, self.units[BOUNCED_CHEQUE_UNIT].payments.get(method="other"), "Bounced cheque")
+        reverse_payment(
+            self.manager, self.units[BOUNCED_CHEQUE_UNIT].payments.get(method="other"), "Bounced cheque"
+        )
 
     def _waive_fee(self) -> None:
         waive_late_fee(self.owner, self._get_invoice(TWO_MONTHS_LATE_UNIT, self.previous_month))
@@ -152,4 +167,6 @@ class RentHistory:
     def _raise_rent(self) -> None:
         effective_date = add_months(self.timeline.today.replace(day=1), 2)
         schedules = self.units[RENT_RISE_UNIT].charge_schedules.filter(kind="rent", end_date=None)
-        change_schedules(self.owner, {item: {"amount": item.amount + 30} for item in schedules}, effective_date)
+        change_schedules(
+            self.owner, {item: {"amount": item.amount + 30} for item in schedules}, effective_date
+        )
