@@ -114,7 +114,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SignInResult'
+                $ref: '#/components/schemas/NewSession'
           description: ''
         4XX:
           description: The request was refused.
@@ -176,7 +176,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SignInResult'
+                $ref: '#/components/schemas/NewSession'
           description: ''
         4XX:
           description: The request was refused.
@@ -1856,6 +1856,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedUnitGridCellList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reference-data:
+    get:
+      operationId: getReferenceData
+      tags:
+      - reference-data
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReferenceData'
           description: ''
         4XX:
           description: The request was refused.
@@ -3762,6 +3782,30 @@ components:
       - reversal
       - refund
       type: string
+    NamedCode:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
+    NewSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - id
+      - token
+      - user
     PaginatedAlertList:
       type: object
       properties:
@@ -4570,6 +4614,20 @@ components:
       - bank_import
       - device
       type: string
+    ReferenceData:
+      type: object
+      properties:
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedCode'
+        time_zones:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedCode'
+      required:
+      - currencies
+      - time_zones
     Refund:
       type: object
       description: Money paid back to the payer.
@@ -4676,20 +4734,6 @@ components:
       required:
       - email
       - password
-    SignInResult:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        token:
-          type: string
-        user:
-          $ref: '#/components/schemas/User'
-      required:
-      - id
-      - token
-      - user
     Unit:
       type: object
       properties:

@@ -1,5 +1,5 @@
 from django.urls import path
 
-from lintel.core.views import HealthView
+from lintel.core.views import HealthView, ReferenceDataView
 
-urlpatterns = [path("health", HealthView.as_view())]
+urlpatterns = [path("health", HealthView.as_view()), path("reference-data", ReferenceDataView.as_view())]

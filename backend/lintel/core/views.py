@@ -3,12 +3,15 @@ from typing import Any, TypeVar
 from django.db.models import Model, QuerySet
 from drf_spectacular.utils import extend_schema, inline_serializer
 from rest_framework import serializers
-from rest_framework.permissions import AllowAny
+from rest_framework.permissions import AllowAny, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.routers import SimpleRouter
 from rest_framework.views import APIView
 from rest_framework.viewsets import GenericViewSet
+
+from lintel.core.formatting import get_locale
+from lintel.core.reference_data import list_currencies, list_time_zones
 
 ModelT = TypeVar("ModelT", bound=Model)
 SerializerClass = type[serializers.BaseSerializer[Any]]
@@ -58,3 +61,22 @@ class HealthView(APIView):
     )
     def get(self, request: Request) -> Response:
         return Response({"status": "ok"})
+
+
+class NamedCodeSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField()
+    name = serializers.CharField()
+
+
+class ReferenceDataSerializer(serializers.Serializer[Any]):
+    currencies = NamedCodeSerializer(many=True)
+    time_zones = NamedCodeSerializer(many=True)
+
+
+class ReferenceDataView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(operation_id="getReferenceData", responses=ReferenceDataSerializer)
+    def get(self, request: Request) -> Response:
+        locale = get_locale()
+        return Response({"currencies": list_currencies(locale), "time_zones": list_time_zones(locale)})

@@ -16,7 +16,7 @@ class UserSerializer(serializers.ModelSerializer[User]):
         fields = ["id", "email", "display_name", "language"]
 
 
-class SignInResultSerializer(serializers.Serializer[Any]):
+class NewSessionSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="user.id")
     token = serializers.CharField()
     user = UserSerializer()

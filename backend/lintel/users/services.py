@@ -12,13 +12,13 @@ from lintel.users.sessions import create_session
 
 
 @dataclass(frozen=True)
-class SignInResult:
+class NewSession:
     token: str
     user: User
 
 
 @transaction.atomic
-def register_user(*, email: str, password: str, display_name: str, device_name: str = "") -> SignInResult:
+def register_user(*, email: str, password: str, display_name: str, device_name: str = "") -> NewSession:
     user, is_created = User.objects.get_or_create(
         email=email,
         defaults={
@@ -29,11 +29,11 @@ def register_user(*, email: str, password: str, display_name: str, device_name: 
     )
     if not is_created:
         raise InvalidInputError("email", "email_taken", _("An account with this e-mail already exists."))
-    return SignInResult(create_session(user, device_name), user)
+    return NewSession(create_session(user, device_name), user)
 
 
-def sign_in_with_password(*, email: str, password: str, device_name: str = "") -> SignInResult:
+def sign_in_with_password(*, email: str, password: str, device_name: str = "") -> NewSession:
     user = authenticate(username=email, password=password)
     if user is None:
         raise InvalidInputError("password", "invalid_credentials", _("The e-mail or password is not right."))
-    return SignInResult(create_session(user, device_name), user)
+    return NewSession(create_session(user, device_name), user)

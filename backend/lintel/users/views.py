@@ -9,8 +9,8 @@ from lintel.users import services
 from lintel.users.authentication import UserRequest
 from lintel.users.models import User
 from lintel.users.serializers import (
+    NewSessionSerializer,
     RegisterSerializer,
-    SignInResultSerializer,
     SignInSerializer,
     UserSerializer,
 )
@@ -21,18 +21,18 @@ class SignInViewSet(BaseViewSet[User]):
     permission_classes = [AllowAny]
 
     @extend_schema(
-        operation_id="registerUser", request=RegisterSerializer, responses={201: SignInResultSerializer}
+        operation_id="registerUser", request=RegisterSerializer, responses={201: NewSessionSerializer}
     )
     @action(["post"], detail=False, url_path="register")
     def register_user(self, request: Request) -> Response:
         result = services.register_user(**self.validate_body(RegisterSerializer))
-        return Response(SignInResultSerializer(result).data, 201)
+        return Response(NewSessionSerializer(result).data, 201)
 
-    @extend_schema(operation_id="signIn", request=SignInSerializer, responses=SignInResultSerializer)
+    @extend_schema(operation_id="signIn", request=SignInSerializer, responses=NewSessionSerializer)
     @action(["post"], detail=False, url_path="login")
     def sign_in(self, request: Request) -> Response:
         result = services.sign_in_with_password(**self.validate_body(SignInSerializer))
-        return Response(SignInResultSerializer(result).data)
+        return Response(NewSessionSerializer(result).data)
 
 
 class CurrentUserViewSet(BaseViewSet[User]):

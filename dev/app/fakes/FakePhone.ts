@@ -1,0 +1,78 @@
+import type { Adapters } from '@/adapters'
+import type { DeviceLocale } from '@/adapters/device'
+import type { LocalFile } from '@/adapters/files'
+
+import FakeDatePicker from './FakeDatePicker'
+import { createMemoryStore } from './memoryStore'
+
+const ignoreCall = () => undefined
+
+/** The adapters for tests, with their state. Render the app again on the same instance to restart it. */
+export class FakePhone {
+  locale: DeviceLocale = {
+    languageCode: 'en',
+    regionCode: 'GB',
+    currencyCode: 'GBP',
+    decimalSeparator: '.',
+    timeZone: 'UTC',
+  }
+  initialUrl: string | null = null
+  /** What the document picker returns. */
+  pickedDocument: LocalFile | null = null
+  readonly sharedFiles: { fileName: string; content: string }[] = []
+  readonly sharedTexts: string[] = []
+  readonly copiedTexts: string[] = []
+  readonly openedUrls: string[] = []
+  readonly adapters: Adapters
+
+  private readonly fileContents = new Map<string, BlobPart>()
+  private readonly urlListeners = new Set<(url: string) => void>()
+
+  constructor(serverUrl: string) {
+    this.adapters = {
+      serverUrl,
+      DatePicker: FakeDatePicker,
+      device: {
+        getName: () => 'Test phone',
+        getLocale: () => this.locale,
+        createUuid: () => crypto.randomUUID(),
+        playSuccessHaptic: ignoreCall,
+        keepSplashScreen: ignoreCall,
+        hideSplashScreen: ignoreCall,
+      },
+      files: {
+        pickDocument: async () => this.pickedDocument,
+        createUploadPart: async ({ uri, name, mimeType }) =>
+          new File([this.fileContents.get(uri) ?? ''], name, { type: mimeType }),
+      },
+      links: {
+        getPrefixes: () => ['lintel://'],
+        getInitialUrl: async () => this.initialUrl,
+        addUrlListener: (listener) => {
+          this.urlListeners.add(listener)
+          return () => this.urlListeners.delete(listener)
+        },
+        openUrl: async (url) => this.openedUrls.push(url),
+        openSettings: async () => void this.openedUrls.push('app-settings:'),
+      },
+      secureStore: createMemoryStore(),
+      sharing: {
+        shareHtmlAsPdf: async (content, fileName) => void this.sharedFiles.push({ fileName, content }),
+        shareFile: async (bytes, fileName) =>
+          void this.sharedFiles.push({ fileName, content: new TextDecoder().decode(bytes) }),
+        shareText: async (text) => this.sharedTexts.push(text),
+        copyText: async (text) => this.copiedTexts.push(text),
+      },
+    }
+  }
+
+  addFile(name: string, mimeType: string, content: BlobPart): LocalFile {
+    const uri = `file:///${crypto.randomUUID()}/${name}`
+    this.fileContents.set(uri, content)
+    return { uri, name, mimeType }
+  }
+
+  receiveUrl(url: string): void {
+    this.urlListeners.forEach((listener) => listener(url))
+  }
+}

@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test'
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+const findChromium = () =>
+  (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+    )
+    .find(existsSync)
+
+export default defineConfig({
+  testDir: 'screens',
+  outputDir: '../var/playwright',
+  globalSetup: './support/startPreview.js',
+  tsconfig: '../tsconfig.json',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'dot',
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Dublin',
+    viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+  },
+})

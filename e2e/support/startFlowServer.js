@@ -1,0 +1,5 @@
+const { startServer } = require('./server')
+
+module.exports = async () => {
+  globalThis.stopFlowServer = await startServer('flows')
+}

@@ -1,0 +1,28 @@
+const path = require('node:path')
+
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+]
+
+/** Returns the Jest project that runs the native component tree of `platform`. */
+exports.createJestProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: path.resolve(__dirname, '../../..'),
+  resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/mobile/$1',
+    // The preset would resolve the browser builds, which cannot open a connection under Node.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+  },
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/mobile/__tests__/support/setup.ts'],
+})

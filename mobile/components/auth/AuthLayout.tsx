@@ -1,0 +1,69 @@
+import type { PropsWithChildren } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import AppText from '@/components/common/AppText'
+import Button from '@/components/common/Button'
+import Logo from '@/components/common/Logo'
+import { t } from '@/lang/i18n'
+import { useTheme } from '@/theme/ThemeContext'
+
+// Keeps the submit button, which follows the last field, above the keyboard.
+const KEYBOARD_OFFSET = 150
+
+interface AuthLayoutProps extends PropsWithChildren {
+  alternative?: { question: string; label: string; onPress: () => void }
+}
+
+const AuthLayout = ({ children, alternative }: AuthLayoutProps) => {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const { height } = useWindowDimensions()
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+      <View style={{ height: insets.top, backgroundColor: colors.appBar }} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={{ backgroundColor: colors.appBar, paddingTop: height * 0.05 }}>
+          <View style={[styles.column, styles.brand]}>
+            <Logo />
+            <AppText role="heading" variant="headline" color="onAppBar" style={styles.name}>
+              Lintel
+            </AppText>
+            <AppText color="onAppBar">{t('auth.tagline')}</AppText>
+          </View>
+        </View>
+        <View style={[styles.column, styles.form]}>{children}</View>
+        {alternative && (
+          <View style={styles.alternative}>
+            <AppText color="textSecondary">{alternative.question}</AppText>
+            <Button variant="text" label={alternative.label} onPress={alternative.onPress} />
+          </View>
+        )}
+      </KeyboardAwareScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: 460, alignSelf: 'center', padding: 24 },
+  brand: { paddingBottom: 36 },
+  name: { marginTop: 16 },
+  form: { flexGrow: 1, gap: 16 },
+  alternative: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 16,
+  },
+})
+
+export default AuthLayout

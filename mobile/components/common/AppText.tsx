@@ -1,0 +1,40 @@
+import { StyleSheet, Text, type TextProps } from 'react-native'
+
+import type { ColorName } from '@/theme/colors'
+import { useTheme } from '@/theme/ThemeContext'
+import { textStyles, type TextVariant } from '@/theme/typography'
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant
+  color?: ColorName
+  isCentered?: boolean
+  /** Gives digits one width, for amounts in a column. */
+  isTabular?: boolean
+}
+
+const AppText = ({ variant = 'body', color, isCentered, isTabular, style, ...props }: AppTextProps) => {
+  const { colors } = useTheme()
+  const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text'
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        textStyles[variant],
+        { color: colors[color ?? defaultColor] },
+        isCentered ? styles.centered : styles.leading,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  // React Native mirrors `left` in a right-to-left layout, whatever the script of the text.
+  leading: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+})
+
+export default AppText

@@ -1,0 +1,79 @@
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Icon, { type IconName } from '@/components/common/Icon'
+import Touchable from '@/components/common/Touchable'
+import { CONTROL_RADIUS, TOUCH_TARGET } from '@/theme/layout'
+import { useTheme } from '@/theme/ThemeContext'
+
+export interface ButtonProps {
+  label: string
+  onPress: () => unknown
+  variant?: 'filled' | 'outlined' | 'text'
+  icon?: IconName
+  isDestructive?: boolean
+  isCompact?: boolean
+  isLoading?: boolean
+  isDisabled?: boolean
+}
+
+const Button = ({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isDestructive,
+  isCompact,
+  isLoading,
+  isDisabled,
+}: ButtonProps) => {
+  const { colors } = useTheme()
+  const accentColor = isDestructive ? 'danger' : 'primary'
+  const contentColor = variant === 'filled' ? 'onPrimary' : accentColor
+  const variantStyles = {
+    filled: { backgroundColor: colors[accentColor] },
+    outlined: { borderWidth: 1, borderColor: colors.outline },
+    text: styles.text,
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[styles.button, isCompact && styles.compact, variantStyles[variant]]}
+    >
+      {isLoading ? (
+        <ActivityIndicator size="small" color={colors[contentColor]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={contentColor} />
+      )}
+      <AppText
+        isCentered
+        variant={isCompact || variant === 'text' ? 'strong' : 'section'}
+        color={contentColor}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: CONTROL_RADIUS,
+  },
+  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
+  text: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: 4 },
+  label: { flexShrink: 1 },
+})
+
+export default Button

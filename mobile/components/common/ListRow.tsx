@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Badge, { type BadgeProps } from '@/components/common/Badge'
+import Icon from '@/components/common/Icon'
+import Touchable from '@/components/common/Touchable'
+import type { ColorName } from '@/theme/colors'
+
+export interface ListRowProps {
+  title: string
+  subtitle?: string | null
+  /** Usually a Tile. */
+  leading?: ReactNode
+  /** A formatted amount. */
+  value?: string
+  valueColor?: ColorName
+  valueCaption?: string
+  badge?: BadgeProps
+  /** Replaces the chevron. */
+  trailing?: ReactNode
+  /** Makes the row a choice, with a check mark when true. */
+  isSelected?: boolean
+  onPress?: () => unknown
+}
+
+const ListRow = ({
+  title,
+  subtitle,
+  leading,
+  value,
+  valueColor,
+  valueCaption,
+  badge,
+  trailing,
+  isSelected,
+  onPress,
+}: ListRowProps) => {
+  const hasSummary = !!(value || badge)
+  const hasChevron = !!onPress && !hasSummary && trailing === undefined && isSelected === undefined
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {hasSummary && (
+        <View style={styles.summary}>
+          {!!value && (
+            <AppText isTabular variant="strong" color={valueColor} maxFontSizeMultiplier={1.5}>
+              {value}
+            </AppText>
+          )}
+          {!!valueCaption && (
+            <AppText isTabular variant="caption">
+              {valueCaption}
+            </AppText>
+          )}
+          {badge && <Badge {...badge} />}
+        </View>
+      )}
+      {trailing}
+      {isSelected && <Icon name="check-circle" color="primary" />}
+      {hasChevron && <Icon name="chevron-right" />}
+    </>
+  )
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>
+  }
+  const label = [title, subtitle, value, valueCaption, badge?.label].filter(Boolean).join(', ')
+  return (
+    <Touchable aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1, gap: 1 },
+  summary: { maxWidth: '48%', alignItems: 'flex-end', gap: 2 },
+})
+
+export default ListRow

@@ -1,0 +1,135 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
+import type { ReactNode } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+
+import Notice from '@/components/common/Notice'
+import QueryView, { getVisibleData, type QueryState } from '@/components/common/QueryView'
+import SectionHeader, { type SectionHeaderProps } from '@/components/common/SectionHeader'
+import Skeleton from '@/components/common/Skeleton'
+import StateView, { type StateViewProps } from '@/components/common/StateView'
+import type { PagedQuery } from '@/hooks/usePagedQuery'
+import { usePullToRefresh } from '@/hooks/usePullToRefresh'
+import { t } from '@/lang/i18n'
+import { getErrorMessage } from '@/services/apiErrors'
+import { CARD_RADIUS, CONTENT_COLUMN, FLOATING_BUTTON_CLEARANCE, SCREEN_PADDING } from '@/theme/layout'
+import { useTheme } from '@/theme/ThemeContext'
+
+type Paging = Pick<
+  PagedQuery<unknown>,
+  'hasNextPage' | 'isFetching' | 'isFetchNextPageError' | 'fetchNextPage'
+>
+
+/** A paged query, or any query whose data is the whole list. */
+export type ListQuery<Row> = QueryState<Row[]> & Partial<Paging>
+
+interface PagedListProps<Row> {
+  query: ListQuery<Row>
+  renderRow: (row: Row) => ReactNode
+  emptyState: StateViewProps
+  /** True while a search or filter is applied: an empty list then means "nothing found". */
+  isFiltered?: boolean
+  /** Search, chips and cards that scroll with the list. */
+  header?: ReactNode
+  /** Consecutive rows with one section title share a card. */
+  getSection?: (row: Row) => SectionHeaderProps
+}
+
+/** A virtualised list of rows in cards, with paging, pull to refresh and every state. */
+const PagedList = <Row extends { id: string }>({
+  query,
+  renderRow,
+  emptyState,
+  isFiltered,
+  header,
+  getSection,
+}: PagedListProps<Row>) => {
+  const { colors } = useTheme()
+  const rows = getVisibleData(query) ?? []
+
+  const renderItem = ({ item, index }: ListRenderItemInfo<Row>) => {
+    const section = getSection?.(item)
+    const isInSection = (row?: Row) => row !== undefined && getSection?.(row).title === section?.title
+    const isFirst = !isInSection(rows[index - 1])
+    const isLast = !isInSection(rows[index + 1])
+    return (
+      <View style={styles.item}>
+        {isFirst && section && <SectionHeader {...section} />}
+        <View
+          style={[
+            styles.row,
+            { backgroundColor: colors.surface, borderColor: colors.divider },
+            isFirst && styles.firstRow,
+            isLast && styles.lastRow,
+          ]}
+        >
+          {renderRow(item)}
+        </View>
+      </View>
+    )
+  }
+
+  const fetchNextPage = () => {
+    if (query.hasNextPage) {
+      void query.fetchNextPage?.({ cancelRefetch: false })
+    }
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={renderItem}
+      refreshControl={usePullToRefresh()}
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={[styles.item, header ? styles.header : styles.emptyHeader]}>{header}</View>
+      }
+      ListEmptyComponent={
+        <View style={styles.item}>
+          <QueryView query={query} skeleton={<Skeleton />}>
+            {() =>
+              isFiltered ? (
+                <StateView
+                  icon="magnify"
+                  tone="neutral"
+                  title={t('common.states.noResultsTitle')}
+                  message={t('common.states.noResults')}
+                />
+              ) : (
+                <StateView {...emptyState} />
+              )
+            }
+          </QueryView>
+        </View>
+      }
+      ListFooterComponent={
+        <View style={[styles.item, styles.footer]}>
+          {query.hasNextPage && query.isFetching && <ActivityIndicator color={colors.primary} />}
+          {query.isFetchNextPageError && (
+            <Notice
+              tone="danger"
+              message={getErrorMessage(query.error)}
+              action={{ label: t('common.retry'), onPress: fetchNextPage }}
+            />
+          )}
+        </View>
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  item: { ...CONTENT_COLUMN, gap: 12, paddingHorizontal: SCREEN_PADDING },
+  header: { paddingTop: SCREEN_PADDING, paddingBottom: 12 },
+  emptyHeader: { height: SCREEN_PADDING },
+  footer: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  lastRow: { marginBottom: 12, borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+})
+
+export default PagedList

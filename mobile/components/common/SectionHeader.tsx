@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Button, { type ButtonProps } from '@/components/common/Button'
+
+export interface SectionHeaderProps {
+  title: string
+  /** A formatted total. */
+  value?: string
+  action?: Pick<ButtonProps, 'label' | 'onPress'> | false
+}
+
+const SectionHeader = ({ title, value, action }: SectionHeaderProps) => (
+  <View style={styles.header}>
+    <AppText role="heading" variant="section" style={styles.title}>
+      {title}
+    </AppText>
+    {!!value && (
+      <AppText isTabular variant="section">
+        {value}
+      </AppText>
+    )}
+    {action && <Button variant="text" {...action} />}
+  </View>
+)
+
+const styles = StyleSheet.create({
+  // The negative margins absorb the height that the action's touch target needs.
+  header: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginTop: -4,
+    marginBottom: -12,
+    paddingHorizontal: 2,
+  },
+  title: { flex: 1 },
+})
+
+export default SectionHeader

@@ -1,0 +1,62 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Touchable from '@/components/common/Touchable'
+import { CONTROL_RADIUS, TOUCH_TARGET } from '@/theme/layout'
+import { useTheme } from '@/theme/ThemeContext'
+import { FONTS } from '@/theme/typography'
+import type { ChoiceProps } from '@/utils/options'
+
+const SegmentedControl = <Value extends string>({ options, value, onChange }: ChoiceProps<Value>) => {
+  const { colors, isDark } = useTheme()
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.neutralFill }]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.segments}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View
+                style={[
+                  styles.thumb,
+                  isSelected && { backgroundColor: isDark ? colors.inverseSurface : colors.surface },
+                ]}
+              >
+                <AppText
+                  isCentered
+                  variant="control"
+                  color={isSelected ? 'text' : 'neutral'}
+                  style={isSelected && styles.selectedLabel}
+                >
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          )
+        })}
+      </ScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: CONTROL_RADIUS, overflow: 'hidden' },
+  segments: { flexGrow: 1, paddingHorizontal: 4 },
+  segment: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingVertical: 4 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: 8 },
+  selectedLabel: { fontFamily: FONTS.semibold },
+})
+
+export default SegmentedControl

@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react'
+import type { FieldValues } from 'react-hook-form'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import type { AppBarProps } from '@/components/common/AppBar'
+import Notice from '@/components/common/Notice'
+import Screen from '@/components/common/Screen'
+import SubmitButton, { type SubmitProps } from '@/components/forms/SubmitButton'
+import { t } from '@/lang/i18n'
+import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/layout'
+
+interface FormScreenProps<Values extends FieldValues>
+  extends PropsWithChildren, SubmitProps<Values>, Pick<AppBarProps, 'title' | 'subtitle' | 'actions'> {}
+
+/** Screen shrinks to the space above the keyboard, where the system keeps the focused input in view. */
+const FormScreen = <Values extends FieldValues>({
+  title,
+  subtitle,
+  actions,
+  children,
+  ...submitProps
+}: FormScreenProps<Values>) => (
+  <Screen
+    title={title}
+    subtitle={subtitle}
+    actions={actions}
+    backIcon="close"
+    footer={<SubmitButton {...submitProps} />}
+  >
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.fields}
+    >
+      {submitProps.form.hasRestoredDraft && (
+        <Notice
+          icon="history"
+          message={t('common.form.draftRestored')}
+          action={{ label: t('common.form.discardDraft'), onPress: submitProps.form.discardDraft }}
+        />
+      )}
+      {children}
+    </ScrollView>
+  </Screen>
+)
+
+const styles = StyleSheet.create({
+  fields: { ...CONTENT_COLUMN, gap: 12, padding: SCREEN_PADDING },
+})
+
+export default FormScreen

@@ -1,0 +1,79 @@
+import { useState } from 'react'
+import type { FieldValues } from 'react-hook-form'
+
+import Button from '@/components/common/Button'
+import Tile from '@/components/common/Tile'
+import PickerInput from '@/components/forms/PickerInput'
+import RecordSheet, { type RecordSource } from '@/components/forms/RecordSheet'
+import NewMemberSheet from '@/components/properties/NewMemberSheet'
+import { useMembers } from '@/hooks/api/members'
+import { type FieldProps, useField } from '@/hooks/useField'
+import { t } from '@/lang/i18n'
+import type { ListMembersParams, Member } from '@/services/generated/api.schemas'
+import { joinDetails } from '@/utils/text'
+
+export type MemberChoice = Pick<Member, 'id' | 'display_name'>
+
+interface MemberFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  role: 'tenant' | 'unit_owner' | 'vendor'
+}
+
+export const memberSource: RecordSource<Member, ListMembersParams> = {
+  useRows: useMembers,
+  describeRow: (member) => ({
+    title: member.display_name,
+    subtitle: joinDetails(member.email, member.phone),
+    leading: <Tile icon="account-outline" tone="neutral" />,
+  }),
+  getEmptyState: () => ({
+    icon: 'account-outline',
+    title: t('properties.people.noneTitle'),
+    message: t('properties.people.none'),
+  }),
+}
+
+/** Chooses a member with `role`, or adds one by name. Its form value is a MemberChoice, or null. */
+const MemberField = <Values extends FieldValues>({ role, ...props }: MemberFieldProps<Values>) => {
+  const { value, setValue, errorMessage } = useField<Values, MemberChoice | null>(props, {
+    requiredMessage: t('common.form.requiredChoice'),
+  })
+  const [openSheet, setOpenSheet] = useState<'list' | 'new' | null>(null)
+
+  const closeSheet = () => setOpenSheet(null)
+  const selectMember = ({ id, display_name }: MemberChoice) => {
+    setValue({ id, display_name })
+    closeSheet()
+  }
+  return (
+    <>
+      <PickerInput
+        {...props}
+        text={value?.display_name}
+        errorMessage={errorMessage}
+        onOpen={() => setOpenSheet('list')}
+        onClear={() => setValue(null)}
+      />
+      {openSheet === 'list' && (
+        <RecordSheet
+          title={props.label}
+          source={memberSource}
+          params={{ role: [role] }}
+          selectedIds={value ? [value.id] : []}
+          footer={
+            <Button
+              variant="outlined"
+              icon="plus"
+              label={t('properties.people.add')}
+              onPress={() => setOpenSheet('new')}
+            />
+          }
+          onSelect={selectMember}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'new' && <NewMemberSheet role={role} onAdded={selectMember} onClose={closeSheet} />}
+    </>
+  )
+}
+
+export default MemberField

@@ -1,0 +1,16 @@
+export const auth = {
+  tagline: 'Rent, repairs and buildings in one place.',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  name: 'Your name',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You will need to sign in again on this phone.',
+  newHere: 'New here?',
+  createAccount: 'Create an account',
+  submitAccount: 'Create account',
+  haveAccount: 'Already have an account?',
+  sessionEnded: 'Your session has ended. Sign in again.',
+}

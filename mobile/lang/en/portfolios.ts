@@ -1,0 +1,28 @@
+export const portfolios = {
+  pickerTitle: 'Your portfolios',
+  switch: 'Switch portfolio',
+  new: 'New portfolio',
+  create: 'Create portfolio',
+  emptyTitle: 'Welcome to Lintel',
+  empty: 'A portfolio holds your buildings, people and books. Create one to begin.',
+  name: 'Portfolio name',
+  baseCurrency: 'Base currency',
+  baseCurrencyHint: 'Totals and reports use it. Each property can bill in its own currency.',
+  timeZone: 'Time zone',
+  typeQuestion: 'What do you run?',
+  types: { rental: 'Rental', association: 'Association', developer: 'Developer' },
+  typeDescriptions: {
+    rental: 'Homes or shops that you let to tenants',
+    association: 'Owners who share a building and its costs',
+    developer: 'Units that you sell on payment plans',
+  },
+  roles: {
+    owner: 'Owner',
+    manager: 'Manager',
+    staff: 'Staff',
+    coowner: 'Co-owner',
+    vendor: 'Vendor',
+    tenant: 'Tenant',
+    unit_owner: 'Unit owner',
+  },
+}

@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import AppText from '@/components/common/AppText'
+import Icon from '@/components/common/Icon'
+import { useMembership } from '@/context/MembershipContext'
+import { t } from '@/lang/i18n'
+import { routes } from '@/navigation/routes'
+import RouteStack from '@/navigation/RouteStack'
+import { getTabName, listTabs } from '@/navigation/tabs'
+import type { RouteName } from '@/navigation/types'
+
+const TAB_BAR_HEIGHT = 60
+
+const Tabs = createBottomTabNavigator()
+
+const getTabColor = (isFocused: boolean) => (isFocused ? 'primary' : 'textSecondary')
+
+const TabNavigator = () => {
+  const membership = useMembership()
+  const insets = useSafeAreaInsets()
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon' }}>
+      {listTabs(membership).map((tab) => (
+        <Tabs.Screen
+          key={tab.route}
+          name={getTabName(tab.route)}
+          options={({ route }) => ({
+            tabBarAccessibilityLabel: t(tab.title),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? tab.activeIcon : tab.icon} size={25} color={getTabColor(focused)} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <AppText
+                isCentered
+                variant={focused ? 'badge' : 'control'}
+                color={getTabColor(focused)}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {t(tab.title)}
+              </AppText>
+            ),
+            tabBarStyle: routes[(getFocusedRouteNameFromRoute(route) ?? tab.route) as RouteName].presentation
+              ? styles.hidden
+              : { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+          })}
+        >
+          {() => <RouteStack initialRoute={tab.route} sessionState="member" />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The label may use the tab's own padding, which five tabs need on a narrow phone.
+  label: { maxWidth: '130%', marginHorizontal: -8, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
+  hidden: { display: 'none' },
+})
+
+export default TabNavigator

@@ -1,0 +1,38 @@
+import type { IconName } from '@/components/common/Icon'
+import type { TranslationKey } from '@/lang/i18n'
+import type { PlainRouteName } from '@/navigation/types'
+import type { Membership, Permission } from '@/services/generated/api.schemas'
+
+interface MenuItem {
+  route: PlainRouteName
+  title: TranslationKey
+  description: TranslationKey
+  icon: IconName
+  permission?: Permission
+}
+
+interface MenuSection {
+  title: TranslationKey
+  items: MenuItem[]
+}
+
+const SECTIONS: MenuSection[] = [
+  {
+    title: 'navigation.sections.money',
+    items: [],
+  },
+  {
+    title: 'navigation.sections.buildings',
+    items: [],
+  },
+  {
+    title: 'navigation.sections.portfolio',
+    items: [],
+  },
+]
+
+export const listMenuSections = ({ permissions }: Membership): MenuSection[] =>
+  SECTIONS.map(({ title, items }) => ({
+    title,
+    items: items.filter(({ permission }) => !permission || permissions.includes(permission)),
+  })).filter(({ items }) => items.length > 0)

@@ -1,0 +1,12 @@
+import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
+import { type PortfolioParams, portfolioRoutes } from '@/navigation/routes/portfolios'
+import { type PropertyParams, propertyRoutes } from '@/navigation/routes/properties'
+import type { RouteTable } from '@/navigation/types'
+
+export type RouteParams = AuthParams & PortfolioParams & PropertyParams
+
+export const routes: RouteTable<RouteParams> = {
+  ...authRoutes,
+  ...portfolioRoutes,
+  ...propertyRoutes,
+}

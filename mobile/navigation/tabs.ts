@@ -1,0 +1,34 @@
+import type { IconName } from '@/components/common/Icon'
+import type { TranslationKey } from '@/lang/i18n'
+import type { PlainRouteName } from '@/navigation/types'
+import type { Membership } from '@/services/generated/api.schemas'
+import { isTeamMember } from '@/utils/roles'
+
+export interface Tab {
+  route: PlainRouteName
+  title: TranslationKey
+  icon: IconName
+  activeIcon: IconName
+  isAvailable: (membership: Membership) => boolean
+}
+
+const TABS: Tab[] = [
+  {
+    route: 'Properties',
+    title: 'navigation.properties',
+    icon: 'office-building-outline',
+    activeIcon: 'office-building',
+    isAvailable: ({ permissions }) => permissions.includes('view_properties'),
+  },
+  {
+    route: 'More',
+    title: 'navigation.more',
+    icon: 'view-grid-outline',
+    activeIcon: 'view-grid',
+    isAvailable: isTeamMember,
+  },
+]
+
+export const listTabs = (membership: Membership): Tab[] => TABS.filter((tab) => tab.isAvailable(membership))
+
+export const getTabName = (routeName: string): string => `${routeName}Tab`

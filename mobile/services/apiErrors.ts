@@ -1,0 +1,28 @@
+import { isAxiosError } from 'axios'
+
+import { t } from '@/lang/i18n'
+import type { ErrorDetail, ErrorResponse } from '@/services/generated/api.schemas'
+
+export const getErrorStatus = (error: unknown): number | undefined =>
+  isAxiosError(error) ? error.response?.status : undefined
+
+/** True when no response arrived, so the server may or may not have handled the request. */
+export const isNetworkError = (error: unknown): boolean => isAxiosError(error) && !error.response
+
+export const isAccessDenied = (error: unknown): boolean => [403, 404].includes(getErrorStatus(error) ?? 0)
+
+/** True when the same request may succeed later. */
+export const isTransientError = (error: unknown): boolean =>
+  isNetworkError(error) || (getErrorStatus(error) ?? 0) >= 500
+
+export const getErrorDetails = (error: unknown): ErrorDetail[] =>
+  (isAxiosError<ErrorResponse | undefined>(error) && error.response?.data?.errors) || []
+
+/** Returns a sentence for the user. */
+export const getErrorMessage = (error: unknown): string => {
+  if (isNetworkError(error)) {
+    return t('common.states.offline')
+  }
+  const [firstError] = getErrorDetails(error)
+  return firstError && getErrorStatus(error) !== 500 ? firstError.detail : t('common.states.error')
+}

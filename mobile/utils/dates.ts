@@ -1,0 +1,51 @@
+// A calendar date is a YYYY-MM-DD string, and an instant is an ISO 8601 string.
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { formatISO } from 'date-fns/formatISO'
+import { parseISO } from 'date-fns/parseISO'
+
+import { getFormatLocale } from '@/lang/i18n'
+
+// Constructing a format is slow on Hermes, and a list formats several values per row.
+const dateFormats = new Map<string, Intl.DateTimeFormat>()
+
+const getDateFormat = (
+  options: Intl.DateTimeFormatOptions,
+  locale = getFormatLocale(),
+): Intl.DateTimeFormat => {
+  const cacheKey = JSON.stringify([locale, options])
+  const format = dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options)
+  dateFormats.set(cacheKey, format)
+  return format
+}
+
+export const toIsoDate = (date: Date): string => formatISO(date, { representation: 'date' })
+
+export const getToday = (timeZone: string): string => {
+  const format = getDateFormat({ timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }, 'en-US')
+  const [month, day, year] = format.format(new Date()).split('/')
+  return `${year}-${month}-${day}`
+}
+
+/** Returns the days from `startDate` to `endDate`, negative when `endDate` is earlier. */
+export const countDays = (startDate: string, endDate: string): number =>
+  differenceInCalendarDays(parseISO(endDate), parseISO(startDate))
+
+export const formatDateParts = (value: string, options: Intl.DateTimeFormatOptions): string =>
+  getDateFormat(options).format(parseISO(value))
+
+export const formatDate = (value: string): string =>
+  formatDateParts(value, { day: 'numeric', month: 'short', year: 'numeric' })
+
+/** Leaves out the current year. */
+export const formatShortDate = (value: string): string =>
+  parseISO(value).getFullYear() === new Date().getFullYear()
+    ? formatDateParts(value, { day: 'numeric', month: 'short' })
+    : formatDate(value)
+
+export const formatMonthName = (value: string): string => formatDateParts(value, { month: 'long' })
+
+export const formatTime = (instant: string): string =>
+  formatDateParts(instant, { hour: '2-digit', minute: '2-digit' })
+
+export const formatDateTime = (instant: string): string =>
+  `${formatShortDate(instant)} ${formatTime(instant)}`

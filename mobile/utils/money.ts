@@ -1,0 +1,27 @@
+import Big from 'big.js'
+
+import { getDecimalPlaces } from '@/config/currencies'
+import { getNumberFormat } from '@/utils/numbers'
+
+const formatCurrency = (amount: string, currency: string, places: number): string =>
+  getNumberFormat({
+    style: 'currency',
+    currency,
+    minimumFractionDigits: places,
+    maximumFractionDigits: places,
+  }).format(Big(amount).round(places, Big.roundHalfUp).toNumber())
+
+export const formatMoney = (amount: string, currency: string): string =>
+  formatCurrency(amount, currency, getDecimalPlaces(currency))
+
+/** Leaves out a zero fraction, for headline figures: €42,150 but €42,150.50. */
+export const formatShortMoney = (amount: string, currency: string): string =>
+  Big(amount).mod(1).eq(0) ? formatCurrency(amount, currency, 0) : formatMoney(amount, currency)
+
+export const getCurrencySymbol = (currency: string): string =>
+  formatCurrency('0', currency, 0).replace('0', '').trim()
+
+export const sumAmounts = (amounts: string[]): string =>
+  amounts.reduce((total, amount) => total.plus(amount), Big(0)).toFixed()
+
+export const isPositive = (amount: string): boolean => Big(amount).gt(0)

@@ -1,0 +1,10 @@
+/** Joins the parts that are present, as in "Mill Court · 3B". */
+export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ')
+
+/** Lowers the case and removes accents, for searching. */
+export const normalizeText = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
