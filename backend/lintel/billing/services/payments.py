@@ -94,6 +94,7 @@ def reverse_payment(actor: Membership | None, payment: Payment, reason: str) -> 
     payment.update_fields(
         reversal_date=account.property.get_today(), reversal_reason=reason, receipt_media=None
     )
+    payment.allocations.all().delete()
     source = RecordReference(RecordType.PAYMENT, payment.id)
     post_to_ledger(account.portfolio, [build_posting(account, source, payment.date, totals={})])
     settle_accounts([account])

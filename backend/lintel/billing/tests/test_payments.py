@@ -124,6 +124,12 @@ def test_reversal_leaves_invoices_as_if_payment_was_never_entered(owner_client, 
     assert get_ledger_totals() == {}
 
 
+def test_reversed_payment_has_no_allocations(owner_client, unit):
+    create_invoice(unit)
+
+    assert post_reversal(owner_client, create_payment(unit)).json()["allocations"] == []
+
+
 def test_second_reversal_is_refused(owner_client, unit):
     payment = create_payment(unit)
     post_reversal(owner_client, payment)
