@@ -609,6 +609,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invitations/accept:
+    post:
+      operationId: acceptInvitation
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationTokenRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invitations/preview:
+    post:
+      operationId: previewInvitation
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/invoices:
     get:
       operationId: listInvoices
@@ -1138,6 +1194,70 @@ paths:
               schema:
                 $ref: '#/components/schemas/Member'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/members/{id}/invitation:
+    post:
+      operationId: issueInvitation
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IssueInvitationRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedInvitation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: revokeInvitation
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -3203,6 +3323,34 @@ components:
           type: string
       required:
       - status
+    InvitationPreview:
+      type: object
+      properties:
+        portfolio_name:
+          type: string
+        portfolio_type:
+          $ref: '#/components/schemas/PortfolioType'
+        inviter_name:
+          type: string
+        member_name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - inviter_name
+      - member_name
+      - portfolio_name
+      - portfolio_type
+      - role
+    InvitationTokenRequest:
+      type: object
+      properties:
+        invitation_token:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - invitation_token
     Invoice:
       type: object
       description: One charge.
@@ -3576,6 +3724,34 @@ components:
       - invoice_count
       - outstanding_amount
       - rate_pending_count
+    IssueInvitationRequest:
+      type: object
+      properties:
+        send_email:
+          type: boolean
+    IssuedInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        invitation_token:
+          type: string
+          nullable: true
+        url:
+          type: string
+          nullable: true
+        sent_to_email:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - id
+      - invitation_token
+      - sent_to_email
+      - url
     Language:
       enum:
       - en

@@ -10,7 +10,7 @@ from django.db.models import Q
 
 from lintel.core.dates import get_local_date
 from lintel.core.models import BaseModel, RecordType
-from lintel.core.search import build_search_index
+from lintel.core.search import build_search_index, normalize_text
 from lintel.portfolios.querysets import AudienceQuerySet, PortfolioQuerySet
 from lintel.portfolios.roles import RESIDENT_ROLES, Permission, Role
 from lintel.users.models import User
@@ -102,6 +102,9 @@ class Membership(PortfolioModel):
     def permitted_property_ids(self) -> frozenset[UUID]:
         """The properties that this member is limited to, when `is_property_limited` is set."""
         return frozenset(self.property_accesses.values_list("property_id", flat=True))
+
+    def build_search_text(self) -> str:
+        return normalize_text(self.display_name, self.email, self.phone)
 
     def has_permission(self, permission: str) -> bool:
         return permission in self.permissions

@@ -1,13 +1,15 @@
+from uuid import UUID
+
 from django.db import transaction
-from django.utils.translation import gettext as _
 
 from lintel.core.errors import AccessDeniedError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
-from lintel.core.search import normalize_text
+from lintel.core.stored_text import StoredText
 from lintel.portfolios import texts
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.audience import Audience
+from lintel.portfolios.grants import require_manageable
 from lintel.portfolios.models import Membership, Portfolio
 from lintel.portfolios.roles import ROLE_PRESETS, TEAM_ROLES, Permission, Role
 from lintel.users.models import User
@@ -17,15 +19,16 @@ def build_membership(
     portfolio: Portfolio, *, display_name: str, role: str, email: str = "", phone: str = ""
 ) -> Membership:
     """Build an unsaved membership with the preset permissions of `role`."""
-    return Membership(
+    member = Membership(
         portfolio=portfolio,
         display_name=display_name,
         email=email,
         phone=phone,
         role=role,
         permissions=sorted(ROLE_PRESETS[role]),
-        search_text=normalize_text(display_name, email, phone),
     )
+    member.search_text = member.build_search_text()
+    return member
 
 
 @transaction.atomic
@@ -59,19 +62,26 @@ def add_member(
 ) -> Membership:
     member = build_membership(actor.portfolio, display_name=display_name, role=role, email=email, phone=phone)
     if role in TEAM_ROLES:
-        _require_grantable(actor, member)
+        require_manageable(actor, member)
     member.created_by = actor
     member.save()
-    record_activity(
-        actor,
-        texts.MEMBER_ADDED.bind_parameters(name=display_name),
-        RecordReference(RecordType.MEMBER, member.id),
-        Audience(actor.portfolio_id, Permission.MANAGE_MEMBERS),
-    )
+    record_member_activity(actor, texts.MEMBER_ADDED.bind_parameters(name=display_name), member)
     return member
 
 
-def _require_grantable(actor: Membership, member: Membership) -> None:
-    required_permissions = {Permission.MANAGE_MEMBERS, *member.permissions}
-    if actor.is_property_limited or not required_permissions <= set(actor.permissions):
-        raise AccessDeniedError(_("You cannot give access that you do not have yourself."))
+def lock_member(member_id: UUID) -> Membership:
+    """Lock and reload the active membership with `member_id`, or raise AccessDeniedError."""
+    members = Membership.objects.filter_active().select_related("portfolio")
+    member = members.select_for_update(of=["self"], no_key=True).filter(id=member_id).first()
+    if member is None:
+        raise AccessDeniedError
+    return member
+
+
+def record_member_activity(actor: Membership, text: StoredText, member: Membership) -> None:
+    record_activity(
+        actor,
+        text,
+        RecordReference(RecordType.MEMBER, member.id),
+        Audience(member.portfolio_id, Permission.MANAGE_MEMBERS, member_ids=[member.id]),
+    )
