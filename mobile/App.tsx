@@ -10,6 +10,7 @@ import { AdaptersContext } from '@/context/AdaptersContext'
 import { SessionProvider } from '@/context/SessionContext'
 import { setLocale } from '@/lang/i18n'
 import RootNavigator from '@/navigation/RootNavigator'
+import OfflineProvider from '@/offline/OfflineProvider'
 import { setServerUrl } from '@/services/httpClient'
 import { createQueryClient } from '@/services/queryClient'
 import PaperHost from '@/theme/PaperHost'
@@ -28,9 +29,11 @@ export const createApp = (adapters: Adapters, queryClient = createQueryClient())
             <QueryClientProvider client={queryClient}>
               <ThemeProvider>
                 <SessionProvider>
-                  <PaperHost>
-                    <RootNavigator />
-                  </PaperHost>
+                  <OfflineProvider>
+                    <PaperHost>
+                      <RootNavigator />
+                    </PaperHost>
+                  </OfflineProvider>
                 </SessionProvider>
                 <ToastHost />
               </ThemeProvider>

@@ -1,15 +1,24 @@
-import { useEffect, useState } from 'react'
+import { NavigationRouteContext } from '@react-navigation/native'
+import { use, useCallback, useEffect, useState } from 'react'
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form'
 
-import { useRequestContext } from '@/hooks/useRequestContext'
+import { MembershipContext } from '@/context/MembershipContext'
+import { useOfflineState } from '@/context/OfflineContext'
+import { showErrorToast } from '@/utils/toast'
 
-export interface AppForm<Values extends FieldValues> extends UseFormReturn<Values> {
+export interface DraftControls {
+  draftKey: string | null
+  /** The id of the refused write that the form was opened to edit. */
+  editedWriteId: string | undefined
   hasRestoredDraft: boolean
+  saveDraft: () => void
   /** Removes the draft after a successful submit. */
   clearDraft: () => void
   /** Removes the draft and returns to the default values. */
   discardDraft: () => void
 }
+
+export interface AppForm<Values extends FieldValues> extends UseFormReturn<Values>, DraftControls {}
 
 interface AppFormOptions<Values> {
   /** Identifies the form and its record, such as `unit:<id>`. Null for a form that holds a secret. */
@@ -18,36 +27,66 @@ interface AppFormOptions<Values> {
   defaultValues: Values
 }
 
-const drafts = new Map<string, FieldValues>()
+/** The parameter that "Edit and retry" adds to the route of a refused write's form. */
+export interface EditedWriteParams {
+  editedWriteId?: string
+}
 
-/** A react-hook-form whose edits survive leaving the screen. */
+/** A react-hook-form whose edits and LocalFiles survive leaving the screen and restarting the app. */
 export const useAppForm = <Values extends FieldValues>({
   draftKey,
   defaultValues,
 }: AppFormOptions<Values>): AppForm<Values> => {
-  const storageKey = [...useRequestContext().keyPrefix, draftKey].join(':')
-  const [restoredDraft, setRestoredDraft] = useState(() => drafts.get(storageKey))
-  const form = useForm<Values>({
-    defaultValues: { ...defaultValues, ...restoredDraft } as DefaultValues<Values>,
+  const { storage } = useOfflineState()
+  const routeParams: EditedWriteParams | undefined = use(NavigationRouteContext)?.params
+  const [editedWrite] = useState(() => {
+    const write = storage?.queue.findWrite(routeParams?.editedWriteId)
+    return write?.rejectionReason && write.editor?.draftKey === draftKey ? write : undefined
   })
-  const { subscribe } = form
+  const initialValues = { ...defaultValues, ...editedWrite?.editor?.values }
 
+  const drafts = draftKey === null ? undefined : storage?.drafts
+  const draftId = [use(MembershipContext)?.id, editedWrite?.id ?? draftKey].join(':')
+  const [restoredDraft, setRestoredDraft] = useState(() => drafts?.getValue(draftId))
+  const form = useForm<Values>({
+    defaultValues: { ...initialValues, ...restoredDraft } as DefaultValues<Values>,
+  })
+  const { getValues, subscribe } = form
+
+  const saveDraft = useCallback(
+    () => void drafts?.saveValue(draftId, getValues()).catch(showErrorToast),
+    [drafts, draftId, getValues],
+  )
   useEffect(() => {
-    if (draftKey !== null) {
-      return subscribe({
-        formState: { values: true },
-        callback: ({ values }) => drafts.set(storageKey, values),
-      })
-    }
-  }, [subscribe, draftKey, storageKey])
+    let previousJson = JSON.stringify(getValues())
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        // The callback also runs when fields mount, which is not an edit.
+        const json = JSON.stringify(values)
+        if (json !== previousJson) {
+          previousJson = json
+          saveDraft()
+        }
+      },
+    })
+  }, [subscribe, getValues, saveDraft])
 
   const clearDraft = () => {
-    drafts.delete(storageKey)
+    drafts?.deleteValue(draftId).catch(showErrorToast)
     setRestoredDraft(undefined)
   }
   const discardDraft = () => {
-    form.reset(defaultValues)
+    form.reset(initialValues)
     clearDraft()
   }
-  return { ...form, hasRestoredDraft: restoredDraft !== undefined, clearDraft, discardDraft }
+  return {
+    ...form,
+    draftKey,
+    editedWriteId: editedWrite?.id,
+    hasRestoredDraft: restoredDraft !== undefined,
+    saveDraft,
+    clearDraft,
+    discardDraft,
+  }
 }

@@ -1,7 +1,9 @@
 import { useCallback, useEffect, useState } from 'react'
 
+import StorageErrorView from '@/components/offline/StorageErrorView'
 import { useAdapters } from '@/context/AdaptersContext'
 import { MembershipContext } from '@/context/MembershipContext'
+import { useOfflineState } from '@/context/OfflineContext'
 import { useSessionControls } from '@/context/SessionContext'
 import { useMemberships } from '@/hooks/api/portfolios'
 import { type DeepLink, parseDeepLink } from '@/navigation/deepLinks'
@@ -11,6 +13,7 @@ import SessionNavigator from '@/navigation/SessionNavigator'
 const RootNavigator = () => {
   const { links } = useAdapters()
   const { session, saveSession } = useSessionControls()
+  const { storage, retryStorage } = useOfflineState()
   const memberships = useMemberships().data
   const [pendingLink, setPendingLink] = useState<DeepLink | null>(null)
   const clearLink = useCallback(() => setPendingLink(null), [])
@@ -32,6 +35,10 @@ const RootNavigator = () => {
     }
   }, [session, membership, saveSession])
 
+  // The splash screen stays until the stored cache is read, since the cache decides the first screen.
+  if (session && !storage) {
+    return retryStorage && <StorageErrorView onRetry={retryStorage} />
+  }
   const signedInState = membership ? 'member' : 'user'
   return (
     <MembershipContext value={membership}>

@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios'
 
 import { t } from '@/lang/i18n'
+import { StorageError } from '@/offline/StorageError'
 import type { ErrorDetail, ErrorResponse } from '@/services/generated/api.schemas'
 
 export const getErrorStatus = (error: unknown): number | undefined =>
@@ -20,6 +21,9 @@ export const getErrorDetails = (error: unknown): ErrorDetail[] =>
 
 /** Returns a sentence for the user. */
 export const getErrorMessage = (error: unknown): string => {
+  if (error instanceof StorageError) {
+    return t(`offline.storageErrors.${error.operation}`)
+  }
   if (isNetworkError(error)) {
     return t('common.states.offline')
   }

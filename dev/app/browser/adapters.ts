@@ -1,6 +1,7 @@
 import { type Adapters, phoneAdapters } from '@/adapters'
 
 import BrowserDatePicker from './BrowserDatePicker'
+import { browserFileStorage } from './fileStorage'
 
 // A field's frame already shows its focus.
 const PREVIEW_CSS = 'input, textarea { outline: none }'
@@ -27,6 +28,7 @@ export const createBrowserAdapters = (): Partial<Adapters> => {
       createUploadPart: async ({ uri, name, mimeType }) =>
         new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
     },
+    fileStorage: browserFileStorage,
     secureStore: {
       getItem: async (key) => localStorage.getItem(`secure:${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),

@@ -3,7 +3,11 @@ import type { DeviceLocale } from '@/adapters/device'
 import type { LocalFile } from '@/adapters/files'
 
 import FakeDatePicker from './FakeDatePicker'
+import { FakeNetwork } from './FakeNetwork'
+import { FakeStorage } from './FakeStorage'
+import { createMemoryFileStorage } from './memoryFileStorage'
 import { createMemoryStore } from './memoryStore'
+import { nodeEncryption } from './nodeEncryption'
 
 const ignoreCall = () => undefined
 
@@ -23,6 +27,9 @@ export class FakePhone {
   readonly sharedTexts: string[] = []
   readonly copiedTexts: string[] = []
   readonly openedUrls: string[] = []
+  readonly network = new FakeNetwork()
+  readonly storage = new FakeStorage()
+  readonly storedFiles = new Map<string, string>()
   readonly adapters: Adapters
 
   private readonly fileContents = new Map<string, BlobPart>()
@@ -40,6 +47,8 @@ export class FakePhone {
         keepSplashScreen: ignoreCall,
         hideSplashScreen: ignoreCall,
       },
+      encryption: nodeEncryption,
+      fileStorage: createMemoryFileStorage(this.fileContents, this.storedFiles),
       files: {
         pickDocument: async () => this.pickedDocument,
         createUploadPart: async ({ uri, name, mimeType }) =>
@@ -55,7 +64,9 @@ export class FakePhone {
         openUrl: async (url) => this.openedUrls.push(url),
         openSettings: async () => void this.openedUrls.push('app-settings:'),
       },
+      network: this.network,
       secureStore: createMemoryStore(),
+      storage: this.storage,
       sharing: {
         shareHtmlAsPdf: async (content, fileName) => void this.sharedFiles.push({ fileName, content }),
         shareFile: async (bytes, fileName) =>
@@ -70,6 +81,10 @@ export class FakePhone {
     const uri = `file:///${crypto.randomUUID()}/${name}`
     this.fileContents.set(uri, content)
     return { uri, name, mimeType }
+  }
+
+  purgeCacheDirectory(): void {
+    this.fileContents.clear()
   }
 
   receiveUrl(url: string): void {

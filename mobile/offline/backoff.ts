@@ -1,0 +1,6 @@
+const FIRST_DELAY_MS = 1_000
+const MAX_DELAY_MS = 30_000
+
+/** Returns an exponential delay, with jitter so that phones do not all return to a restarted server at once. */
+export const getBackoffMs = (failureCount: number): number =>
+  Math.min(FIRST_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS) * (0.5 + Math.random() / 2)

@@ -1,0 +1,32 @@
+import type { FieldValues } from 'react-hook-form'
+
+import type { Adapters } from '@/adapters'
+import { DurableStore } from '@/offline/DurableStore'
+import type { QueuedWrite } from '@/offline/queuedWrite'
+import { WriteQueue } from '@/offline/WriteQueue'
+
+// A new version needs a migration in EncryptedTable.readRow, since these rows exist nowhere else.
+const QUEUE_FORMAT_VERSION = 1
+const DRAFT_FORMAT_VERSION = 1
+
+/** What the phone stores for one user. */
+export interface UserStorage {
+  userId: string
+  queue: WriteQueue
+  drafts: DurableStore<FieldValues>
+  hasUnreadableWrites: boolean
+}
+
+export const openUserStorage = async (adapters: Adapters, userId: string): Promise<UserStorage> => {
+  await adapters.fileStorage.deleteTemporaryFiles()
+  const [writes, drafts] = await Promise.all([
+    DurableStore.open<QueuedWrite>(adapters, { name: 'queue', userId, formatVersion: QUEUE_FORMAT_VERSION }),
+    DurableStore.open<FieldValues>(adapters, { name: 'drafts', userId, formatVersion: DRAFT_FORMAT_VERSION }),
+  ])
+  return {
+    userId,
+    queue: new WriteQueue(adapters, writes),
+    drafts,
+    hasUnreadableWrites: writes.hasUnreadableRows,
+  }
+}
