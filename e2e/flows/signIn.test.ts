@@ -18,7 +18,8 @@ it('leads a fresh account through a new portfolio to the add-property prompt', a
   await chooseOption('Base currency', 'Euro')
   await pressButton('Create portfolio')
 
-  await expectText('Add a property')
+  await expectText('Add your first property')
+  await expectText('Owner · EUR')
 })
 
 it('lists the portfolios after sign-in', async () => {

@@ -14,11 +14,25 @@ export interface Tab {
 
 const TABS: Tab[] = [
   {
+    route: 'Home',
+    title: 'navigation.home',
+    icon: 'home-variant-outline',
+    activeIcon: 'home-variant',
+    isAvailable: isTeamMember,
+  },
+  {
     route: 'Properties',
     title: 'navigation.properties',
     icon: 'office-building-outline',
     activeIcon: 'office-building',
     isAvailable: ({ permissions }) => permissions.includes('view_properties'),
+  },
+  {
+    route: 'Billing',
+    title: 'navigation.billing',
+    icon: 'receipt-text-outline',
+    activeIcon: 'receipt-text',
+    isAvailable: ({ permissions }) => permissions.includes('view_billing'),
   },
   {
     route: 'More',

@@ -44,6 +44,9 @@ export const formatShortDate = (value: string): string =>
 
 export const formatMonthName = (value: string): string => formatDateParts(value, { month: 'long' })
 
+export const formatMonthAndYear = (value: string): string =>
+  formatDateParts(value, { month: 'long', year: 'numeric' })
+
 export const formatTime = (instant: string): string =>
   formatDateParts(instant, { hour: '2-digit', minute: '2-digit' })
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
@@ -8,9 +9,10 @@ export interface SectionHeaderProps {
   /** A formatted total. */
   value?: string
   action?: Pick<ButtonProps, 'label' | 'onPress'> | false
+  trailing?: ReactNode
 }
 
-const SectionHeader = ({ title, value, action }: SectionHeaderProps) => (
+const SectionHeader = ({ title, value, action, trailing }: SectionHeaderProps) => (
   <View style={styles.header}>
     <AppText role="heading" variant="section" style={styles.title}>
       {title}
@@ -21,6 +23,7 @@ const SectionHeader = ({ title, value, action }: SectionHeaderProps) => (
       </AppText>
     )}
     {action && <Button variant="text" {...action} />}
+    {trailing}
   </View>
 )
 

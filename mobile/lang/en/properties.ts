@@ -20,6 +20,18 @@ export const properties = {
   currencyHint: 'It cannot change after the first invoice.',
   paymentInstructions: 'How to pay',
   paymentInstructionsHint: 'Your bank details, for invoices and the tenant’s app.',
+  filter: 'Filter by property',
+  all: 'All properties',
+  archivedNotice: 'This property is archived. It is not billed, but still takes payments.',
+  changes: { archive: 'Archive', restore: 'Restore', delete: 'Delete' },
+  changeTitles: { archive: 'Archive %{name}?', restore: 'Restore %{name}?', delete: 'Delete %{name}?' },
+  changeEffects: {
+    archive:
+      'Billing stops, and invoices that are not due yet are voided. Its records stay, and you can still record payments.',
+    restore: 'Billing starts again with the next due date. The archived time is not billed.',
+    delete:
+      'It is removed for good, with its units. This works only while it has no invoices, payments or other records.',
+  },
   unitSearchPlaceholder: 'Unit, property or person',
   noUnitsTitle: 'No units yet',
   noUnits: 'Add the flats or shops of a property first.',

@@ -2,7 +2,7 @@ import PropertyForm from '@/components/properties/PropertyForm'
 import type { RouteProps } from '@/navigation/types'
 
 const NewPropertyScreen = ({ navigation }: RouteProps<'NewProperty'>) => (
-  <PropertyForm onSaved={() => navigation.goBack()} />
+  <PropertyForm onSaved={({ id }) => navigation.replace('PropertyDetail', { id })} />
 )
 
 export default NewPropertyScreen

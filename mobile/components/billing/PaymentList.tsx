@@ -1,0 +1,23 @@
+import type { BillingListProps } from '@/components/billing/billingSegments'
+import PaymentRow from '@/components/billing/PaymentRow'
+import PagedList from '@/components/common/PagedList'
+import { usePayments } from '@/hooks/api/payments'
+import { t } from '@/lang/i18n'
+import { formatDate } from '@/utils/dates'
+
+const PaymentList = ({ header, filter }: BillingListProps) => (
+  <PagedList
+    query={usePayments(filter)}
+    header={header}
+    renderRow={(payment) => <PaymentRow payment={payment} />}
+    getSection={({ date }) => ({ title: formatDate(date) })}
+    isFiltered={!!filter.search}
+    emptyState={{
+      icon: 'cash-multiple',
+      title: t('billing.noPaymentsTitle'),
+      message: t('billing.noPayments'),
+    }}
+  />
+)
+
+export default PaymentList

@@ -1,0 +1,67 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Card from '@/components/common/Card'
+import Icon, { type IconName } from '@/components/common/Icon'
+import Touchable from '@/components/common/Touchable'
+import { useMembership } from '@/context/MembershipContext'
+import { t, type TranslationKey } from '@/lang/i18n'
+import type { PlainRouteName } from '@/navigation/types'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { Permission } from '@/services/generated/api.schemas'
+
+const MIN_ACTION_WIDTH = 64
+
+interface QuickAction {
+  route: PlainRouteName
+  label: TranslationKey
+  icon: IconName
+  permission: Permission
+}
+
+const ACTIONS: QuickAction[] = [
+  {
+    route: 'RecordPayment',
+    label: 'billing.payment.record',
+    icon: 'cash-plus',
+    permission: 'record_payments',
+  },
+]
+
+const QuickActions = () => {
+  const navigation = useAppNavigation()
+  const { permissions } = useMembership()
+  const { fontScale } = useWindowDimensions()
+  const actions = ACTIONS.filter(({ permission }) => permissions.includes(permission))
+  if (actions.length === 0) {
+    return null
+  }
+  return (
+    <View style={styles.row}>
+      {actions.map(({ route, label, icon }) => (
+        <Touchable
+          key={route}
+          aria-label={t(label)}
+          onPress={() => navigation.navigate(route)}
+          style={[styles.action, { flexBasis: MIN_ACTION_WIDTH * fontScale }]}
+        >
+          <Card style={styles.card}>
+            <Icon name={icon} color="primary" />
+            <AppText isCentered variant="control" style={styles.label}>
+              {t(label)}
+            </AppText>
+          </Card>
+        </Touchable>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+  card: { flexGrow: 1, alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 10 },
+  label: { fontSize: 12, lineHeight: 16 },
+})
+
+export default QuickActions

@@ -1,0 +1,92 @@
+import { useState } from 'react'
+
+import ConfirmDialog from '@/components/common/ConfirmDialog'
+import Notice from '@/components/common/Notice'
+import DateField from '@/components/forms/DateField'
+import FormScreen from '@/components/forms/FormScreen'
+import MemberField, { type MemberChoice } from '@/components/properties/MemberField'
+import { useBillingAccounts } from '@/hooks/api/billingAccounts'
+import { useUpdateUnit } from '@/hooks/api/units'
+import { useAppForm } from '@/hooks/useAppForm'
+import { t } from '@/lang/i18n'
+import type { BillingAccount, PayerRole, Unit } from '@/services/generated/api.schemas'
+import { getToday } from '@/utils/dates'
+import { formatMoney, isPositive } from '@/utils/money'
+
+interface PayerFormProps {
+  unit: Unit
+  role: PayerRole
+  onSaved: () => void
+}
+
+const describeTakeOver = ({ balance_due, credit_amount, currency }: BillingAccount, name: string): string =>
+  isPositive(balance_due)
+    ? t('units.takeOver', { amount: formatMoney(balance_due, currency), name })
+    : t('units.takeOverCredit', { amount: formatMoney(credit_amount, currency), name })
+
+/** Assigns, replaces or removes a unit's tenant or owner. */
+const PayerForm = ({ unit, role, onSaved }: PayerFormProps) => {
+  const updateUnit = useUpdateUnit(unit.id)
+  const form = useAppForm({
+    draftKey: `payer:${unit.id}:${role}`,
+    defaultValues: { member: null as MemberChoice | null, effective_date: getToday(unit.time_zone) },
+  })
+  const [confirmation, setConfirmation] = useState<string | null>(null)
+  const formerName = unit[`${role}_name`]
+  const unassignedAccount = useBillingAccounts({ unit: unit.id }).data?.find(
+    (account) =>
+      account.payer_role === role &&
+      !account.payer_member &&
+      [account.balance_due, account.credit_amount].some(isPositive),
+  )
+
+  const savePayer = async () => {
+    const { member, effective_date } = form.getValues()
+    await updateUnit.mutateAsync({ [`${role}_member`]: member?.id ?? null, effective_date })
+    form.clearDraft()
+    onSaved()
+  }
+
+  return (
+    <FormScreen
+      title={t(formerName ? `units.changePayer.${role}` : `units.addPayer.${role}`)}
+      subtitle={`${unit.property_name} ${unit.label}`}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={({ member }) =>
+        member && unassignedAccount
+          ? setConfirmation(describeTakeOver(unassignedAccount, member.display_name))
+          : savePayer()
+      }
+    >
+      <MemberField
+        isOptional={!!formerName}
+        control={form.control}
+        name="member"
+        role={role === 'tenant' ? 'tenant' : 'unit_owner'}
+        label={t(formerName ? `units.newPayer.${role}` : `units.payerRoles.${role}`)}
+      />
+      {formerName && (
+        <>
+          <DateField
+            control={form.control}
+            name="effective_date"
+            label={t('units.lastDay', { name: formerName })}
+          />
+          <Notice message={t(`units.changePayerEffect.${role}`, { name: formerName })} />
+        </>
+      )}
+      {confirmation && (
+        <ConfirmDialog
+          title={t('units.takeOverTitle')}
+          message={confirmation}
+          confirmLabel={t('common.save')}
+          onConfirm={savePayer}
+          onClose={() => setConfirmation(null)}
+        />
+      )}
+    </FormScreen>
+  )
+}
+
+export default PayerForm

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react'
+
+import PropertyUnits from '@/components/properties/PropertyUnits'
+import type { TranslationKey } from '@/lang/i18n'
+import type { Permission, Property } from '@/services/generated/api.schemas'
+
+export interface PropertySegment {
+  title: TranslationKey
+  permission: Permission
+  /** Renders cards into the property screen's scrolling body. */
+  Content: ComponentType<{ property: Property }>
+}
+
+export const PROPERTY_SEGMENTS: PropertySegment[] = [
+  { title: 'properties.units', permission: 'view_properties', Content: PropertyUnits },
+]

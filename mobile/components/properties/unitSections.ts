@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react'
+
+import UnitBalance from '@/components/billing/UnitBalance'
+import UnitCharges from '@/components/billing/UnitCharges'
+import UnitLedger from '@/components/billing/UnitLedger'
+import UnitPeople from '@/components/properties/UnitPeople'
+import UnitPlannedChanges from '@/components/properties/UnitPlannedChanges'
+import type { Permission, Unit } from '@/services/generated/api.schemas'
+
+interface UnitSection {
+  /** The member needs one of these. */
+  permissions: Permission[]
+  /** Renders cards into the unit screen's scrolling body. */
+  Content: ComponentType<{ unit: Unit }>
+}
+
+export const UNIT_SECTIONS: UnitSection[] = [
+  { permissions: ['view_billing', 'view_own_account'], Content: UnitBalance },
+  { permissions: ['view_properties', 'view_own_account'], Content: UnitPeople },
+  { permissions: ['view_properties'], Content: UnitPlannedChanges },
+  { permissions: ['view_billing', 'view_own_account'], Content: UnitCharges },
+  { permissions: ['view_billing', 'view_own_account'], Content: UnitLedger },
+]

@@ -1,0 +1,79 @@
+import { getUnitName } from '@/components/billing/billingLabels'
+import LateFeeFields, { toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
+import QueryScreen from '@/components/common/QueryScreen'
+import DateField from '@/components/forms/DateField'
+import FormScreen from '@/components/forms/FormScreen'
+import MoneyField from '@/components/forms/MoneyField'
+import NumberField from '@/components/forms/NumberField'
+import { useMembership } from '@/context/MembershipContext'
+import { useChangeCharge, useCharge } from '@/hooks/api/charges'
+import { useAppForm } from '@/hooks/useAppForm'
+import { t } from '@/lang/i18n'
+import type { RouteProps } from '@/navigation/types'
+import type { ChargeSchedule } from '@/services/generated/api.schemas'
+import { getToday } from '@/utils/dates'
+import { joinDetails } from '@/utils/text'
+
+interface ChangeChargeFormProps {
+  charge: ChargeSchedule
+  onSaved: () => void
+}
+
+const ChangeChargeForm = ({ charge, onSaved }: ChangeChargeFormProps) => {
+  const changeCharge = useChangeCharge(charge.id)
+  const today = getToday(useMembership().time_zone)
+  const form = useAppForm({
+    draftKey: `changeCharge:${charge.id}`,
+    defaultValues: {
+      amount: charge.amount,
+      effective_date: today,
+      tax_percent: charge.tax_percent,
+      ...toLateFeeValues(charge.late_fee_rule),
+    },
+  })
+  const { control } = form
+
+  return (
+    <FormScreen
+      title={t('charges.changeTitle')}
+      subtitle={joinDetails(charge.title, getUnitName(charge))}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={async (values) => {
+        await changeCharge.mutateAsync({ ...values, late_fee_rule: toLateFeeRule(values) })
+        onSaved()
+      }}
+    >
+      <MoneyField
+        isLarge
+        control={control}
+        name="amount"
+        label={t('billing.amount')}
+        currency={charge.currency}
+      />
+      <DateField
+        control={control}
+        name="effective_date"
+        label={t('charges.effectiveDate')}
+        hint={t('charges.changeHint')}
+      />
+      <NumberField
+        control={control}
+        name="tax_percent"
+        label={t('charges.tax')}
+        decimalPlaces={4}
+        range="nonNegative"
+        suffix="%"
+      />
+      <LateFeeFields control={control} currency={charge.currency} />
+    </FormScreen>
+  )
+}
+
+const ChangeChargeScreen = ({ navigation, route }: RouteProps<'ChangeCharge'>) => (
+  <QueryScreen title={t('charges.changeTitle')} query={useCharge(route.params.id)}>
+    {(charge) => <ChangeChargeForm charge={charge} onSaved={navigation.goBack} />}
+  </QueryScreen>
+)
+
+export default ChangeChargeScreen

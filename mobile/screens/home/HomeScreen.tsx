@@ -1,0 +1,54 @@
+import Notice from '@/components/common/Notice'
+import QueryView from '@/components/common/QueryView'
+import ScrollBody from '@/components/common/ScrollBody'
+import StateView from '@/components/common/StateView'
+import AlertGroups from '@/components/home/AlertGroups'
+import MonthCard from '@/components/home/MonthCard'
+import QuickActions from '@/components/home/QuickActions'
+import PortfolioScreen from '@/components/portfolios/PortfolioScreen'
+import { usePropertyEmptyState } from '@/components/properties/usePropertyEmptyState'
+import { useMembership } from '@/context/MembershipContext'
+import { useDashboard } from '@/hooks/api/dashboard'
+import { t } from '@/lang/i18n'
+import { joinDetails } from '@/utils/text'
+
+const HomeScreen = () => {
+  const membership = useMembership()
+  const dashboardQuery = useDashboard()
+  const emptyState = usePropertyEmptyState()
+  const propertyCount = dashboardQuery.data?.property_count
+
+  return (
+    <PortfolioScreen
+      subtitle={joinDetails(
+        t(`portfolios.roles.${membership.role}`),
+        propertyCount ? t('home.propertyCount', { count: propertyCount }) : membership.base_currency,
+      )}
+    >
+      <ScrollBody>
+        <QueryView query={dashboardQuery}>
+          {(dashboard) =>
+            dashboard.property_count === 0 && dashboard.alert_groups.length === 0 ? (
+              <StateView {...emptyState} />
+            ) : (
+              <>
+                <MonthCard dashboard={dashboard} />
+                {dashboard.rate_pending_count > 0 && (
+                  <Notice
+                    tone="warning"
+                    icon="swap-horizontal"
+                    message={t('home.ratePending', { count: dashboard.rate_pending_count })}
+                  />
+                )}
+                <QuickActions />
+                <AlertGroups groups={dashboard.alert_groups} />
+              </>
+            )
+          }
+        </QueryView>
+      </ScrollBody>
+    </PortfolioScreen>
+  )
+}
+
+export default HomeScreen
