@@ -589,6 +589,636 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/device-schedules:
+    get:
+      operationId: listDeviceSchedules
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: device
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - device-schedules
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceScheduleList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createDeviceSchedule
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - device-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateDeviceScheduleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/device-schedules/{id}:
+    get:
+      operationId: getDeviceSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-schedules
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateDeviceSchedule
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceScheduleInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceSchedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteDeviceSchedule
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-schedules
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices:
+    get:
+      operationId: listDevices
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - lift
+            - light
+            - pump
+            - sensor
+        explode: true
+        style: form
+      - in: query
+        name: online
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: sensor_type
+        schema:
+          type: string
+          nullable: true
+          enum:
+          - generic
+          - meter
+          - tank
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceRowList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: registerDevice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterDeviceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegisteredDevice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}:
+    get:
+      operationId: getDevice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateDevice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateDeviceRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteDevice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/command:
+    post:
+      operationId: sendDeviceCommand
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: age_seconds
+        schema:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          default: 0
+        description: 'For a retry: the time since the user gave the command, which
+          counts against its timeout.'
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceStateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceCommand'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/commands:
+    get:
+      operationId: listDeviceCommands
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceCommandLogList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/history:
+    get:
+      operationId: getDeviceHistory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          type: string
+          default: day
+          minLength: 1
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceHistory'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/key:
+    post:
+      operationId: replaceDeviceKey
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceKey'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/lock:
+    post:
+      operationId: lockDevice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/readings:
+    post:
+      operationId: sendDeviceReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceReportRequest'
+      security:
+      - deviceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceReportResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/{id}/unlock:
+    post:
+      operationId: unlockDevice
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/devices/summary:
+    get:
+      operationId: getDeviceSummary
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - devices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/health:
     get:
       operationId: getHealth
@@ -2958,6 +3588,20 @@ components:
       - past_invoice_count
       - payer_name
       - total_amount
+    CommandSource:
+      enum:
+      - manual
+      - schedule
+      - tank_full
+      - run_time
+      type: string
+    CommandStatus:
+      enum:
+      - pending
+      - confirmed
+      - not_confirmed
+      - cancelled
+      type: string
     CreateAdjustmentRequest:
       type: object
       properties:
@@ -3082,6 +3726,31 @@ components:
       - kind
       - start_date
       - units
+    CreateDeviceScheduleRequest:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: Monday is 1.'
+          maxItems: 7
+        time:
+          type: string
+          format: time
+          description: HH:mm in the property's time zone.
+        action:
+          $ref: '#/components/schemas/DeviceAction'
+        device:
+          type: string
+          format: uuid
+      required:
+      - action
+      - days
+      - device
+      - time
     CreatePortfolioRequest:
       type: object
       properties:
@@ -3253,6 +3922,507 @@ components:
       - property_count
       - rate_pending_count
       - total_amount
+    Device:
+      type: object
+      description: The settings that a request and a response give in the same form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/DeviceKind'
+        sensor_type:
+          allOf:
+          - $ref: '#/components/schemas/SensorType'
+          nullable: true
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        online:
+          type: boolean
+          readOnly: true
+        last_seen:
+          type: string
+          format: date-time
+          nullable: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/DeviceState'
+          nullable: true
+        switched_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_locked:
+          type: boolean
+        last_command:
+          allOf:
+          - $ref: '#/components/schemas/DeviceCommand'
+          nullable: true
+        reading:
+          allOf:
+          - $ref: '#/components/schemas/DeviceReading'
+          nullable: true
+        level_percent:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+        volume_litres:
+          type: integer
+          nullable: true
+          readOnly: true
+        capacity_litres:
+          type: integer
+          nullable: true
+        recent_levels:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+        is_low:
+          type: boolean
+          readOnly: true
+        daily_usage:
+          type: number
+          format: double
+          nullable: true
+        has_abnormal_usage:
+          type: boolean
+          readOnly: true
+        protocol:
+          $ref: '#/components/schemas/DeviceProtocol'
+        mqtt_channel:
+          oneOf:
+          - type: string
+            maxLength: 64
+            pattern: ^[-a-zA-Z0-9_]+$
+          - type: string
+            maxLength: 0
+        max_run_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
+          nullable: true
+        reading_unit:
+          type: string
+          maxLength: 16
+        empty_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        full_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        low_level_percent:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        usage_baseline:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: 0.001
+          nullable: true
+        time_zone:
+          type: string
+        mqtt_topic:
+          type: string
+        report_url:
+          type: string
+          readOnly: true
+        tank:
+          type: string
+          format: uuid
+          nullable: true
+        tank_device:
+          allOf:
+          - $ref: '#/components/schemas/DeviceRow'
+          nullable: true
+        has_pending_stop:
+          type: boolean
+      required:
+      - capacity_litres
+      - daily_usage
+      - empty_distance_cm
+      - full_distance_cm
+      - has_abnormal_usage
+      - has_pending_stop
+      - id
+      - is_locked
+      - is_low
+      - kind
+      - last_command
+      - last_seen
+      - level_percent
+      - low_level_percent
+      - max_run_minutes
+      - mqtt_channel
+      - mqtt_topic
+      - name
+      - online
+      - property
+      - property_name
+      - protocol
+      - reading
+      - reading_unit
+      - recent_levels
+      - report_url
+      - sensor_type
+      - state
+      - switched_at
+      - tank
+      - tank_device
+      - time_zone
+      - usage_baseline
+      - volume_litres
+    DeviceAction:
+      enum:
+      - 'on'
+      - 'off'
+      type: string
+    DeviceCommand:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        'on':
+          type: boolean
+        level:
+          type: integer
+          nullable: true
+        status:
+          $ref: '#/components/schemas/CommandStatus'
+      required:
+      - id
+      - level
+      - 'on'
+      - status
+    DeviceCommandLog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        'on':
+          type: boolean
+        level:
+          type: integer
+          nullable: true
+        status:
+          $ref: '#/components/schemas/CommandStatus'
+        source:
+          $ref: '#/components/schemas/CommandSource'
+        member_name:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - level
+      - member_name
+      - 'on'
+      - source
+      - status
+    DeviceHistory:
+      type: object
+      properties:
+        start_at:
+          type: string
+          format: date-time
+        end_at:
+          type: string
+          format: date-time
+        interval_seconds:
+          type: integer
+          readOnly: true
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceHistoryPoint'
+      required:
+      - end_at
+      - interval_seconds
+      - points
+      - start_at
+    DeviceHistoryPoint:
+      type: object
+      properties:
+        start_at:
+          type: string
+          format: date-time
+        value:
+          type: number
+          format: double
+      required:
+      - start_at
+      - value
+    DeviceKey:
+      type: object
+      properties:
+        device_key:
+          type: string
+          nullable: true
+          description: Null when the request is a replay.
+      required:
+      - device_key
+    DeviceKind:
+      enum:
+      - pump
+      - light
+      - lift
+      - sensor
+      type: string
+    DeviceProtocol:
+      enum:
+      - http
+      - tasmota
+      - esphome
+      type: string
+    DeviceReading:
+      type: object
+      properties:
+        value:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        unit:
+          type: string
+          maxLength: 16
+      required:
+      - unit
+      - value
+    DeviceReadingRequest:
+      type: object
+      properties:
+        value:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        unit:
+          type: string
+          maxLength: 16
+      required:
+      - value
+    DeviceReportRequest:
+      type: object
+      properties:
+        state:
+          allOf:
+          - $ref: '#/components/schemas/DeviceStateRequest'
+          nullable: true
+        reading:
+          allOf:
+          - $ref: '#/components/schemas/DeviceReadingRequest'
+          nullable: true
+        command:
+          type: string
+          format: uuid
+          nullable: true
+          description: The last command that it ran.
+        measured_at:
+          type: string
+          format: date-time
+    DeviceReportResult:
+      type: object
+      properties:
+        pending_commands:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingCommand'
+      required:
+      - pending_commands
+    DeviceRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/DeviceKind'
+        sensor_type:
+          allOf:
+          - $ref: '#/components/schemas/SensorType'
+          nullable: true
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        online:
+          type: boolean
+          readOnly: true
+        last_seen:
+          type: string
+          format: date-time
+          nullable: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/DeviceState'
+          nullable: true
+        switched_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_locked:
+          type: boolean
+        last_command:
+          allOf:
+          - $ref: '#/components/schemas/DeviceCommand'
+          nullable: true
+        reading:
+          allOf:
+          - $ref: '#/components/schemas/DeviceReading'
+          nullable: true
+        level_percent:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+        volume_litres:
+          type: integer
+          nullable: true
+          readOnly: true
+        capacity_litres:
+          type: integer
+          nullable: true
+        recent_levels:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+        is_low:
+          type: boolean
+          readOnly: true
+        daily_usage:
+          type: number
+          format: double
+          nullable: true
+        has_abnormal_usage:
+          type: boolean
+          readOnly: true
+      required:
+      - capacity_litres
+      - daily_usage
+      - has_abnormal_usage
+      - id
+      - is_locked
+      - is_low
+      - kind
+      - last_command
+      - last_seen
+      - level_percent
+      - name
+      - online
+      - property
+      - property_name
+      - reading
+      - recent_levels
+      - sensor_type
+      - state
+      - switched_at
+      - volume_litres
+    DeviceSchedule:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: Monday is 1.'
+          maxItems: 7
+        time:
+          type: string
+          format: time
+          description: HH:mm in the property's time zone.
+        action:
+          $ref: '#/components/schemas/DeviceAction'
+        id:
+          type: string
+          format: uuid
+        device:
+          type: string
+          format: uuid
+        device_name:
+          type: string
+        is_paused:
+          type: boolean
+        time_zone:
+          type: string
+        next_run_at:
+          type: string
+          format: date-time
+      required:
+      - action
+      - days
+      - device
+      - device_name
+      - id
+      - is_paused
+      - next_run_at
+      - time
+      - time_zone
+    DeviceState:
+      type: object
+      properties:
+        'on':
+          type: boolean
+        level:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+      required:
+      - level
+      - 'on'
+    DeviceStateRequest:
+      type: object
+      properties:
+        'on':
+          type: boolean
+        level:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+      required:
+      - 'on'
+    DeviceSummary:
+      type: object
+      properties:
+        device_count:
+          type: integer
+        online_count:
+          type: integer
+        is_mqtt_available:
+          type: boolean
+          readOnly: true
+      required:
+      - device_count
+      - is_mqtt_available
+      - online_count
     EmailBillingDocument:
       type: object
       properties:
@@ -4021,6 +5191,45 @@ components:
       required:
       - next
       - results
+    PaginatedDeviceCommandLogList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceCommandLog'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedDeviceRowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceRow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedDeviceScheduleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceSchedule'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedInvoiceList:
       type: object
       properties:
@@ -4151,6 +5360,23 @@ components:
       required:
       - next
       - results
+    PatchedDeviceScheduleInputRequest:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: Monday is 1.'
+          maxItems: 7
+        time:
+          type: string
+          format: time
+          description: HH:mm in the property's time zone.
+        action:
+          $ref: '#/components/schemas/DeviceAction'
     PatchedPropertyInputRequest:
       type: object
       properties:
@@ -4172,6 +5398,63 @@ components:
         payment_instructions:
           type: string
           maxLength: 2000
+    PatchedUpdateDeviceRequest:
+      type: object
+      description: The settings that a request and a response give in the same form.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        protocol:
+          $ref: '#/components/schemas/DeviceProtocol'
+        mqtt_channel:
+          oneOf:
+          - type: string
+            maxLength: 64
+            pattern: ^[-a-zA-Z0-9_]+$
+          - type: string
+            maxLength: 0
+        max_run_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
+          nullable: true
+        reading_unit:
+          type: string
+          maxLength: 16
+        empty_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        full_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        capacity_litres:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+          nullable: true
+        low_level_percent:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        usage_baseline:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: 0.001
+          nullable: true
+        tank:
+          type: string
+          format: uuid
+          nullable: true
     PatchedUpdateUnitRequest:
       type: object
       properties:
@@ -4457,6 +5740,28 @@ components:
       - credit_amount
       - currency
       - is_duplicate
+    PendingCommand:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        'on':
+          type: boolean
+        level:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - id
+      - level
+      - 'on'
     Permission:
       enum:
       - view_properties
@@ -4859,6 +6164,76 @@ components:
       - reference
       - unit
       - unit_label
+    RegisterDeviceRequest:
+      type: object
+      description: The settings that a request and a response give in the same form.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        protocol:
+          $ref: '#/components/schemas/DeviceProtocol'
+        mqtt_channel:
+          oneOf:
+          - type: string
+            maxLength: 64
+            pattern: ^[-a-zA-Z0-9_]+$
+          - type: string
+            maxLength: 0
+        max_run_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
+          nullable: true
+        reading_unit:
+          type: string
+          maxLength: 16
+        empty_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        full_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        capacity_litres:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+          nullable: true
+        low_level_percent:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        usage_baseline:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: 0.001
+          nullable: true
+        tank:
+          type: string
+          format: uuid
+          nullable: true
+        property:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DeviceKind'
+        sensor_type:
+          allOf:
+          - $ref: '#/components/schemas/SensorType'
+          nullable: true
+      required:
+      - kind
+      - name
+      - property
     RegisterRequest:
       type: object
       properties:
@@ -4882,6 +6257,176 @@ components:
       - display_name
       - email
       - password
+    RegisteredDevice:
+      type: object
+      description: The settings that a request and a response give in the same form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/DeviceKind'
+        sensor_type:
+          allOf:
+          - $ref: '#/components/schemas/SensorType'
+          nullable: true
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        online:
+          type: boolean
+          readOnly: true
+        last_seen:
+          type: string
+          format: date-time
+          nullable: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/DeviceState'
+          nullable: true
+        switched_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_locked:
+          type: boolean
+        last_command:
+          allOf:
+          - $ref: '#/components/schemas/DeviceCommand'
+          nullable: true
+        reading:
+          allOf:
+          - $ref: '#/components/schemas/DeviceReading'
+          nullable: true
+        level_percent:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+        volume_litres:
+          type: integer
+          nullable: true
+          readOnly: true
+        capacity_litres:
+          type: integer
+          nullable: true
+        recent_levels:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+        is_low:
+          type: boolean
+          readOnly: true
+        daily_usage:
+          type: number
+          format: double
+          nullable: true
+        has_abnormal_usage:
+          type: boolean
+          readOnly: true
+        protocol:
+          $ref: '#/components/schemas/DeviceProtocol'
+        mqtt_channel:
+          oneOf:
+          - type: string
+            maxLength: 64
+            pattern: ^[-a-zA-Z0-9_]+$
+          - type: string
+            maxLength: 0
+        max_run_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
+          nullable: true
+        reading_unit:
+          type: string
+          maxLength: 16
+        empty_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        full_distance_cm:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.1
+          nullable: true
+        low_level_percent:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        usage_baseline:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: 0.001
+          nullable: true
+        time_zone:
+          type: string
+        mqtt_topic:
+          type: string
+        report_url:
+          type: string
+          readOnly: true
+        tank:
+          type: string
+          format: uuid
+          nullable: true
+        tank_device:
+          allOf:
+          - $ref: '#/components/schemas/DeviceRow'
+          nullable: true
+        has_pending_stop:
+          type: boolean
+        device_key:
+          type: string
+          nullable: true
+          description: Null when the request is a replay.
+      required:
+      - capacity_litres
+      - daily_usage
+      - device_key
+      - empty_distance_cm
+      - full_distance_cm
+      - has_abnormal_usage
+      - has_pending_stop
+      - id
+      - is_locked
+      - is_low
+      - kind
+      - last_command
+      - last_seen
+      - level_percent
+      - low_level_percent
+      - max_run_minutes
+      - mqtt_channel
+      - mqtt_topic
+      - name
+      - online
+      - property
+      - property_name
+      - protocol
+      - reading
+      - reading_unit
+      - recent_levels
+      - report_url
+      - sensor_type
+      - state
+      - switched_at
+      - tank
+      - tank_device
+      - time_zone
+      - usage_baseline
+      - volume_litres
     Role:
       enum:
       - owner
@@ -4891,6 +6436,12 @@ components:
       - vendor
       - tenant
       - unit_owner
+      type: string
+    SensorType:
+      enum:
+      - tank
+      - meter
+      - generic
       type: string
     SignInRequest:
       type: object
@@ -5073,6 +6624,11 @@ components:
       - id
       - language
   securitySchemes:
+    deviceKey:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: '`Device <key>`.'
     sessionToken:
       type: apiKey
       in: header

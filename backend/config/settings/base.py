@@ -114,6 +114,9 @@ if env.str("EMAIL_URL", ""):
 EMAIL_TIMEOUT = 15
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", "Lintel <lintel@localhost>")
 
+# An empty MQTT_URL marks Tasmota and ESPHome devices as unavailable.
+MQTT_URL = env.str("MQTT_URL", "")
+
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,

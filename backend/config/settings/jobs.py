@@ -10,6 +10,8 @@ JOB_INTERVAL_SECONDS = {
     "lintel.billing.tasks.generate_due_invoices": 3600,
     "lintel.billing.tasks.review_due_dates": 300,
     "lintel.billing.tasks.store_missing_receipts": 3600,
+    "lintel.devices.tasks.review_due_devices": 10,
+    "lintel.devices.tasks.delete_expired_samples": 3600,
 }
 
 CELERY_BEAT_SCHEDULE: dict[str, Any] = {

@@ -1,0 +1,67 @@
+from lintel.alerts.models import Alert, AlertSeverity, AlertType
+from lintel.alerts.services import build_alert, sync_alerts
+from lintel.core.stored_text import StoredText
+from lintel.devices import texts
+from lintel.devices.choices import DeviceKind
+from lintel.devices.models import Device
+from lintel.devices.services.common import publish_device_change
+from lintel.notifications.models import NotificationType
+from lintel.notifications.services import notify_members
+from lintel.portfolios.selectors import list_audience_members
+
+ALERT_TITLES = {
+    AlertType.DEVICE_OFFLINE: texts.OFFLINE_TITLE,
+    AlertType.LOW_TANK: texts.LOW_TANK_TITLE,
+    AlertType.ABNORMAL_USAGE: texts.ABNORMAL_USAGE_TITLE,
+}
+
+
+def review_alerts(device: Device) -> None:
+    """Open or resolve the alerts of the locked `device` if a cause has begun or ended."""
+    if _list_alert_types(device) != device.alert_types:
+        sync_device_alerts(device)
+        publish_device_change(device)
+
+
+def sync_device_alerts(device: Device) -> None:
+    alert_types = _list_alert_types(device)
+    device.update_fields(alert_types=alert_types)
+    for alert in sync_alerts(ALERT_TITLES, [device.id], [_build_alert(device, type) for type in alert_types]):
+        notify_device_audience(device, alert.title)
+
+
+def resolve_device_alerts(device: Device) -> None:
+    sync_alerts(ALERT_TITLES, [device.id], [])
+
+
+def notify_device_audience(device: Device, title: StoredText) -> None:
+    members = list_audience_members(device.get_audience())
+    notify_members(members, NotificationType.DEVICES, title, _build_detail(device), device.get_reference())
+
+
+def _list_alert_types(device: Device) -> list[AlertType]:
+    causes = {
+        # A device that has never reported is still being installed.
+        AlertType.DEVICE_OFFLINE: device.last_seen is not None and not device.is_online(),
+        AlertType.LOW_TANK: device.is_tank_low(),
+        AlertType.ABNORMAL_USAGE: device.has_abnormal_usage(),
+    }
+    if not any(causes.values()) or device.property.archived_at:
+        return []
+    return [type for type, is_present in causes.items() if is_present]
+
+
+def _build_alert(device: Device, type: AlertType) -> Alert:
+    is_critical = type == AlertType.LOW_TANK or device.kind in (DeviceKind.PUMP, DeviceKind.LIFT)
+    return build_alert(
+        type,
+        AlertSeverity.CRITICAL if is_critical else AlertSeverity.WARN,
+        device.get_reference(),
+        device.get_audience(),
+        title=ALERT_TITLES[type].bind_parameters(device=device.name),
+        detail=_build_detail(device),
+    )
+
+
+def _build_detail(device: Device) -> StoredText:
+    return texts.PROPERTY_DETAIL.bind_parameters(property=device.property.name)
