@@ -2613,6 +2613,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/quotes/{id}/approve:
+    post:
+      operationId: approveQuote
+      description: Assigns the order to the quote's vendor and declines the other
+        quotes.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApproveQuoteRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/quotes/{id}/decline:
+    post:
+      operationId: declineQuote
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeclineQuoteRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/reference-data:
     get:
       operationId: getReferenceData
@@ -3007,6 +3083,617 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders:
+    get:
+      operationId: listWorkOrders
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_late
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - approved
+            - closed
+            - done
+            - in_progress
+            - quoting
+            - rejected
+            - submitted
+        explode: true
+        style: form
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vendor_member
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - work-orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkOrderList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: submitWorkOrder
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmitWorkOrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}:
+    get:
+      operationId: getWorkOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: changeWorkOrderSla
+      description: A new urgency without `sla_hours` takes that urgency's default
+        SLA.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedChangeSlaRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/assign:
+    post:
+      operationId: assignVendor
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignVendorRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/cancel:
+    post:
+      operationId: cancelWorkOrder
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/close:
+    post:
+      operationId: closeWorkOrder
+      description: Records the final cost and posts it to the ledger.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CloseWorkOrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/comments:
+    post:
+      operationId: addWorkOrderComment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderCommentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/complete:
+    post:
+      operationId: completeWork
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteWorkRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/quote-requests:
+    post:
+      operationId: requestQuotes
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestQuotesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/quotes:
+    post:
+      operationId: submitQuote
+      description: Enters the vendor's quote, or revises it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmitQuoteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/reject:
+    post:
+      operationId: rejectWorkOrder
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/reopen:
+    post:
+      operationId: reopenWorkOrder
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/start:
+    post:
+      operationId: startWork
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/{id}/unassign:
+    post:
+      operationId: unassignVendor
+      description: Returns no order, because a vendor who hands a job back can no
+        longer see it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/work-orders/counts:
+    get:
+      operationId: countWorkOrders
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - work-orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AddMemberRequest:
@@ -3213,6 +3900,22 @@ components:
       - outstanding_amount
       - status
       - title
+    ApproveQuoteRequest:
+      type: object
+      properties:
+        expected_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          description: The approval is refused if the quote has another amount.
+    AssignVendorRequest:
+      type: object
+      properties:
+        vendor_member:
+          type: string
+          format: uuid
+      required:
+      - vendor_member
     BillingAccount:
       type: object
       description: The money of one payer on one unit.
@@ -3588,6 +4291,19 @@ components:
       - past_invoice_count
       - payer_name
       - total_amount
+    CloseWorkOrderRequest:
+      type: object
+      properties:
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          description: The total, including any cost of an earlier closing.
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - cost
     CommandSource:
       enum:
       - manual
@@ -3602,6 +4318,23 @@ components:
       - not_confirmed
       - cancelled
       type: string
+    CommentAudience:
+      enum:
+      - team
+      - vendors
+      - shared
+      type: string
+    CompleteWorkRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          maxLength: 1000
+        photos:
+          type: array
+          items:
+            type: string
+            format: uuid
     CreateAdjustmentRequest:
       type: object
       properties:
@@ -3922,6 +4655,12 @@ components:
       - property_count
       - rate_pending_count
       - total_amount
+    DeclineQuoteRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 1000
     Device:
       type: object
       description: The settings that a request and a response give in the same form.
@@ -5360,6 +6099,28 @@ components:
       required:
       - next
       - results
+    PaginatedWorkOrderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrder'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PatchedChangeSlaRequest:
+      type: object
+      properties:
+        urgency:
+          $ref: '#/components/schemas/WorkOrderUrgency'
+        sla_hours:
+          type: integer
+          maximum: 8760
+          minimum: 1
     PatchedDeviceScheduleInputRequest:
       type: object
       properties:
@@ -5996,6 +6757,41 @@ components:
       - rate_pending_count
       - time_zone
       - unit_count
+    Quote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        vendor_member:
+          type: string
+          format: uuid
+        vendor_name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/QuoteStatus'
+      required:
+      - amount
+      - id
+      - note
+      - status
+      - vendor_member
+      - vendor_name
+    QuoteStatus:
+      enum:
+      - requested
+      - pending
+      - approved
+      - declined
+      type: string
     RecordPaymentRequest:
       type: object
       properties:
@@ -6427,6 +7223,17 @@ components:
       - time_zone
       - usage_baseline
       - volume_litres
+    RequestQuotesRequest:
+      type: object
+      properties:
+        vendor_members:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - vendor_members
     Role:
       enum:
       - owner
@@ -6461,6 +7268,94 @@ components:
       required:
       - email
       - password
+    SubmitQuoteRequest:
+      type: object
+      properties:
+        vendor_member:
+          type: string
+          format: uuid
+          description: Required unless the vendor sends the quote.
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - amount
+    SubmitWorkOrderRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        property:
+          type: string
+          format: uuid
+          nullable: true
+          description: For a common area.
+        title:
+          type: string
+          description: Defaults to the first sentence of the description.
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/WorkOrderCategory'
+        urgency:
+          $ref: '#/components/schemas/WorkOrderUrgency'
+        description:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        access_notes:
+          type: string
+          maxLength: 1000
+        photos:
+          type: array
+          items:
+            type: string
+            format: uuid
+        is_shared_with_resident:
+          type: boolean
+          description: False hides an order that the team enters from the unit's resident.
+      required:
+      - category
+      - description
+    TimelineEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          $ref: '#/components/schemas/WorkOrderAction'
+        title:
+          type: string
+          readOnly: true
+        note:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        audience:
+          $ref: '#/components/schemas/CommentAudience'
+        actor_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - action
+      - actor_name
+      - amount
+      - audience
+      - created_at
+      - id
+      - note
+      - title
     Unit:
       type: object
       properties:
@@ -6623,6 +7518,317 @@ components:
       - email
       - id
       - language
+    WorkOrder:
+      type: object
+      description: A work order. Fields that the member may not see are null.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/WorkOrderCategory'
+        urgency:
+          $ref: '#/components/schemas/WorkOrderUrgency'
+        status:
+          $ref: '#/components/schemas/WorkOrderStatus'
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        vendor_name:
+          type: string
+          nullable: true
+        cost:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        sla_due_at:
+          type: string
+          format: date-time
+        is_late:
+          type: boolean
+          readOnly: true
+        is_stalled:
+          type: boolean
+          readOnly: true
+      required:
+      - category
+      - cost
+      - created_at
+      - currency
+      - id
+      - is_late
+      - is_stalled
+      - property
+      - property_name
+      - sla_due_at
+      - status
+      - title
+      - unit
+      - unit_label
+      - urgency
+      - vendor_name
+    WorkOrderAction:
+      enum:
+      - submit
+      - request_quotes
+      - submit_quote
+      - approve_quote
+      - decline_quote
+      - assign
+      - unassign
+      - start
+      - complete
+      - close
+      - reject
+      - cancel
+      - reopen
+      - change_sla
+      - comment
+      type: string
+    WorkOrderCategory:
+      enum:
+      - plumbing
+      - electrical
+      - heating
+      - appliance
+      - doors_windows
+      - structural
+      - lift
+      - pests
+      - cleaning
+      - grounds
+      - other
+      type: string
+    WorkOrderCommentRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        audience:
+          $ref: '#/components/schemas/CommentAudience'
+      required:
+      - text
+    WorkOrderCounts:
+      type: object
+      properties:
+        active_count:
+          type: integer
+          description: Orders that are neither closed nor rejected.
+        late_count:
+          type: integer
+        submitted_count:
+          type: integer
+        quoting_count:
+          type: integer
+        approved_count:
+          type: integer
+        in_progress_count:
+          type: integer
+        done_count:
+          type: integer
+      required:
+      - active_count
+      - approved_count
+      - done_count
+      - in_progress_count
+      - late_count
+      - quoting_count
+      - submitted_count
+    WorkOrderDetail:
+      type: object
+      description: A work order. Fields that the member may not see are null.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/WorkOrderCategory'
+        urgency:
+          $ref: '#/components/schemas/WorkOrderUrgency'
+        status:
+          $ref: '#/components/schemas/WorkOrderStatus'
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        vendor_name:
+          type: string
+          nullable: true
+        cost:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        sla_due_at:
+          type: string
+          format: date-time
+        is_late:
+          type: boolean
+          readOnly: true
+        is_stalled:
+          type: boolean
+          readOnly: true
+        description:
+          type: string
+        access_notes:
+          type: string
+          nullable: true
+        address_text:
+          type: string
+          nullable: true
+        resident_name:
+          type: string
+          nullable: true
+        resident_phone:
+          type: string
+          nullable: true
+        vendor_member:
+          type: string
+          format: uuid
+          nullable: true
+        vendor_phone:
+          type: string
+          nullable: true
+        sla_hours:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        completed_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_completed_late:
+          type: boolean
+          readOnly: true
+        photos:
+          type: array
+          items:
+            type: string
+            format: uuid
+        completion_photos:
+          type: array
+          items:
+            type: string
+            format: uuid
+        quotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quote'
+          readOnly: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+          readOnly: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderAction'
+          readOnly: true
+        comment_audiences:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommentAudience'
+          readOnly: true
+      required:
+      - access_notes
+      - address_text
+      - allowed_actions
+      - category
+      - comment_audiences
+      - completed_at
+      - completion_photos
+      - cost
+      - created_at
+      - currency
+      - description
+      - id
+      - is_completed_late
+      - is_late
+      - is_stalled
+      - photos
+      - property
+      - property_name
+      - quotes
+      - resident_name
+      - resident_phone
+      - sla_due_at
+      - sla_hours
+      - status
+      - timeline
+      - title
+      - unit
+      - unit_label
+      - urgency
+      - vendor_member
+      - vendor_name
+      - vendor_phone
+    WorkOrderReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+    WorkOrderStatus:
+      enum:
+      - submitted
+      - quoting
+      - approved
+      - in_progress
+      - done
+      - closed
+      - rejected
+      type: string
+    WorkOrderUrgency:
+      enum:
+      - low
+      - normal
+      - high
+      - emergency
+      type: string
   securitySchemes:
     deviceKey:
       type: apiKey

@@ -10,6 +10,7 @@ JOB_INTERVAL_SECONDS = {
     "lintel.billing.tasks.generate_due_invoices": 3600,
     "lintel.billing.tasks.review_due_dates": 300,
     "lintel.billing.tasks.store_missing_receipts": 3600,
+    "lintel.maintenance.tasks.review_work_orders": 60,
     "lintel.devices.tasks.review_due_devices": 10,
     "lintel.devices.tasks.delete_expired_samples": 3600,
 }

@@ -1,4 +1,4 @@
-"""Changes to a property or unit that also affect its billing."""
+"""Changes to a property or unit that also affect its billing and work orders."""
 
 from datetime import date
 from typing import Any
@@ -8,6 +8,7 @@ from django.db import transaction
 from lintel.billing.services.accounts import reindex_accounts
 from lintel.billing.services.payers import UNIT_PAYER_FIELDS, replace_payer
 from lintel.billing.services.properties import change_billing_currency, resume_billing, suspend_billing
+from lintel.maintenance.services.references import reindex_work_orders, require_no_quotes
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
 from lintel.properties.services.properties import set_property_archived, update_property
@@ -18,10 +19,12 @@ from lintel.properties.services.units import update_unit
 def edit_property(actor: Membership, property: Property, **changes: Any) -> None:
     previous_name = property.name
     if changes.get("currency", property.currency) != property.currency:
+        require_no_quotes(property)
         change_billing_currency(property, changes["currency"])
     update_property(actor, property, **changes)
     if property.name != previous_name:
         reindex_accounts(property.billing_accounts.all())
+        reindex_work_orders(property.work_orders.all())
 
 
 @transaction.atomic
@@ -46,5 +49,6 @@ def edit_unit(actor: Membership, unit: Unit, *, effective_date: date | None = No
         update_unit(actor, unit, **changes)
     if "label" in changes:
         reindex_accounts(unit.billing_accounts.all())
+        reindex_work_orders(unit.work_orders.all())
     for role, member in payers.items():
         replace_payer(actor, unit, role, member, effective_date)

@@ -1,0 +1,28 @@
+"""Keeps orders consistent with the properties, units and members that they refer to."""
+
+from django.db.models import prefetch_related_objects
+from django.utils.translation import gettext as _
+
+from lintel.core.bulk import update_instances
+from lintel.core.errors import InvalidInputError
+from lintel.maintenance.models import Quote, WorkOrderQuerySet
+from lintel.maintenance.services.alerts import sync_work_order_alerts
+from lintel.maintenance.services.locks import lock_work_orders
+from lintel.properties.models import Property
+
+
+def reindex_work_orders(orders: WorkOrderQuerySet) -> None:
+    """Rebuild the search column and the alerts of `orders` after a name or label in them has changed."""
+    locked_orders = lock_work_orders(orders)
+    prefetch_related_objects(locked_orders, "resident_member", "vendor_member")
+    for order in locked_orders:
+        order.search_text = order.build_search_text()
+    update_instances(locked_orders, ["search_text"])
+    sync_work_order_alerts(locked_orders)
+
+
+def require_no_quotes(property: Property) -> None:
+    """Refuse a change of currency that would change what the quotes of `property` are worth."""
+    if Quote.objects.filter(work_order__property=property, amount__isnull=False).exists():
+        message = _("The currency cannot change once the property has repair quotes.")
+        raise InvalidInputError("currency", "currency_locked", message)
