@@ -74,6 +74,7 @@ class Device(PortfolioModel):
     reading_value = models.FloatField(null=True)
     reading_unit = models.CharField(max_length=16, blank=True)
     reading_measured_at = models.DateTimeField(null=True)
+    first_reading_at = models.DateTimeField(null=True)
     # A tank's last distance in each of its latest hours, so that a list row needs no history query.
     recent_distances = ArrayField(models.FloatField(), default=list)
     empty_distance_cm = models.FloatField(null=True)

@@ -18,6 +18,7 @@ READING_FIELDS = [
     "reading_value",
     "reading_unit",
     "reading_measured_at",
+    "first_reading_at",
     "recent_distances",
     "total_usage",
     "daily_usage",
@@ -37,6 +38,7 @@ def apply_reading(device: Device, reading: Reading, measured_at: datetime) -> No
     device.reading_value = reading.value
     device.reading_unit = reading.unit or device.reading_unit
     device.reading_measured_at = measured_at
+    device.first_reading_at = device.first_reading_at or measured_at
     ReadingSample.objects.bulk_create(
         [build_sample(device, reading.value, measured_at)],
         update_conflicts=True,
@@ -99,9 +101,9 @@ def _update_usage(device: Device, meter_total: float, measured_at: datetime) -> 
 
 
 def _find_usage_start(device: Device, day_start: datetime) -> tuple[datetime, float]:
-    """Return the instant and `total_usage` of the meter's last reading at or before `day_start`."""
+    """Return the instant and `total_usage` of the meter's last reading up to `day_start`, or its first."""
     if device.reading_measured_at and device.reading_measured_at <= day_start:
         return device.reading_measured_at, device.total_usage
-    samples = device.samples.filter(interval_start__lte=day_start, measured_at__lte=day_start)
-    sample = samples.order_by("-interval_start").values_list("measured_at", "total_usage").first()
-    return sample or (day_start, 0)
+    samples = device.samples.order_by("interval_start").values_list("measured_at", "total_usage")
+    sample = samples.filter(interval_start__lte=day_start, measured_at__lte=day_start).last()
+    return sample or (device.first_reading_at or day_start, 0)

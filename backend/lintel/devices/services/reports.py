@@ -76,7 +76,7 @@ def _get_current_state(device: Device, report: Report, measured_at: datetime) ->
         return report.state
     if device.commands.filter(created_at__gt=command.created_at, acknowledged_at__isnull=False).exists():
         return None
-    if report.state is None and command.delivered_at and not command.acknowledged_at:
+    if report.state is None and not command.acknowledged_at:
         return DeviceState(command.on, command.level)
     return report.state
 
