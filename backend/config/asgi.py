@@ -1,8 +1,14 @@
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 os.environ["IS_API_PROCESS"] = "true"
 
-application = get_asgi_application()
+http_application = get_asgi_application()
+
+# The consumer imports models, which needs the app registry that the call above has loaded.
+from lintel.notifications.routing import websocket_urlpatterns  # noqa: E402
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_urlpatterns)})

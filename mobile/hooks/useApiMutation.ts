@@ -4,9 +4,10 @@ import { useRef } from 'react'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useRequestContext } from '@/hooks/useRequestContext'
 import type { RequestOptions } from '@/services/httpClient'
+import { invalidateMembershipQueries } from '@/services/queryClient'
 
 /**
- * The one path for writes. It adds the idempotency key, and refreshes the user's queries on success.
+ * The path for writes that are not queued. It adds the idempotency key, and refreshes the queries on success.
  *
  * The same variables keep their key until they succeed, so a retry after a lost response writes once.
  */
@@ -14,7 +15,10 @@ export const useApiMutation = <Result, Variables = void>(
   sendWrite: (variables: Variables, options: RequestOptions) => Promise<Result>,
 ): UseMutationResult<Result, Error, Variables> => {
   const { device } = useAdapters()
-  const { headers } = useRequestContext()
+  const {
+    headers,
+    keyPrefix: [, membershipId],
+  } = useRequestContext()
   const queryClient = useQueryClient()
   const lastAttempt = useRef<{ json: string; key: string } | null>(null)
 
@@ -29,7 +33,7 @@ export const useApiMutation = <Result, Variables = void>(
     onSuccess: () => {
       lastAttempt.current = null
       device.playSuccessHaptic()
-      void queryClient.invalidateQueries()
+      void invalidateMembershipQueries(queryClient, membershipId)
     },
   })
 }

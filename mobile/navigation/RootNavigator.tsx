@@ -8,6 +8,7 @@ import { useSessionControls } from '@/context/SessionContext'
 import { useMemberships } from '@/hooks/api/portfolios'
 import { type DeepLink, parseDeepLink } from '@/navigation/deepLinks'
 import SessionNavigator from '@/navigation/SessionNavigator'
+import MembershipSync from '@/offline/MembershipSync'
 
 /** Resolves the active membership, and holds a deep link until the user can open it. */
 const RootNavigator = () => {
@@ -42,6 +43,7 @@ const RootNavigator = () => {
   const signedInState = membership ? 'member' : 'user'
   return (
     <MembershipContext value={membership}>
+      {membership && <MembershipSync />}
       <SessionNavigator
         key={`${session?.user.id}:${membership?.id}`}
         sessionState={session ? signedInState : 'guest'}

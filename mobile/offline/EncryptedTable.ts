@@ -1,6 +1,10 @@
 import type { Adapters } from '@/adapters'
 import { StorageError } from '@/offline/StorageError'
 
+/** A larger row is stored as a file, since Android cannot read an AsyncStorage row of 2 MB. */
+export const MAX_INLINE_BYTES = 400_000
+const FILE_MARKER = 'file'
+
 export type StorageAdapters = Pick<
   Adapters,
   'device' | 'encryption' | 'fileStorage' | 'secureStore' | 'storage'
@@ -20,6 +24,8 @@ interface TableContent<Row> {
 
 /** One user's JSON rows in AsyncStorage, encrypted with the table's own key from the secure store. */
 export class EncryptedTable<Row> {
+  private readonly fileKeys = new Set<string>()
+
   private constructor(
     private readonly adapters: StorageAdapters,
     private readonly keyPrefix: string,
@@ -59,18 +65,39 @@ export class EncryptedTable<Row> {
   }
 
   async writeRow(id: string, row: Row): Promise<void> {
-    const { encryption, storage } = this.adapters
+    const { encryption, fileStorage, storage } = this.adapters
+    const key = this.keyPrefix + id
     const plaintext = new TextEncoder().encode(JSON.stringify({ formatVersion: this.formatVersion, row }))
-    await storage.setItem(this.keyPrefix + id, await encryption.encryptBytes(plaintext, this.encryptionKey))
+    const ciphertext = await encryption.encryptBytes(plaintext, this.encryptionKey)
+    if (plaintext.length > MAX_INLINE_BYTES) {
+      await fileStorage.writeStoredFile(key, ciphertext)
+      this.fileKeys.add(key)
+      await storage.setItem(key, FILE_MARKER)
+    } else {
+      await storage.setItem(key, ciphertext)
+      await this.deleteFile(key)
+    }
   }
 
-  deleteRow(id: string): Promise<void> {
-    return this.adapters.storage.removeItem(this.keyPrefix + id)
+  async deleteRow(id: string): Promise<void> {
+    await this.adapters.storage.removeItem(this.keyPrefix + id)
+    await this.deleteFile(this.keyPrefix + id)
+  }
+
+  private async deleteFile(key: string): Promise<void> {
+    if (this.fileKeys.delete(key)) {
+      await this.adapters.fileStorage.deleteStoredFile(key)
+    }
   }
 
   private async readRow(id: string): Promise<Row> {
-    const { encryption, storage } = this.adapters
-    const ciphertext = (await storage.getItem(this.keyPrefix + id)) ?? ''
+    const { encryption, fileStorage, storage } = this.adapters
+    const key = this.keyPrefix + id
+    let ciphertext = (await storage.getItem(key)) ?? ''
+    if (ciphertext === FILE_MARKER) {
+      this.fileKeys.add(key)
+      ciphertext = await fileStorage.readStoredFile(key)
+    }
     const plaintext = await encryption.decryptBytes(ciphertext, this.encryptionKey)
     const { formatVersion, row } = JSON.parse(new TextDecoder().decode(plaintext))
     if (formatVersion !== this.formatVersion) {

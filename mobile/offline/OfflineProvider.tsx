@@ -5,11 +5,13 @@ import { useAdapters } from '@/context/AdaptersContext'
 import { OfflineContext } from '@/context/OfflineContext'
 import { useSessionControls } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
+import { useMembershipCacheCleanup, useQueryRefresh } from '@/offline/cacheMaintenance'
 import { ConnectionMonitor } from '@/offline/ConnectionMonitor'
 import { openUserStorage, type UserStorage } from '@/offline/userStorage'
+import { invalidateMembershipQueries } from '@/services/queryClient'
 import { showErrorToast, showToast } from '@/utils/toast'
 
-/** Opens the signed-in user's storage, and sends their queued writes. */
+/** Opens the signed-in user's storage, keeps their queries in it, and sends their queued writes. */
 const OfflineProvider = ({ children }: PropsWithChildren) => {
   const adapters = useAdapters()
   const queryClient = useQueryClient()
@@ -22,13 +24,15 @@ const OfflineProvider = ({ children }: PropsWithChildren) => {
   const storage = openedStorage?.userId === userId ? openedStorage : null
 
   useEffect(() => connection.startMonitoring(), [connection])
+  useQueryRefresh(connection)
+  useMembershipCacheCleanup()
 
   useEffect(() => {
     if (!userId || hasFailed) {
       return
     }
     let isCurrent = true
-    openUserStorage(adapters, userId).then(
+    openUserStorage(adapters, queryClient, userId).then(
       (userStorage) => isCurrent && setOpenedStorage(userStorage),
       () => isCurrent && setHasFailed(true),
     )
@@ -36,7 +40,14 @@ const OfflineProvider = ({ children }: PropsWithChildren) => {
       isCurrent = false
       setOpenedStorage(null)
     }
-  }, [adapters, userId, hasFailed])
+  }, [adapters, queryClient, userId, hasFailed])
+
+  useEffect(() => {
+    if (storage?.hasUnreadableWrites) {
+      showToast(t('offline.storageErrors.unreadableWrites'), 'error')
+    }
+    return storage?.persister.startSaving(showErrorToast)
+  }, [storage])
 
   useEffect(() => {
     if (!storage || !token) {
@@ -45,7 +56,12 @@ const OfflineProvider = ({ children }: PropsWithChildren) => {
     const { queue } = storage
     queue.startSending({
       token,
-      onSent: () => void queryClient.invalidateQueries(),
+      onSent: ({ title, membershipId }, isAwaited) => {
+        void invalidateMembershipQueries(queryClient, membershipId)
+        if (!isAwaited) {
+          showToast(t('offline.sentToast', { title }))
+        }
+      },
       onRejected: ({ title }) => showToast(t('offline.rejectedToast', { title }), 'error'),
       onStorageError: showErrorToast,
     })

@@ -96,6 +96,15 @@ export class WriteQueue {
     return result.finally(() => clearTimeout(timer))
   }
 
+  /** Handles the server's event that the write `id` has committed, whose HTTP response may be lost. */
+  async confirmWrite(id: string): Promise<void> {
+    const write = this.findWrite(id)
+    // A waiting form needs the response, which the next attempt replays.
+    if (write && this.session && !this.waiters.has(id)) {
+      await this.completeWrite(write, undefined, this.session)
+    }
+  }
+
   async retryWrite(write: QueuedWrite): Promise<void> {
     await this.updateWrite({ ...write, rejectionReason: null })
     await this.flushWrites()
@@ -133,7 +142,7 @@ export class WriteQueue {
     try {
       const result = await this.sendWrite(write, session)
       // After sign-out the row is left for the next session, which gets the replayed response.
-      if (this.session) {
+      if (this.session && this.findWrite(write.id)) {
         await this.completeWrite(write, result, this.session)
       }
       return true

@@ -1,7 +1,9 @@
+import type { QueryClient } from '@tanstack/react-query'
 import type { FieldValues } from 'react-hook-form'
 
 import type { Adapters } from '@/adapters'
 import { DurableStore } from '@/offline/DurableStore'
+import { QueryPersister } from '@/offline/QueryPersister'
 import type { QueuedWrite } from '@/offline/queuedWrite'
 import { WriteQueue } from '@/offline/WriteQueue'
 
@@ -14,19 +16,26 @@ export interface UserStorage {
   userId: string
   queue: WriteQueue
   drafts: DurableStore<FieldValues>
+  persister: QueryPersister
   hasUnreadableWrites: boolean
 }
 
-export const openUserStorage = async (adapters: Adapters, userId: string): Promise<UserStorage> => {
+export const openUserStorage = async (
+  adapters: Adapters,
+  queryClient: QueryClient,
+  userId: string,
+): Promise<UserStorage> => {
   await adapters.fileStorage.deleteTemporaryFiles()
-  const [writes, drafts] = await Promise.all([
+  const [writes, drafts, persister] = await Promise.all([
     DurableStore.open<QueuedWrite>(adapters, { name: 'queue', userId, formatVersion: QUEUE_FORMAT_VERSION }),
     DurableStore.open<FieldValues>(adapters, { name: 'drafts', userId, formatVersion: DRAFT_FORMAT_VERSION }),
+    QueryPersister.open(adapters, queryClient, userId),
   ])
   return {
     userId,
     queue: new WriteQueue(adapters, writes),
     drafts,
+    persister,
     hasUnreadableWrites: writes.hasUnreadableRows,
   }
 }

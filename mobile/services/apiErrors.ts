@@ -25,7 +25,8 @@ export const getErrorMessage = (error: unknown): string => {
     return t(`offline.storageErrors.${error.operation}`)
   }
   if (isNetworkError(error)) {
-    return t('common.states.offline')
+    const isWrite = isAxiosError(error) && error.config?.headers.has('Idempotency-Key')
+    return t(isWrite ? 'offline.notQueued' : 'common.states.offline')
   }
   const [firstError] = getErrorDetails(error)
   return firstError && getErrorStatus(error) !== 500 ? firstError.detail : t('common.states.error')

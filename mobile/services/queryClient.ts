@@ -6,6 +6,8 @@ import { isTransientError } from '@/services/apiErrors'
 
 const RETRY_DELAY_MS = 500
 const STALE_TIME_MS = 10_000
+/** How long unused data stays readable offline. A timer cannot exceed 24 days. */
+export const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60_000
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'))
@@ -21,6 +23,16 @@ const shouldRetry = (failureCount: number, error: unknown): boolean => {
 export const createQueryClient = (gcTime?: number): QueryClient => {
   const options = { retry: shouldRetry, retryDelay: RETRY_DELAY_MS, networkMode: 'always', gcTime } as const
   return new QueryClient({
-    defaultOptions: { queries: { ...options, staleTime: STALE_TIME_MS }, mutations: options },
+    defaultOptions: {
+      queries: { ...options, staleTime: STALE_TIME_MS, gcTime: gcTime ?? CACHE_LIFETIME_MS },
+      mutations: options,
+    },
   })
 }
+
+/** Invalidates the queries of `membershipId`, and those that belong to no membership. */
+export const invalidateMembershipQueries = (
+  queryClient: QueryClient,
+  membershipId: string | null,
+): Promise<void> =>
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => !queryKey[1] || queryKey[1] === membershipId })

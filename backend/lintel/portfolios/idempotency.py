@@ -15,6 +15,7 @@ from rest_framework.response import Response
 from lintel.core.errors import ConflictError, InvalidInputError
 from lintel.portfolios.models import IdempotencyRecord
 from lintel.users.authentication import UserRequest
+from lintel.users.events import publish_write_result
 
 HEADER_NAME = "Idempotency-Key"
 KEY_LIFETIME = timedelta(days=90)
@@ -50,6 +51,7 @@ def run_write_once(
     response = perform_write()
     stored_body = {**response.data, **dict.fromkeys(secret_fields)} if secret_fields else response.data
     record.update_fields(response_status=response.status_code, response_body=stored_body)
+    publish_write_result(request.user.id, key)
     return response
 
 

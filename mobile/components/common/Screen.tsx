@@ -4,6 +4,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import AppBar, { type AppBarProps } from '@/components/common/AppBar'
+import OfflineBanner from '@/components/offline/OfflineBanner'
+import { useOfflineState } from '@/context/OfflineContext'
 import { TabBarContext } from '@/context/TabBarContext'
 import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
@@ -15,6 +17,7 @@ export interface ScreenProps extends PropsWithChildren, AppBarProps {
 
 const Screen = ({ children, footer, ...appBarProps }: ScreenProps) => {
   const { colors } = useTheme()
+  const { storage } = useOfflineState()
   const insets = useSafeAreaInsets()
   const bottomInset = use(TabBarContext) ? 0 : insets.bottom
 
@@ -25,6 +28,7 @@ const Screen = ({ children, footer, ...appBarProps }: ScreenProps) => {
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <AppBar {...appBarProps} />
+      {storage && <OfflineBanner />}
       <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>{children}</View>
       {!!footer && (
         <View

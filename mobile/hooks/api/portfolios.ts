@@ -19,6 +19,7 @@ export const useMemberships = () => {
       ? () =>
           fetchAllPages((cursor) => listMemberships({ cursor }, { headers: buildAuthHeaders(session.token) }))
       : skipToken,
+    meta: { isPinned: true },
   })
 }
 
