@@ -14,7 +14,7 @@ captureScreen('portfolios-picker-empty', async (preview) => {
 
 captureScreen('portfolios-switch', async (preview) => {
   await preview.signIn('owner')
-  await preview.openPath('more')
+  await preview.openPath('home')
   await preview.pressControl(`Riverside Holdings, ${t('portfolios.switch')}`)
 })
 

@@ -40,7 +40,9 @@ def format_number(value: Decimal | float) -> str:
 
 
 def format_date(value: date) -> str:
-    return dates.format_date(value, "medium", get_locale())
+    # Plain "en" has the US order; day first is what most English speakers use.
+    locale = "en_001" if get_active_language() == "en" else get_locale()
+    return dates.format_date(value, "medium", locale)
 
 
 def format_month(value: date) -> str:
