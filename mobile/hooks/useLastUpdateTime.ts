@@ -1,5 +1,10 @@
-import { notifyManager, useQueryClient } from '@tanstack/react-query'
+import { notifyManager, type Query, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useSyncExternalStore } from 'react'
+
+// Queries of no membership, and static ones, stay active behind every screen.
+const isOnScreen = (query: Query): boolean =>
+  (query.isActive() && !query.isStatic() && query.queryKey[1] !== null) ||
+  query.observers.some(({ options }) => options.meta?.isOnScreen)
 
 /** Returns the time in ms at which the oldest data on the screen was fetched, or 0 when nothing is cached. */
 export const useLastUpdateTime = (): number => {
@@ -10,9 +15,7 @@ export const useLastUpdateTime = (): number => {
   )
   return useSyncExternalStore(subscribe, () => {
     const queries = queryCache.getAll().filter(({ state }) => state.data !== undefined)
-    const screenQueries = queries.filter(
-      (query) => query.isActive() && !query.isStatic() && !query.meta?.isPinned,
-    )
+    const screenQueries = queries.filter(isOnScreen)
     return screenQueries.length > 0
       ? Math.min(...screenQueries.map(({ state }) => state.dataUpdatedAt))
       : Math.max(0, ...queries.map(({ state }) => state.dataUpdatedAt))

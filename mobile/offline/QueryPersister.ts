@@ -40,7 +40,7 @@ const limitPages = (data: unknown): unknown => {
 /**
  * Mirrors one user's queries in storage, one row each, and evicts the least recently fetched.
  *
- * A query with `meta.isPinned` is never evicted, and may be of any size.
+ * A query with `meta.isPinned` is never evicted, and may be of any size. One with `gcTime: 0` is not stored.
  */
 export class QueryPersister {
   private readonly entries = new Map<string, Entry>()
@@ -126,7 +126,7 @@ export class QueryPersister {
 
   private async saveQuery({ queryKey, queryHash }: Query): Promise<void> {
     const query = this.queryClient.getQueryCache().get(queryHash)
-    if (query?.state.data === undefined || isAccessDenied(query.state.error)) {
+    if (query?.state.data === undefined || query.gcTime === 0 || isAccessDenied(query.state.error)) {
       return this.deleteEntry(queryHash)
     }
     const { dataUpdatedAt: updatedAt } = query.state

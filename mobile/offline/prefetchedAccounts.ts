@@ -1,6 +1,8 @@
 import { type Query, queryOptions, useQueries, useQuery } from '@tanstack/react-query'
+import { use } from 'react'
 
 import { useMembership } from '@/context/MembershipContext'
+import { ScreenFocusContext } from '@/context/ScreenFocusContext'
 import { type Session, useSession } from '@/context/SessionContext'
 import { useMemberships } from '@/hooks/api/portfolios'
 import type { BillingAccount } from '@/services/generated/api.schemas'
@@ -49,5 +51,17 @@ export const usePrefetchAccounts = (): void => {
   })
 }
 
-export const usePrefetchedAccounts = () =>
-  useQuery({ ...buildQueryOptions(useSession(), useMembership().id), enabled: false })
+/** Returns the active membership's accounts while `isNeeded`, if they were fetched after `minUpdateTime` (ms). */
+export const usePrefetchedAccounts = (
+  isNeeded: boolean,
+  minUpdateTime: number,
+): BillingAccount[] | undefined => {
+  const options = buildQueryOptions(useSession(), useMembership().id)
+  const { data, dataUpdatedAt } = useQuery({
+    ...options,
+    enabled: false,
+    subscribed: use(ScreenFocusContext),
+    meta: { ...options.meta, isOnScreen: isNeeded },
+  })
+  return isNeeded && dataUpdatedAt > minUpdateTime ? data : undefined
+}

@@ -1,6 +1,7 @@
 import { describeDueDate, getPayerName, getStatusBadge } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
+import { usePendingBadge } from '@/hooks/usePendingWrites'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { Invoice } from '@/services/generated/api.schemas'
@@ -14,6 +15,7 @@ interface InvoiceRowProps {
 const InvoiceRow = ({ invoice }: InvoiceRowProps) => {
   const navigation = useAppNavigation()
   const { amount, paid_amount, outstanding_amount, currency, days_late } = invoice
+  const pendingBadge = usePendingBadge(invoice.id)
   const isOwed = isPositive(outstanding_amount)
   return (
     <ListRow
@@ -30,7 +32,7 @@ const InvoiceRow = ({ invoice }: InvoiceRowProps) => {
       )}
       leading={<Tile label={invoice.unit_label} />}
       value={formatMoney(isOwed ? outstanding_amount : amount, currency)}
-      badge={getStatusBadge(invoice.status)}
+      badge={pendingBadge ?? getStatusBadge(invoice.status)}
       onPress={() => navigation.push('InvoiceDetail', { id: invoice.id })}
     />
   )

@@ -5,7 +5,7 @@ import FilterChips from '@/components/common/FilterChips'
 import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
 import SearchBar from '@/components/common/SearchBar'
-import { useBillingAccounts } from '@/hooks/api/billingAccounts'
+import { usePayableAccounts } from '@/hooks/api/payableAccounts'
 import { useSearch } from '@/hooks/useSearch'
 import { t } from '@/lang/i18n'
 import type { BillingAccount } from '@/services/generated/api.schemas'
@@ -19,7 +19,7 @@ const PayerPicker = ({ onSelect }: PayerPickerProps) => {
   const search = useSearch()
   const [filter, setFilter] = useState<'owing' | 'everyone'>('owing')
   const isOwingOnly = filter === 'owing' && !search.query
-  const accounts = useBillingAccounts({ search: search.query, has_balance: isOwingOnly || undefined })
+  const accounts = usePayableAccounts({ search: search.query, has_balance: isOwingOnly || undefined })
 
   return (
     <Screen title={t('billing.payment.record')} subtitle={t('billing.payment.whoPaid')} backIcon="close">

@@ -15,6 +15,7 @@ import NumberField from '@/components/forms/NumberField'
 import SegmentedField from '@/components/forms/SegmentedField'
 import SwitchField from '@/components/forms/SwitchField'
 import TextField from '@/components/forms/TextField'
+import PendingWrites from '@/components/offline/PendingWrites'
 import { useMembership } from '@/context/MembershipContext'
 import { useRecordPayment } from '@/hooks/api/payments'
 import { useAppForm } from '@/hooks/useAppForm'
@@ -66,7 +67,8 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
         title: t('billing.payment.queued', { amount: formatMoney(values.amount, currency) }),
         subtitle: getUnitName(account),
         icon: 'cash-plus',
-        recordIds: Object.values(target),
+        recordIds: [...Object.values(target), 'payments'],
+        editRoute: { name: 'RecordPayment', params: { accountId: account.id, invoiceId } },
       },
     )
     if (payment === 'queued') {
@@ -90,6 +92,7 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
       <RowCard>
         <PayerRow account={account} onPress={onChangePayer} />
       </RowCard>
+      {!form.editedWriteId && <PendingWrites recordId={account.id} />}
       <MoneyField
         isLarge
         selectTextOnFocus

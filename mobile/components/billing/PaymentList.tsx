@@ -1,6 +1,7 @@
 import type { BillingListProps } from '@/components/billing/billingSegments'
 import PaymentRow from '@/components/billing/PaymentRow'
 import PagedList from '@/components/common/PagedList'
+import PendingWrites from '@/components/offline/PendingWrites'
 import { usePayments } from '@/hooks/api/payments'
 import { t } from '@/lang/i18n'
 import { formatDate } from '@/utils/dates'
@@ -8,7 +9,12 @@ import { formatDate } from '@/utils/dates'
 const PaymentList = ({ header, filter }: BillingListProps) => (
   <PagedList
     query={usePayments(filter)}
-    header={header}
+    header={
+      <>
+        {header}
+        <PendingWrites recordId="payments" />
+      </>
+    }
     renderRow={(payment) => <PaymentRow payment={payment} />}
     getSection={({ date }) => ({ title: formatDate(date) })}
     isFiltered={!!filter.search}

@@ -4,7 +4,7 @@ import { listAlerts } from '@/services/generated/alerts'
 import type { ListAlertsParams } from '@/services/generated/api.schemas'
 import { getDashboard } from '@/services/generated/dashboard'
 
-export const useDashboard = () => useApiQuery(['dashboard'], getDashboard)
+export const useDashboard = () => useApiQuery(['dashboard'], getDashboard, { meta: { isPinned: true } })
 
 export const useAlerts = (params: ListAlertsParams) =>
   usePagedQuery(['alerts', params], (cursor, options) => listAlerts({ ...params, cursor }, options))

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import PayerPicker from '@/components/billing/PayerPicker'
 import PaymentForm from '@/components/billing/PaymentForm'
 import QueryScreen from '@/components/common/QueryScreen'
-import { useBillingAccount } from '@/hooks/api/billingAccounts'
+import { usePayableAccount } from '@/hooks/api/payableAccounts'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import type { BillingAccount } from '@/services/generated/api.schemas'
@@ -15,7 +15,7 @@ interface LinkedPaymentFormProps {
 }
 
 const LinkedPaymentForm = ({ accountId, invoiceId, amount }: LinkedPaymentFormProps) => (
-  <QueryScreen title={t('billing.payment.record')} query={useBillingAccount(accountId)}>
+  <QueryScreen title={t('billing.payment.record')} query={usePayableAccount(accountId)}>
     {(account) => <PaymentForm account={account} invoiceId={invoiceId} initialAmount={amount} />}
   </QueryScreen>
 )

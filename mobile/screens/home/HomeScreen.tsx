@@ -10,6 +10,7 @@ import { usePropertyEmptyState } from '@/components/properties/usePropertyEmptyS
 import { useMembership } from '@/context/MembershipContext'
 import { useDashboard } from '@/hooks/api/dashboard'
 import { t } from '@/lang/i18n'
+import { isNetworkError } from '@/services/apiErrors'
 import { joinDetails } from '@/utils/text'
 
 const HomeScreen = () => {
@@ -26,6 +27,7 @@ const HomeScreen = () => {
       )}
     >
       <ScrollBody>
+        {!dashboardQuery.data && isNetworkError(dashboardQuery.error) && <QuickActions />}
         <QueryView query={dashboardQuery}>
           {(dashboard) =>
             dashboard.property_count === 0 && dashboard.alert_groups.length === 0 ? (
