@@ -38,7 +38,9 @@ def build_next_invoices(
         invoice = _build_period_invoice(schedule, account, period, today)
         if waive_past_fees and invoice.late_fee_type and invoice.overdue_date:
             invoice.is_fee_waived = invoice.overdue_date <= today
-        invoices.append(invoice)
+        # A tiny charge can be prorated to nothing.
+        if invoice.amount:
+            invoices.append(invoice)
         schedule.next_due_date = period.next_start_date
     return invoices
 

@@ -26,7 +26,7 @@ from lintel.portfolios.roles import Permission
 
 
 class ChargeScheduleViewSet(BillingViewSet[ChargeSchedule]):
-    queryset = ChargeSchedule.objects.annotate_names().order_by("-id")
+    queryset = ChargeSchedule.objects.annotate_names().prefetch_related("earlier_terms").order_by("-id")
     serializer_class = ChargeScheduleSerializer
     filterset_class = ChargeScheduleFilter
 
