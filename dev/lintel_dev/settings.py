@@ -18,3 +18,6 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key", "x-mem
 RECORDED_MESSAGE_DIRECTORY = base.VAR_DIR / "messages" / base.DATABASES["default"]["NAME"]
 EMAIL_BACKEND = base.EMAIL_BACKEND or "django.core.mail.backends.filebased.EmailBackend"
 EMAIL_FILE_PATH = RECORDED_MESSAGE_DIRECTORY / "email"
+SMS_BACKEND = base.SMS_BACKEND or "lintel_dev.fake_backends.FakeSmsBackend"
+SMS_REGIONS = base.SMS_REGIONS or ["AE", "CA", "DE", "ES", "FR", "GB", "IE", "IT", "NL", "PT", "US"]
+PUSH_BACKEND = base.PUSH_BACKEND or "lintel_dev.fake_backends.FakePushBackend"

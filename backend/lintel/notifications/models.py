@@ -1,8 +1,10 @@
 from typing import Self
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
-from lintel.core.models import RecordType
+from lintel.core.models import BaseModel, RecordType
+from lintel.users.models import User
 from lintel.portfolios.models import Membership, PortfolioModel
 from lintel.portfolios.querysets import PortfolioQuerySet
 
@@ -17,6 +19,13 @@ class NotificationType(models.TextChoices):
     LEASES = "leases"
     ANNOUNCEMENTS = "announcements"
     DEVICES = "devices"
+
+
+class NotificationChannel(models.TextChoices):
+    IN_APP = "in_app"
+    PUSH = "push"
+    EMAIL = "email"
+    SMS = "sms"
 
 
 class NotificationQuerySet(PortfolioQuerySet["Notification"]):
@@ -36,4 +45,16 @@ class Notification(PortfolioModel):
     objects = NotificationQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(name="notification_list", fields=["member", "created_at", "id"])]
+        indexes = [models.Index(name="notification_list", fields=["member", "created_at", "id"]),
+ models.Index(name="notification_unread", fields=["member"], condition=models.Q(read_at=None)),]
+
+
+class NotificationPreference(BaseModel):
+    """The channels that a user has chosen for one type, in every portfolio."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="notification_preferences", db_index=False)
+    type = models.CharField()
+    channels = ArrayField(models.CharField(choices=NotificationChannel))
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="one_preference_per_type", fields=["user", "type"])]

@@ -8,6 +8,8 @@ from django.utils import timezone
 from lintel.outbox.email import send_email
 from lintel.outbox.errors import DeliveryError
 from lintel.outbox.models import DeliveryChannel, DeliveryStatus, FailureReason, OutgoingMessage
+from lintel.outbox.push import send_push
+from lintel.outbox.sms import send_sms
 from lintel.outbox.selectors import is_channel_available
 
 logger = logging.getLogger(__name__)
@@ -17,7 +19,8 @@ MAX_ATTEMPT_COUNT = 30
 FIRST_RETRY_SECONDS = 30
 MAX_RETRY_SECONDS = 3600
 
-SENDERS: dict[str, Callable[[OutgoingMessage], None]] = {DeliveryChannel.EMAIL: send_email}
+SENDERS: dict[str, Callable[[OutgoingMessage], None]] = {
+ DeliveryChannel.EMAIL: send_email, DeliveryChannel.SMS: send_sms, DeliveryChannel.PUSH: send_push,}
 
 
 @transaction.atomic
@@ -36,6 +39,9 @@ def deliver_next_message() -> bool:
         _send_message(message)
     except DeliveryError as error:
         _record_failure(message, error.reason)
+    except OSError as error:
+        logger.warning("Sending message %s failed: %r", message.id, error)
+        _record_failure(message, FailureReason.SERVER_UNREACHABLE)
     except Exception:
         # An unexpected error must not leave this message at the head of the queue.
         logger.exception("Sending message %s failed", message.id)

@@ -7,6 +7,8 @@ from lintel.core.models import BaseModel
 
 class DeliveryChannel(models.TextChoices):
     EMAIL = "email"
+    SMS = "sms"
+    PUSH = "push"
 
 
 class DeliveryStatus(models.TextChoices):
@@ -18,6 +20,7 @@ class DeliveryStatus(models.TextChoices):
 class FailureReason(models.TextChoices):
     CHANNEL_UNAVAILABLE = "channel_unavailable", _("This way of sending is not set up on the server.")
     RECIPIENT_REFUSED = "recipient_refused", _("The address was refused.")
+    REGION_UNSUPPORTED = "region_unsupported", _("Text messages cannot be sent to this country.")
     SERVER_UNREACHABLE = "server_unreachable", _("The delivery service could not be reached.")
     EXPIRED = "expired", _("It could not be sent in time.")
 
@@ -31,6 +34,7 @@ class OutgoingMessage(BaseModel):
     subject = models.TextField(blank=True)
     body = models.TextField()
     html_body = models.TextField(blank=True)
+    push_data = models.JSONField(default=dict)
     # The worker renders attachment_html to a PDF called attachment_name.
     attachment_name = models.CharField(blank=True)
     attachment_html = models.TextField(blank=True)

@@ -7,7 +7,8 @@ from django.utils.translation import gettext as _
 
 from lintel.core.after_commit import enqueue_task
 from lintel.core.errors import InvalidInputError
-from lintel.outbox.models import DeliveryChannel, OutgoingMessage
+from lintel.outbox.models import DeliveryChannel, FailureReason, OutgoingMessage
+from lintel.outbox.sms import is_sms_region_supported
 from lintel.outbox.selectors import is_channel_available
 from lintel.outbox.tasks import send_due_messages
 
@@ -39,6 +40,16 @@ def build_email(
     )
 
 
+def build_sms(phone: str, body: str, **message_fields: Any) -> OutgoingMessage:
+    return OutgoingMessage(channel=DeliveryChannel.SMS, recipient_address=phone, body=body, **message_fields)
+
+
+def build_push(push_address: str, title: str, body: str, data: dict[str, str]) -> OutgoingMessage:
+    return OutgoingMessage(
+        channel=DeliveryChannel.PUSH, recipient_address=push_address, subject=title, body=body, push_data=data
+    )
+
+
 def enqueue_messages(messages: Sequence[OutgoingMessage]) -> None:
     """Store `messages` in the current transaction, for a worker to send after commit."""
     if messages:
@@ -49,3 +60,10 @@ def enqueue_messages(messages: Sequence[OutgoingMessage]) -> None:
 def require_email_channel(field: str | None = None) -> None:
     if not is_channel_available(DeliveryChannel.EMAIL):
         raise InvalidInputError(field, "channel_unavailable", _("E-mail is not set up on this server."))
+
+
+def require_sms_channel(phone: str, field: str | None = None) -> None:
+    if not is_channel_available(DeliveryChannel.SMS):
+        raise InvalidInputError(field, "channel_unavailable", _("Text messages are not set up on this server."))
+    if not is_sms_region_supported(phone):
+        raise InvalidInputError(field, "region_unsupported", FailureReason.REGION_UNSUPPORTED.label)

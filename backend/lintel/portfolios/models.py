@@ -11,6 +11,7 @@ from django.db.models import Q
 from lintel.core.dates import get_local_date
 from lintel.core.models import BaseModel, RecordType
 from lintel.core.search import build_search_index, normalize_text
+from lintel.core.stored_text import StoredText
 from lintel.portfolios.querysets import AudienceQuerySet, PortfolioQuerySet
 from lintel.portfolios.roles import RESIDENT_ROLES, Permission, Role
 from lintel.users.models import User
@@ -132,7 +133,13 @@ class ActivityLog(AudienceModel):
     objects = ActivityLogQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(name="activity_log_list", fields=["portfolio", "created_at", "id"])]
+        indexes = [
+            models.Index(name="activity_log_list", fields=["portfolio", "created_at", "id"]),
+            models.Index(name="activity_log_type_list", fields=["portfolio", "target_type", "created_at", "id"]),
+        ]
+
+    def get_text(self) -> StoredText:
+        return {"key": self.action, "parameters": self.parameters}
 
 
 class IdempotencyRecord(BaseModel):

@@ -41,11 +41,34 @@ class Permission(models.TextChoices):
 
 
 TEAM_ROLES = frozenset({Role.OWNER, Role.MANAGER, Role.STAFF, Role.COOWNER})
+LIMITABLE_ROLES = TEAM_ROLES - {Role.OWNER}
 RESIDENT_ROLES = frozenset({Role.TENANT, Role.UNIT_OWNER})
 
 RESIDENT_PERMISSIONS = frozenset({Permission.VIEW_OWN_ACCOUNT, Permission.REQUEST_MAINTENANCE})
 VENDOR_PERMISSIONS = frozenset({Permission.PERFORM_JOBS})
 TEAM_PERMISSIONS = frozenset(Permission) - RESIDENT_PERMISSIONS - VENDOR_PERMISSIONS
+
+# Each of these jobs involves choosing or adding a tenant, an owner or a vendor.
+CONTACT_PERMISSIONS = (
+    Permission.MANAGE_MEMBERS,
+    Permission.MANAGE_PROPERTIES,
+    Permission.MANAGE_BILLING,
+    Permission.MANAGE_LEASES,
+    Permission.MANAGE_MAINTENANCE,
+)
+
+# The permission without which each of these cannot be used.
+PREREQUISITES: dict[str, Permission] = {
+    Permission.MANAGE_PROPERTIES: Permission.VIEW_PROPERTIES,
+    Permission.MANAGE_BILLING: Permission.VIEW_BILLING,
+    Permission.RECORD_PAYMENTS: Permission.VIEW_BILLING,
+    Permission.MANAGE_FINANCES: Permission.VIEW_FINANCES,
+    Permission.MANAGE_MAINTENANCE: Permission.VIEW_MAINTENANCE,
+    Permission.APPROVE_QUOTES: Permission.VIEW_MAINTENANCE,
+    Permission.MANAGE_LEASES: Permission.VIEW_LEASES,
+    Permission.CONTROL_DEVICES: Permission.VIEW_DEVICES,
+    Permission.MANAGE_DEVICES: Permission.VIEW_DEVICES,
+}
 
 ROLE_PRESETS: dict[str, frozenset[Permission]] = {
     Role.OWNER: TEAM_PERMISSIONS,

@@ -2,9 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from lintel.core.fields import CurrencyField, EmailAddressField, PhoneNumberField, TimeZoneField
-from lintel.portfolios.models import Membership, PortfolioType
-from lintel.portfolios.roles import Role
+from lintel.core.fields import CurrencyField, StoredTextField, TimeZoneField
+from lintel.portfolios.models import ActivityLog, Membership, PortfolioType
+from lintel.portfolios.roles import Permission, Role
+from lintel.core.models import RecordType
 
 
 class MembershipSerializer(serializers.ModelSerializer[Membership]):
@@ -57,8 +58,27 @@ class MemberSerializer(serializers.ModelSerializer[Membership]):
         return member.user_id is not None
 
 
-class AddMemberSerializer(serializers.Serializer[Any]):
-    display_name = serializers.CharField(max_length=120)
+class RolePresetSerializer(serializers.Serializer[Any]):
     role = serializers.ChoiceField(Role.choices)
-    email = EmailAddressField(required=False, allow_blank=True)
-    phone = PhoneNumberField(required=False, allow_blank=True)
+    permissions = serializers.ListField(child=serializers.ChoiceField(Permission.choices))
+    is_adjustable = serializers.BooleanField(help_text="Whether permissions and properties can be chosen.")
+
+
+class PermissionPrerequisiteSerializer(serializers.Serializer[Any]):
+    permission = serializers.ChoiceField(Permission.choices)
+    prerequisite = serializers.ChoiceField(Permission.choices)
+
+
+class RoleRulesSerializer(serializers.Serializer[Any]):
+    presets = RolePresetSerializer(many=True)
+    prerequisites = PermissionPrerequisiteSerializer(many=True)
+
+
+class ActivityEntrySerializer(serializers.Serializer[ActivityLog]):
+    id = serializers.UUIDField()
+    text = StoredTextField(source="get_text")
+    action = serializers.CharField()
+    member = serializers.UUIDField(source="member_id", allow_null=True)
+    target_type = serializers.ChoiceField(RecordType.choices)
+    target_id = serializers.UUIDField()
+    created_at = serializers.DateTimeField()

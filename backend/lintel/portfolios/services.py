@@ -47,12 +47,7 @@ def create_portfolio(
     owner = build_membership(portfolio, display_name=user.display_name, role=Role.OWNER, email=user.email)
     owner.user = user
     owner.save()
-    record_activity(
-        owner,
-        texts.PORTFOLIO_CREATED.bind_parameters(name=name),
-        RecordReference(RecordType.PORTFOLIO, portfolio.id),
-        Audience(portfolio.id, Permission.VIEW_ACTIVITY),
-    )
+    record_portfolio_activity(owner, texts.PORTFOLIO_CREATED.bind_parameters(name=name))
     return owner
 
 
@@ -63,10 +58,18 @@ def add_member(
     member = build_membership(actor.portfolio, display_name=display_name, role=role, email=email, phone=phone)
     if role in TEAM_ROLES:
         require_manageable(actor, member)
+    save_new_member(actor, member)
+    return member
+
+
+def save_new_member(actor: Membership, member: Membership) -> None:
     member.created_by = actor
     member.save()
-    record_member_activity(actor, texts.MEMBER_ADDED.bind_parameters(name=display_name), member)
-    return member
+    record_member_activity(actor, texts.MEMBER_ADDED.bind_parameters(name=member.display_name), member)
+
+
+def lock_portfolio(portfolio_id: UUID) -> Portfolio:
+    return Portfolio.objects.select_for_update(no_key=True).get(id=portfolio_id)
 
 
 def lock_member(member_id: UUID) -> Membership:
@@ -84,4 +87,13 @@ def record_member_activity(actor: Membership, text: StoredText, member: Membersh
         text,
         RecordReference(RecordType.MEMBER, member.id),
         Audience(member.portfolio_id, Permission.MANAGE_MEMBERS, member_ids=[member.id]),
+    )
+
+
+def record_portfolio_activity(actor: Membership, text: StoredText) -> None:
+    record_activity(
+        actor,
+        text,
+        RecordReference(RecordType.PORTFOLIO, actor.portfolio_id),
+        Audience(actor.portfolio_id, Permission.VIEW_ACTIVITY),
     )

@@ -1,8 +1,10 @@
+from django.urls import path
+
 from lintel.core.views import create_router
-from lintel.portfolios.views import MembershipViewSet, MemberViewSet, NewPortfolioViewSet
+from lintel.portfolios.views import MembershipViewSet, ActivityViewSet, RoleRulesView, NewPortfolioViewSet
 
 router = create_router()
 router.register("memberships", MembershipViewSet, "membership")
 router.register("portfolios", NewPortfolioViewSet, "new-portfolio")
-router.register("members", MemberViewSet, "member")
-urlpatterns = router.urls
+router.register("activity", ActivityViewSet, "activity")
+urlpatterns = [*router.urls, path("roles", RoleRulesView.as_view())]

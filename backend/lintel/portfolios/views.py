@@ -8,28 +8,21 @@ from rest_framework.response import Response
 from lintel.core.search import SearchFilter
 from lintel.core.views import BaseViewSet
 from lintel.portfolios import services
-from lintel.portfolios.models import Membership, Portfolio
+from lintel.portfolios.models import ActivityLog, Membership, Portfolio
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
-from lintel.portfolios.roles import Permission, Role
+from lintel.portfolios.roles import LIMITABLE_ROLES, PREREQUISITES, ROLE_PRESETS, Permission
+from lintel.portfolios.filters import ActivityFilter
+from rest_framework.views import APIView
 from lintel.portfolios.serializers import (
-    AddMemberSerializer,
+    ActivityEntrySerializer,
+    RoleRulesSerializer,
     CreatedPortfolioSerializer,
     CreatePortfolioSerializer,
     MemberSerializer,
     MembershipSerializer,
 )
 from lintel.users.authentication import UserRequest
-
-# Each of these jobs involves choosing or adding a tenant, an owner or a vendor.
-CONTACT_PERMISSIONS = (
-    Permission.MANAGE_MEMBERS,
-    Permission.MANAGE_PROPERTIES,
-    Permission.MANAGE_BILLING,
-    Permission.MANAGE_LEASES,
-    Permission.MANAGE_MAINTENANCE,
-)
-
 
 class MembershipViewSet(BaseViewSet[Membership]):
     permission_classes = [IsAuthenticated]
@@ -52,27 +45,27 @@ class NewPortfolioViewSet(BaseViewSet[Portfolio]):
         return Response(CreatedPortfolioSerializer(owner).data, 201)
 
 
-class MemberFilter(filters.FilterSet):
-    role = filters.MultipleChoiceFilter(choices=Role.choices, distinct=False)
-    search = SearchFilter()
+class RoleRulesView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(operation_id="getRoleRules", responses=RoleRulesSerializer)
+    def get(self, request: UserRequest) -> Response:
+        presets = [
+            {"role": role, "permissions": sorted(permissions), "is_adjustable": role in LIMITABLE_ROLES}
+            for role, permissions in ROLE_PRESETS.items()
+        ]
+        prerequisites = [
+            {"permission": permission, "prerequisite": prerequisite}
+            for permission, prerequisite in PREREQUISITES.items()
+        ]
+        return Response({"presets": presets, "prerequisites": prerequisites})
 
 
-class MemberViewSet(PortfolioViewSet[Membership]):
-    queryset = Membership.objects.filter_active().order_by("search_text", "id")
-    serializer_class = MemberSerializer
-    filterset_class = MemberFilter
+class ActivityViewSet(PortfolioViewSet[ActivityLog]):
+    queryset = ActivityLog.objects.order_by("-created_at", "-id")
+    serializer_class = ActivityEntrySerializer
+    filterset_class = ActivityFilter
 
-    @read_operation("listMembers", *CONTACT_PERMISSIONS)
+    @read_operation("listActivity", Permission.VIEW_ACTIVITY)
     def list(self, request: MemberRequest) -> Response:
         return self.build_page_response()
-
-    @read_operation("getMember", *CONTACT_PERMISSIONS)
-    def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
-        return self.build_response(self.get_object())
-
-    @write_operation(
-        "addMember", *CONTACT_PERMISSIONS, request=AddMemberSerializer, responses={201: MemberSerializer}
-    )
-    def create(self, request: MemberRequest) -> Response:
-        member = services.add_member(request.membership, **self.validate_body(AddMemberSerializer))
-        return self.build_response(member, 201)

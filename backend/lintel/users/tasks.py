@@ -1,9 +1,12 @@
 from celery import shared_task
 from django.utils import timezone
 
-from lintel.users.models import SessionToken
+from lintel.users.models import AttemptCounter, OneTimeCode, SessionToken
 
 
 @shared_task
 def delete_expired_tokens() -> None:
-    SessionToken.objects.filter(expires_at__lte=timezone.now()).delete()
+    now = timezone.now()
+    SessionToken.objects.filter(expires_at__lte=now).delete()
+    OneTimeCode.objects.filter(expires_at__lte=now).delete()
+    AttemptCounter.objects.filter(expires_at__lte=now).delete()
