@@ -3,6 +3,90 @@ info:
   title: Lintel API
   version: '1'
 paths:
+  /api/v1/activity:
+    get:
+      operationId: listActivity
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: member
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: target_type
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - announcement
+            - bank_import
+            - billing_account
+            - budget
+            - charge_schedule
+            - cost_allocation
+            - device
+            - document
+            - exchange_rate
+            - expense
+            - fund
+            - invoice
+            - lease
+            - member
+            - payment
+            - payment_plan
+            - payment_report
+            - portfolio
+            - property
+            - refund
+            - unit
+            - work_order
+        explode: true
+        style: form
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedActivityEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/adjustments:
     post:
       operationId: adjustInvoice
@@ -96,6 +180,89 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/code:
+    post:
+      operationId: requestSignInCode
+      description: Answers alike whether or not a user has verified `phone`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/email:
+    post:
+      operationId: requestEmailChange
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeEmailRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/email/resend:
+    post:
+      operationId: requestEmailVerification
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/email/verify:
+    post:
+      operationId: verifyEmail
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OneTimeCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/auth/login:
     post:
       operationId: signIn
@@ -106,7 +273,6 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/SignInRequest'
-        required: true
       security:
       - {}
       responses:
@@ -158,6 +324,237 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateCurrentUser
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateUserRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/me/deletion:
+    post:
+      operationId: deleteCurrentUser
+      description: Deletes the login. Portfolios keep their books.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/password/change:
+    post:
+      operationId: changePassword
+      description: Ends the user's other sessions.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePasswordRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/password/check:
+    post:
+      operationId: checkPassword
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/password/forgot:
+    post:
+      operationId: requestPasswordReset
+      description: Answers alike whether or not `email` has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForgottenPasswordRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/password/reset:
+    post:
+      operationId: resetPassword
+      description: Ends every session of the user, and starts a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetPasswordRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewSession'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/phone:
+    post:
+      operationId: requestPhoneVerification
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePhoneRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removePhone
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/phone/verify:
+    post:
+      operationId: verifyPhone
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OneTimeCodeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/push-token:
+    post:
+      operationId: registerPushToken
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/auth/register:
     post:
       operationId: registerUser
@@ -178,6 +575,62 @@ paths:
               schema:
                 $ref: '#/components/schemas/NewSession'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/sessions:
+    get:
+      operationId: listSessions
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSignedInDeviceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/auth/sessions/{id}:
+    delete:
+      operationId: revokeSession
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -300,6 +753,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedMovementList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/channels:
+    get:
+      operationId: getChannelAvailability
+      tags:
+      - channels
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelAvailability'
           description: ''
         4XX:
           description: The request was refused.
@@ -1764,7 +2237,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedMemberList'
+                $ref: '#/components/schemas/PaginatedMemberRowList'
           description: ''
         4XX:
           description: The request was refused.
@@ -1822,8 +2295,73 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Member'
+                $ref: '#/components/schemas/MemberDetail'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateMember
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateMemberRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeMember
+      description: Ends the member's access at once. One who still holds a unit stays
+        listed, without a login.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1894,6 +2432,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/members/{id}/ownership:
+    post:
+      operationId: transferOwnership
+      description: Makes the member an owner, and the caller a manager.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/memberships:
     get:
       operationId: listMemberships
@@ -1920,6 +2487,180 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedMembershipList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/memberships/{id}:
+    delete:
+      operationId: leavePortfolio
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/notification-preferences:
+    get:
+      operationId: listNotificationPreferences
+      tags:
+      - notification-preferences
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: setNotificationPreference
+      tags:
+      - notification-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreferenceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/notifications/unread-count:
+    get:
+      operationId: countUnreadNotifications
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
           description: ''
         4XX:
           description: The request was refused.
@@ -2312,6 +3053,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CreatedPortfolio'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/portfolios/{id}:
+    get:
+      operationId: getPortfolioSettings
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portfolios
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortfolioSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updatePortfolioSettings
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portfolios
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPortfolioSettingsRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortfolioSettings'
           description: ''
         4XX:
           description: The request was refused.
@@ -2814,6 +3618,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refund'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/roles:
+    get:
+      operationId: getRoleRules
+      tags:
+      - roles
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoleRules'
           description: ''
         4XX:
           description: The request was refused.
@@ -3696,6 +4520,37 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    ActivityEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          readOnly: true
+        action:
+          type: string
+        member:
+          type: string
+          format: uuid
+          nullable: true
+        target_type:
+          $ref: '#/components/schemas/RecordType'
+        target_id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - action
+      - created_at
+      - id
+      - member
+      - target_id
+      - target_type
+      - text
     AddMemberRequest:
       type: object
       properties:
@@ -3714,6 +4569,23 @@ components:
             maxLength: 0
         phone:
           type: string
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+          description: Defaults to the role's preset.
+        properties:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for all properties.
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+          description: They become its tenant or owner today.
       required:
       - display_name
       - role
@@ -4137,6 +5009,61 @@ components:
           nullable: true
       required:
       - effective_date
+    ChangeEmailRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+      - password
+    ChangePasswordRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - new_password
+      - password
+    ChangePhoneRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          minLength: 1
+      required:
+      - password
+      - phone
+    ChannelAvailability:
+      type: object
+      properties:
+        email:
+          type: boolean
+        sms:
+          type: boolean
+        push:
+          type: boolean
+      required:
+      - email
+      - push
+      - sms
     ChargeFrequency:
       enum:
       - monthly
@@ -5225,6 +6152,16 @@ components:
       required:
       - errors
       - type
+    ForgottenPasswordRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Health:
       type: object
       properties:
@@ -5232,6 +6169,27 @@ components:
           type: string
       required:
       - status
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sent_to_email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - id
+      - sent_to_email
     InvitationPreview:
       type: object
       properties:
@@ -5767,6 +6725,151 @@ components:
       - id
       - phone
       - role
+    MemberDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        display_name:
+          type: string
+          maxLength: 120
+        role:
+          $ref: '#/components/schemas/Role'
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+        has_login:
+          type: boolean
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/MemberStatus'
+          readOnly: true
+        unit_name:
+          type: string
+          nullable: true
+          description: The first unit that they rent or own.
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+        properties:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberProperty'
+          nullable: true
+          readOnly: true
+          description: Null unless they are limited to properties.
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberUnit'
+          readOnly: true
+        invitation:
+          allOf:
+          - $ref: '#/components/schemas/Invitation'
+          nullable: true
+        can_manage:
+          type: boolean
+          readOnly: true
+          description: Whether you may invite, edit and remove them.
+      required:
+      - can_manage
+      - display_name
+      - email
+      - has_login
+      - id
+      - invitation
+      - permissions
+      - phone
+      - properties
+      - role
+      - status
+      - unit_name
+      - units
+    MemberProperty:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    MemberRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        display_name:
+          type: string
+          maxLength: 120
+        role:
+          $ref: '#/components/schemas/Role'
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+        has_login:
+          type: boolean
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/MemberStatus'
+          readOnly: true
+        unit_name:
+          type: string
+          nullable: true
+          description: The first unit that they rent or own.
+      required:
+      - display_name
+      - email
+      - has_login
+      - id
+      - phone
+      - role
+      - status
+      - unit_name
+    MemberStatus:
+      enum:
+      - joined
+      - invited
+      - invitation_expired
+      - not_invited
+      type: string
+    MemberUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          maxLength: 40
+        property_name:
+          type: string
+      required:
+      - id
+      - label
+      - property_name
     Membership:
       type: object
       description: One of the signed-in user's own memberships.
@@ -5891,6 +6994,106 @@ components:
       - id
       - token
       - user
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        record_id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - created_at
+      - id
+      - read_at
+      - record_id
+      - record_type
+      - title
+      - type
+    NotificationChannel:
+      enum:
+      - in_app
+      - push
+      - email
+      - sms
+      type: string
+    NotificationPreference:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationChannel'
+      required:
+      - channels
+      - type
+    NotificationPreferenceRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationChannel'
+      required:
+      - channels
+      - type
+    NotificationType:
+      enum:
+      - invoices
+      - payments
+      - reminders
+      - maintenance
+      - leases
+      - announcements
+      - devices
+      type: string
+    OneTimeCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - code
+    PaginatedActivityEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedAlertList:
       type: object
       properties:
@@ -5982,13 +7185,13 @@ components:
       required:
       - next
       - results
-    PaginatedMemberList:
+    PaginatedMemberRowList:
       type: object
       properties:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Member'
+            $ref: '#/components/schemas/MemberRow'
         next:
           type: string
           nullable: true
@@ -6015,6 +7218,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Movement'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           nullable: true
@@ -6073,6 +7289,19 @@ components:
       required:
       - next
       - results
+    PaginatedSignedInDeviceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignedInDevice'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedUnitGridCellList:
       type: object
       properties:
@@ -6112,6 +7341,15 @@ components:
       required:
       - next
       - results
+    PasswordRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - password
     PatchedChangeSlaRequest:
       type: object
       properties:
@@ -6138,6 +7376,21 @@ components:
           description: HH:mm in the property's time zone.
         action:
           $ref: '#/components/schemas/DeviceAction'
+    PatchedPortfolioSettingsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        base_currency:
+          type: string
+          minLength: 1
+        time_zone:
+          type: string
+          minLength: 1
+        language:
+          $ref: '#/components/schemas/Language'
     PatchedPropertyInputRequest:
       type: object
       properties:
@@ -6216,6 +7469,36 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedUpdateMemberRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        role:
+          $ref: '#/components/schemas/Role'
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+          description: Defaults to the role's preset.
+        properties:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for all properties.
     PatchedUpdateUnitRequest:
       type: object
       properties:
@@ -6251,6 +7534,20 @@ components:
           format: date
           description: The last billed day of the replaced tenant or owner. Defaults
             to today.
+    PatchedUpdateUserRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        language:
+          $ref: '#/components/schemas/Language'
+        display_currency:
+          type: string
+          description: Empty for each portfolio's base currency.
+        biometric_enabled:
+          type: boolean
     PayerChange:
       type: object
       properties:
@@ -6549,6 +7846,42 @@ components:
       - request_maintenance
       - perform_jobs
       type: string
+    PermissionPrerequisite:
+      type: object
+      properties:
+        permission:
+          $ref: '#/components/schemas/Permission'
+        prerequisite:
+          $ref: '#/components/schemas/Permission'
+      required:
+      - permission
+      - prerequisite
+    PortfolioSettings:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        base_currency:
+          type: string
+        time_zone:
+          type: string
+        language:
+          $ref: '#/components/schemas/Language'
+        is_base_currency_locked:
+          type: boolean
+          readOnly: true
+      required:
+      - base_currency
+      - id
+      - is_base_currency_locked
+      - language
+      - name
+      - time_zone
     PortfolioType:
       enum:
       - rental
@@ -6757,6 +8090,15 @@ components:
       - rate_pending_count
       - time_zone
       - unit_count
+    PushTokenRequest:
+      type: object
+      properties:
+        device_token:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - device_token
     Quote:
       type: object
       properties:
@@ -7033,6 +8375,9 @@ components:
     RegisterRequest:
       type: object
       properties:
+        device_name:
+          type: string
+          maxLength: 120
         email:
           type: string
           format: email
@@ -7045,9 +8390,6 @@ components:
         display_name:
           type: string
           minLength: 1
-          maxLength: 120
-        device_name:
-          type: string
           maxLength: 120
       required:
       - display_name
@@ -7234,6 +8576,23 @@ components:
           maxItems: 20
       required:
       - vendor_members
+    ResetPasswordRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        device_name:
+          type: string
+          maxLength: 120
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - code
+      - new_password
     Role:
       enum:
       - owner
@@ -7244,15 +8603,57 @@ components:
       - tenant
       - unit_owner
       type: string
+    RolePreset:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+        is_adjustable:
+          type: boolean
+          description: Whether permissions and properties can be chosen.
+      required:
+      - is_adjustable
+      - permissions
+      - role
+    RoleRules:
+      type: object
+      properties:
+        presets:
+          type: array
+          items:
+            $ref: '#/components/schemas/RolePreset'
+        prerequisites:
+          type: array
+          items:
+            $ref: '#/components/schemas/PermissionPrerequisite'
+      required:
+      - prerequisites
+      - presets
     SensorType:
       enum:
       - tank
       - meter
       - generic
       type: string
-    SignInRequest:
+    SignInCodeRequest:
       type: object
       properties:
+        phone:
+          type: string
+          minLength: 1
+      required:
+      - phone
+    SignInRequest:
+      type: object
+      description: Takes `email` and `password`, or `phone` and `code`.
+      properties:
+        device_name:
+          type: string
+          maxLength: 120
         email:
           type: string
           format: email
@@ -7262,12 +8663,39 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+        phone:
+          type: string
+          minLength: 1
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+    SignedInDevice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
         device_name:
           type: string
           maxLength: 120
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        last_used_at:
+          type: string
+          format: date-time
+        is_current:
+          type: boolean
+          readOnly: true
       required:
-      - email
-      - password
+      - created_at
+      - device_name
+      - id
+      - is_current
+      - last_used_at
     SubmitQuoteRequest:
       type: object
       properties:
@@ -7489,6 +8917,14 @@ components:
       - sold
       - reserved
       type: string
+    UnreadCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+          description: At most 100.
+      required:
+      - unread_count
     UploadMediaRequest:
       type: object
       properties:
@@ -7508,16 +8944,29 @@ components:
           type: string
           format: email
           maxLength: 254
+        is_email_verified:
+          type: boolean
+        phone:
+          type: string
         display_name:
           type: string
           maxLength: 120
         language:
           $ref: '#/components/schemas/Language'
+        display_currency:
+          type: string
+          maxLength: 3
+        biometric_enabled:
+          type: boolean
       required:
+      - biometric_enabled
+      - display_currency
       - display_name
       - email
       - id
+      - is_email_verified
       - language
+      - phone
     WorkOrder:
       type: object
       description: A work order. Fields that the member may not see are null.

@@ -5,6 +5,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import type { Adapters } from '@/adapters'
+import AccountGate from '@/components/auth/AccountGate'
+import BiometricOffer from '@/components/auth/BiometricOffer'
 import ToastHost from '@/components/common/ToastHost'
 import { AdaptersContext } from '@/context/AdaptersContext'
 import { SessionProvider } from '@/context/SessionContext'
@@ -30,9 +32,12 @@ export const createApp = (adapters: Adapters, queryClient = createQueryClient())
               <ThemeProvider>
                 <SessionProvider>
                   <OfflineProvider>
-                    <PaperHost>
-                      <RootNavigator />
-                    </PaperHost>
+                    <AccountGate>
+                      <PaperHost>
+                        <RootNavigator />
+                        <BiometricOffer />
+                      </PaperHost>
+                    </AccountGate>
                   </OfflineProvider>
                 </SessionProvider>
                 <ToastHost />

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 
+import { appearance, type AppearanceAdapter } from '@/adapters/appearance'
+import { biometrics, type BiometricsAdapter } from '@/adapters/biometrics'
 import DatePicker, { type DatePickerProps } from '@/adapters/DatePicker'
 import { device, type DeviceAdapter } from '@/adapters/device'
 import { encryption, type EncryptionAdapter } from '@/adapters/encryption'
@@ -7,13 +9,17 @@ import { files, type FilesAdapter } from '@/adapters/files'
 import { fileStorage, type FileStorageAdapter } from '@/adapters/fileStorage'
 import { links, type LinksAdapter } from '@/adapters/links'
 import { network, type NetworkAdapter } from '@/adapters/network'
+import { push, type PushAdapter } from '@/adapters/push'
 import { type KeyValueStore, secureStore } from '@/adapters/secureStore'
 import { sharing, type SharingAdapter } from '@/adapters/sharing'
 import { storage, type StorageAdapter } from '@/adapters/storage'
+import { subscriptions, type SubscriptionsAdapter } from '@/adapters/subscriptions'
 
 /** Everything that the app needs from the phone and from outside services. */
 export interface Adapters {
   serverUrl: string
+  appearance: AppearanceAdapter
+  biometrics: BiometricsAdapter
   DatePicker: ComponentType<DatePickerProps>
   device: DeviceAdapter
   encryption: EncryptionAdapter
@@ -21,12 +27,16 @@ export interface Adapters {
   fileStorage: FileStorageAdapter
   links: LinksAdapter
   network: NetworkAdapter
+  push: PushAdapter
   secureStore: KeyValueStore
   sharing: SharingAdapter
   storage: StorageAdapter
+  subscriptions: SubscriptionsAdapter
 }
 
 export const phoneAdapters: Omit<Adapters, 'serverUrl'> = {
+  appearance,
+  biometrics,
   DatePicker,
   device,
   encryption,
@@ -34,7 +44,9 @@ export const phoneAdapters: Omit<Adapters, 'serverUrl'> = {
   fileStorage,
   links,
   network,
+  push,
   secureStore,
   sharing,
   storage,
+  subscriptions,
 }

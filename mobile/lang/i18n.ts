@@ -2,6 +2,7 @@ import { I18n } from 'i18n-js'
 
 import type { DeviceLocale } from '@/adapters/device'
 import { en } from '@/lang/en'
+import type { Language } from '@/services/generated/api.schemas'
 
 type KeyPaths<Table> = {
   [Key in keyof Table & string]: Table[Key] extends string | { one: string; other: string }
@@ -11,18 +12,37 @@ type KeyPaths<Table> = {
 
 export type TranslationKey = KeyPaths<typeof en>
 
-// Only %{name} is a placeholder: {{name}} is the syntax of users' message templates.
-const i18n = new I18n({ en }, { enableFallback: true, placeholder: /%\{(.*?)\}/gm })
+/** Every language of the server, with its name in that language. */
+const LANGUAGES: Record<Language, { name: string; translations: object }> = {
+  en: { name: 'English', translations: en },
+}
+
+const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[]
+
+export const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code) => ({ value: code, label: LANGUAGES[code].name }))
+
+const i18n = new I18n(
+  Object.fromEntries(LANGUAGE_CODES.map((code) => [code, LANGUAGES[code].translations])),
+  // Only %{name} is a placeholder: {{name}} is the syntax of users' message templates.
+  { enableFallback: true, placeholder: /%\{(.*?)\}/gm },
+)
 
 let languageTag = 'en'
+
+const getPrimarySubtag = (code: string) => code.split('-')[0]
 
 export const setLocale = ({
   languageCode,
   regionCode,
 }: Pick<DeviceLocale, 'languageCode' | 'regionCode'>): void => {
-  i18n.locale = languageCode in i18n.translations ? languageCode : 'en'
-  languageTag = regionCode ? `${i18n.locale}-${regionCode}` : i18n.locale
+  const language =
+    LANGUAGE_CODES.find((code) => getPrimarySubtag(code) === getPrimarySubtag(languageCode)) ?? 'en'
+  languageTag = regionCode ? `${language}-${regionCode}` : language
+  i18n.locale = language
 }
+
+/** Returns a function that removes the listener. */
+export const addLocaleListener = (listener: () => void): (() => void) => i18n.onChange(listener)
 
 /** Returns the app's language with the device's region, such as en-GB. */
 export const getLanguageTag = (): string => languageTag

@@ -4,6 +4,7 @@ import type { ComponentType, PropsWithChildren } from 'react'
 
 import { ScreenFocusContext } from '@/context/ScreenFocusContext'
 import { TabBarContext } from '@/context/TabBarContext'
+import { useLanguageTag } from '@/hooks/useLanguage'
 import { routes } from '@/navigation/routes'
 import type { PlainRouteName, SessionState } from '@/navigation/types'
 
@@ -14,8 +15,9 @@ interface RouteStackProps {
   sessionState: SessionState
 }
 
+// The key renders each open screen again in a new language, and keeps the navigation state.
 const ScreenContexts = ({ hasTabBar, children }: PropsWithChildren<{ hasTabBar: boolean }>) => (
-  <ScreenFocusContext value={useIsFocused()}>
+  <ScreenFocusContext key={useLanguageTag()} value={useIsFocused()}>
     <TabBarContext value={hasTabBar}>{children}</TabBarContext>
   </ScreenFocusContext>
 )

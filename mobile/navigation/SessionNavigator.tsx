@@ -8,6 +8,7 @@ import {
 import { useEffect, useMemo, useState } from 'react'
 
 import { useAdapters } from '@/context/AdaptersContext'
+import { PendingLinkContext } from '@/context/PendingLinkContext'
 import type { DeepLink } from '@/navigation/deepLinks'
 import { routes } from '@/navigation/routes'
 import RouteStack from '@/navigation/RouteStack'
@@ -78,10 +79,12 @@ const SessionNavigator = ({ sessionState, pendingLink, onLinkOpened }: SessionNa
         {sessionState === 'member' ? (
           <TabNavigator />
         ) : (
-          <RouteStack
-            sessionState={sessionState}
-            initialRoute={sessionState === 'guest' ? 'SignIn' : 'PortfolioPicker'}
-          />
+          <PendingLinkContext value={pendingLink}>
+            <RouteStack
+              sessionState={sessionState}
+              initialRoute={sessionState === 'guest' ? 'SignIn' : 'PortfolioPicker'}
+            />
+          </PendingLinkContext>
         )}
       </NavigationContainer>
     </RecordRoutesContext>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import AppText from '@/components/common/AppText'
 import Icon from '@/components/common/Icon'
 import { useMembership } from '@/context/MembershipContext'
+import { useLanguageTag } from '@/hooks/useLanguage'
 import { t } from '@/lang/i18n'
 import { routes } from '@/navigation/routes'
 import RouteStack from '@/navigation/RouteStack'
@@ -21,6 +22,7 @@ const getTabColor = (isFocused: boolean) => (isFocused ? 'primary' : 'textSecond
 const TabNavigator = () => {
   const membership = useMembership()
   const insets = useSafeAreaInsets()
+  useLanguageTag()
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon' }}>

@@ -27,7 +27,28 @@ const SECTIONS: MenuSection[] = [
   },
   {
     title: 'navigation.sections.portfolio',
-    items: [],
+    items: [
+      {
+        route: 'Members',
+        title: 'members.title',
+        description: 'members.description',
+        icon: 'account-group-outline',
+        permission: 'manage_members',
+      },
+      {
+        route: 'Activity',
+        title: 'members.activity.title',
+        description: 'members.activity.description',
+        icon: 'history',
+        permission: 'view_activity',
+      },
+      {
+        route: 'Settings',
+        title: 'settings.title',
+        description: 'settings.description',
+        icon: 'cog-outline',
+      },
+    ],
   },
 ]
 

@@ -11,7 +11,14 @@ export type PlainRouteName = {
   [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never
 }[RouteName]
 
-export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>
+/** TypeScript cannot match a union of over 25 route names against React Navigation's own signature. */
+export interface PlainNavigation {
+  navigate: (name: PlainRouteName) => void
+}
+
+export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name> & {
+  navigation: PlainNavigation
+}
 
 /** Signed out, signed in without an active membership, or inside a portfolio. */
 export type SessionState = 'guest' | 'user' | 'member'

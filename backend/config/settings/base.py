@@ -114,6 +114,12 @@ if env.str("EMAIL_URL", ""):
 EMAIL_TIMEOUT = 15
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", "Lintel <lintel@localhost>")
 
+SMS_GATEWAY_URL = env.str("SMS_GATEWAY_URL", "")
+SMS_GATEWAY_TOKEN = env.str("SMS_GATEWAY_TOKEN", "")
+SMS_BACKEND = "lintel.outbox.sms_gateway.HttpGatewaySmsBackend" if SMS_GATEWAY_URL else ""
+SMS_REGIONS = [region.strip().upper() for region in env.list("SMS_REGIONS", default=[])]
+PUSH_BACKEND = env.str("PUSH_BACKEND", "")
+
 # An empty MQTT_URL marks Tasmota and ESPHome devices as unavailable.
 MQTT_URL = env.str("MQTT_URL", "")
 

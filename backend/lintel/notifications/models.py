@@ -4,9 +4,9 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from lintel.core.models import BaseModel, RecordType
-from lintel.users.models import User
 from lintel.portfolios.models import Membership, PortfolioModel
 from lintel.portfolios.querysets import PortfolioQuerySet
+from lintel.users.models import User
 
 
 class NotificationType(models.TextChoices):
@@ -45,8 +45,10 @@ class Notification(PortfolioModel):
     objects = NotificationQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(name="notification_list", fields=["member", "created_at", "id"]),
- models.Index(name="notification_unread", fields=["member"], condition=models.Q(read_at=None)),]
+        indexes = [
+            models.Index(name="notification_list", fields=["member", "created_at", "id"]),
+            models.Index(name="notification_unread", fields=["member"], condition=models.Q(read_at=None)),
+        ]
 
 
 class NotificationPreference(BaseModel):

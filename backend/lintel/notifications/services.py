@@ -31,7 +31,9 @@ def notify_members(
     channels: Collection[str] = ALL_CHANNELS,
 ) -> None:
     """Notify those of `members` who have a login, on those of `channels` that they accept for `type`."""
-    send_notifications([build_notification(member, type, title, body, record) for member in members], channels)
+    send_notifications(
+        [build_notification(member, type, title, body, record) for member in members], channels
+    )
 
 
 def build_notification(
@@ -48,7 +50,9 @@ def build_notification(
     )
 
 
-def send_notifications(notifications: Iterable[Notification], channels: Collection[str] = ALL_CHANNELS) -> None:
+def send_notifications(
+    notifications: Iterable[Notification], channels: Collection[str] = ALL_CHANNELS
+) -> None:
     """Deliver unsaved `notifications` with a number of queries that does not depend on their count."""
     notifications_by_type = defaultdict(list)
     for notification in notifications:
@@ -72,7 +76,9 @@ def send_notifications(notifications: Iterable[Notification], channels: Collecti
 
 def _build_messages(channel: str, notifications: Sequence[Notification]) -> Iterator[OutgoingMessage]:
     recipients: dict[UUID | None, list[tuple[str, str]]] = defaultdict(list)
-    for user_id, address, language in _list_recipients(channel, {row.member.user_id for row in notifications}):
+    for user_id, address, language in _list_recipients(
+        channel, {row.member.user_id for row in notifications}
+    ):
         recipients[user_id].append((address, language))
     deliverable_notifications = [row for row in notifications if row.member.user_id in recipients]
     prefetch_related_objects([row.member for row in deliverable_notifications], "portfolio")

@@ -9,8 +9,8 @@ from lintel.outbox.email import send_email
 from lintel.outbox.errors import DeliveryError
 from lintel.outbox.models import DeliveryChannel, DeliveryStatus, FailureReason, OutgoingMessage
 from lintel.outbox.push import send_push
-from lintel.outbox.sms import send_sms
 from lintel.outbox.selectors import is_channel_available
+from lintel.outbox.sms import send_sms
 
 logger = logging.getLogger(__name__)
 
@@ -20,7 +20,10 @@ FIRST_RETRY_SECONDS = 30
 MAX_RETRY_SECONDS = 3600
 
 SENDERS: dict[str, Callable[[OutgoingMessage], None]] = {
- DeliveryChannel.EMAIL: send_email, DeliveryChannel.SMS: send_sms, DeliveryChannel.PUSH: send_push,}
+    DeliveryChannel.EMAIL: send_email,
+    DeliveryChannel.SMS: send_sms,
+    DeliveryChannel.PUSH: send_push,
+}
 
 
 @transaction.atomic

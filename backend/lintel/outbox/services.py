@@ -8,8 +8,8 @@ from django.utils.translation import gettext as _
 from lintel.core.after_commit import enqueue_task
 from lintel.core.errors import InvalidInputError
 from lintel.outbox.models import DeliveryChannel, FailureReason, OutgoingMessage
-from lintel.outbox.sms import is_sms_region_supported
 from lintel.outbox.selectors import is_channel_available
+from lintel.outbox.sms import is_sms_region_supported
 from lintel.outbox.tasks import send_due_messages
 
 
@@ -64,6 +64,8 @@ def require_email_channel(field: str | None = None) -> None:
 
 def require_sms_channel(phone: str, field: str | None = None) -> None:
     if not is_channel_available(DeliveryChannel.SMS):
-        raise InvalidInputError(field, "channel_unavailable", _("Text messages are not set up on this server."))
+        raise InvalidInputError(
+            field, "channel_unavailable", _("Text messages are not set up on this server.")
+        )
     if not is_sms_region_supported(phone):
         raise InvalidInputError(field, "region_unsupported", FailureReason.REGION_UNSUPPORTED.label)

@@ -7,7 +7,15 @@ from django.utils.translation import gettext as _
 
 from lintel.core.errors import AccessDeniedError, InvalidInputError
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import LIMITABLE_ROLES, PREREQUISITES, ROLE_PRESETS, TEAM_PERMISSIONS, RESIDENT_ROLES, Permission, Role
+from lintel.portfolios.roles import (
+    LIMITABLE_ROLES,
+    PREREQUISITES,
+    RESIDENT_ROLES,
+    ROLE_PRESETS,
+    TEAM_PERMISSIONS,
+    Permission,
+    Role,
+)
 
 # The team permissions that reach everything a self-service permission reaches.
 TEAM_EQUIVALENTS: dict[str, set[str]] = {
@@ -50,7 +58,9 @@ def require_manageable(actor: Membership, member: Membership) -> None:
 def resolve_permissions(role: str, chosen_permissions: Collection[str] | None = None) -> list[str]:
     """Validate `chosen_permissions` for `role`. Without them, return the role's preset."""
     permissions: set[str] = set(ROLE_PRESETS[role] if chosen_permissions is None else chosen_permissions)
-    is_valid = permissions <= TEAM_PERMISSIONS if role in LIMITABLE_ROLES else permissions == ROLE_PRESETS[role]
+    is_valid = (
+        permissions <= TEAM_PERMISSIONS if role in LIMITABLE_ROLES else permissions == ROLE_PRESETS[role]
+    )
     if not is_valid:
         raise InvalidInputError("permissions", "wrong_role", _("These permissions do not fit this role."))
     if any(PREREQUISITES.get(permission, permission) not in permissions for permission in permissions):

@@ -135,7 +135,9 @@ class ActivityLog(AudienceModel):
     class Meta:
         indexes = [
             models.Index(name="activity_log_list", fields=["portfolio", "created_at", "id"]),
-            models.Index(name="activity_log_type_list", fields=["portfolio", "target_type", "created_at", "id"]),
+            models.Index(
+                name="activity_log_type_list", fields=["portfolio", "target_type", "created_at", "id"]
+            ),
         ]
 
     def get_text(self) -> StoredText:

@@ -3,9 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.core.fields import CurrencyField, StoredTextField, TimeZoneField
+from lintel.core.models import RecordType
 from lintel.portfolios.models import ActivityLog, Membership, PortfolioType
 from lintel.portfolios.roles import Permission, Role
-from lintel.core.models import RecordType
 
 
 class MembershipSerializer(serializers.ModelSerializer[Membership]):

@@ -1,7 +1,7 @@
 from django.urls import path
 
 from lintel.core.views import create_router
-from lintel.portfolios.views import MembershipViewSet, ActivityViewSet, RoleRulesView, NewPortfolioViewSet
+from lintel.portfolios.views import ActivityViewSet, MembershipViewSet, NewPortfolioViewSet, RoleRulesView
 
 router = create_router()
 router.register("memberships", MembershipViewSet, "membership")

@@ -1,28 +1,24 @@
-from uuid import UUID
-
-from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
-from lintel.core.search import SearchFilter
 from lintel.core.views import BaseViewSet
 from lintel.portfolios import services
+from lintel.portfolios.filters import ActivityFilter
 from lintel.portfolios.models import ActivityLog, Membership, Portfolio
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import LIMITABLE_ROLES, PREREQUISITES, ROLE_PRESETS, Permission
-from lintel.portfolios.filters import ActivityFilter
-from rest_framework.views import APIView
 from lintel.portfolios.serializers import (
     ActivityEntrySerializer,
-    RoleRulesSerializer,
     CreatedPortfolioSerializer,
     CreatePortfolioSerializer,
-    MemberSerializer,
     MembershipSerializer,
+    RoleRulesSerializer,
 )
 from lintel.users.authentication import UserRequest
+
 
 class MembershipViewSet(BaseViewSet[Membership]):
     permission_classes = [IsAuthenticated]

@@ -25,7 +25,9 @@ class User(BaseModel, AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     class Meta:
-        constraints = [models.UniqueConstraint(name="user_phone_unique", fields=["phone"], condition=~Q(phone=""))]
+        constraints = [
+            models.UniqueConstraint(name="user_phone_unique", fields=["phone"], condition=~Q(phone=""))
+        ]
 
 
 class SessionToken(BaseModel):

@@ -22,6 +22,8 @@ const printHtml = (html: string) => {
 export const createBrowserAdapters = (): Partial<Adapters> => {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }))
   return {
+    appearance: { applyMode: () => undefined },
+    biometrics: { isAvailable: async () => true, authenticate: async (message) => window.confirm(message) },
     DatePicker: BrowserDatePicker,
     files: {
       ...phoneAdapters.files,

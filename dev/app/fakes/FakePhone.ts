@@ -2,9 +2,11 @@ import type { Adapters } from '@/adapters'
 import type { DeviceLocale } from '@/adapters/device'
 import type { LocalFile } from '@/adapters/files'
 
+import { FakeBiometrics } from './FakeBiometrics'
 import FakeDatePicker from './FakeDatePicker'
 import { FakeNetwork } from './FakeNetwork'
 import { FakeStorage } from './FakeStorage'
+import { createFakeSubscriptions } from './fakeSubscriptions'
 import { createMemoryFileStorage } from './memoryFileStorage'
 import { createMemoryStore } from './memoryStore'
 import { nodeEncryption } from './nodeEncryption'
@@ -23,6 +25,8 @@ export class FakePhone {
   initialUrl: string | null = null
   /** What the document picker returns. */
   pickedDocument: LocalFile | null = null
+  pushToken: string | null = null
+  readonly biometrics = new FakeBiometrics()
   readonly sharedFiles: { fileName: string; content: string }[] = []
   readonly sharedTexts: string[] = []
   readonly copiedTexts: string[] = []
@@ -38,6 +42,10 @@ export class FakePhone {
   constructor(serverUrl: string) {
     this.adapters = {
       serverUrl,
+      appearance: { applyMode: ignoreCall },
+      biometrics: this.biometrics,
+      push: { register: async () => this.pushToken },
+      subscriptions: createFakeSubscriptions(),
       DatePicker: FakeDatePicker,
       device: {
         getName: () => 'Test phone',

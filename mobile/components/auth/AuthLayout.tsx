@@ -13,10 +13,12 @@ import { useTheme } from '@/theme/ThemeContext'
 const KEYBOARD_OFFSET = 150
 
 interface AuthLayoutProps extends PropsWithChildren {
+  title?: string
+  message?: string
   alternative?: { question: string; label: string; onPress: () => void }
 }
 
-const AuthLayout = ({ children, alternative }: AuthLayoutProps) => {
+const AuthLayout = ({ title, message, children, alternative }: AuthLayoutProps) => {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
@@ -38,7 +40,17 @@ const AuthLayout = ({ children, alternative }: AuthLayoutProps) => {
             <AppText color="onAppBar">{t('auth.tagline')}</AppText>
           </View>
         </View>
-        <View style={[styles.column, styles.form]}>{children}</View>
+        <View style={[styles.column, styles.form]}>
+          {!!title && (
+            <View>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {!!message && <AppText color="textSecondary">{message}</AppText>}
+            </View>
+          )}
+          {children}
+        </View>
         {alternative && (
           <View style={styles.alternative}>
             <AppText color="textSecondary">{alternative.question}</AppText>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react'
+import { type PropsWithChildren, type ReactNode, use } from 'react'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, { SlideInDown } from 'react-native-reanimated'
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import AppText from '@/components/common/AppText'
 import IconButton from '@/components/common/IconButton'
+import { AppLockContext } from '@/context/AppLockContext'
 import { t } from '@/lang/i18n'
 import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
@@ -27,6 +28,7 @@ const Sheet = ({ title, onClose, footer, layout = 'rows', children }: SheetProps
   return (
     <Modal
       transparent
+      visible={!use(AppLockContext)}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

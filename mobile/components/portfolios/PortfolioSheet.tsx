@@ -24,16 +24,24 @@ const PortfolioSheet = ({ onClose }: PortfolioSheetProps) => {
     onClose()
     selectMembership(membership)
   }
-  const openNewPortfolio = () => {
+  const openRoute = (routeName: 'NewPortfolio' | 'Join') => {
     onClose()
-    navigation.navigate('NewPortfolio')
+    navigation.navigate(routeName)
   }
   return (
     <Sheet
       title={t('portfolios.switch')}
       onClose={onClose}
       footer={
-        <Button variant="outlined" icon="plus" label={t('portfolios.new')} onPress={openNewPortfolio} />
+        <>
+          <Button
+            variant="outlined"
+            icon="plus"
+            label={t('portfolios.new')}
+            onPress={() => openRoute('NewPortfolio')}
+          />
+          <Button variant="text" label={t('members.join.action')} onPress={() => openRoute('Join')} />
+        </>
       }
     >
       {memberships.data?.map((membership, index) => (

@@ -2,9 +2,18 @@ import { useMutation } from '@tanstack/react-query'
 
 import { useAdapters } from '@/context/AdaptersContext'
 import { useSessionControls } from '@/context/SessionContext'
+import { useApiMutation } from '@/hooks/useApiMutation'
 import { useRequestContext } from '@/hooks/useRequestContext'
-import type { NewSession } from '@/services/generated/api.schemas'
-import { registerUser, signIn, signOut } from '@/services/generated/auth'
+import type { NewSession, SignInRequest } from '@/services/generated/api.schemas'
+import {
+  registerUser,
+  requestPasswordReset,
+  requestSignInCode,
+  resetPassword,
+  signIn,
+  signOut,
+  verifyEmail,
+} from '@/services/generated/auth'
 
 const useStartSession = <Body extends { device_name?: string }>(
   requestSession: (body: Body) => Promise<NewSession>,
@@ -19,9 +28,17 @@ const useStartSession = <Body extends { device_name?: string }>(
   })
 }
 
-export const useSignIn = () => useStartSession(signIn)
+export const useSignIn = () => useStartSession<SignInRequest>(signIn)
 
 export const useRegister = () => useStartSession(registerUser)
+
+export const useResetPassword = () => useStartSession(resetPassword)
+
+export const useRequestSignInCode = () => useApiMutation(requestSignInCode)
+
+export const useRequestPasswordReset = () => useApiMutation(requestPasswordReset)
+
+export const useVerifyEmail = () => useApiMutation(verifyEmail)
 
 export const useSignOut = (): (() => void) => {
   const { clearSession } = useSessionControls()

@@ -3,10 +3,13 @@ import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
 import { common } from '@/lang/en/common'
 import { home } from '@/lang/en/home'
+import { members } from '@/lang/en/members'
 import { navigation } from '@/lang/en/navigation'
+import { notifications } from '@/lang/en/notifications'
 import { offline } from '@/lang/en/offline'
 import { portfolios } from '@/lang/en/portfolios'
 import { properties } from '@/lang/en/properties'
+import { settings } from '@/lang/en/settings'
 import { units } from '@/lang/en/units'
 
 export const en = {
@@ -15,9 +18,12 @@ export const en = {
   charges,
   common,
   home,
+  members,
   navigation,
+  notifications,
   offline,
   portfolios,
   properties,
+  settings,
   units,
 }

@@ -1,18 +1,18 @@
+import { useState } from 'react'
+
 import AuthLayout from '@/components/auth/AuthLayout'
-import Button from '@/components/common/Button'
-import Notice from '@/components/common/Notice'
-import EmailField from '@/components/forms/EmailField'
-import PasswordField from '@/components/forms/PasswordField'
-import { useSignIn } from '@/hooks/api/auth'
-import { useAppForm } from '@/hooks/useAppForm'
-import { useFormSubmit } from '@/hooks/useFormSubmit'
+import InvitationNotice from '@/components/auth/InvitationNotice'
+import PasswordSignInForm from '@/components/auth/PasswordSignInForm'
+import PhoneSignInForm from '@/components/auth/PhoneSignInForm'
+import SegmentedControl from '@/components/common/SegmentedControl'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
+import { buildOptions } from '@/utils/options'
+
+const METHODS = ['email', 'phoneCode'] as const
 
 const SignInScreen = ({ navigation }: RouteProps<'SignIn'>) => {
-  const signIn = useSignIn()
-  const form = useAppForm({ draftKey: null, defaultValues: { email: '', password: '' } })
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, signIn.mutateAsync)
+  const [method, setMethod] = useState<(typeof METHODS)[number]>('email')
 
   return (
     <AuthLayout
@@ -22,16 +22,13 @@ const SignInScreen = ({ navigation }: RouteProps<'SignIn'>) => {
         onPress: () => navigation.navigate('SignUp'),
       }}
     >
-      <EmailField control={form.control} name="email" label={t('auth.email')} autoComplete="email" />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        autoComplete="current-password"
-        onSubmitEditing={submitForm}
+      <InvitationNotice />
+      <SegmentedControl
+        options={buildOptions(METHODS, (value) => t(`auth.${value}`))}
+        value={method}
+        onChange={setMethod}
       />
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
+      {method === 'email' ? <PasswordSignInForm /> : <PhoneSignInForm />}
     </AuthLayout>
   )
 }

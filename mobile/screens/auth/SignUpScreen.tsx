@@ -1,4 +1,5 @@
 import AuthLayout from '@/components/auth/AuthLayout'
+import InvitationNotice from '@/components/auth/InvitationNotice'
 import EmailField from '@/components/forms/EmailField'
 import PasswordField from '@/components/forms/PasswordField'
 import SubmitButton from '@/components/forms/SubmitButton'
@@ -20,6 +21,7 @@ const SignUpScreen = ({ navigation }: RouteProps<'SignUp'>) => {
         onPress: () => navigation.popTo('SignIn'),
       }}
     >
+      <InvitationNotice />
       <TextField
         control={form.control}
         name="display_name"

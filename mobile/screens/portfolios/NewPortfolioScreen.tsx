@@ -1,8 +1,6 @@
-import CurrencyField from '@/components/forms/CurrencyField'
 import FormScreen from '@/components/forms/FormScreen'
 import RadioField from '@/components/forms/RadioField'
-import TextField from '@/components/forms/TextField'
-import TimeZoneField from '@/components/forms/TimeZoneField'
+import PortfolioFields from '@/components/portfolios/PortfolioFields'
 import { PORTFOLIO_TILES } from '@/components/portfolios/portfolioTiles'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useCreatePortfolio, useSelectMembership } from '@/hooks/api/portfolios'
@@ -37,20 +35,7 @@ const NewPortfolioScreen = () => {
       submitLabel={t('portfolios.create')}
       onSubmit={async (values) => selectMembership((await createPortfolio.mutateAsync(values)).membership)}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('portfolios.name')}
-        autoCapitalize="words"
-        maxLength={120}
-      />
-      <CurrencyField
-        control={form.control}
-        name="base_currency"
-        label={t('portfolios.baseCurrency')}
-        hint={t('portfolios.baseCurrencyHint')}
-      />
-      <TimeZoneField control={form.control} name="time_zone" label={t('portfolios.timeZone')} />
+      <PortfolioFields control={form.control} />
       <RadioField
         control={form.control}
         name="type"

@@ -10,6 +10,7 @@ import ScrollBody from '@/components/common/ScrollBody'
 import Skeleton from '@/components/common/Skeleton'
 import StateView from '@/components/common/StateView'
 import MembershipRow from '@/components/portfolios/MembershipRow'
+import SettingsButton from '@/components/settings/SettingsButton'
 import { useSession } from '@/context/SessionContext'
 import { useMemberships, useSelectMembership } from '@/hooks/api/portfolios'
 import { t } from '@/lang/i18n'
@@ -25,12 +26,18 @@ const PortfolioPickerScreen = ({ navigation }: RouteProps<'PortfolioPicker'>) =>
     icon: 'plus',
     onPress: () => navigation.navigate('NewPortfolio'),
   } as const
+  const joinAction = { label: t('members.join.action'), onPress: () => navigation.navigate('Join') }
 
   return (
     <Screen
       title={t('portfolios.pickerTitle')}
       subtitle={user.email}
-      actions={<AppBarButton icon="logout" label={t('auth.signOut')} onPress={() => setIsSigningOut(true)} />}
+      actions={
+        <>
+          <SettingsButton />
+          <AppBarButton icon="logout" label={t('auth.signOut')} onPress={() => setIsSigningOut(true)} />
+        </>
+      }
     >
       <ScrollBody>
         <QueryView query={membershipsQuery} skeleton={<Skeleton rowCount={3} />}>
@@ -39,7 +46,7 @@ const PortfolioPickerScreen = ({ navigation }: RouteProps<'PortfolioPicker'>) =>
               <StateView
                 title={t('portfolios.emptyTitle')}
                 message={t('portfolios.empty')}
-                actions={[newPortfolioAction]}
+                actions={[newPortfolioAction, joinAction]}
               />
             ) : (
               <>
@@ -53,6 +60,7 @@ const PortfolioPickerScreen = ({ navigation }: RouteProps<'PortfolioPicker'>) =>
                   ))}
                 </RowCard>
                 <Button variant="outlined" {...newPortfolioAction} />
+                <Button variant="text" {...joinAction} />
               </>
             )
           }

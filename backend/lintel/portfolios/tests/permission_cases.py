@@ -3,7 +3,13 @@ from lintel.properties.services.units import update_unit
 from tests.permission_matrix import MANAGERS, OWNER, STAFF, USER_ENDPOINTS, Call, Scope, register_case
 
 USER_ENDPOINTS.update(
-    {"GET /memberships", "DELETE /memberships/{pk}", "POST /portfolios", "GET /roles", "POST /auth/me/deletion"}
+    {
+        "GET /memberships",
+        "DELETE /memberships/{pk}",
+        "POST /portfolios",
+        "GET /roles",
+        "POST /auth/me/deletion",
+    }
 )
 
 

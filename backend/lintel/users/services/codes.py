@@ -29,7 +29,9 @@ EMAIL_CONTENTS = {
     CodePurpose.VERIFY_EMAIL: (
         LinkAction.VERIFY_EMAIL,
         gettext_lazy("Confirm your e-mail"),
-        gettext_lazy("The link works for a day. If you did not give Lintel this address, ignore this e-mail."),
+        gettext_lazy(
+            "The link works for a day. If you did not give Lintel this address, ignore this e-mail."
+        ),
     ),
     CodePurpose.RESET_PASSWORD: (
         LinkAction.RESET_PASSWORD,

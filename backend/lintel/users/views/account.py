@@ -36,13 +36,17 @@ class CurrentUserViewSet(BaseViewSet[User]):
         request.auth.delete()
         return Response(status=204)
 
-    @extend_schema(operation_id="checkPassword", request=serializers.PasswordSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="checkPassword", request=serializers.PasswordSerializer, responses={204: None}
+    )
     @action(["post"], detail=False, url_path="password/check")
     def check_password(self, request: UserRequest) -> Response:
         passwords.require_password(request.user, **self.validate_body(serializers.PasswordSerializer))
         return Response(status=204)
 
-    @extend_schema(operation_id="changePassword", request=serializers.ChangePasswordSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="changePassword", request=serializers.ChangePasswordSerializer, responses={204: None}
+    )
     @action(["post"], detail=False, url_path="password/change")
     def change_password(self, request: UserRequest) -> Response:
         """Ends the user's other sessions."""
@@ -55,13 +59,19 @@ class CurrentUserViewSet(BaseViewSet[User]):
         contacts.request_email_verification(request.user, request.user.email)
         return Response(status=204)
 
-    @extend_schema(operation_id="requestEmailChange", request=serializers.ChangeEmailSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="requestEmailChange", request=serializers.ChangeEmailSerializer, responses={204: None}
+    )
     @action(["post"], detail=False, url_path="email")
     def request_email_change(self, request: UserRequest) -> Response:
         contacts.request_email_change(request.user, **self.validate_body(serializers.ChangeEmailSerializer))
         return Response(status=204)
 
-    @extend_schema(operation_id="requestPhoneVerification", request=serializers.ChangePhoneSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="requestPhoneVerification",
+        request=serializers.ChangePhoneSerializer,
+        responses={204: None},
+    )
     @action(["post"], detail=False, url_path="phone")
     def request_phone_verification(self, request: UserRequest) -> Response:
         body = self.validate_body(serializers.ChangePhoneSerializer)
@@ -80,7 +90,9 @@ class CurrentUserViewSet(BaseViewSet[User]):
         contacts.verify_phone(request.user, **self.validate_body(serializers.OneTimeCodeSerializer))
         return self.build_response(request.user)
 
-    @extend_schema(operation_id="registerPushToken", request=serializers.PushTokenSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="registerPushToken", request=serializers.PushTokenSerializer, responses={204: None}
+    )
     @action(["post"], detail=False, url_path="push-token")
     def register_push_token(self, request: UserRequest) -> Response:
         contacts.register_push_token(request.auth, **self.validate_body(serializers.PushTokenSerializer))

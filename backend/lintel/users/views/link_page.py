@@ -39,5 +39,7 @@ def show_link_page(request: HttpRequest, action: str) -> HttpResponse:
         "nonce": nonce,
     }
     response = render(request, "users/link_page.html", context)
-    response["Content-Security-Policy"] = f"default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'"
+    response["Content-Security-Policy"] = (
+        f"default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'"
+    )
     return response

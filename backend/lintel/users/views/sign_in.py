@@ -19,16 +19,25 @@ class SignInViewSet(BaseViewSet[User]):
     authentication_classes = []
     permission_classes = [AllowAny]
 
-    @extend_schema(operation_id="registerUser", request=serializers.RegisterSerializer, responses={201: NewSessionSerializer})
+    @extend_schema(
+        operation_id="registerUser",
+        request=serializers.RegisterSerializer,
+        responses={201: NewSessionSerializer},
+    )
     @action(["post"], detail=False, url_path="register")
     def register_user(self, request: Request) -> Response:
         body = self.validate_body(serializers.RegisterSerializer)
         user = sign_in.register_user(
-            get_client_address(request), email=body["email"], password=body["password"], display_name=body["display_name"]
+            get_client_address(request),
+            email=body["email"],
+            password=body["password"],
+            display_name=body["display_name"],
         )
         return _start_session(user, body, 201)
 
-    @extend_schema(operation_id="signIn", request=serializers.SignInSerializer, responses=NewSessionSerializer)
+    @extend_schema(
+        operation_id="signIn", request=serializers.SignInSerializer, responses=NewSessionSerializer
+    )
     @action(["post"], detail=False, url_path="login")
     def sign_in(self, request: Request) -> Response:
         body = self.validate_body(serializers.SignInSerializer)
@@ -36,10 +45,14 @@ class SignInViewSet(BaseViewSet[User]):
         if "phone" in body:
             user = sign_in.sign_in_with_code(client_address, phone=body["phone"], code=body["code"])
         else:
-            user = sign_in.sign_in_with_password(client_address, email=body["email"], password=body["password"])
+            user = sign_in.sign_in_with_password(
+                client_address, email=body["email"], password=body["password"]
+            )
         return _start_session(user, body)
 
-    @extend_schema(operation_id="requestSignInCode", request=serializers.SignInCodeSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="requestSignInCode", request=serializers.SignInCodeSerializer, responses={204: None}
+    )
     @action(["post"], detail=False, url_path="code")
     def request_sign_in_code(self, request: Request) -> Response:
         """Answers alike whether or not a user has verified `phone`."""
@@ -47,7 +60,11 @@ class SignInViewSet(BaseViewSet[User]):
         sign_in.request_sign_in_code(get_client_address(request), **body)
         return Response(status=204)
 
-    @extend_schema(operation_id="requestPasswordReset", request=serializers.ForgottenPasswordSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="requestPasswordReset",
+        request=serializers.ForgottenPasswordSerializer,
+        responses={204: None},
+    )
     @action(["post"], detail=False, url_path="password/forgot")
     def request_password_reset(self, request: Request) -> Response:
         """Answers alike whether or not `email` has an account."""
@@ -55,7 +72,11 @@ class SignInViewSet(BaseViewSet[User]):
         passwords.request_password_reset(get_client_address(request), **body)
         return Response(status=204)
 
-    @extend_schema(operation_id="resetPassword", request=serializers.ResetPasswordSerializer, responses=NewSessionSerializer)
+    @extend_schema(
+        operation_id="resetPassword",
+        request=serializers.ResetPasswordSerializer,
+        responses=NewSessionSerializer,
+    )
     @action(["post"], detail=False, url_path="password/reset")
     def reset_password(self, request: Request) -> Response:
         """Ends every session of the user, and starts a new one."""
@@ -63,7 +84,9 @@ class SignInViewSet(BaseViewSet[User]):
         user = passwords.reset_password(code=body["code"], new_password=body["new_password"])
         return _start_session(user, body)
 
-    @extend_schema(operation_id="verifyEmail", request=serializers.OneTimeCodeSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="verifyEmail", request=serializers.OneTimeCodeSerializer, responses={204: None}
+    )
     @action(["post"], detail=False, url_path="email/verify")
     def verify_email(self, request: Request) -> Response:
         contacts.verify_email(**self.validate_body(serializers.OneTimeCodeSerializer))

@@ -2,7 +2,7 @@ from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Concat
 
 from lintel.billing.models import PayerChange
-from lintel.portfolios.models import Membership, MembershipQuerySet
+from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit, UnitQuerySet
 
 
@@ -18,4 +18,6 @@ def holds_unit(member: Membership) -> bool:
 def annotate_member_rows(members: QuerySet[Membership], reader: Membership) -> QuerySet[Membership]:
     units = list_held_units(OuterRef("id")).filter_by_membership(reader)
     unit_names = units.values(name=Concat("property__name", Value(" "), "label"))
-    return members.annotate(unit_name=Subquery(unit_names[:1]), invitation_expires_at=F("invitation__expires_at"))
+    return members.annotate(
+        unit_name=Subquery(unit_names[:1]), invitation_expires_at=F("invitation__expires_at")
+    )

@@ -60,7 +60,14 @@ class MemberDetailSerializer(MemberRowSerializer):
     can_manage = serializers.SerializerMethodField(help_text="Whether you may invite, edit and remove them.")
 
     class Meta(MemberRowSerializer.Meta):
-        fields = [*MemberRowSerializer.Meta.fields, "permissions", "properties", "units", "invitation", "can_manage"]
+        fields = [
+            *MemberRowSerializer.Meta.fields,
+            "permissions",
+            "properties",
+            "units",
+            "invitation",
+            "can_manage",
+        ]
 
     @extend_schema_field(MemberPropertySerializer(many=True, allow_null=True))
     def get_properties(self, member: Membership) -> Any:
@@ -85,7 +92,9 @@ class UpdateMemberSerializer(serializers.Serializer[Any]):
     email = EmailAddressField(required=False, allow_blank=True)
     phone = PhoneNumberField(required=False, allow_blank=True)
     permissions = serializers.ListField(
-        child=serializers.ChoiceField(Permission.choices), required=False, help_text="Defaults to the role's preset."
+        child=serializers.ChoiceField(Permission.choices),
+        required=False,
+        help_text="Defaults to the role's preset.",
     )
     properties = RecordListField(
         Property.objects.all(), required=False, allow_null=True, help_text="Null for all properties."
@@ -94,5 +103,8 @@ class UpdateMemberSerializer(serializers.Serializer[Any]):
 
 class AddMemberSerializer(UpdateMemberSerializer):
     unit = RecordField(
-        Unit.objects.all(), required=False, allow_null=True, help_text="They become its tenant or owner today."
+        Unit.objects.all(),
+        required=False,
+        allow_null=True,
+        help_text="They become its tenant or owner today.",
     )

@@ -90,7 +90,9 @@ def transfer_ownership(actor: Membership, member: Membership) -> None:
         raise InvalidInputError(None, "invalid_new_owner", _("Choose another team member who has joined."))
     _change_role(member, Role.OWNER)
     _change_role(actor, Role.MANAGER)
-    record_member_activity(actor, texts.OWNERSHIP_TRANSFERRED.bind_parameters(name=member.display_name), member)
+    record_member_activity(
+        actor, texts.OWNERSHIP_TRANSFERRED.bind_parameters(name=member.display_name), member
+    )
 
 
 @transaction.atomic
@@ -151,7 +153,9 @@ def _change_role(member: Membership, role: str) -> None:
 
 def _limit_properties(member: Membership, properties: Sequence[Property] | None) -> None:
     if properties is not None and member.role not in LIMITABLE_ROLES:
-        raise InvalidInputError("properties", "not_limitable", _("This role cannot be limited to properties."))
+        raise InvalidInputError(
+            "properties", "not_limitable", _("This role cannot be limited to properties.")
+        )
     member.property_accesses.all().delete()
     accesses = [PropertyAccess(membership=member, property=property) for property in properties or ()]
     PropertyAccess.objects.bulk_create(accesses)

@@ -45,14 +45,18 @@ class MemberViewSet(PortfolioViewSet[Membership]):
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
         return self.build_response(self.get_object())
 
-    @write_operation("addMember", *CONTACT_PERMISSIONS, request=AddMemberSerializer, responses={201: MemberSerializer})
+    @write_operation(
+        "addMember", *CONTACT_PERMISSIONS, request=AddMemberSerializer, responses={201: MemberSerializer}
+    )
     def create(self, request: MemberRequest) -> Response:
         member = services.create_member(request.membership, **self.validate_body(AddMemberSerializer))
         return Response(MemberSerializer(member).data, 201)
 
     @write_operation("updateMember", Permission.MANAGE_MEMBERS, request=UpdateMemberSerializer)
     def partial_update(self, request: MemberRequest, pk: UUID) -> Response:
-        services.edit_member(request.membership, self.get_object(), **self.validate_body(UpdateMemberSerializer))
+        services.edit_member(
+            request.membership, self.get_object(), **self.validate_body(UpdateMemberSerializer)
+        )
         return self.build_response(self.get_object())
 
     @write_operation("removeMember", Permission.MANAGE_MEMBERS)

@@ -21,7 +21,9 @@ class PortfolioSettingsViewSet(BaseViewSet[Portfolio]):
         _require_whole_portfolio(request.membership, pk)
         return self.build_response(request.membership.portfolio)
 
-    @write_operation("updatePortfolioSettings", Permission.MANAGE_PORTFOLIO, request=PortfolioSettingsSerializer)
+    @write_operation(
+        "updatePortfolioSettings", Permission.MANAGE_PORTFOLIO, request=PortfolioSettingsSerializer
+    )
     def partial_update(self, request: MemberRequest, pk: UUID) -> Response:
         _require_whole_portfolio(request.membership, pk)
         changes = self.validate_body(PortfolioSettingsSerializer)

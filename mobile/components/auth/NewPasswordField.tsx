@@ -1,0 +1,16 @@
+import type { FieldValues } from 'react-hook-form'
+
+import PasswordField from '@/components/forms/PasswordField'
+import type { TextFieldProps } from '@/components/forms/TextField'
+import { t } from '@/lang/i18n'
+
+const NewPasswordField = <Values extends FieldValues>(props: Omit<TextFieldProps<Values>, 'label'>) => (
+  <PasswordField
+    label={t('auth.newPassword')}
+    hint={t('auth.passwordHint')}
+    autoComplete="new-password"
+    {...props}
+  />
+)
+
+export default NewPasswordField

@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react'
+
+import { useAdapters } from '@/context/AdaptersContext'
+import { useUpdateUser } from '@/hooks/api/account'
+import { t } from '@/lang/i18n'
+import { showErrorToast } from '@/utils/toast'
+
+interface BiometricSetting {
+  isAvailable: boolean
+  /** Turning it on takes a successful check first. */
+  setEnabled: (isEnabled: boolean) => Promise<void>
+}
+
+export const useBiometrics = (): BiometricSetting => {
+  const { biometrics } = useAdapters()
+  const updateUser = useUpdateUser()
+  const [isAvailable, setIsAvailable] = useState(false)
+
+  useEffect(() => {
+    biometrics.isAvailable().then(setIsAvailable, showErrorToast)
+  }, [biometrics])
+
+  const setEnabled = async (isEnabled: boolean) => {
+    if (!isEnabled || (await biometrics.authenticate(t('auth.biometrics.name'), t('common.cancel')))) {
+      await updateUser.mutateAsync({ biometric_enabled: isEnabled })
+    }
+  }
+  return { isAvailable, setEnabled }
+}
