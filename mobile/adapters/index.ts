@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 
 import { appearance, type AppearanceAdapter } from '@/adapters/appearance'
 import { biometrics, type BiometricsAdapter } from '@/adapters/biometrics'
+import CameraPreview, { type CameraPreviewProps } from '@/adapters/CameraPreview'
 import DatePicker, { type DatePickerProps } from '@/adapters/DatePicker'
 import { device, type DeviceAdapter } from '@/adapters/device'
 import { encryption, type EncryptionAdapter } from '@/adapters/encryption'
@@ -9,6 +10,7 @@ import { files, type FilesAdapter } from '@/adapters/files'
 import { fileStorage, type FileStorageAdapter } from '@/adapters/fileStorage'
 import { links, type LinksAdapter } from '@/adapters/links'
 import { network, type NetworkAdapter } from '@/adapters/network'
+import { photos, type PhotosAdapter } from '@/adapters/photos'
 import { push, type PushAdapter } from '@/adapters/push'
 import { type KeyValueStore, secureStore } from '@/adapters/secureStore'
 import { sharing, type SharingAdapter } from '@/adapters/sharing'
@@ -20,6 +22,7 @@ export interface Adapters {
   serverUrl: string
   appearance: AppearanceAdapter
   biometrics: BiometricsAdapter
+  CameraPreview: ComponentType<CameraPreviewProps>
   DatePicker: ComponentType<DatePickerProps>
   device: DeviceAdapter
   encryption: EncryptionAdapter
@@ -27,6 +30,7 @@ export interface Adapters {
   fileStorage: FileStorageAdapter
   links: LinksAdapter
   network: NetworkAdapter
+  photos: PhotosAdapter
   push: PushAdapter
   secureStore: KeyValueStore
   sharing: SharingAdapter
@@ -37,6 +41,7 @@ export interface Adapters {
 export const phoneAdapters: Omit<Adapters, 'serverUrl'> = {
   appearance,
   biometrics,
+  CameraPreview,
   DatePicker,
   device,
   encryption,
@@ -44,6 +49,7 @@ export const phoneAdapters: Omit<Adapters, 'serverUrl'> = {
   fileStorage,
   links,
   network,
+  photos,
   push,
   secureStore,
   sharing,

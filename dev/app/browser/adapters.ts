@@ -1,5 +1,6 @@
 import { type Adapters, phoneAdapters } from '@/adapters'
 
+import BrowserCameraPreview from './BrowserCameraPreview'
 import BrowserDatePicker from './BrowserDatePicker'
 import { browserFileStorage } from './fileStorage'
 
@@ -24,6 +25,7 @@ export const createBrowserAdapters = (): Partial<Adapters> => {
   return {
     appearance: { applyMode: () => undefined },
     biometrics: { isAvailable: async () => true, authenticate: async (message) => window.confirm(message) },
+    CameraPreview: BrowserCameraPreview,
     DatePicker: BrowserDatePicker,
     files: {
       ...phoneAdapters.files,
@@ -31,6 +33,7 @@ export const createBrowserAdapters = (): Partial<Adapters> => {
         new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
     },
     fileStorage: browserFileStorage,
+    photos: { ...phoneAdapters.photos, requestCameraPermission: async () => true },
     secureStore: {
       getItem: async (key) => localStorage.getItem(`secure:${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),

@@ -5,6 +5,7 @@ import type { LocalFile } from '@/adapters/files'
 import { FakeBiometrics } from './FakeBiometrics'
 import FakeDatePicker from './FakeDatePicker'
 import { FakeNetwork } from './FakeNetwork'
+import { createFakeCameraPreview, FakePhotos } from './FakePhotos'
 import { FakeStorage } from './FakeStorage'
 import { createFakeSubscriptions } from './fakeSubscriptions'
 import { createMemoryFileStorage } from './memoryFileStorage'
@@ -32,6 +33,7 @@ export class FakePhone {
   readonly copiedTexts: string[] = []
   readonly openedUrls: string[] = []
   readonly network = new FakeNetwork()
+  readonly photos = new FakePhotos()
   readonly storage = new FakeStorage()
   readonly storedFiles = new Map<string, string>()
   readonly adapters: Adapters
@@ -46,6 +48,7 @@ export class FakePhone {
       biometrics: this.biometrics,
       push: { register: async () => this.pushToken },
       subscriptions: createFakeSubscriptions(),
+      CameraPreview: createFakeCameraPreview(this.photos),
       DatePicker: FakeDatePicker,
       device: {
         getName: () => 'Test phone',
@@ -73,6 +76,7 @@ export class FakePhone {
         openSettings: async () => void this.openedUrls.push('app-settings:'),
       },
       network: this.network,
+      photos: this.photos,
       secureStore: createMemoryStore(),
       storage: this.storage,
       sharing: {
