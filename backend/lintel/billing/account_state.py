@@ -32,6 +32,9 @@ DERIVED_ACCOUNT_COLUMNS = (
     "deposit_amount",
     "reallocation_date",
 )
+REPLAYED_INVOICES = Invoice.objects.filter_live().defer(
+    "parties", "created_at", "portfolio_id", "property_id", "unit_id", "schedule_id"
+)
 _get_derived_values = attrgetter(*DERIVED_INVOICE_COLUMNS)
 
 
@@ -47,6 +50,7 @@ class AccountState:
 
     # The results of `recalculate_allocations`.
     allocations: list[AllocationValues] = field(default_factory=list)
+    payment_allocations: dict[UUID, list[AllocationValues]] = field(default_factory=dict)
     changed_invoices: list[Invoice] = field(default_factory=list)
     refundable_amount: Decimal = ZERO
 
@@ -68,6 +72,9 @@ class AccountState:
             paid_amount = result.paid_amounts.get(invoice.id, ZERO)
             self._update_invoice(invoice, result.late_fees.get(invoice.id, ZERO), paid_amount, today)
         self.allocations = result.allocations
+        self.payment_allocations = {payment_id: [] for payment_id in self.payments}
+        for allocation in result.allocations:
+            self.payment_allocations[allocation.payment_id].append(allocation)
         self.refundable_amount = result.refundable_amount
         account.credit_amount = result.credit_amount
         account.refund_debt = result.refund_debt
@@ -121,7 +128,7 @@ class AccountState:
 def load_account_states(accounts: Iterable[BillingAccount]) -> dict[UUID, AccountState]:
     """Load the history of `accounts`, keyed by account id, with at most three queries."""
     states = {account.id: AccountState(account) for account in accounts}
-    for invoice in Invoice.objects.filter_live().filter(billing_account_id__in=states).defer("parties"):
+    for invoice in REPLAYED_INVOICES.filter(billing_account_id__in=states):
         states[invoice.billing_account_id].invoices[invoice.id] = invoice
 
     payments = Payment.objects.filter(billing_account_id__in=states, reversal_date=None)

@@ -42,6 +42,9 @@ class Payment(AccountRecord):
 
     objects = PaymentQuerySet.as_manager()
 
+    # By due date, each with its invoice. Set by `attach_allocations`, and on a payment just recorded.
+    allocation_list: list["Allocation"]
+
     class Meta:
         default_related_name = "payments"
         constraints = [

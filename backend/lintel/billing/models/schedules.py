@@ -14,6 +14,8 @@ from lintel.core.money import ZERO
 HAS_UNBILLED_PERIODS = Q(next_due_date__isnull=False) & (
     Q(end_date=None) | Q(end_date__gte=F("next_due_date"))
 )
+# The next period starts on a regular due date, and the schedule's own terms apply to it.
+HAS_REGULAR_NEXT_PERIOD = Q(effective_date__lte=F("next_due_date"), first_due_date__lte=F("next_due_date"))
 
 
 def build_running_condition(day: date) -> Q:

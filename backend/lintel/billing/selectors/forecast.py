@@ -7,11 +7,12 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
 
 from lintel.billing.calculations.periods import Recurrence, generate_periods, prorate_amount
 from lintel.billing.choices import InvoiceKind
 from lintel.billing.models import Allocation, ChargeSchedule, Invoice
+from lintel.billing.models.schedules import HAS_REGULAR_NEXT_PERIOD
 from lintel.billing.selectors.conversion import ConvertedTotal, CurrencyConverter, Subtotal
 from lintel.core.dates import add_months
 from lintel.core.money import ZERO, calculate_percentage, round_money
@@ -117,12 +118,7 @@ def _project_schedules(
     if not schedules.exists():
         return
     # These bill exactly `amount` for every remaining period, so the database can add them up.
-    is_uniform = Q(
-        Q(prorates_last_period=False) | Q(end_date=None),
-        tax_percent=0,
-        effective_date__lte=F("next_due_date"),
-        first_due_date__lte=F("next_due_date"),
-    )
+    is_uniform = Q(HAS_REGULAR_NEXT_PERIOD, Q(prorates_last_period=False) | Q(end_date=None), tax_percent=0)
     groups = schedules.filter(is_uniform).values_list("currency", "frequency", "next_due_date", "end_date")
     for currency, frequency, due_date, last_date, amount, count in groups.annotate(
         Sum("amount"), Count("id")

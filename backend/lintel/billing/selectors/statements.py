@@ -9,10 +9,19 @@ from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from lintel.billing.choices import MovementType, PaymentKind
-from lintel.billing.models import BillingAccount, Invoice, Payment, Refund
+from lintel.billing.models import Adjustment, BillingAccount, Invoice, Payment, Refund
+from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
 from lintel.core.models import RecordType
 from lintel.core.money import ZERO
 from lintel.core.records import RecordReference
+
+TYPE_RANKS = {type: rank for rank, type in enumerate(MovementType)}
+INVOICES = Invoice.objects.filter_live().only(
+    *INVOICE_REFERENCE_COLUMNS, "billing_account_id", "charge_amount", "tax_amount", "overdue_date"
+)
+PAYMENTS = Payment.objects.only(
+    "billing_account_id", "kind", "amount", "date", "method", "reference", "reversal_date", "reversal_reason"
+)
 
 
 @dataclass
@@ -33,7 +42,7 @@ class Movement:
 
     def get_key(self) -> str:
         """Return a unique, stable string that sorts in statement order."""
-        return f"{self.date}-{MovementType.values.index(self.type)}-{self.row_id or self.record.id}"
+        return f"{self.date}-{TYPE_RANKS[self.type]}-{self.row_id or self.record.id}"
 
 
 def list_movements(accounts: QuerySet[BillingAccount]) -> list[Movement]:
@@ -43,10 +52,14 @@ def list_movements(accounts: QuerySet[BillingAccount]) -> list[Movement]:
     """
     accounts_by_id = {account.id: account for account in accounts.select_related("property", "payer_member")}
     movements: list[Movement] = []
-    invoices = Invoice.objects.filter_live().filter(billing_account_id__in=accounts_by_id).defer("parties")
-    for invoice in invoices.prefetch_related("adjustments"):
-        movements += _list_invoice_movements(invoice, accounts_by_id[invoice.billing_account_id])
-    for payment in Payment.objects.filter(billing_account_id__in=accounts_by_id).defer("receipt_data"):
+    invoices = INVOICES.filter(billing_account_id__in=accounts_by_id)
+    adjustments = defaultdict(list)
+    for adjustment in Adjustment.objects.filter(invoice__billing_account_id__in=accounts_by_id):
+        adjustments[adjustment.invoice_id].append(adjustment)
+    for invoice in invoices:
+        account = accounts_by_id[invoice.billing_account_id]
+        movements += _list_invoice_movements(invoice, adjustments[invoice.id], account)
+    for payment in PAYMENTS.filter(billing_account_id__in=accounts_by_id):
         movements += _list_payment_movements(payment, accounts_by_id[payment.billing_account_id])
     refunded_ids = [account.id for account in accounts_by_id.values() if account.has_refunds]
     for refund in Refund.objects.filter(billing_account_id__in=refunded_ids, is_deposit=False):
@@ -67,7 +80,9 @@ def list_movements(accounts: QuerySet[BillingAccount]) -> list[Movement]:
     return movements
 
 
-def _list_invoice_movements(invoice: Invoice, account: BillingAccount) -> Iterator[Movement]:
+def _list_invoice_movements(
+    invoice: Invoice, adjustments: list[Adjustment], account: BillingAccount
+) -> Iterator[Movement]:
     if invoice.due_date is None or invoice.due_date > account.property.get_today():
         return
     record, title = RecordReference(RecordType.INVOICE, invoice.id), invoice.get_title()
@@ -79,7 +94,7 @@ def _list_invoice_movements(invoice: Invoice, account: BillingAccount) -> Iterat
         yield Movement(
             account, record, MovementType.LATE_FEE, invoice.overdue_date, fee, _("Late fee"), title
         )
-    for item in invoice.adjustments.all():
+    for item in adjustments:
         day = max(item.date, invoice.due_date)
         yield Movement(
             account, record, MovementType.ADJUSTMENT, day, item.amount, _("Adjustment"), item.reason, item.id

@@ -11,7 +11,7 @@ from lintel.core.money import Money
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import StoredText, TextParameter, TextTemplate
 from lintel.notifications.models import NotificationType
-from lintel.notifications.services import notify_members
+from lintel.notifications.services import build_notification, send_notifications
 from lintel.portfolios.activity import build_activity, publish_change
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
@@ -23,6 +23,13 @@ class AccountActivity(NamedTuple):
     template: TextTemplate
     # The template's parameters other than `actor` and `unit`.
     parameters: Mapping[str, TextParameter]
+
+
+class PayerMessage(NamedTuple):
+    account: BillingAccount
+    title: StoredText
+    money: Money
+    record: RecordReference
 
 
 def record_account_activities(
@@ -52,7 +59,16 @@ def publish_account_changes(record_type: RecordType, accounts: Iterable[BillingA
 
 
 def notify_payer(account: BillingAccount, title: StoredText, money: Money, record: RecordReference) -> None:
-    if account.payer_member and account.payer_member.user_id:
-        type = NotificationType.INVOICES if record.type == RecordType.INVOICE else NotificationType.PAYMENTS
-        body = texts.AMOUNT_DETAIL.bind_parameters(amount=money, unit=account.get_unit_name())
-        notify_members([account.payer_member], type, title, body, record)
+    notify_payers([PayerMessage(account, title, money, record)])
+
+
+def notify_payers(messages: Iterable[PayerMessage]) -> None:
+    notifications = []
+    for account, title, money, record in messages:
+        if account.payer_member:
+            type = (
+                NotificationType.INVOICES if record.type == RecordType.INVOICE else NotificationType.PAYMENTS
+            )
+            body = texts.AMOUNT_DETAIL.bind_parameters(amount=money, unit=account.get_unit_name())
+            notifications.append(build_notification(account.payer_member, type, title, body, record))
+    send_notifications(notifications)

@@ -1,4 +1,4 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
@@ -9,7 +9,7 @@ from lintel.billing import texts
 from lintel.billing.calculations.statuses import UPCOMING_INTERVAL
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PayerRole
 from lintel.billing.models import BillingAccount, Invoice
-from lintel.billing.services.activity import notify_payer
+from lintel.billing.services.activity import PayerMessage, notify_payers
 from lintel.core.models import RecordType
 from lintel.core.money import Money
 from lintel.core.records import RecordReference
@@ -48,13 +48,19 @@ def sync_invoice_alerts(invoices: Sequence[Invoice], accounts: Mapping[UUID, Bil
     for alert in new_alerts:
         invoice = invoices_by_id[alert.record_id]
         notified_invoices[invoice.billing_account_id, alert.type] = invoice
-    for invoice in notified_invoices.values():
-        notify_payer_of_invoice(invoice, accounts[invoice.billing_account_id])
+    notify_invoice_payers(notified_invoices.values(), accounts)
 
 
-def notify_payer_of_invoice(invoice: Invoice, account: BillingAccount) -> None:
-    money = Money(invoice.outstanding_amount, account.currency)
-    notify_payer(account, _build_title(invoice), money, RecordReference(RecordType.INVOICE, invoice.id))
+def notify_invoice_payers(invoices: Iterable[Invoice], accounts: Mapping[UUID, BillingAccount]) -> None:
+    notify_payers(
+        PayerMessage(
+            accounts[invoice.billing_account_id],
+            _build_title(invoice),
+            Money(invoice.outstanding_amount, invoice.currency),
+            RecordReference(RecordType.INVOICE, invoice.id),
+        )
+        for invoice in invoices
+    )
 
 
 def _build_title(invoice: Invoice) -> StoredText:

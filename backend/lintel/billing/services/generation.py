@@ -24,6 +24,12 @@ from lintel.core.bulk import update_instances
 from lintel.core.money import ZERO
 
 
+def list_due_periods(schedule: ChargeSchedule, today: date) -> list[Period]:
+    return list(
+        generate_periods(schedule.get_recurrence(), schedule.next_due_date, today + GENERATION_HORIZON)
+    )
+
+
 def build_next_invoices(
     schedule: ChargeSchedule, account: BillingAccount, *, waive_past_fees: bool = False
 ) -> list[Invoice]:
@@ -32,9 +38,7 @@ def build_next_invoices(
         return []
     today = account.property.get_today()
     invoices = []
-    for period in generate_periods(
-        schedule.get_recurrence(), schedule.next_due_date, today + GENERATION_HORIZON
-    ):
+    for period in list_due_periods(schedule, today):
         invoice = _build_period_invoice(schedule, account, period, today)
         if waive_past_fees and invoice.late_fee_type and invoice.overdue_date:
             invoice.is_fee_waived = invoice.overdue_date <= today

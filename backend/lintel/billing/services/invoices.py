@@ -16,7 +16,7 @@ from lintel.billing.labels import format_document_number
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.models.schedules import get_late_fee_columns
 from lintel.billing.services.activity import AccountActivity, record_account_activities
-from lintel.billing.services.alerts import needs_alert, notify_payer_of_invoice
+from lintel.billing.services.alerts import needs_alert, notify_invoice_payers
 from lintel.billing.services.locks import LockedAccounts, lock_accounts
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.settlement import settle_accounts
@@ -159,12 +159,14 @@ def _announce_invoices(
 ) -> list[Invoice]:
     """Log `invoices`, notify their payers, and return them as settlement left them."""
     settled_invoices = Invoice.objects.in_bulk([invoice.id for invoice in invoices])
-    activities = []
-    for invoice in settled_invoices.values():
-        account = accounts[invoice.billing_account_id]
-        activities.append(build_invoice_activity(invoice, account, template))
-        # An invoice with an alert has already caused a notification.
-        if invoice.due_date and invoice.outstanding_amount and not needs_alert(invoice, invoice.issue_date):
-            notify_payer_of_invoice(invoice, account)
+    invoices = [settled_invoices[invoice.id] for invoice in invoices]
+    activities = [
+        build_invoice_activity(item, accounts[item.billing_account_id], template) for item in invoices
+    ]
     record_account_activities(actor, RecordType.INVOICE, activities)
-    return [settled_invoices[invoice.id] for invoice in invoices]
+    # An invoice with an alert has already caused a notification.
+    unpaid_invoices = [item for item in invoices if item.due_date and item.outstanding_amount]
+    notify_invoice_payers(
+        [item for item in unpaid_invoices if not needs_alert(item, item.issue_date)], accounts
+    )
+    return invoices

@@ -13,6 +13,7 @@ from django.db.models import Q, QuerySet
 from lintel.billing.calculations.periods import GENERATION_HORIZON
 from lintel.billing.models import ChargeSchedule, Invoice, PayerChange
 from lintel.billing.services.activity import publish_account_changes
+from lintel.billing.services.bulk_generation import bill_schedule_groups
 from lintel.billing.services.generation import bill_schedules
 from lintel.billing.services.locks import LockedAccounts, lock_accounts
 from lintel.billing.services.payers import apply_payer_change
@@ -51,7 +52,9 @@ def generate_invoices(portfolio_id: UUID) -> None:
     schedules = find_due_schedules(portfolio_id=portfolio_id)
 
     def bill_accounts(accounts: LockedAccounts) -> None:
-        bill_schedules(list(schedules.filter(billing_account_id__in=accounts).order_by("id")), accounts)
+        due_schedules = schedules.filter(billing_account_id__in=accounts)
+        bill_schedule_groups(due_schedules, accounts)
+        bill_schedules(list(due_schedules.order_by("id")), accounts)
 
     _process_accounts(_list_account_ids(schedules), bill_accounts)
 

@@ -102,7 +102,8 @@ def apply_payer_change(change: PayerChange) -> None:
     if former_payer and former_payer != change.member:
         _end_former_schedules(None, change, former_payer)
     change.delete()
-    assign_payer(None, change.unit, change.payer_role, change.member)
+    is_removed = change.member is not None and change.member.removed_at is not None
+    assign_payer(None, change.unit, change.payer_role, None if is_removed else change.member)
 
 
 @transaction.atomic

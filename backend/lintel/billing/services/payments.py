@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from operator import attrgetter
 
 from django.db import transaction
 from django.utils.translation import gettext as _
@@ -10,9 +11,14 @@ from django.utils.translation import gettext as _
 from lintel.billing import texts
 from lintel.billing.account_state import AccountState, load_account_states
 from lintel.billing.choices import PaymentKind, PaymentMethod
-from lintel.billing.models import BillingAccount, Invoice, Payment
+from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
 from lintel.billing.services.accounts import require_account_currency
-from lintel.billing.services.activity import AccountActivity, notify_payer, record_account_activities
+from lintel.billing.services.activity import (
+    AccountActivity,
+    PayerMessage,
+    notify_payers,
+    record_account_activities,
+)
 from lintel.billing.services.locks import lock_account, lock_accounts
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.postings import build_posting
@@ -135,16 +141,25 @@ def allocate_new_payments(state: AccountState, payments: Sequence[Payment]) -> N
         state.add_payment(payment)
     state.recalculate_allocations()
 
-    lines = defaultdict(list)
-    for payment_id, invoice_id, amount, tax_amount, _late_fee_amount in state.allocations:
-        lines[payment_id].append((invoice_id, amount, tax_amount))
     for payment in payments:
+        allocations = [
+            Allocation(
+                invoice=state.invoices[values.invoice_id], amount=values.amount, tax_amount=values.tax_amount
+            )
+            for values in state.payment_allocations[payment.id]
+        ]
+        payment.allocation_list = sorted(
+            allocations, key=attrgetter("invoice.expected_date", "invoice.number")
+        )
         payment.receipt_data = {
             "parties": state.account.get_parties(),
             "balance_due": str(state.account.balance_due),
             "lines": [
-                {"invoice_id": str(invoice_id), "amount": str(amount), "tax_amount": str(tax_amount)}
-                for invoice_id, amount, tax_amount in lines[payment.id]
+                {
+                    column: str(getattr(allocation, column))
+                    for column in ("invoice_id", "amount", "tax_amount")
+                }
+                for allocation in payment.allocation_list
             ],
         }
 
@@ -155,10 +170,14 @@ def _build_activity(payment: Payment, template: TextTemplate, **parameters: str)
 
 
 def _announce_receipts(payments: Sequence[Payment], title: TextTemplate) -> None:
-    for payment in payments:
-        record = RecordReference(RecordType.PAYMENT, payment.id)
-        notify_payer(
-            payment.billing_account, title.bind_parameters(), Money(payment.amount, payment.currency), record
+    notify_payers(
+        PayerMessage(
+            payment.billing_account,
+            title.bind_parameters(),
+            Money(payment.amount, payment.currency),
+            RecordReference(RecordType.PAYMENT, payment.id),
         )
+        for payment in payments
+    )
     if payments:
         enqueue_task(store_portfolio_receipts, str(payments[0].portfolio_id), payments[0].number)

@@ -3,7 +3,6 @@
 The caller holds the lock of every account, and all accounts of one call belong to one portfolio.
 """
 
-from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from uuid import UUID
 
@@ -80,9 +79,6 @@ def save_account_states(states: Collection[AccountState], new_payments: Iterable
 def _build_payment_postings(
     state: AccountState, reallocated_ids: Collection[UUID], unposted_payments: Mapping[UUID, Payment]
 ) -> Iterator[Posting]:
-    allocations = defaultdict(list)
-    for allocation in state.allocations:
-        allocations[allocation.payment_id].append(allocation)
     for payment in state.payments.values():
         unposted_payment = unposted_payments.get(payment.id)
         if unposted_payment or payment.id in reallocated_ids:
@@ -90,7 +86,7 @@ def _build_payment_postings(
                 state.account,
                 RecordReference(RecordType.PAYMENT, payment.id),
                 payment.date,
-                calculate_payment_totals(payment, allocations[payment.id], state.invoices),
+                calculate_payment_totals(payment, state.payment_allocations[payment.id], state.invoices),
                 # A reclassification takes the rate of the payment's first entries.
                 unposted_payment.fx_rate if unposted_payment else None,
             )

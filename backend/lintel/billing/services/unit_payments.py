@@ -65,13 +65,8 @@ def preview_unit_payment(
         (other.date, other.amount) for other in state.payments.values()
     }
     allocate_new_payments(state, [payment])
-    allocations = [
-        Allocation(invoice=state.invoices[values.invoice_id], amount=values.amount)
-        for values in state.allocations
-        if values.payment_id == payment.id
-    ]
     return PaymentPreview(
-        account.currency, allocations, account.balance_due, account.credit_amount, is_duplicate
+        account.currency, payment.allocation_list, account.balance_due, account.credit_amount, is_duplicate
     )
 
 

@@ -142,7 +142,7 @@ def test_record_payment_query_count_is_constant(owner_client, unit, django_asser
     unit.tenant_member.update_fields(user=None)
     create_schedule(unit, start_date="2026-07-01")
 
-    with django_assert_max_num_queries(27):
+    with django_assert_max_num_queries(25):
         owner_client.post(
             "/payments", {"unit": unit.id, "amount": "9000", "date": "2027-07-01", "method": "bank"}
         )

@@ -1,13 +1,14 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Prefetch
+from django.db.models import F
 from django.http import HttpResponse
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
 from lintel.billing.filters import AccountRecordFilter, PaymentFilter
-from lintel.billing.models import Allocation, Payment, Refund
-from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.billing.models import Payment, Refund
+from lintel.billing.selectors.payments import attach_allocations
 from lintel.billing.serializers.common import BillingReasonSerializer, EmailBillingDocumentSerializer
 from lintel.billing.serializers.payments import (
     PaymentDetailSerializer,
@@ -24,21 +25,12 @@ from lintel.billing.services.unit_payments import preview_unit_payment, record_u
 from lintel.billing.views.base import READ_PERMISSIONS, SEND_PERMISSIONS, BillingViewSet
 from lintel.documents.responses import PDF_RESPONSE, build_media_response
 from lintel.documents.serializers import PrintableDocumentSerializer
+from lintel.portfolios.models import Membership
 from lintel.portfolios.operations import read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
-ALLOCATION_ROWS = (
-    Allocation.objects.select_related("invoice")
-    .only("payment_id", "amount", *(f"invoice__{column}" for column in INVOICE_REFERENCE_COLUMNS))
-    .order_by("invoice__expected_date", "invoice__number")
-)
-PAYMENTS = (
-    Payment.objects.annotate_names()
-    .prefetch_related(Prefetch("allocations", ALLOCATION_ROWS, to_attr="allocation_list"))
-    .defer("receipt_data", "search_text")
-    .order_by("-date", "-id")
-)
+PAYMENTS = Payment.objects.annotate_names().defer("receipt_data", "search_text").order_by("-date", "-id")
 
 
 class PaymentViewSet(BillingViewSet[Payment]):
@@ -46,10 +38,18 @@ class PaymentViewSet(BillingViewSet[Payment]):
     serializer_class = PaymentDetailSerializer
     filterset_class = PaymentFilter
 
+    def build_response(self, record: Payment, status: int = 200) -> Response:
+        attach_allocations([record])
+        return super().build_response(record, status)
+
     @read_operation("listPayments", *READ_PERMISSIONS, responses=PaymentSerializer(many=True))
     def list(self, request: MemberRequest) -> Response:
-        payments = self.filter_queryset(PAYMENTS.filter_by_membership(request.membership))
-        return self.build_page_response(payments, PaymentSerializer)
+        rows = PAYMENTS.filter_by_membership(request.membership).defer(
+            "created_at", "portfolio_id", "recorded_by_id", "receipt_media_id"
+        )
+        payments = self.paginate_queryset(self.filter_queryset(rows)) or []
+        attach_allocations(payments)
+        return self.get_paginated_response(PaymentSerializer(payments, many=True).data)
 
     @read_operation("getPayment", *READ_PERMISSIONS)
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
@@ -64,7 +64,8 @@ class PaymentViewSet(BillingViewSet[Payment]):
     )
     def create(self, request: MemberRequest) -> Response:
         payment = record_unit_payment(request.membership, **self.validate_body(RecordPaymentSerializer))
-        return self.build_reloaded_response(payment, 201)
+        _set_annotations(payment, request.membership)
+        return Response(self.get_serializer(payment).data, 201)
 
     @read_operation(
         "previewPayment",
@@ -135,3 +136,13 @@ class RefundViewSet(BillingViewSet[Refund]):
         """Refunds credit, or money on invoices that are not due yet."""
         refund = record_refund(request.membership, **self.validate_body(RecordRefundSerializer))
         return self.build_reloaded_response(refund, 201)
+
+
+def _set_annotations(payment: Any, actor: Membership) -> None:
+    """Give a payment just recorded the annotations of the view's queryset, which saves reloading it."""
+    account = payment.billing_account
+    payment.unit_label = account.unit.label
+    payment.property_name = account.property.name
+    payment.payer_name = account.get_payer_name() or None
+    payment.payer_email = account.payer_member.email if account.payer_member else None
+    payment.recorded_by_name = actor.display_name

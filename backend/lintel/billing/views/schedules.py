@@ -1,6 +1,7 @@
+from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, prefetch_related_objects
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
@@ -26,7 +27,7 @@ from lintel.portfolios.roles import Permission
 
 
 class ChargeScheduleViewSet(BillingViewSet[ChargeSchedule]):
-    queryset = ChargeSchedule.objects.annotate_names().prefetch_related("earlier_terms").order_by("-id")
+    queryset = ChargeSchedule.objects.annotate_names().order_by("-id")
     serializer_class = ChargeScheduleSerializer
     filterset_class = ChargeScheduleFilter
 
@@ -40,7 +41,13 @@ class ChargeScheduleViewSet(BillingViewSet[ChargeSchedule]):
 
     @read_operation("listChargeSchedules", *READ_PERMISSIONS)
     def list(self, request: MemberRequest) -> Response:
-        return self.build_page_response()
+        schedules = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        # Only a schedule with a planned change reads its earlier terms. Time zones differ by up to two days.
+        earliest_today = request.membership.portfolio.get_today() - timedelta(days=2)
+        prefetch_related_objects(
+            [item for item in schedules if item.effective_date > earliest_today], "earlier_terms"
+        )
+        return self.get_paginated_response(self.get_serializer(schedules, many=True).data)
 
     @read_operation("getChargeSchedule", *READ_PERMISSIONS)
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
