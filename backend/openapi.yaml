@@ -2741,6 +2741,234 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-reports:
+    get:
+      operationId: listPaymentReports
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - confirmed
+          - declined
+          - pending
+          - withdrawn
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payment-reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentReportList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: reportPayment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportPaymentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-reports/{id}:
+    get:
+      operationId: getPaymentReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-reports/{id}/confirm:
+    post:
+      operationId: confirmPaymentReport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmPaymentReportRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-reports/{id}/decline:
+    post:
+      operationId: declinePaymentReport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillingReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-reports/{id}/withdraw:
+    post:
+      operationId: withdrawPaymentReport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/payments:
     get:
       operationId: listPayments
@@ -5262,6 +5490,18 @@ components:
           items:
             type: string
             format: uuid
+    ConfirmPaymentReportRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          description: What arrived. Defaults to the reported amount.
+        payment:
+          type: string
+          format: uuid
+          description: Links it instead of recording one.
     CreateAdjustmentRequest:
       type: object
       properties:
@@ -7263,6 +7503,19 @@ components:
       required:
       - next
       - results
+    PaginatedPaymentReportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentReport'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedPropertyRowList:
       type: object
       properties:
@@ -7798,6 +8051,144 @@ components:
       - credit_amount
       - currency
       - is_duplicate
+    PaymentReport:
+      type: object
+      description: A payer's claim to have paid.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentReportStatus'
+        decline_reason:
+          type: string
+      required:
+      - amount
+      - billing_account
+      - currency
+      - date
+      - decline_reason
+      - id
+      - method
+      - payer_name
+      - property
+      - property_name
+      - reference
+      - status
+      - unit
+      - unit_label
+    PaymentReportDetail:
+      type: object
+      description: A payer's claim to have paid.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentReportStatus'
+        decline_reason:
+          type: string
+        proof:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          nullable: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/ReceiptSummary'
+          nullable: true
+        matching_payment:
+          allOf:
+          - $ref: '#/components/schemas/ReceiptSummary'
+          nullable: true
+          readOnly: true
+          description: A recorded payment that a pending report may repeat.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - billing_account
+      - created_at
+      - currency
+      - date
+      - decline_reason
+      - id
+      - matching_payment
+      - method
+      - payer_name
+      - payment
+      - proof
+      - property
+      - property_name
+      - reference
+      - status
+      - unit
+      - unit_label
+    PaymentReportStatus:
+      enum:
+      - pending
+      - confirmed
+      - declined
+      - withdrawn
+      type: string
     PendingCommand:
       type: object
       properties:
@@ -8134,6 +8525,40 @@ components:
       - approved
       - declined
       type: string
+    ReceiptSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+          maxLength: 3
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reversal_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - currency
+      - date
+      - id
+      - method
+      - number
+      - reversal_date
     RecordPaymentRequest:
       type: object
       properties:
@@ -8565,6 +8990,33 @@ components:
       - time_zone
       - usage_baseline
       - volume_litres
+    ReportPaymentRequest:
+      type: object
+      properties:
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+          maxLength: 200
+        proof:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
+      - billing_account
+      - date
+      - method
     RequestQuotesRequest:
       type: object
       properties:

@@ -55,3 +55,20 @@ _KIND_NAMES = {kind.value: define_text(f"billing.kind.{kind.value}", kind.label)
 
 def get_charge_name(kind: str, description: str) -> str | StoredText:
     return description or _KIND_NAMES[kind].bind_parameters()
+
+
+PAYMENT_REPORTED = define_text("payment_report.created", _("{actor} reported paying {amount} for {unit}"))
+REPORT_CONFIRMED = define_text(
+    "payment_report.confirmed", _("{actor} confirmed the reported {amount} for {unit}")
+)
+REPORT_DECLINED = define_text(
+    "payment_report.declined", _("{actor} declined the reported {amount} for {unit}")
+)
+REPORT_WITHDRAWN = define_text(
+    "payment_report.withdrawn", _("{actor} withdrew the reported {amount} for {unit}")
+)
+PAYMENT_REPORTED_TITLE = define_text("payment_report.title", _("{name} reported a payment"))
+REPORT_DECLINED_TITLE = define_text(
+    "payment_report.declined_title", _("Your payment of {amount} was not confirmed")
+)
+REPORT_DECLINED_DETAIL = define_text("payment_report.declined_detail", _("Reason: {reason}"))

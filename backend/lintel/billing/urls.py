@@ -5,6 +5,7 @@ from lintel.billing.views.accounts import (
     UnitStatementViewSet,
 )
 from lintel.billing.views.invoices import AdjustmentViewSet, InvoiceViewSet
+from lintel.billing.views.payment_reports import PaymentReportViewSet
 from lintel.billing.views.payments import PaymentViewSet, RefundViewSet
 from lintel.billing.views.schedules import ChargeScheduleViewSet
 from lintel.core.views import create_router
@@ -18,5 +19,6 @@ router.register("charge-schedules", ChargeScheduleViewSet, "charge-schedule")
 router.register("invoices", InvoiceViewSet, "invoice")
 router.register("adjustments", AdjustmentViewSet, "adjustment")
 router.register("payments", PaymentViewSet, "payment")
+router.register("payment-reports", PaymentReportViewSet, "payment-report")
 router.register("refunds", RefundViewSet, "refund")
 urlpatterns = router.urls

@@ -1,5 +1,6 @@
 from lintel.billing.models.accounts import BillingAccount, NumberSequence, PayerChange
 from lintel.billing.models.invoices import Adjustment, Invoice
+from lintel.billing.models.payment_reports import PaymentReport
 from lintel.billing.models.payments import Allocation, Payment, Refund
 from lintel.billing.models.schedules import ChargeSchedule, EarlierTerms
 
@@ -13,5 +14,6 @@ __all__ = [
     "NumberSequence",
     "PayerChange",
     "Payment",
+    "PaymentReport",
     "Refund",
 ]

@@ -2,8 +2,10 @@ from datetime import timedelta
 from decimal import Decimal
 
 from lintel.billing.services.payers import replace_payer
+from lintel.billing.services.payment_reports import report_payment
 from lintel.billing.services.refunds import record_refund
-from lintel.billing.tests.factories import create_invoice, create_payment, create_schedule
+from lintel.billing.tests.factories import create_account, create_invoice, create_payment, create_schedule
+from lintel.documents.tests.factories import upload_photo
 from tests.permission_matrix import MANAGERS, STAFF, TEAM, TENANT, Call, register_case
 
 READERS = TEAM | TENANT
@@ -135,3 +137,28 @@ def read_refund(scenario):
 @register_case("POST /refunds", MANAGERS)
 def refund_credit(scenario):
     return Call(body={"billing_account": create_payment(scenario.unit).billing_account_id, "amount": "10"})
+
+
+def build_report_fields(scenario):
+    return {"amount": Decimal(100), "date": scenario.property.get_today(), "method": "bank"}
+
+
+@register_case("POST /payment-reports", TENANT)
+def report_payment_with_proof(scenario):
+    record_ids = {
+        "billing_account": create_account(scenario.unit).id,
+        "proof": upload_photo(scenario.tenant).id,
+    }
+    return Call(body={**record_ids, **build_report_fields(scenario)})
+
+
+@register_case("GET /payment-reports", READERS)
+@register_case("GET /payment-reports/{pk}", READERS)
+@register_case("POST /payment-reports/{pk}/confirm", CASHIERS)
+@register_case("POST /payment-reports/{pk}/decline", CASHIERS)
+@register_case("POST /payment-reports/{pk}/withdraw", TENANT)
+def use_payment_report(scenario):
+    report = report_payment(
+        scenario.tenant, billing_account=create_account(scenario.unit), **build_report_fields(scenario)
+    )
+    return Call(report.id, {"reason": "Not received"}, marker=report.id)
