@@ -5956,7 +5956,7 @@ components:
           allOf:
           - $ref: '#/components/schemas/DeviceRow'
           nullable: true
-        has_pending_stop:
+        has_unconfirmed_stop:
           type: boolean
       required:
       - capacity_litres
@@ -5964,7 +5964,7 @@ components:
       - empty_distance_cm
       - full_distance_cm
       - has_abnormal_usage
-      - has_pending_stop
+      - has_unconfirmed_stop
       - id
       - is_locked
       - is_low
@@ -8948,7 +8948,7 @@ components:
           allOf:
           - $ref: '#/components/schemas/DeviceRow'
           nullable: true
-        has_pending_stop:
+        has_unconfirmed_stop:
           type: boolean
         device_key:
           type: string
@@ -8961,7 +8961,7 @@ components:
       - empty_distance_cm
       - full_distance_cm
       - has_abnormal_usage
-      - has_pending_stop
+      - has_unconfirmed_stop
       - id
       - is_locked
       - is_low

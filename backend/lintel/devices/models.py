@@ -119,6 +119,11 @@ class Device(PortfolioModel):
         command = self.last_command
         return command if command and command.get_status() == CommandStatus.PENDING else None
 
+    def has_unconfirmed_stop(self) -> bool:
+        """True when an automatic stop could not be sent, or its first command has expired."""
+        command = self.get_pending_command()
+        return bool(self.pending_stop_source) and (command is None or command.is_retry)
+
     def convert_distance(self, distance_cm: float) -> float:
         """Return the level of this tank, in percent, at `distance_cm`."""
         assert self.empty_distance_cm is not None

@@ -30,6 +30,8 @@ interface PagedListProps<Row> {
   isFiltered?: boolean
   /** Search, chips and cards that scroll with the list. */
   header?: ReactNode
+  /** Cards that follow the last page. */
+  footer?: ReactNode
   /** Consecutive rows with one section title share a card. */
   getSection?: (row: Row) => SectionHeaderProps
 }
@@ -41,6 +43,7 @@ const PagedList = <Row extends { id: string }>({
   emptyState,
   isFiltered,
   header,
+  footer,
   getSection,
 }: PagedListProps<Row>) => {
   const { colors } = useTheme()
@@ -109,6 +112,7 @@ const PagedList = <Row extends { id: string }>({
       ListFooterComponent={
         <View style={[styles.item, styles.footer]}>
           {query.hasNextPage && query.isFetching && <ActivityIndicator color={colors.primary} />}
+          {!query.hasNextPage && footer}
           {query.isFetchNextPageError && (
             <Notice
               tone="danger"

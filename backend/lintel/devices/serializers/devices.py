@@ -111,7 +111,7 @@ class DeviceSerializer(DeviceRowSerializer, DeviceSettingsSerializer):
     report_url = serializers.SerializerMethodField()
     tank = serializers.UUIDField(source="tank_id", allow_null=True)
     tank_device = DeviceRowSerializer(source="tank", allow_null=True)
-    has_pending_stop = serializers.BooleanField(source="pending_stop_source")
+    has_unconfirmed_stop = serializers.BooleanField()
 
     def get_report_url(self, device: Device) -> str:
         return f"{settings.PUBLIC_URL}/api/v1/devices/{device.id}/readings"

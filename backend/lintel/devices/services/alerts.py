@@ -1,12 +1,13 @@
 from lintel.alerts.models import Alert, AlertSeverity, AlertType
 from lintel.alerts.services import build_alert, sync_alerts
+from lintel.core.models import RecordType
 from lintel.core.stored_text import StoredText
 from lintel.devices import texts
 from lintel.devices.choices import DeviceKind
 from lintel.devices.models import Device
-from lintel.devices.services.common import publish_device_change
 from lintel.notifications.models import NotificationType
 from lintel.notifications.services import notify_members
+from lintel.portfolios.activity import publish_change
 from lintel.portfolios.selectors import list_audience_members
 
 ALERT_TITLES = {
@@ -20,7 +21,8 @@ def review_alerts(device: Device) -> None:
     """Open or resolve the alerts of the locked `device` if a cause has begun or ended."""
     if _list_alert_types(device) != device.alert_types:
         sync_device_alerts(device)
-        publish_device_change(device)
+        # The app refetches only device queries on a device event, and alerts show elsewhere.
+        publish_change(RecordType.PROPERTY, device.get_audience())
 
 
 def sync_device_alerts(device: Device) -> None:

@@ -6,6 +6,7 @@ from lintel.devices.services.jobs import review_due_devices
 from lintel.devices.tests.factories import (
     collect_actions,
     create_device,
+    get_device,
     report_state,
     send_command,
     send_reading,
@@ -103,3 +104,16 @@ def test_ignored_stop_notifies_the_team_once(owner, pump, tank, clock):
         clock.shift(30)
 
     assert [row.title["key"] for row in owner.notifications.all()] == ["device.stop_not_confirmed"]
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "is_expected"), [(29, False), (30, True)])
+def test_stop_is_flagged_once_its_first_command_expires(
+    owner_client, pump, tank, clock, elapsed_seconds, is_expected
+):
+    send_reading(tank, 30)
+    report_state(pump, on=True)
+    clock.shift(elapsed_seconds)
+
+    report_state(pump, on=True)
+
+    assert get_device(owner_client, pump)["has_unconfirmed_stop"] is is_expected

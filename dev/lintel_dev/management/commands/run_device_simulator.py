@@ -1,7 +1,5 @@
 import time
-from argparse import ArgumentParser
 from contextlib import suppress
-from itertools import count, islice
 from typing import Any
 
 from django.core.management import BaseCommand
@@ -13,13 +11,10 @@ from lintel_dev.simulator.hardware import REPORT_INTERVAL_SECONDS, Simulator
 class Command(BaseCommand):
     help = "Play the simulated devices against the development API."
 
-    def add_arguments(self, parser: ArgumentParser) -> None:
-        parser.add_argument("--step-count", type=int, help="stop after this many rounds of reports")
-
     def handle(self, *args: Any, **options: Any) -> None:
         host = "127.0.0.1" if API_HOST == "0.0.0.0" else API_HOST
         simulator = Simulator(f"http://{host}:{API_PORT}")
         with suppress(KeyboardInterrupt):
-            for _ in islice(count(), options["step_count"]):
+            while True:
                 time.sleep(REPORT_INTERVAL_SECONDS)
                 simulator.run_step()
