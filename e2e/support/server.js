@@ -1,5 +1,6 @@
 const { execFile, spawn } = require('node:child_process')
 const { once } = require('node:events')
+const fs = require('node:fs')
 const path = require('node:path')
 const readline = require('node:readline')
 const { promisify } = require('node:util')
@@ -41,4 +42,20 @@ exports.runServerCommand = async (...commandArguments) => {
     getProcessOptions(),
   )
   return stdout.trim()
+}
+
+/** Returns what the fake backend of `channel` has recorded for the test server, oldest first. */
+exports.readRecordedMessages = (channel) => {
+  const databaseName = new URL(process.env.TEST_DATABASE_URL).pathname
+  const directory = path.join(ROOT_DIRECTORY, 'var/messages', databaseName)
+  const location = path.join(directory, channel === 'email' ? 'email' : `${channel}.jsonl`)
+  if (!fs.existsSync(location)) {
+    return []
+  }
+  return channel === 'email'
+    ? fs
+        .readdirSync(location)
+        .sort()
+        .map((fileName) => fs.readFileSync(path.join(location, fileName), 'utf8'))
+    : fs.readFileSync(location, 'utf8').split('\n')
 }

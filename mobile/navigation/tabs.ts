@@ -14,6 +14,13 @@ export interface Tab {
 
 const TABS: Tab[] = [
   {
+    route: 'Dues',
+    title: 'navigation.dues',
+    icon: 'wallet-outline',
+    activeIcon: 'wallet',
+    isAvailable: ({ permissions }) => permissions.includes('view_own_account'),
+  },
+  {
     route: 'Home',
     title: 'navigation.home',
     icon: 'home-variant-outline',

@@ -1,18 +1,16 @@
 import { useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 
-import { buildMethodOptions, getUnitName } from '@/components/billing/billingLabels'
+import { getPayableAmount, getUnitName } from '@/components/billing/billingLabels'
 import PayerRow from '@/components/billing/PayerRow'
 import PaymentPreview from '@/components/billing/PaymentPreview'
+import TransferFields from '@/components/billing/TransferFields'
 import Badge from '@/components/common/Badge'
-import Columns from '@/components/common/Columns'
 import RowCard from '@/components/common/RowCard'
 import Touchable from '@/components/common/Touchable'
-import DateField from '@/components/forms/DateField'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
 import NumberField from '@/components/forms/NumberField'
-import SegmentedField from '@/components/forms/SegmentedField'
 import SwitchField from '@/components/forms/SwitchField'
 import TextField from '@/components/forms/TextField'
 import PendingWrites from '@/components/offline/PendingWrites'
@@ -41,9 +39,7 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
   const { base_currency } = useMembership()
   const recordPayment = useRecordPayment()
   const today = getToday(account.time_zone)
-  const fullAmount = isPositive(account.balance_due)
-    ? account.balance_due
-    : (account.next_invoice?.outstanding_amount ?? '')
+  const fullAmount = getPayableAmount(account)
   const defaultValues = {
     amount: initialAmount ?? fullAmount,
     method: 'bank' as PaymentMethod,
@@ -112,23 +108,7 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
           )
         }
       />
-      <SegmentedField
-        control={control}
-        name="method"
-        label={t('billing.method')}
-        options={buildMethodOptions()}
-      />
-      <Columns>
-        <DateField control={control} name="date" label={t('billing.date')} maximumDate={today} />
-        <TextField
-          isOptional
-          control={control}
-          name="reference"
-          label={t('billing.reference')}
-          autoCorrect={false}
-          maxLength={200}
-        />
-      </Columns>
+      <TransferFields control={control} maximumDate={today} />
       {hasAmount && <PaymentPreview payment={{ ...target, amount, date, method }} />}
       {account.can_email && (
         <SwitchField control={control} name="email_receipt" label={t('billing.payment.emailReceipt')} />

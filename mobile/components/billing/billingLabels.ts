@@ -56,6 +56,10 @@ export const describeBalance = ({ balance_due, credit_amount, currency }: Billin
     : t('billing.account.paidUp')
 }
 
+/** Returns the balance due, or else the next invoice's, or else an empty string. */
+export const getPayableAmount = ({ balance_due, next_invoice }: BillingAccount): string =>
+  isPositive(balance_due) ? balance_due : (next_invoice?.outstanding_amount ?? '')
+
 export const getAccountBadge = ({ balance_due, days_late }: BillingAccount): BadgeProps => {
   if (days_late > 0) {
     return { label: t('billing.daysLate', { count: days_late }), tone: 'danger' }

@@ -2,6 +2,7 @@ import { auth } from '@/lang/en/auth'
 import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
 import { common } from '@/lang/en/common'
+import { dues } from '@/lang/en/dues'
 import { home } from '@/lang/en/home'
 import { members } from '@/lang/en/members'
 import { navigation } from '@/lang/en/navigation'
@@ -17,6 +18,7 @@ export const en = {
   billing,
   charges,
   common,
+  dues,
   home,
   members,
   navigation,

@@ -1,5 +1,6 @@
 import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
 import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
+import { type DuesParams, duesRoutes } from '@/navigation/routes/dues'
 import { type HomeParams, homeRoutes } from '@/navigation/routes/home'
 import { type MemberParams, memberRoutes } from '@/navigation/routes/members'
 import { type OfflineParams, offlineRoutes } from '@/navigation/routes/offline'
@@ -10,6 +11,7 @@ import type { RouteTable } from '@/navigation/types'
 
 export type RouteParams = AuthParams &
   BillingParams &
+  DuesParams &
   HomeParams &
   MemberParams &
   OfflineParams &
@@ -20,6 +22,7 @@ export type RouteParams = AuthParams &
 export const routes: RouteTable<RouteParams> = {
   ...authRoutes,
   ...billingRoutes,
+  ...duesRoutes,
   ...homeRoutes,
   ...memberRoutes,
   ...offlineRoutes,

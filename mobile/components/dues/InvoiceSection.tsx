@@ -1,0 +1,42 @@
+import { describeDueDate, getStatusBadge, getUnitName } from '@/components/billing/billingLabels'
+import ListRow from '@/components/common/ListRow'
+import RowCard from '@/components/common/RowCard'
+import SectionHeader from '@/components/common/SectionHeader'
+import Tile from '@/components/common/Tile'
+import { useOpenRecord } from '@/navigation/useOpenRecord'
+import type { Invoice } from '@/services/generated/api.schemas'
+import { formatMoney } from '@/utils/money'
+import { joinDetails } from '@/utils/text'
+
+interface InvoiceSectionProps {
+  title: string
+  invoices: Invoice[]
+  hasUnitName: boolean
+}
+
+const InvoiceSection = ({ title, invoices, hasUnitName }: InvoiceSectionProps) => {
+  const openRecord = useOpenRecord()
+  if (invoices.length === 0) {
+    return null
+  }
+  return (
+    <>
+      <SectionHeader title={title} />
+      <RowCard>
+        {invoices.map((invoice) => (
+          <ListRow
+            key={invoice.id}
+            title={invoice.title}
+            subtitle={joinDetails(hasUnitName && getUnitName(invoice), describeDueDate(invoice.due_date))}
+            leading={<Tile icon="calendar-blank-outline" tone={getStatusBadge(invoice.status).tone} />}
+            value={formatMoney(invoice.outstanding_amount, invoice.currency)}
+            badge={getStatusBadge(invoice.status)}
+            onPress={openRecord('invoice', invoice.id)}
+          />
+        ))}
+      </RowCard>
+    </>
+  )
+}
+
+export default InvoiceSection

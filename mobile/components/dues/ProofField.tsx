@@ -1,0 +1,66 @@
+import type { FieldValues } from 'react-hook-form'
+
+import type { LocalFile } from '@/adapters/files'
+import Button from '@/components/common/Button'
+import Columns from '@/components/common/Columns'
+import IconButton from '@/components/common/IconButton'
+import ListRow from '@/components/common/ListRow'
+import RowCard from '@/components/common/RowCard'
+import SectionHeader from '@/components/common/SectionHeader'
+import Tile from '@/components/common/Tile'
+import FieldMessage from '@/components/forms/FieldMessage'
+import { useAdapters } from '@/context/AdaptersContext'
+import { type FieldProps, useField } from '@/hooks/useField'
+import { t } from '@/lang/i18n'
+import { showErrorToast } from '@/utils/toast'
+
+/** Its form value is a LocalFile, or null. A bank's confirmation is usually a screenshot or a PDF. */
+const ProofField = <Values extends FieldValues>(props: FieldProps<Values>) => {
+  const { files, photos } = useAdapters()
+  const { value, setValue, errorMessage } = useField<Values, LocalFile | null>(props)
+
+  const pickPhoto = async () => {
+    const [uri] = await photos.pickPhotos(1)
+    return uri ? photos.resizePhoto(uri) : null
+  }
+  return (
+    <>
+      <SectionHeader title={props.label} />
+      {value ? (
+        <RowCard>
+          <ListRow
+            title={value.name}
+            leading={<Tile icon="paperclip" />}
+            trailing={
+              <IconButton
+                icon="close"
+                label={t('common.clear', { label: props.label })}
+                onPress={() => setValue(null)}
+              />
+            }
+          />
+        </RowCard>
+      ) : (
+        <Columns minColumnWidth={130}>
+          <Button
+            isCompact
+            variant="outlined"
+            icon="image-outline"
+            label={t('dues.report.photo')}
+            onPress={() => pickPhoto().then(setValue, showErrorToast)}
+          />
+          <Button
+            isCompact
+            variant="outlined"
+            icon="paperclip"
+            label={t('dues.report.file')}
+            onPress={() => files.pickDocument(['application/pdf', 'image/*']).then(setValue, showErrorToast)}
+          />
+        </Columns>
+      )}
+      <FieldMessage hint={props.hint} errorMessage={errorMessage} />
+    </>
+  )
+}
+
+export default ProofField

@@ -1,0 +1,59 @@
+import { getUnitName } from '@/components/billing/billingLabels'
+import QueryView from '@/components/common/QueryView'
+import ScrollBody from '@/components/common/ScrollBody'
+import StateView from '@/components/common/StateView'
+import BalanceCard from '@/components/dues/BalanceCard'
+import DuesLinks from '@/components/dues/DuesLinks'
+import InvoiceSection from '@/components/dues/InvoiceSection'
+import RecentReceipts from '@/components/dues/RecentReceipts'
+import ReportedPayments from '@/components/dues/ReportedPayments'
+import SelfServiceScreen from '@/components/members/SelfServiceScreen'
+import { useDueInvoices, useOwnAccounts } from '@/hooks/api/dues'
+import { useInvoices } from '@/hooks/api/invoices'
+import { t } from '@/lang/i18n'
+import { isPositive } from '@/utils/money'
+
+const UPCOMING_INVOICE_COUNT = 6
+
+const DuesScreen = () => {
+  const accountsQuery = useOwnAccounts()
+  const dueInvoices = useDueInvoices().data ?? []
+  const upcomingInvoices = useInvoices({ status: 'upcoming', page_size: UPCOMING_INVOICE_COUNT }).data ?? []
+  const unitNames = [...new Set(accountsQuery.data?.map(getUnitName))]
+  const hasSeveralUnits = unitNames.length > 1
+
+  return (
+    <SelfServiceScreen title={hasSeveralUnits ? undefined : unitNames[0]}>
+      <ScrollBody>
+        <QueryView query={accountsQuery}>
+          {(accounts) => (
+            <>
+              {accounts.length === 0 && (
+                <StateView icon="wallet-outline" title={t('dues.emptyTitle')} message={t('dues.empty')} />
+              )}
+              {accounts.map((account) => (
+                <BalanceCard
+                  key={account.id}
+                  account={account}
+                  invoices={dueInvoices.filter((invoice) => invoice.billing_account === account.id)}
+                  hasUnitName={hasSeveralUnits}
+                />
+              ))}
+              <ReportedPayments hasBalance={accounts.some((account) => isPositive(account.balance_due))} />
+              <InvoiceSection title={t('dues.dueNow')} invoices={dueInvoices} hasUnitName={hasSeveralUnits} />
+              <InvoiceSection
+                title={t('dues.comingUp')}
+                invoices={upcomingInvoices}
+                hasUnitName={hasSeveralUnits}
+              />
+              <RecentReceipts />
+              <DuesLinks accounts={accounts} />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </SelfServiceScreen>
+  )
+}
+
+export default DuesScreen
