@@ -11,8 +11,11 @@ import { t } from '@/lang/i18n'
 import type { RouteParams } from '@/navigation/routes'
 import type { RouteName } from '@/navigation/types'
 import { QUEUED, type WriteSummary } from '@/offline/queuedWrite'
-import type { RequestOptions } from '@/services/httpClient'
+import { REQUEST_TIMEOUT_MS, type RequestOptions } from '@/services/httpClient'
 import { showToast } from '@/utils/toast'
+
+// How long the form waits when the previous request did not reach the server.
+const UNREACHABLE_TIMEOUT_MS = 2_000
 
 /** `Value`, in which a LocalFile may replace any media id. */
 export type WithLocalFiles<Value> = Value extends object
@@ -80,11 +83,15 @@ export const useQueuedWrite = <Result, Variables>(
     form?.clearDraft()
 
     let result: unknown = QUEUED
-    if (connection.status.getValue() === 'online') {
-      result = await queue.waitForResult(id, editedWriteId !== undefined).catch((error: unknown) => {
-        form?.saveDraft()
-        throw error
-      })
+    const status = connection.status.getValue()
+    if (status !== 'offline') {
+      const timeoutMs = status === 'online' ? REQUEST_TIMEOUT_MS : UNREACHABLE_TIMEOUT_MS
+      result = await queue
+        .waitForResult(id, timeoutMs, editedWriteId !== undefined)
+        .catch((error: unknown) => {
+          form?.saveDraft()
+          throw error
+        })
     } else {
       void queue.flushWrites()
     }

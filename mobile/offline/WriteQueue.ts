@@ -6,7 +6,7 @@ import { Observable } from '@/offline/Observable'
 import { isRejected, type NewWrite, QUEUED, type QueuedWrite, type Upload } from '@/offline/queuedWrite'
 import { getErrorMessage, getErrorStatus, isTransientError } from '@/services/apiErrors'
 import { uploadMedia } from '@/services/generated/media'
-import { buildAuthHeaders, REQUEST_TIMEOUT_MS, sendRequest } from '@/services/httpClient'
+import { buildAuthHeaders, sendRequest } from '@/services/httpClient'
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429]
 // A write that keeps causing status 500 must not block the writes after it.
@@ -86,12 +86,12 @@ export class WriteQueue {
   }
 
   /** Resolves to the server's result for the write `id`, or to QUEUED when it has to wait. Rejects on a 4xx. */
-  waitForResult(id: string, keepsRejectedWrite: boolean): Promise<unknown> {
+  waitForResult(id: string, timeoutMs: number, keepsRejectedWrite: boolean): Promise<unknown> {
     const result = new Promise((resolve, reject) =>
       this.waiters.set(id, { resolve, reject, keepsRejectedWrite }),
     )
     this.awaitedIds.setValue([...this.waiters.keys()])
-    const timer = setTimeout(() => this.takeWaiter(id)?.resolve(QUEUED), REQUEST_TIMEOUT_MS)
+    const timer = setTimeout(() => this.takeWaiter(id)?.resolve(QUEUED), timeoutMs)
     void this.flushWrites()
     return result.finally(() => clearTimeout(timer))
   }
