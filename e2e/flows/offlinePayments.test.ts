@@ -123,12 +123,12 @@ it('records one payment when submit is tapped twice', async () => {
   const { phone } = await launchOwnerApp(owner)
   phone.setAirplaneMode(true)
   await fillPayment()
-  const button = await screen.findByRole('button', { name: 'Record €400.00' })
+  const { onClick: tapButton } = (await screen.findByRole('button', { name: 'Record €400.00' })).props
 
   // Both taps arrive before React renders the button as busy.
   await act(() => {
-    button.props.onClick()
-    button.props.onClick()
+    tapButton()
+    tapButton()
   })
   await expectText('1 queued')
   phone.setAirplaneMode(false)

@@ -38,7 +38,10 @@ const collectErrors = (page: Page) => {
   page.on('pageerror', (error) => errors.push(error.message))
   page.on('console', (message) => {
     // Chromium logs every refused request, and the error states cause those on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+    if (
+      message.type() === 'error' &&
+      !/^Failed to load resource|ERR_INTERNET_DISCONNECTED$/.test(message.text())
+    ) {
       errors.push(message.text())
     }
   })

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { routes } from '@/navigation/routes'
 
@@ -78,6 +78,21 @@ it('sends nothing and says so when a payment cannot be stored', async () => {
   await expectText(/could not save on this phone/)
   expect(requests.filter(({ url }) => url?.endsWith('/payments'))).toEqual([])
   expect(screen.getByRole('button', { name: 'Record €400.00' })).toBeOnTheScreen()
+})
+
+it('queues one write when a second tap arrives before the form has closed', async () => {
+  const { phone } = await renderScreen(PAYMENT_PATH, HANDLERS)
+  const { onClick: tapButton } = (await screen.findByRole('button', { name: 'Record €1,000.00' })).props
+
+  // React renders nothing until the callback of `act` ends.
+  await act(async () => {
+    for (let tapCount = 0; tapCount < 2; tapCount++) {
+      tapButton()
+      await new Promise((resolve) => setTimeout(resolve, 50))
+    }
+  })
+
+  expect(countRows(phone, 'queue')).toBe(1)
 })
 
 it('replaces a rejected write with its edited version', async () => {

@@ -10,6 +10,7 @@ import { requireValue } from '@/utils/requireValue'
 import { showErrorToast, showToast } from '@/utils/toast'
 
 const STORAGE_KEY = 'session'
+const FORMAT_VERSION = 1
 
 export interface Session {
   token: string
@@ -25,6 +26,12 @@ interface SessionControls {
 
 const SessionContext = createContext<SessionControls | null>(null)
 
+/** Returns null for another format version, which only costs the user a new sign-in. */
+const parseSession = (json: string): Session | null => {
+  const { formatVersion = FORMAT_VERSION, ...session } = JSON.parse(json)
+  return formatVersion === FORMAT_VERSION ? session : null
+}
+
 export const SessionProvider = ({ children }: PropsWithChildren) => {
   const { secureStore } = useAdapters()
   const queryClient = useQueryClient()
@@ -35,7 +42,9 @@ export const SessionProvider = ({ children }: PropsWithChildren) => {
   const saveSession = useCallback(
     (newSession: Session) => {
       setSession(newSession)
-      secureStore.setItem(STORAGE_KEY, JSON.stringify(newSession)).catch(showErrorToast)
+      secureStore
+        .setItem(STORAGE_KEY, JSON.stringify({ ...newSession, formatVersion: FORMAT_VERSION }))
+        .catch(showErrorToast)
     },
     [secureStore],
   )
@@ -49,7 +58,7 @@ export const SessionProvider = ({ children }: PropsWithChildren) => {
   useEffect(() => {
     secureStore
       .getItem(STORAGE_KEY)
-      .then((json) => setSession(json ? JSON.parse(json) : null))
+      .then((json) => setSession(json ? parseSession(json) : null))
       .catch(showErrorToast)
       .finally(() => setIsRestored(true))
   }, [secureStore])

@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native'
-import { use, useCallback, useEffect, useState } from 'react'
+import { use, useCallback, useEffect, useRef, useState } from 'react'
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form'
 
 import { MembershipContext } from '@/context/MembershipContext'
@@ -11,6 +11,8 @@ export interface DraftControls {
   /** The id of the refused write that the form was opened to edit. */
   editedWriteId: string | undefined
   hasRestoredDraft: boolean
+  /** Returns an object whose identity changes with each edit of the form. */
+  getRevision: () => object
   saveDraft: () => void
   /** Removes the draft after a successful submit. */
   clearDraft: () => void
@@ -52,6 +54,7 @@ export const useAppForm = <Values extends FieldValues>({
     defaultValues: { ...initialValues, ...restoredDraft } as DefaultValues<Values>,
   })
   const { getValues, subscribe } = form
+  const revision = useRef({})
 
   const saveDraft = useCallback(
     () => void drafts?.saveValue(draftId, getValues()).catch(showErrorToast),
@@ -66,6 +69,7 @@ export const useAppForm = <Values extends FieldValues>({
         const json = JSON.stringify(values)
         if (json !== previousJson) {
           previousJson = json
+          revision.current = {}
           saveDraft()
         }
       },
@@ -85,6 +89,7 @@ export const useAppForm = <Values extends FieldValues>({
     draftKey,
     editedWriteId: editedWrite?.id,
     hasRestoredDraft: restoredDraft !== undefined,
+    getRevision: () => revision.current,
     saveDraft,
     clearDraft,
     discardDraft,

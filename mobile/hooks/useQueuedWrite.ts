@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native'
-import { use } from 'react'
+import { use, useRef } from 'react'
 import type { FieldValues } from 'react-hook-form'
 
 import type { LocalFile } from '@/adapters/files'
@@ -56,8 +56,14 @@ export const useQueuedWrite = <Result, Variables>(
   const queue = useWriteQueue()
   const membership = useMembership()
   const currentRoute = use(NavigationRouteContext)
+  const lastSubmission = useRef<{ revision?: object; result: Result | typeof QUEUED }>(null)
 
   return async (variables, { form, editRoute, ...summary }) => {
+    const revision = form?.getRevision()
+    // Queuing is so fast that a second tap can arrive after it, before the form has closed.
+    if (revision && lastSubmission.current?.revision === revision) {
+      return lastSubmission.current.result
+    }
     const editedWriteId = form?.editedWriteId
     const id = editedWriteId ?? device.createUuid()
     const { method, url, data } = (await sendWrite(variables as Variables, {
@@ -99,6 +105,7 @@ export const useQueuedWrite = <Result, Variables>(
     if (result === QUEUED) {
       showToast(t('offline.queuedToast'), 'info')
     }
-    return result as Result | typeof QUEUED
+    lastSubmission.current = { revision, result: result as Result | typeof QUEUED }
+    return lastSubmission.current.result
   }
 }

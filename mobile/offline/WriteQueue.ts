@@ -81,7 +81,11 @@ export class WriteQueue {
       createdAt: new Date().toISOString(),
       rejectionReason: null,
     }
-    await this.store.saveValue(write.id, write)
+    await this.store.saveValue(write.id, write).catch(async (error: unknown) => {
+      // This also deletes the copies of files that were stored before the failure.
+      await (previousWrite ? this.store.saveValue(write.id, previousWrite) : this.store.deleteValue(write.id))
+      throw error
+    })
     this.setWrites([...this.listOtherWrites(write.id), write])
   }
 

@@ -18,6 +18,8 @@ export interface UserStorage {
   drafts: DurableStore<FieldValues>
   persister: QueryPersister
   hasUnreadableWrites: boolean
+  /** Deletes the queued writes and the drafts, which sign-out keeps. */
+  deleteUnsentData: () => Promise<unknown>
 }
 
 export const openUserStorage = async (
@@ -37,5 +39,6 @@ export const openUserStorage = async (
     drafts,
     persister,
     hasUnreadableWrites: writes.hasUnreadableRows,
+    deleteUnsentData: () => Promise.all([writes.deleteValues(), drafts.deleteValues()]),
   }
 }

@@ -1,8 +1,10 @@
 from datetime import timedelta
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from lintel.core.tokens import generate_token, hash_token
+from lintel.users.events import publish_access_change
 from lintel.users.models import SessionToken, User
 
 IDLE_TIMEOUT = timedelta(days=30)
@@ -31,3 +33,11 @@ def resume_session(token: str) -> SessionToken | None:
     if session and now - session.last_used_at > RENEWAL_INTERVAL:
         sessions.update(last_used_at=now, expires_at=now + IDLE_TIMEOUT)
     return session
+
+
+def revoke_sessions(sessions: QuerySet[SessionToken]) -> None:
+    """Delete `sessions` and close their WebSockets."""
+    user_ids = set(sessions.values_list("user_id", flat=True))
+    sessions.delete()
+    for user_id in user_ids:
+        publish_access_change(user_id)

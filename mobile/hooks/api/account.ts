@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { use, useEffect, useEffectEvent } from 'react'
 
 import { useAdapters } from '@/context/AdaptersContext'
+import { useOfflineState } from '@/context/OfflineContext'
 import { ScreenFocusContext } from '@/context/ScreenFocusContext'
 import { useSession, useSessionControls } from '@/context/SessionContext'
 import { useApiMutation } from '@/hooks/useApiMutation'
@@ -25,6 +26,7 @@ import {
   verifyPhone,
 } from '@/services/generated/auth'
 import { buildAuthHeaders, type RequestOptions } from '@/services/httpClient'
+import { showErrorToast } from '@/utils/toast'
 
 /** Returns a function that stores the user in the session, which is where screens read it. */
 const useSaveUser = () => {
@@ -95,9 +97,13 @@ export const useRevokeSession = () => useApiMutation(revokeSession)
 export const useDeleteUser = () => {
   const { headers } = useRequestContext()
   const { clearSession } = useSessionControls()
+  const { storage } = useOfflineState()
   return useMutation({
     mutationFn: (body: PasswordRequest) => deleteCurrentUser(body, { headers }),
-    onSuccess: () => clearSession(),
+    onSuccess: () => {
+      clearSession()
+      storage?.deleteUnsentData().catch(showErrorToast)
+    },
   })
 }
 

@@ -9,6 +9,7 @@ from channels.layers import get_channel_layer
 from channels.routing import URLRouter
 from channels.testing import WebsocketCommunicator
 from django.utils import timezone
+from rest_framework.test import APIClient
 
 from lintel.billing.tests.factories import create_payment
 from lintel.notifications import consumers
@@ -179,3 +180,21 @@ async def test_heartbeat_closes_socket_of_expired_token(subscribe_member, owner,
     await call_sync(owner.user.session_tokens.update, expires_at=timezone.now())
 
     assert await receive_close_code(socket) == 4401
+
+
+async def test_removing_member_closes_socket(subscribe_member, owner_client, tenant):
+    socket = await subscribe_member(tenant)
+
+    await call_sync(owner_client.delete, f"/members/{tenant.id}")
+
+    assert await receive_close_code(socket) == 4403
+
+
+async def test_sign_out_closes_only_socket_of_that_token(subscribe_member, owner):
+    token = await call_sync(create_session, owner.user)
+    revoked_socket, other_socket = await subscribe_member(owner, token), await subscribe_member(owner)
+
+    await call_sync(APIClient().post, "/api/v1/auth/logout", HTTP_AUTHORIZATION=f"Token {token}")
+
+    assert await receive_close_code(revoked_socket) == 4401
+    assert await other_socket.receive_nothing()

@@ -8,6 +8,7 @@ from lintel.outbox.services import require_email_channel
 from lintel.users.models import CodePurpose, SessionToken, User
 from lintel.users.rate_limits import CODES_PER_CLIENT, CODES_PER_RECIPIENT, PASSWORD_FAILURES_PER_EMAIL
 from lintel.users.services.codes import redeem_email_code, send_email_code
+from lintel.users.sessions import revoke_sessions
 
 
 @transaction.atomic
@@ -31,7 +32,7 @@ def change_password(session: SessionToken, *, password: str, new_password: str) 
     require_password(session.user, password)
     with transaction.atomic():
         _set_password(session.user, new_password)
-        session.user.session_tokens.exclude(id=session.id).delete()
+        revoke_sessions(session.user.session_tokens.exclude(id=session.id))
 
 
 @transaction.atomic
@@ -47,7 +48,7 @@ def request_password_reset(client_address: str, *, email: str) -> None:
 def reset_password(*, code: str, new_password: str) -> User:
     user = redeem_email_code(CodePurpose.RESET_PASSWORD, code).user
     _set_password(user, new_password)
-    user.session_tokens.all().delete()
+    revoke_sessions(user.session_tokens.all())
     PASSWORD_FAILURES_PER_EMAIL.reset_counter(user.email)
     if not user.is_email_verified:
         # Someone else can have registered this address. Their phone must not sign in any more.

@@ -13,6 +13,7 @@ from lintel.users.authentication import UserRequest
 from lintel.users.models import SessionToken, User
 from lintel.users.serializers import UserSerializer
 from lintel.users.services import contacts, passwords
+from lintel.users.sessions import revoke_sessions
 
 
 class CurrentUserViewSet(BaseViewSet[User]):
@@ -33,7 +34,7 @@ class CurrentUserViewSet(BaseViewSet[User]):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     @action(["post"], detail=False, url_path="logout")
     def sign_out(self, request: UserRequest) -> Response:
-        request.auth.delete()
+        revoke_sessions(SessionToken.objects.filter(id=request.auth.id))
         return Response(status=204)
 
     @extend_schema(
@@ -111,5 +112,6 @@ class SessionViewSet(BaseViewSet[SessionToken]):
 
     @extend_schema(operation_id="revokeSession")
     def destroy(self, request: UserRequest, pk: UUID) -> Response:
-        get_object_or_404(SessionToken, user=request.user, id=pk).delete()
+        session = get_object_or_404(SessionToken, user=request.user, id=pk)
+        revoke_sessions(SessionToken.objects.filter(id=session.id))
         return Response(status=204)
