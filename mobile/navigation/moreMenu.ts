@@ -23,7 +23,15 @@ const SECTIONS: MenuSection[] = [
   },
   {
     title: 'navigation.sections.buildings',
-    items: [],
+    items: [
+      {
+        route: 'Devices',
+        title: 'devices.title',
+        description: 'devices.description',
+        icon: 'pump',
+        permission: 'view_devices',
+      },
+    ],
   },
   {
     title: 'navigation.sections.portfolio',

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import PropertyDevices from '@/components/devices/PropertyDevices'
 import PropertyUnits from '@/components/properties/PropertyUnits'
 import type { TranslationKey } from '@/lang/i18n'
 import type { Permission, Property } from '@/services/generated/api.schemas'
@@ -13,4 +14,5 @@ export interface PropertySegment {
 
 export const PROPERTY_SEGMENTS: PropertySegment[] = [
   { title: 'properties.units', permission: 'view_properties', Content: PropertyUnits },
+  { title: 'devices.title', permission: 'view_devices', Content: PropertyDevices },
 ]

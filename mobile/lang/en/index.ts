@@ -3,6 +3,7 @@ import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
 import { common } from '@/lang/en/common'
 import { dues } from '@/lang/en/dues'
+import { devices } from '@/lang/en/devices'
 import { home } from '@/lang/en/home'
 import { members } from '@/lang/en/members'
 import { navigation } from '@/lang/en/navigation'
@@ -19,6 +20,7 @@ export const en = {
   charges,
   common,
   dues,
+  devices,
   home,
   members,
   navigation,

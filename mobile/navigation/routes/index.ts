@@ -1,6 +1,7 @@
 import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
 import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
 import { type DuesParams, duesRoutes } from '@/navigation/routes/dues'
+import { type DeviceParams, deviceRoutes } from '@/navigation/routes/devices'
 import { type HomeParams, homeRoutes } from '@/navigation/routes/home'
 import { type MemberParams, memberRoutes } from '@/navigation/routes/members'
 import { type OfflineParams, offlineRoutes } from '@/navigation/routes/offline'
@@ -12,6 +13,7 @@ import type { RouteTable } from '@/navigation/types'
 export type RouteParams = AuthParams &
   BillingParams &
   DuesParams &
+  DeviceParams &
   HomeParams &
   MemberParams &
   OfflineParams &
@@ -23,6 +25,7 @@ export const routes: RouteTable<RouteParams> = {
   ...authRoutes,
   ...billingRoutes,
   ...duesRoutes,
+  ...deviceRoutes,
   ...homeRoutes,
   ...memberRoutes,
   ...offlineRoutes,
