@@ -1,0 +1,20 @@
+export const photos = {
+  title: 'Photos',
+  camera: 'Camera',
+  library: 'Library',
+  take: 'Take photo',
+  torchOn: 'Turn the light on',
+  torchOff: 'Turn the light off',
+  position: 'Photo %{number} of %{total}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  remove: 'Remove photo %{number}',
+  limit: 'You can add up to %{limit} photos. Remove one to add another.',
+  unreadable: 'A file was left out because it is not a photo that Lintel can read.',
+  cameraFailed: 'The camera is not working. Try again, or choose a photo from your library.',
+  deniedTitle: 'Camera access is off',
+  denied:
+    'To take photos, allow Lintel to use the camera in Settings. You can also choose from your library.',
+  openSettings: 'Open Settings',
+  skip: 'Continue without photos',
+}
