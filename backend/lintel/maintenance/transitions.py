@@ -12,7 +12,7 @@ from lintel.maintenance.choices import WorkOrderAction as Action
 from lintel.maintenance.choices import WorkOrderStatus as Status
 from lintel.maintenance.models import WorkOrder
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import Permission
+from lintel.portfolios.roles import RESIDENT_ROLES, Permission, Role
 
 
 class Party(Enum):
@@ -77,7 +77,7 @@ def _list_member_transitions(order: WorkOrder, member: Membership) -> list[Trans
     is_party = {
         MANAGER: member.has_permission(Permission.MANAGE_MAINTENANCE),
         APPROVER: member.has_permission(Permission.APPROVE_QUOTES),
-        RESIDENT: member.id == order.resident_member_id,
-        VENDOR: member.id in order.vendor_ids,
+        RESIDENT: member.role in RESIDENT_ROLES and member.id == order.resident_member_id,
+        VENDOR: member.role == Role.VENDOR and member.id in order.vendor_ids,
     }
     return [row for row in TRANSITIONS if any(is_party[party] for party in row.parties)]

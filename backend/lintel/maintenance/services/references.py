@@ -1,13 +1,14 @@
 """Keeps orders consistent with the properties, units and members that they refer to."""
 
-from django.db.models import prefetch_related_objects
+from django.db.models import Q, prefetch_related_objects
 from django.utils.translation import gettext as _
 
 from lintel.core.bulk import update_instances
 from lintel.core.errors import InvalidInputError
-from lintel.maintenance.models import Quote, WorkOrderQuerySet
+from lintel.maintenance.models import Quote, WorkOrder, WorkOrderQuerySet
 from lintel.maintenance.services.alerts import sync_work_order_alerts
 from lintel.maintenance.services.locks import lock_work_orders
+from lintel.portfolios.models import Membership
 from lintel.properties.models import Property
 
 
@@ -19,6 +20,10 @@ def reindex_work_orders(orders: WorkOrderQuerySet) -> None:
         order.search_text = order.build_search_text()
     update_instances(locked_orders, ["search_text"])
     sync_work_order_alerts(locked_orders)
+
+
+def reindex_member_work_orders(member: Membership) -> None:
+    reindex_work_orders(WorkOrder.objects.filter(Q(resident_member=member) | Q(vendor_member=member)))
 
 
 def require_no_quotes(property: Property) -> None:

@@ -123,6 +123,14 @@ def test_search_follows_renamed_property(unit, owner_client):
     assert get_result_values(response, "title") == ["Broken boiler"]
 
 
+def test_search_follows_renamed_vendor(create_order, vendor, owner_client):
+    create_order("submitted")
+    create_order("approved")
+    owner_client.patch(f"/members/{vendor.id}", {"display_name": "Acme Pipes"})
+
+    assert get_result_values(owner_client.get("/work-orders?search=acme"), "status") == ["approved"]
+
+
 def test_list_query_count_is_constant(create_order, owner_client, django_assert_num_queries):
     for _ in range(3):
         create_order("approved")

@@ -12,6 +12,7 @@ from lintel.billing.services.accounts import reindex_accounts
 from lintel.billing.services.payers import replace_payer
 from lintel.core.errors import AccessDeniedError, InvalidInputError
 from lintel.invitations.services import revoke_invitation
+from lintel.maintenance.services.references import reindex_member_work_orders
 from lintel.portfolios import texts
 from lintel.portfolios.grants import require_manageable, resolve_permissions
 from lintel.portfolios.models import Membership
@@ -76,6 +77,7 @@ def edit_member(actor: Membership, member: Membership, **changes: Any) -> None:
 
     if member.display_name != previous_name:
         reindex_accounts(member.billing_accounts.all())
+        reindex_member_work_orders(member)
     template = texts.MEMBER_EDITED if _get_access(member) == previous_access else texts.ACCESS_CHANGED
     record_member_activity(actor, template.bind_parameters(name=member.display_name), member)
 
