@@ -42,6 +42,27 @@ const TABS: Tab[] = [
     isAvailable: ({ permissions }) => permissions.includes('view_billing'),
   },
   {
+    route: 'Maintenance',
+    title: 'navigation.maintenance',
+    icon: 'wrench-outline',
+    activeIcon: 'wrench',
+    isAvailable: ({ permissions }) => permissions.includes('view_maintenance'),
+  },
+  {
+    route: 'Requests',
+    title: 'navigation.requests',
+    icon: 'wrench-outline',
+    activeIcon: 'wrench',
+    isAvailable: ({ permissions }) => permissions.includes('request_maintenance'),
+  },
+  {
+    route: 'Jobs',
+    title: 'navigation.jobs',
+    icon: 'toolbox-outline',
+    activeIcon: 'toolbox',
+    isAvailable: ({ permissions }) => permissions.includes('perform_jobs'),
+  },
+  {
     route: 'More',
     title: 'navigation.more',
     icon: 'view-grid-outline',

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react'
 import UnitBalance from '@/components/billing/UnitBalance'
 import UnitCharges from '@/components/billing/UnitCharges'
 import UnitLedger from '@/components/billing/UnitLedger'
+import UnitRepairs from '@/components/maintenance/UnitRepairs'
 import UnitPeople from '@/components/properties/UnitPeople'
 import UnitPlannedChanges from '@/components/properties/UnitPlannedChanges'
 import type { Permission, Unit } from '@/services/generated/api.schemas'
@@ -19,5 +20,6 @@ export const UNIT_SECTIONS: UnitSection[] = [
   { permissions: ['view_properties', 'view_own_account'], Content: UnitPeople },
   { permissions: ['view_properties'], Content: UnitPlannedChanges },
   { permissions: ['view_billing', 'view_own_account'], Content: UnitCharges },
+  { permissions: ['view_maintenance'], Content: UnitRepairs },
   { permissions: ['view_billing', 'view_own_account'], Content: UnitLedger },
 ]

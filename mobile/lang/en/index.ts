@@ -2,13 +2,15 @@ import { auth } from '@/lang/en/auth'
 import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
 import { common } from '@/lang/en/common'
-import { dues } from '@/lang/en/dues'
 import { devices } from '@/lang/en/devices'
+import { dues } from '@/lang/en/dues'
 import { home } from '@/lang/en/home'
+import { maintenance } from '@/lang/en/maintenance'
 import { members } from '@/lang/en/members'
 import { navigation } from '@/lang/en/navigation'
 import { notifications } from '@/lang/en/notifications'
 import { offline } from '@/lang/en/offline'
+import { photos } from '@/lang/en/photos'
 import { portfolios } from '@/lang/en/portfolios'
 import { properties } from '@/lang/en/properties'
 import { settings } from '@/lang/en/settings'
@@ -22,10 +24,12 @@ export const en = {
   dues,
   devices,
   home,
+  maintenance,
   members,
   navigation,
   notifications,
   offline,
+  photos,
   portfolios,
   properties,
   settings,

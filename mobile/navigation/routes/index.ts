@@ -1,8 +1,9 @@
 import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
 import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
-import { type DuesParams, duesRoutes } from '@/navigation/routes/dues'
 import { type DeviceParams, deviceRoutes } from '@/navigation/routes/devices'
+import { type DuesParams, duesRoutes } from '@/navigation/routes/dues'
 import { type HomeParams, homeRoutes } from '@/navigation/routes/home'
+import { type MaintenanceParams, maintenanceRoutes } from '@/navigation/routes/maintenance'
 import { type MemberParams, memberRoutes } from '@/navigation/routes/members'
 import { type OfflineParams, offlineRoutes } from '@/navigation/routes/offline'
 import { type PortfolioParams, portfolioRoutes } from '@/navigation/routes/portfolios'
@@ -15,6 +16,7 @@ export type RouteParams = AuthParams &
   DuesParams &
   DeviceParams &
   HomeParams &
+  MaintenanceParams &
   MemberParams &
   OfflineParams &
   PortfolioParams &
@@ -27,6 +29,7 @@ export const routes: RouteTable<RouteParams> = {
   ...duesRoutes,
   ...deviceRoutes,
   ...homeRoutes,
+  ...maintenanceRoutes,
   ...memberRoutes,
   ...offlineRoutes,
   ...portfolioRoutes,
