@@ -67,6 +67,15 @@ def test_former_and_next_tenant_each_see_only_their_own_records(owner_client, un
     assert get_result_values(create_api_client(successor).get(path), "payer_name") == ["Mei Lin"]
 
 
+def test_receipt_stays_with_former_tenant(owner_client, unit, tenant, successor):
+    path = f"/payments/{create_payment(unit).id}/receipt.pdf"
+
+    patch_unit(owner_client, unit, tenant_member=successor.id)
+
+    assert create_api_client(tenant).get(path).status_code == 200
+    assert create_api_client(successor).get(path).status_code == 403
+
+
 def test_unit_statement_hides_former_tenant_from_next_one(owner_client, unit, successor):
     create_invoice(unit)
     patch_unit(owner_client, unit, tenant_member=successor.id)
