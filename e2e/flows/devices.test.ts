@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import {
   chooseDate,
@@ -9,11 +9,13 @@ import {
   pressTab,
   toggleSwitch,
 } from '@/__tests__/support/interactions'
+import { renderApp } from '@/__tests__/support/renderApp'
 import type { DeviceKind, DeviceReportRequest } from '@/services/generated/api.schemas'
 import { listDeviceSchedules } from '@/services/generated/device-schedules'
 import { listDevices, registerDevice, sendDeviceReport } from '@/services/generated/devices'
 
 import { authorizeAs, createOwner, createRentedUnit, launchApp } from '../support/accounts'
+import { ProxiedPhone } from '../support/ProxiedPhone'
 import { runServerCommand } from '../support/server'
 
 const sendReport = async (id: string, deviceKey: string | null, report: DeviceReportRequest) =>
@@ -69,12 +71,14 @@ it('sends no lift command before the confirmation', async () => {
 
 it('disables control while the phone is offline', async () => {
   const { owner } = await createOnlineDevice('pump', 'Roof pump')
-  const phone = await launchApp(owner, 'devices')
+  const phone = await ProxiedPhone.create(owner)
+  phone.initialUrl = 'lintel://devices'
+  await renderApp(phone)
   await screen.findByRole('switch', { name: 'Roof pump', disabled: false })
 
-  await act(() => phone.network.setConnected(false))
+  await act(() => phone.setAirplaneMode(true))
 
-  expect(screen.getByRole('switch', { name: 'Roof pump' })).toBeDisabled()
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Roof pump' })).toBeDisabled())
 })
 
 it('registers a tank and shows its level as soon as it reports with the copied key', async () => {

@@ -75,7 +75,11 @@ captureScreen('devices-property-segment', async (preview) => {
 })
 
 captureScreen('devices-phone-offline', async (preview) => {
+  // Chromium's offline mode leaves WebSockets open, and any message would mark the app as online.
+  await preview.page.routeWebSocket(/\/events$/, () => undefined)
   await openSeededDevice(preview, 'Basement pump')
+  await preview.showText(t('devices.commands.title'))
+  await preview.showText(t('devices.schedules.deviceOn', { name: 'Basement pump' }))
   await preview.page.waitForLoadState('networkidle')
   await preview.page.context().setOffline(true)
   await preview.showText(t('devices.control.phoneOffline'))

@@ -44,8 +44,8 @@ def get_history(device: Device, period: str) -> History:
 
 
 def _get_average_history(device: Device, period: str) -> History:
-    end_at = timezone.now()
-    start_at = _get_hour_end(end_at) - DAY_COUNTS[period] * DAY
+    end_at = _get_hour_end(timezone.now())
+    start_at = end_at - DAY_COUNTS[period] * DAY
     interval = AVERAGE_INTERVALS[period]
     averages = _aggregate_samples(device, start_at, _build_bin(interval, start_at), Avg("value"))
     is_tank = device.sensor_type == SensorType.TANK

@@ -14,6 +14,7 @@ const PLOT_TOP = 8
 const PLOT_BOTTOM = 146
 const CHARACTER_WIDTH = 7
 const LABEL_GAP = 8
+const DAY_MS = 24 * 60 * 60_000
 const TIME_LABEL_ANCHORS = ['start', 'middle', 'end'] as const
 
 interface HistoryChartProps {
@@ -70,8 +71,9 @@ const HistoryChart = ({ history, variant, axisValues, formatInstant }: HistoryCh
               />
             ))}
         {TIME_LABEL_ANCHORS.map((anchor, index) => {
-          // `end_at` is exclusive, so the last label names the instant before it.
-          const instant = new Date(startTime + ((durationMs - 1) * index) / 2).toISOString()
+          // `end_at` is exclusive, so the last label of a range of days names the day before it.
+          const labelledMs = durationMs > DAY_MS ? durationMs - 1 : durationMs
+          const instant = new Date(startTime + (labelledMs * index) / 2).toISOString()
           return (
             <Text key={anchor} {...labelProps} x={getX(instant)} y={HEIGHT - 5} textAnchor={anchor}>
               {formatInstant(instant)}

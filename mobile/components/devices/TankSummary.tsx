@@ -13,7 +13,7 @@ import { formatNumber, formatPercent } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 
 const SPARKLINE_HEIGHT = 44
-const SPARKLINE_INSET = 2
+const SPARKLINE_INSET = 5
 
 interface TankSummaryProps {
   device: DeviceRow

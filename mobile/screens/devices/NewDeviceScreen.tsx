@@ -1,8 +1,8 @@
+import AppText from '@/components/common/AppText'
 import Button from '@/components/common/Button'
 import QueryScreen from '@/components/common/QueryScreen'
 import Screen from '@/components/common/Screen'
 import ScrollBody from '@/components/common/ScrollBody'
-import StateView from '@/components/common/StateView'
 import ConnectionDetails from '@/components/devices/ConnectionDetails'
 import DeviceForm from '@/components/devices/DeviceForm'
 import { buildRegistration, type DeviceFormValues } from '@/components/devices/deviceFormValues'
@@ -51,14 +51,12 @@ const NewDeviceScreen = ({ navigation, route }: RouteProps<'NewDevice'>) => {
       }
     >
       <ScrollBody>
-        <StateView
-          icon="check-circle-outline"
-          tone="success"
-          title={t('devices.connection.addedTitle')}
-          message={t(
-            device.protocol === 'http' ? 'devices.connection.httpSetup' : 'devices.connection.mqttSetup',
-          )}
-        />
+        <AppText role="heading" variant="title">
+          {t('devices.connection.addedTitle')}
+        </AppText>
+        <AppText color="textSecondary">
+          {t(device.protocol === 'http' ? 'devices.connection.httpSetup' : 'devices.connection.mqttSetup')}
+        </AppText>
         <ConnectionDetails device={device} deviceKey={device.device_key} />
       </ScrollBody>
     </Screen>
