@@ -75,7 +75,7 @@ captureScreen('devices-property-segment', async (preview) => {
 })
 
 captureScreen('devices-phone-offline', async (preview) => {
-  // Chromium's offline mode leaves WebSockets open, and any message would mark the app as online.
+  // A late WebSocket message would mark the app as online again.
   await preview.page.routeWebSocket(/\/events$/, () => undefined)
   await openSeededDevice(preview, 'Basement pump')
   await preview.showText(t('devices.commands.title'))

@@ -15,6 +15,7 @@ import {
 import { useDeviceControl } from '@/components/devices/useDeviceControl'
 import { useStatusBadge } from '@/components/devices/useStatusBadge'
 import { usePermission } from '@/context/MembershipContext'
+import { useIsOnline } from '@/context/OfflineContext'
 import { t } from '@/lang/i18n'
 import type { Device } from '@/services/generated/api.schemas'
 import { formatPercent } from '@/utils/numbers'
@@ -39,15 +40,16 @@ const ControlCard = ({ device }: ControlCardProps) => {
   const canControl = usePermission('control_devices')
   const statusBadge = useStatusBadge(device)
   const { canTurnOn, canTurnOff, pendingState, requestState, dialog } = useDeviceControl(device)
+  const isLive = useIsOnline() && device.online
   const isOn = !!device.state?.on
   const level = device.state?.level ?? null
 
   return (
     <Card>
       <Headline
-        label={t(device.online ? 'devices.control.state' : 'devices.control.lastState')}
+        label={t(isLive ? 'devices.control.state' : 'devices.control.lastState')}
         value={describeState(device)}
-        valueColor={device.online ? undefined : 'textSecondary'}
+        valueColor={isLive ? undefined : 'textSecondary'}
         caption={pendingState ? describePendingState(pendingState) : describeStateAge(device)}
         badge={pendingState ? getCommandBadge('pending') : statusBadge}
       />
