@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { expectText, fillField, pressButton, toggleSwitch } from '@/__tests__/support/interactions'
 import { openLink } from '@/__tests__/support/renderApp'
-import { getInvoice } from '@/services/generated/invoices'
 import { acceptInvitation } from '@/services/generated/invitations'
+import { getInvoice } from '@/services/generated/invoices'
 import { getPaymentReport, listPaymentReports, reportPayment } from '@/services/generated/payment-reports'
 import { createUnit } from '@/services/generated/units'
 
@@ -96,6 +96,21 @@ it('reports a payment with its proof', async () => {
     amount: '1000.00',
     proof: { file_name: 'transfer.pdf' },
   })
+})
+
+it('queues a payment report offline and sends it once', async () => {
+  const { owner, tenant } = await createBilledTenant()
+  const phone = await launchApp(tenant)
+  await expectText('You owe')
+  await act(() => phone.network.setConnected(false))
+
+  await pressButton('I have paid')
+  await pressButton('Report the payment')
+  await expectText('Queued')
+  await act(() => phone.network.setConnected(true))
+
+  await expectText('Reported payment')
+  expect((await listPaymentReports({}, authorizeAs(owner))).results).toHaveLength(1)
 })
 
 it('confirms a reported payment from Home', async () => {

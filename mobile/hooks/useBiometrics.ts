@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 
 import { useAdapters } from '@/context/AdaptersContext'
+import { useSessionControls } from '@/context/SessionContext'
 import { useUpdateUser } from '@/hooks/api/account'
 import { t } from '@/lang/i18n'
 import { showErrorToast } from '@/utils/toast'
@@ -14,11 +15,14 @@ interface BiometricSetting {
 export const useBiometrics = (): BiometricSetting => {
   const { biometrics } = useAdapters()
   const updateUser = useUpdateUser()
+  const userId = useSessionControls().session?.user.id
   const [isAvailable, setIsAvailable] = useState(false)
 
   useEffect(() => {
-    biometrics.isAvailable().then(setIsAvailable, showErrorToast)
-  }, [biometrics])
+    if (userId) {
+      biometrics.isAvailable().then(setIsAvailable, showErrorToast)
+    }
+  }, [biometrics, userId])
 
   const setEnabled = async (isEnabled: boolean) => {
     if (!isEnabled || (await biometrics.authenticate(t('auth.biometrics.name'), t('common.cancel')))) {

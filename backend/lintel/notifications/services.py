@@ -76,9 +76,8 @@ def send_notifications(
 
 def _build_messages(channel: str, notifications: Sequence[Notification]) -> Iterator[OutgoingMessage]:
     recipients: dict[UUID | None, list[tuple[str, str]]] = defaultdict(list)
-    for user_id, address, language in _list_recipients(
-        channel, {row.member.user_id for row in notifications}
-    ):
+    user_ids = {row.member.user_id for row in notifications if row.member.user_id}
+    for user_id, address, language in _list_recipients(channel, user_ids):
         recipients[user_id].append((address, language))
     deliverable_notifications = [row for row in notifications if row.member.user_id in recipients]
     prefetch_related_objects([row.member for row in deliverable_notifications], "portfolio")
@@ -89,7 +88,7 @@ def _build_messages(channel: str, notifications: Sequence[Notification]) -> Iter
             yield message
 
 
-def _list_recipients(channel: str, user_ids: Collection[UUID | None]) -> Iterable[tuple[UUID, str, str]]:
+def _list_recipients(channel: str, user_ids: Collection[UUID]) -> Iterable[tuple[UUID, str, str]]:
     """Return (user id, address, language) for each verified address of `user_ids` on `channel`."""
     if channel == DeliveryChannel.PUSH:
         sessions = SessionToken.objects.filter(user__in=user_ids, expires_at__gt=timezone.now())

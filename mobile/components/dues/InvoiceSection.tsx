@@ -1,21 +1,37 @@
 import { describeDueDate, getStatusBadge, getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
+import Notice from '@/components/common/Notice'
+import type { QueryState } from '@/components/common/QueryView'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
+import { getErrorMessage } from '@/services/apiErrors'
 import type { Invoice } from '@/services/generated/api.schemas'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
 
 interface InvoiceSectionProps {
   title: string
-  invoices: Invoice[]
+  query: QueryState<Invoice[]>
   hasUnitName: boolean
 }
 
-const InvoiceSection = ({ title, invoices, hasUnitName }: InvoiceSectionProps) => {
+const InvoiceSection = ({ title, query, hasUnitName }: InvoiceSectionProps) => {
   const openRecord = useOpenRecord()
+  const invoices = query.data ?? []
+  if (query.error && !query.data) {
+    return (
+      <>
+        <SectionHeader title={title} />
+        <Notice
+          tone="warning"
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      </>
+    )
+  }
   if (invoices.length === 0) {
     return null
   }

@@ -20,6 +20,7 @@ export const settings = {
     new: 'New e-mail',
     changeIntro: 'You sign in with %{email}. To change it, we will send a link to the new address.',
     confirmIntro: 'Confirm %{email} by opening the link that we sent there, or paste it here.',
+    unavailable: 'E-mail is not set up on this server, so this address cannot be confirmed or changed.',
     useAnother: 'Use another address',
   },
   phone: {

@@ -35,6 +35,7 @@ const VerifyEmailScreen = ({ navigation, route }: RouteProps<'VerifyEmail'>) => 
             message={getErrorMessage(error)}
             actions={[
               isTransientError(error) && { label: t('common.retry'), onPress: () => verifyCode({ code }) },
+              { label: t('common.close'), onPress: navigation.goBack },
             ]}
           />
         )}

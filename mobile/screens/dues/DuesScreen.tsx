@@ -17,8 +17,8 @@ const UPCOMING_INVOICE_COUNT = 6
 
 const DuesScreen = () => {
   const accountsQuery = useOwnAccounts()
-  const dueInvoices = useDueInvoices().data ?? []
-  const upcomingInvoices = useInvoices({ status: 'upcoming', page_size: UPCOMING_INVOICE_COUNT }).data ?? []
+  const dueInvoices = useDueInvoices()
+  const upcomingInvoices = useInvoices({ status: 'upcoming', page_size: UPCOMING_INVOICE_COUNT })
   const unitNames = [...new Set(accountsQuery.data?.map(getUnitName))]
   const hasSeveralUnits = unitNames.length > 1
 
@@ -35,15 +35,17 @@ const DuesScreen = () => {
                 <BalanceCard
                   key={account.id}
                   account={account}
-                  invoices={dueInvoices.filter((invoice) => invoice.billing_account === account.id)}
+                  invoices={
+                    dueInvoices.data?.filter((invoice) => invoice.billing_account === account.id) ?? []
+                  }
                   hasUnitName={hasSeveralUnits}
                 />
               ))}
               <ReportedPayments hasBalance={accounts.some((account) => isPositive(account.balance_due))} />
-              <InvoiceSection title={t('dues.dueNow')} invoices={dueInvoices} hasUnitName={hasSeveralUnits} />
+              <InvoiceSection title={t('dues.dueNow')} query={dueInvoices} hasUnitName={hasSeveralUnits} />
               <InvoiceSection
                 title={t('dues.comingUp')}
-                invoices={upcomingInvoices}
+                query={upcomingInvoices}
                 hasUnitName={hasSeveralUnits}
               />
               <RecentReceipts />

@@ -4,6 +4,9 @@ import CurrentPasswordField from '@/components/auth/CurrentPasswordField'
 import LinkCodeField from '@/components/auth/LinkCodeField'
 import AppText from '@/components/common/AppText'
 import Button from '@/components/common/Button'
+import Screen from '@/components/common/Screen'
+import ScrollBody from '@/components/common/ScrollBody'
+import StateView from '@/components/common/StateView'
 import EmailField from '@/components/forms/EmailField'
 import FormScreen from '@/components/forms/FormScreen'
 import {
@@ -12,6 +15,7 @@ import {
   useRequestEmailVerification,
   useVerifyOwnEmail,
 } from '@/hooks/api/account'
+import { useChannelAvailability } from '@/hooks/api/notifications'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
@@ -20,6 +24,7 @@ import { showErrorToast, showToast } from '@/utils/toast'
 
 const EmailSettingsScreen = ({ navigation }: RouteProps<'EmailSettings'>) => {
   const user = useRefreshedUser()
+  const channels = useChannelAvailability().data
   const requestChange = useRequestEmailChange()
   const resendLink = useRequestEmailVerification()
   const verifyEmail = useVerifyOwnEmail()
@@ -41,6 +46,20 @@ const EmailSettingsScreen = ({ navigation }: RouteProps<'EmailSettings'>) => {
     navigation.goBack()
   }
 
+  if (channels?.email === false) {
+    return (
+      <Screen title={t('auth.email')}>
+        <ScrollBody>
+          <StateView
+            icon="email-off-outline"
+            tone="neutral"
+            title={user.email}
+            message={t('settings.email.unavailable')}
+          />
+        </ScrollBody>
+      </Screen>
+    )
+  }
   if (isConfirming) {
     return (
       <FormScreen

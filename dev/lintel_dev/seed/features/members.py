@@ -1,5 +1,6 @@
 """Invitations in each state, a limited member, reported payments, and the test logins' own settings."""
 
+from collections.abc import Callable
 from datetime import timedelta
 from decimal import Decimal
 from functools import partial
@@ -22,7 +23,7 @@ VERIFIED_PHONES = {"owner": "+447700900201", "tenant": "+447700900202"}
 
 def plan_events(portfolios: SeedPortfolios, timeline: Timeline) -> None:
     units = portfolios.rental_units
-    events_by_age = {
+    events_by_age: dict[timedelta, Callable[[], object]] = {
         timedelta(days=40): partial(_add_caretaker, portfolios),
         timedelta(days=12): partial(_invite_tenant, portfolios, "Mill Court 2A"),
         timedelta(days=6): _sign_in_on_tablet,
