@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react'
+import { type PropsWithChildren, type ReactNode, use } from 'react'
 import { Modal, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import AppBarButton from '@/components/common/AppBarButton'
 import AppText from '@/components/common/AppText'
+import { AppLockContext } from '@/context/AppLockContext'
 import { t } from '@/lang/i18n'
 import { darkColors } from '@/theme/colors'
 import { SCREEN_PADDING } from '@/theme/layout'
@@ -26,6 +27,7 @@ const PhotoModal = ({ title, actions, footer, onClose, children }: PhotoModalPro
   }
   return (
     <Modal
+      visible={!use(AppLockContext)}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

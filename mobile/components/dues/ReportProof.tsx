@@ -1,4 +1,5 @@
 import ListRow from '@/components/common/ListRow'
+import PhotoGrid from '@/components/common/PhotoGrid'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
@@ -18,10 +19,13 @@ const ReportProof = ({ proof }: { proof: Media }) => {
   return (
     <>
       <SectionHeader title={t('dues.report.proof')} />
-
-      <RowCard>
-        <ListRow title={proof.file_name} leading={<Tile icon="paperclip" />} onPress={openFile} />
-      </RowCard>
+      {proof.content_type.startsWith('image/') ? (
+        <PhotoGrid photos={[proof.id]} />
+      ) : (
+        <RowCard>
+          <ListRow title={proof.file_name} leading={<Tile icon="paperclip" />} onPress={openFile} />
+        </RowCard>
+      )}
     </>
   )
 }
