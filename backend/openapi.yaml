@@ -9471,6 +9471,11 @@ components:
         is_stalled:
           type: boolean
           readOnly: true
+        own_quote_status:
+          allOf:
+          - $ref: '#/components/schemas/QuoteStatus'
+          nullable: true
+          description: Set only in a vendor's list.
       required:
       - category
       - cost
@@ -9479,6 +9484,7 @@ components:
       - id
       - is_late
       - is_stalled
+      - own_quote_status
       - property
       - property_name
       - sla_due_at
@@ -9609,6 +9615,11 @@ components:
         is_stalled:
           type: boolean
           readOnly: true
+        own_quote_status:
+          allOf:
+          - $ref: '#/components/schemas/QuoteStatus'
+          nullable: true
+          description: Set only in a vendor's list.
         description:
           type: string
         access_notes:
@@ -9687,6 +9698,7 @@ components:
       - is_completed_late
       - is_late
       - is_stalled
+      - own_quote_status
       - photos
       - property
       - property_name

@@ -3,10 +3,22 @@ import { AxiosError } from 'axios'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { chooseOption, expectText, fillField, pressButton } from '@/__tests__/support/interactions'
+import {
+  chooseOption,
+  expectText,
+  fillField,
+  pressButton,
+  pressSegment,
+} from '@/__tests__/support/interactions'
 import type { Session } from '@/context/SessionContext'
 import { downloadMedia } from '@/services/generated/media'
-import { getWorkOrder, listWorkOrders } from '@/services/generated/work-orders'
+import {
+  assignVendor,
+  getWorkOrder,
+  listWorkOrders,
+  submitQuote,
+  submitWorkOrder,
+} from '@/services/generated/work-orders'
 import { httpClient } from '@/services/httpClient'
 
 import type { FakePhone } from '../../dev/app/fakes/FakePhone'
@@ -40,6 +52,11 @@ const openOrderAs = async (session: Session, tabPath: string) => {
   const phone = await launchApp(session, tabPath)
   await pressButton(TITLE)
   return phone
+}
+
+const submitOrder = async (owner: Session) => {
+  const unit = await createRentedUnit(owner)
+  return submitWorkOrder({ unit: unit.id, category: 'plumbing', description: TITLE }, authorizeAs(owner))
 }
 
 const fetchOrders = async (session: Session) => {
@@ -139,4 +156,63 @@ it('uploads only the missing photo after an upload fails', async () => {
   httpClient.interceptors.request.eject(interceptorId)
 
   expect(uploadedNames).toEqual(['sink.jpg', 'floor.jpg', 'floor.jpg'])
+})
+
+it('declines a quote and then assigns the job directly', async () => {
+  const owner = await createOwner()
+  const vendor = await createMember(owner, 'vendor', 'City Drains')
+  const order = await submitOrder(owner)
+  await submitQuote(order.id, { vendor_member: vendor.membershipId!, amount: '185' }, authorizeAs(owner))
+  await launchApp(owner)
+
+  await pressButton(`Quote to approve: ${TITLE}`)
+  await pressButton('Decline')
+  await fillField('Reason', 'We pay by the hour')
+  await pressButton('Decline')
+  await expectText('Quote from City Drains declined')
+  await chooseOption('More actions', 'Assign vendor')
+  await chooseOption('Vendor', 'City Drains')
+  await pressButton('Assign vendor')
+
+  await expectText('Assigned to City Drains')
+})
+
+it('applies the default SLA of a new urgency', async () => {
+  const owner = await createOwner()
+  await launchApp(owner, `work-orders/${(await submitOrder(owner)).id}`)
+
+  await chooseOption('More actions', 'Change SLA')
+  await pressSegment('Emergency')
+  await pressButton('Save')
+
+  await expectText('SLA changed from 72 h to 4 h')
+})
+
+it('adds a comment for the team only by default', async () => {
+  const owner = await createOwner()
+  await launchApp(owner, `work-orders/${(await submitOrder(owner)).id}`)
+
+  await pressButton('Add comment')
+  await fillField('Comment', 'Third time this year.')
+  await pressButton('Send comment')
+
+  await expectText('Comment · Team only')
+})
+
+it('returns a vendor who hands a job back to an empty job list', async () => {
+  const owner = await createOwner()
+  const vendor = await createMember(owner, 'vendor', 'City Drains')
+  await assignVendor(
+    (await submitOrder(owner)).id,
+    { vendor_member: vendor.membershipId! },
+    authorizeAs(owner),
+  )
+  await launchApp(vendor)
+
+  await pressButton(TITLE)
+  await chooseOption('More actions', 'Hand the job back')
+  await fillField('Reason', 'Fully booked')
+  await pressButton('Hand the job back')
+
+  await expectText('No jobs right now')
 })

@@ -107,3 +107,15 @@ captureScreen('maintenance-viewer', async (preview) => {
     .poll(async () => (await photo.boundingBox())?.width)
     .toBeGreaterThan(page.viewportSize()!.width)
 })
+
+captureScreen('maintenance-unit', async (preview) => {
+  await preview.signIn('manager')
+  const { unit } = await preview.findFirstRow('/work-orders?search=radiator')
+  await preview.openPath(`units/${unit}`)
+  await preview.showText('Repaint the hallway')
+})
+
+captureScreen('maintenance-timeline', async (preview) => {
+  await openOrder(preview, 'manager', RADIATOR)
+  await preview.page.getByRole('listitem').last().scrollIntoViewIfNeeded()
+})

@@ -3,14 +3,14 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, Q, Sum
+from django.db.models import Count, OuterRef, Q, Subquery, Sum
 
 from lintel.core.models import RecordType
 from lintel.core.money import ZERO
 from lintel.core.search import build_search_condition
 from lintel.ledger.models import LedgerEntry
 from lintel.maintenance.choices import ACTIVE_STATUSES
-from lintel.maintenance.models import WorkOrder, WorkOrderQuerySet, build_late_condition
+from lintel.maintenance.models import Quote, WorkOrder, WorkOrderQuerySet, build_late_condition
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Role
 
@@ -28,7 +28,11 @@ class VendorSpend:
 
 def list_work_orders(membership: Membership) -> WorkOrderQuerySet:
     """Return the orders that `membership` may open, newest first, with the columns of `annotate_names`."""
-    return WorkOrder.objects.filter_by_membership(membership).annotate_names().order_by("-created_at", "-id")
+    orders = WorkOrder.objects.filter_by_membership(membership).annotate_names()
+    if membership.role == Role.VENDOR:
+        own_quote = Quote.objects.filter(work_order=OuterRef("id"), vendor_member=membership)
+        orders = orders.annotate(own_quote_status=Subquery(own_quote.values("status")))
+    return orders.order_by("-created_at", "-id")
 
 
 def list_open_work_orders(membership: Membership) -> WorkOrderQuerySet:

@@ -4,18 +4,11 @@ import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
 import Touchable from '@/components/common/Touchable'
+import { getQuoteBadge } from '@/components/maintenance/workOrderLabels'
 import { usePermission } from '@/context/MembershipContext'
 import { t } from '@/lang/i18n'
-import type { Quote, QuoteStatus, WorkOrderDetail } from '@/services/generated/api.schemas'
-import type { Tone } from '@/theme/colors'
+import type { Quote, WorkOrderDetail } from '@/services/generated/api.schemas'
 import { formatMoney } from '@/utils/money'
-
-const STATUS_TONES: Record<QuoteStatus, Tone> = {
-  requested: 'neutral',
-  pending: 'warning',
-  approved: 'success',
-  declined: 'neutral',
-}
 
 interface QuoteListProps {
   order: WorkOrderDetail
@@ -39,13 +32,13 @@ const QuoteList = ({ order, selectedId, onSelect }: QuoteListProps) => {
       value: quote.amount ? formatMoney(quote.amount, order.currency) : undefined,
     }
     if (quote.status !== 'pending' || !order.allowed_actions.includes('approve_quote')) {
-      const tone = STATUS_TONES[quote.status]
+      const badge = getQuoteBadge(quote.status)
       return (
         <ListRow
           key={quote.id}
           {...row}
-          leading={<Tile icon="tag-outline" tone={tone} />}
-          badge={{ label: t(`maintenance.quotes.statuses.${quote.status}`), tone }}
+          leading={<Tile icon="tag-outline" tone={badge.tone} />}
+          badge={badge}
         />
       )
     }

@@ -34,6 +34,7 @@ const WorkOrderList = ({ filters, emptyState, isSearchable, unitId, propertyId }
     const count = counts && !search.query ? countMatches(filter, counts) : 0
     return { value: filter.label, label: count > 0 ? `${t(filter.label)} ${count}` : t(filter.label) }
   })
+  const filteredEmptyState = { title: t('common.states.noResultsTitle'), message: t('maintenance.noMatches') }
   return (
     <PagedList
       query={orders}
@@ -45,8 +46,11 @@ const WorkOrderList = ({ filters, emptyState, isSearchable, unitId, propertyId }
         </>
       }
       renderRow={(order) => <WorkOrderRow order={order} />}
-      isFiltered={!!search.query || filterLabel !== filters[0].label}
-      emptyState={{ icon: 'wrench-outline', ...emptyState }}
+      isFiltered={!!search.query}
+      emptyState={{
+        icon: 'wrench-outline',
+        ...(filterLabel === filters[0].label ? emptyState : filteredEmptyState),
+      }}
     />
   )
 }

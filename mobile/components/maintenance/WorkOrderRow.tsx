@@ -4,6 +4,7 @@ import { formatSlaDuration } from '@/components/maintenance/sla'
 import {
   CATEGORY_ICONS,
   getLocationName,
+  getQuoteBadge,
   getStatusBadge,
   getUrgencyBadge,
   isOpenOrder,
@@ -34,6 +35,10 @@ const WorkOrderRow = ({ order }: WorkOrderRowProps) => {
   const isResident = usePermission('request_maintenance')
   const nowMs = useCurrentTime()
   const urgencyBadge = getUrgencyBadge(order)
+  const flags = joinDetails(
+    urgencyBadge?.label,
+    order.is_stalled && !isResident && t('maintenance.stalledLabel'),
+  )
   const summary =
     isOpenOrder(order) && !isResident
       ? describeTimeLeft(order, nowMs)
@@ -41,9 +46,13 @@ const WorkOrderRow = ({ order }: WorkOrderRowProps) => {
   return (
     <ListRow
       title={order.title}
-      subtitle={joinDetails(getLocationName(order), urgencyBadge?.label ?? formatShortDate(order.created_at))}
+      subtitle={joinDetails(getLocationName(order), flags || formatShortDate(order.created_at))}
       leading={<Tile icon={CATEGORY_ICONS[order.category]} tone={urgencyBadge?.tone} />}
-      badge={getStatusBadge(order)}
+      badge={
+        order.status === 'quoting' && order.own_quote_status
+          ? getQuoteBadge(order.own_quote_status)
+          : getStatusBadge(order)
+      }
       {...summary}
       onPress={() => navigation.push('WorkOrder', { id: order.id })}
     />

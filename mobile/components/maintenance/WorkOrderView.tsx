@@ -83,59 +83,61 @@ const WorkOrderView = ({ order }: WorkOrderViewProps) => {
   const buttons = [...declineButtons, ...nextButtons]
 
   return (
-    <Screen
-      title={order.title}
-      subtitle={joinDetails(getLocationName(order), t(`maintenance.categories.${order.category}`))}
-      actions={
-        <ActionMenu
-          title={order.title}
-          actions={MENU_ACTIONS.filter(({ action }) => isAllowed(action)).map(({ action, ...entry }) => ({
-            ...entry,
-            label: getActionLabel(action, order, membership),
-            onPress: () => startAction(action),
-          }))}
-        />
-      }
-      footer={
-        buttons.length > 0 && (
-          <View style={styles.buttons}>
-            {buttons.map((button) => (
-              <View key={button.key} style={styles.button}>
-                {button}
-              </View>
-            ))}
-          </View>
-        )
-      }
-    >
-      <ScrollBody>
-        <PendingWrites recordId={order.id} />
-        {order.is_stalled && isTeamMember(membership) && (
-          <Notice tone="warning" message={t('maintenance.stalled')} />
-        )}
-        <WorkOrderSummary order={order} />
-        {order.completion_photos.length > 0 && (
-          <>
-            <SectionHeader title={t('maintenance.completionPhotos')} />
-            <Card>
-              <PhotoGrid photos={order.completion_photos} />
-            </Card>
-          </>
-        )}
-        <WorkOrderCosts order={order} />
-        <QuoteList order={order} selectedId={quote?.id} onSelect={setSelectedQuoteId} />
-        <WorkOrderFacts order={order} />
-        <SectionHeader
-          title={t('maintenance.timeline')}
-          action={
-            isAllowed('comment') && {
-              label: t('maintenance.actions.comment'),
-              onPress: () => startAction('comment'),
+    <>
+      <Screen
+        title={order.title}
+        subtitle={joinDetails(getLocationName(order), t(`maintenance.categories.${order.category}`))}
+        actions={
+          <ActionMenu
+            title={order.title}
+            actions={MENU_ACTIONS.filter(({ action }) => isAllowed(action)).map(({ action, ...entry }) => ({
+              ...entry,
+              label: getActionLabel(action, order, membership),
+              onPress: () => startAction(action),
+            }))}
+          />
+        }
+        footer={
+          buttons.length > 0 && (
+            <View style={styles.buttons}>
+              {buttons.map((button) => (
+                <View key={button.key} style={styles.button}>
+                  {button}
+                </View>
+              ))}
+            </View>
+          )
+        }
+      >
+        <ScrollBody>
+          <PendingWrites recordId={order.id} />
+          {order.is_stalled && isTeamMember(membership) && (
+            <Notice tone="warning" message={t('maintenance.stalled')} />
+          )}
+          <WorkOrderSummary order={order} />
+          {order.completion_photos.length > 0 && (
+            <>
+              <SectionHeader title={t('maintenance.completionPhotos')} />
+              <Card>
+                <PhotoGrid photos={order.completion_photos} />
+              </Card>
+            </>
+          )}
+          <WorkOrderCosts order={order} />
+          <QuoteList order={order} selectedId={quote?.id} onSelect={setSelectedQuoteId} />
+          <WorkOrderFacts order={order} />
+          <SectionHeader
+            title={t('maintenance.timeline')}
+            action={
+              isAllowed('comment') && {
+                label: t('maintenance.actions.comment'),
+                onPress: () => startAction('comment'),
+              }
             }
-          }
-        />
-        <WorkOrderTimeline order={order} />
-      </ScrollBody>
+          />
+          <WorkOrderTimeline order={order} />
+        </ScrollBody>
+      </Screen>
       {openAction && (
         <WorkOrderActionSheet
           action={openAction}
@@ -145,7 +147,7 @@ const WorkOrderView = ({ order }: WorkOrderViewProps) => {
           onClose={() => setOpenAction(null)}
         />
       )}
-    </Screen>
+    </>
   )
 }
 

@@ -13,7 +13,7 @@ export interface SlaSummary {
   elapsedFraction: number | null
 }
 
-/** Formats the magnitude of `durationMs`, rounded down to minutes, to hours or, from 72 hours, to days. */
+/** Formats the magnitude of `durationMs`, rounded down to minutes, to hours or, past 72 hours, to days. */
 export const formatSlaDuration = (durationMs: number): string => {
   const magnitudeMs = Math.abs(durationMs)
   if (magnitudeMs < millisecondsInHour) {
@@ -21,7 +21,7 @@ export const formatSlaDuration = (durationMs: number): string => {
       count: Math.max(1, Math.floor(magnitudeMs / millisecondsInMinute)),
     })
   }
-  return magnitudeMs < 3 * millisecondsInDay
+  return magnitudeMs <= 3 * millisecondsInDay
     ? t('maintenance.sla.hours', { count: Math.floor(magnitudeMs / millisecondsInHour) })
     : t('maintenance.sla.days', { count: Math.floor(magnitudeMs / millisecondsInDay) })
 }

@@ -36,7 +36,7 @@ export const RESIDENT_FILTERS: WorkOrderFilters = [
 
 export const VENDOR_FILTERS: WorkOrderFilters = [
   { label: 'maintenance.filters.active', status: OPEN_STATUSES },
-  { label: 'maintenance.filters.toQuote', status: ['quoting'] },
+  { label: 'maintenance.quotes.title', status: ['quoting'] },
   { label: 'maintenance.filters.toDo', status: ['approved', 'in_progress'] },
   { label: 'maintenance.filters.past', status: ['done', 'closed'] },
 ]

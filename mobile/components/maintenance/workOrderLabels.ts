@@ -1,11 +1,16 @@
 import type { BadgeProps } from '@/components/common/Badge'
 import type { IconName } from '@/components/common/Icon'
 import { t } from '@/lang/i18n'
-import type { WorkOrder, WorkOrderCategory, WorkOrderStatus } from '@/services/generated/api.schemas'
+import type {
+  QuoteStatus,
+  WorkOrder,
+  WorkOrderCategory,
+  WorkOrderStatus,
+} from '@/services/generated/api.schemas'
 import type { Tone } from '@/theme/colors'
 
 export const CATEGORY_ICONS: Record<WorkOrderCategory, IconName> = {
-  plumbing: 'water-pump',
+  plumbing: 'water-outline',
   electrical: 'lightning-bolt-outline',
   heating: 'radiator',
   appliance: 'washing-machine',
@@ -28,6 +33,13 @@ const STATUS_TONES: Record<WorkOrderStatus, Tone> = {
   rejected: 'danger',
 }
 
+const QUOTE_TONES: Record<QuoteStatus, Tone> = {
+  requested: 'warning',
+  pending: 'info',
+  approved: 'success',
+  declined: 'neutral',
+}
+
 export const OPEN_STATUSES: WorkOrderStatus[] = ['submitted', 'quoting', 'approved', 'in_progress']
 
 export const isOpenOrder = ({ status }: WorkOrder): boolean => OPEN_STATUSES.includes(status)
@@ -35,6 +47,11 @@ export const isOpenOrder = ({ status }: WorkOrder): boolean => OPEN_STATUSES.inc
 export const getStatusBadge = ({ status }: WorkOrder): BadgeProps => ({
   label: t(`maintenance.statuses.${status}`),
   tone: STATUS_TONES[status],
+})
+
+export const getQuoteBadge = (status: QuoteStatus): BadgeProps => ({
+  label: t(`maintenance.quotes.statuses.${status}`),
+  tone: QUOTE_TONES[status],
 })
 
 /** Returns a badge for an open order that is more urgent than normal. */

@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from lintel.core.fields import MoneyOutputField, StoredTextField
-from lintel.maintenance.choices import CommentAudience, WorkOrderAction
+from lintel.maintenance.choices import CommentAudience, QuoteStatus, WorkOrderAction
 from lintel.maintenance.models import Quote, WorkOrder
 from lintel.maintenance.services.work_orders import list_comment_audiences
 from lintel.maintenance.transitions import list_allowed_actions
@@ -45,6 +45,9 @@ class WorkOrderSerializer(serializers.ModelSerializer[WorkOrder]):
     vendor_name = serializers.CharField(allow_null=True)
     cost = MoneyOutputField(allow_null=True)
     currency = serializers.CharField()
+    own_quote_status = serializers.ChoiceField(
+        QuoteStatus.choices, allow_null=True, help_text="Set only in a vendor's list."
+    )
 
     class Meta:
         model = WorkOrder
@@ -65,6 +68,7 @@ class WorkOrderSerializer(serializers.ModelSerializer[WorkOrder]):
             "sla_due_at",
             "is_late",
             "is_stalled",
+            "own_quote_status",
         ]
 
     def get_member(self) -> Membership:

@@ -4,9 +4,9 @@ from functools import partial
 import pytest
 from django.utils import timezone
 
-from lintel.maintenance.services.vendors import submit_quote
+from lintel.maintenance.services.vendors import request_quotes, submit_quote
 from lintel.portfolios.tests.factories import MembershipFactory
-from tests.api_client import create_api_client, get_errors
+from tests.api_client import create_api_client, get_errors, get_result_values
 from tests.concurrency import run_concurrently
 
 
@@ -49,6 +49,14 @@ def test_team_enters_quote_for_vendor_without_login(order, owner_client, portfol
     )
 
     assert list_quotes(response)[0] == ("Pat Byrne", "95.00", "pending")
+
+
+def test_vendor_list_shows_status_of_own_quote(order, owner, other_vendor):
+    request_quotes(owner, order.id, vendor_members=[other_vendor])
+
+    response = create_api_client(other_vendor).get("/work-orders")
+
+    assert get_result_values(response, "own_quote_status") == ["requested"]
 
 
 def test_revision_keeps_earlier_amount_in_timeline(order, vendor_client):
