@@ -5,10 +5,19 @@ import type { Preview } from '../support/Preview'
 
 const TOAST_DURATION_MS = 3_200
 
-const disconnectApp = async (preview: Preview, path = '') => {
+const disconnectApp = async (preview: Preview) => {
   await preview.signIn('owner')
-  await preview.openPath(path)
-  await preview.page.waitForLoadState('networkidle')
+  const { id } = await preview.findFirstRow('/memberships')
+  const lastAccountPage = preview.page.waitForResponse(
+    async (response) =>
+      response.url().includes('/billing-accounts') &&
+      response.request().headers()['x-membership-id'] === id &&
+      (await response.json()).next === null,
+    { timeout: 0 },
+  )
+  await preview.openPath('')
+  await lastAccountPage
+  await preview.showText(t('billing.payment.record'))
   // No queued payment may reach the seeded data.
   await preview.failRequests('/payments', 'offline')
   await preview.page.context().setOffline(true)
