@@ -2132,6 +2132,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/jurisdictions:
+    get:
+      operationId: listJurisdictions
+      tags:
+      - jurisdictions
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NamedCode'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/media:
     post:
       operationId: uploadMedia
@@ -5379,6 +5401,8 @@ components:
           type: boolean
         is_active:
           type: boolean
+        is_lease_controlled:
+          type: boolean
       required:
       - amount
       - billing_account
@@ -5390,6 +5414,7 @@ components:
       - frequency
       - id
       - is_active
+      - is_lease_controlled
       - is_prorated
       - kind
       - late_fee_rule
@@ -7662,6 +7687,8 @@ components:
         time_zone:
           type: string
           minLength: 1
+        jurisdiction:
+          type: string
         payment_instructions:
           type: string
           maxLength: 2000
@@ -8348,6 +8375,8 @@ components:
           maxLength: 300
         time_zone:
           type: string
+        jurisdiction:
+          type: string
         payment_instructions:
           type: string
         archived_at:
@@ -8359,6 +8388,7 @@ components:
       - archived_at
       - currency
       - id
+      - jurisdiction
       - kind
       - name
       - payment_instructions
@@ -8381,6 +8411,8 @@ components:
         time_zone:
           type: string
           minLength: 1
+        jurisdiction:
+          type: string
         payment_instructions:
           type: string
           maxLength: 2000
@@ -8450,6 +8482,8 @@ components:
           maxLength: 300
         time_zone:
           type: string
+        jurisdiction:
+          type: string
         payment_instructions:
           type: string
         archived_at:
@@ -8473,6 +8507,7 @@ components:
       - archived_at
       - currency
       - id
+      - jurisdiction
       - kind
       - name
       - occupied_unit_count

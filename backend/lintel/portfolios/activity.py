@@ -1,5 +1,8 @@
 """What every write does last: log it, and tell the open apps to refetch."""
 
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import replace
 from uuid import UUID
 
 from lintel.core.after_commit import publish_event
@@ -36,6 +39,15 @@ def build_activity(
 
 def get_group_name(portfolio_id: UUID) -> str:
     return f"portfolio.{portfolio_id}"
+
+
+def publish_changes(record_type: RecordType, audiences: Iterable[Audience]) -> None:
+    """Publish one change for each group of `audiences` that differ only in their named members."""
+    member_ids: dict[Audience, set[UUID]] = defaultdict(set)
+    for audience in audiences:
+        member_ids[replace(audience, member_ids=())].update(audience.member_ids)
+    for audience, group_member_ids in member_ids.items():
+        publish_change(record_type, replace(audience, member_ids=tuple(group_member_ids)))
 
 
 def publish_change(record_type: RecordType, audience: Audience) -> None:

@@ -12,6 +12,7 @@ from lintel.portfolios.audience import Audience
 from lintel.portfolios.models import Membership, PortfolioModel
 from lintel.portfolios.querysets import PortfolioQuerySet
 from lintel.portfolios.roles import Permission
+from lintel.regulations.choices import Jurisdiction
 
 
 class PropertyKind(models.TextChoices):
@@ -40,6 +41,7 @@ class Property(PortfolioModel):
     currency = models.CharField(max_length=3)
     address_text = models.CharField(max_length=300, blank=True)
     time_zone = models.CharField()
+    jurisdiction = models.CharField(choices=Jurisdiction, blank=True, default="", db_default="")
     payment_instructions = models.TextField(blank=True)
     archived_at = models.DateTimeField(null=True)
     search_text = models.TextField()

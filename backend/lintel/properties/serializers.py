@@ -2,6 +2,7 @@ from decimal import Decimal
 from typing import Any
 
 from django.utils.translation import gettext as _
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from lintel.core.fields import CurrencyField, TimeZoneField
@@ -10,6 +11,7 @@ from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import RESIDENT_ROLES
 from lintel.properties.models import Property, PropertyKind, Unit, UnitStatus
 from lintel.properties.unit_labels import UnitLabelStyle
+from lintel.regulations.choices import Jurisdiction
 
 MIN_FLOOR = -20
 MAX_FLOOR = 300
@@ -25,7 +27,17 @@ class ResidentField(RecordField):
         super().__init__(Membership.objects.filter_active(), validators=[validate_resident], **kwargs)
 
 
+@extend_schema_field(str)
+class JurisdictionField(serializers.ChoiceField):
+    """A code from `GET /jurisdictions`, or blank."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(Jurisdiction.values, allow_blank=True, **kwargs)
+
+
 class PropertySerializer(serializers.ModelSerializer[Property]):
+    jurisdiction = serializers.CharField()
+
     class Meta:
         model = Property
         fields = [
@@ -35,6 +47,7 @@ class PropertySerializer(serializers.ModelSerializer[Property]):
             "currency",
             "address_text",
             "time_zone",
+            "jurisdiction",
             "payment_instructions",
             "archived_at",
         ]
@@ -46,6 +59,7 @@ class PropertyInputSerializer(serializers.Serializer[Any]):
     currency = CurrencyField(required=False)
     address_text = serializers.CharField(max_length=300, required=False, allow_blank=True)
     time_zone = TimeZoneField(required=False)
+    jurisdiction = JurisdictionField(required=False)
     payment_instructions = serializers.CharField(max_length=2000, required=False, allow_blank=True)
 
 

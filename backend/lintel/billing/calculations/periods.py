@@ -21,10 +21,11 @@ MONTHS_PER_PERIOD: dict[str, int] = {
 
 class Recurrence(NamedTuple):
     frequency: str
-    # The first regular due date. Only a prorated first period starts before it.
+    # The first regular due date. Only a shorter first period starts before it.
     first_due_date: date
     end_date: date | None = None
     prorates_last_period: bool = False
+    prorates_first_period: bool = True
 
 
 class Period(NamedTuple):
@@ -68,7 +69,8 @@ def calculate_period(recurrence: Recurrence, start_date: date) -> Period:
     if recurrence.prorates_last_period and recurrence.end_date and recurrence.end_date >= start_date:
         end_date = min(end_date, recurrence.end_date)
 
-    billed_days = range((start_date - full_start_date).days, (end_date - full_start_date).days + 1)
+    first_day_index = (start_date - full_start_date).days if recurrence.prorates_first_period else 0
+    billed_days = range(first_day_index, (end_date - full_start_date).days + 1)
     full_day_count = (next_start_date - full_start_date).days
     if len(billed_days) == full_day_count:
         return Period(start_date, end_date, next_start_date)

@@ -95,6 +95,8 @@ class ChargeSchedule(AccountRecord, TermsModel):
     end_date = models.DateField(null=True)
     prorates_first_period = models.BooleanField(default=False)
     prorates_last_period = models.BooleanField(default=False)
+    # A lease sets the end date and the payer of this schedule.
+    is_lease_controlled = models.BooleanField(default=False, db_default=False)
     # The start of the first period not generated yet. It never decreases, so it can be past `end_date`.
     next_due_date = models.DateField(null=True)
     # The schedule of the former owner that this one continues.
@@ -121,7 +123,13 @@ class ChargeSchedule(AccountRecord, TermsModel):
         return self.description or str(InvoiceKind(self.kind).label)
 
     def get_recurrence(self) -> Recurrence:
-        return Recurrence(self.frequency, self.first_due_date, self.end_date, self.prorates_last_period)
+        return Recurrence(
+            self.frequency,
+            self.first_due_date,
+            self.end_date,
+            self.prorates_last_period,
+            self.prorates_first_period,
+        )
 
     def list_terms(self) -> list[ChargeTerms]:
         return [*(terms.get_own_terms() for terms in self.earlier_terms.all()), self.get_own_terms()]

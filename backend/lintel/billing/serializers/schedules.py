@@ -32,6 +32,7 @@ class ChargeScheduleSerializer(AccountRecordSerializer):
     end_date = serializers.DateField(allow_null=True)
     is_prorated = serializers.BooleanField(source="prorates_last_period")
     is_active = serializers.BooleanField()
+    is_lease_controlled = serializers.BooleanField()
 
     def to_representation(self, instance: Any) -> dict[str, Any]:
         today = get_local_date(instance.time_zone)

@@ -1,4 +1,3 @@
-from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
@@ -12,9 +11,8 @@ from lintel.core.records import RecordReference
 from lintel.core.stored_text import StoredText, TextParameter, TextTemplate
 from lintel.notifications.models import NotificationType
 from lintel.notifications.services import build_notification, send_notifications
-from lintel.portfolios.activity import build_activity, publish_change
+from lintel.portfolios.activity import build_activity, publish_changes
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import Permission
 
 
 class AccountActivity(NamedTuple):
@@ -51,11 +49,7 @@ def record_account_activities(
 
 
 def publish_account_changes(record_type: RecordType, accounts: Iterable[BillingAccount]) -> None:
-    payer_ids = defaultdict(set)
-    for account in accounts:
-        payer_ids[account.property].add(account.payer_member_id)
-    for property, member_ids in payer_ids.items():
-        publish_change(record_type, property.get_audience(Permission.VIEW_BILLING, *member_ids))
+    publish_changes(record_type, (account.get_audience() for account in accounts))
 
 
 def notify_payer(account: BillingAccount, title: StoredText, money: Money, record: RecordReference) -> None:

@@ -19,7 +19,9 @@ from lintel.core.errors import InvalidInputError
 from lintel.core.formatting import format_date, format_money
 from lintel.core.models import RecordType
 from lintel.core.pdf import render_pdf
-from lintel.documents.models import Media
+from lintel.core.records import RecordReference
+from lintel.documents.models import Document, DocumentKind, Media
+from lintel.documents.services.generated import store_generated_document
 from lintel.documents.services.media import store_media
 from lintel.outbox.models import DeliveryChannel
 from lintel.outbox.selectors import is_channel_available
@@ -88,7 +90,17 @@ def store_receipt(payment: Payment) -> Media:
                 audience = payment.billing_account.get_audience()
                 media = store_media(content, document.file_name, "application/pdf", audience)
                 payment.update_fields(receipt_media=media)
+                _save_receipt_document(payment, document.title, media)
     return payment.receipt_media
+
+
+def void_receipt_document(payment: Payment) -> None:
+    """Replace the listed receipt of a reversed `payment` at once, since share links may point to it."""
+    if listed_receipt := Document.objects.filter(record_id=payment.id).first():
+        with translation.override(_get_language(payment.billing_account)):
+            title = _("{title} (void)").format(title=listed_receipt.title)
+        listed_receipt.update_fields(title=title, html=render_receipt(payment).html, media=None)
+        listed_receipt.update_fields(search_text=listed_receipt.build_search_text())
 
 
 def can_email_payer(payer_email: str | None) -> bool:
@@ -114,6 +126,18 @@ def email_invoice(actor: Membership | None, invoice: Invoice, email: str = "") -
     activity = build_invoice_activity(invoice, invoice.billing_account, texts.INVOICE_EMAILED, email=email)
     record_account_activities(actor, RecordType.INVOICE, [activity])
     return email
+
+
+def _save_receipt_document(payment: Payment, title: str, media: Media) -> None:
+    if not Document.objects.filter(record_id=payment.id).update(media=media, html=""):
+        store_generated_document(
+            kind=DocumentKind.RECEIPT,
+            title=title,
+            media=media,
+            audience=payment.billing_account.get_audience(),
+            unit=payment.unit,
+            record=RecordReference(RecordType.PAYMENT, payment.id),
+        ).update_fields(created_at=payment.created_at)
 
 
 def _get_language(account: BillingAccount) -> str:

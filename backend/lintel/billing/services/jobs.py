@@ -28,16 +28,16 @@ logger = logging.getLogger(__name__)
 
 
 def find_due_schedules(**scope: UUID) -> QuerySet[ChargeSchedule]:
-    has_come = _build_date_condition("next_due_date", scope, GENERATION_HORIZON)
+    has_come = build_date_condition("next_due_date", scope, GENERATION_HORIZON)
     return ChargeSchedule.objects.filter_billable().filter(has_come, **scope)
 
 
 def find_invoices_to_review(**scope: UUID) -> QuerySet[Invoice]:
-    return Invoice.objects.filter(_build_date_condition("review_date", scope), **scope)
+    return Invoice.objects.filter(build_date_condition("review_date", scope), **scope)
 
 
 def find_due_payer_changes(**scope: UUID) -> QuerySet[PayerChange]:
-    return PayerChange.objects.filter(_build_date_condition("effective_date", scope), **scope)
+    return PayerChange.objects.filter(build_date_condition("effective_date", scope), **scope)
 
 
 def run_billing(portfolio_id: UUID) -> None:
@@ -75,7 +75,7 @@ def review_invoices(portfolio_id: UUID) -> None:
     _process_accounts(_list_account_ids(invoices), review_accounts)
 
 
-def _build_date_condition(column: str, scope: dict[str, UUID], lead_time: timedelta = timedelta()) -> Q:
+def build_date_condition(column: str, scope: dict[str, UUID], lead_time: timedelta = timedelta()) -> Q:
     """Match rows whose `column` is at most `lead_time` after today in their property's time zone."""
     time_zones = defaultdict(list)
     for time_zone in Property.objects.filter(**scope).values_list("time_zone", flat=True).distinct():
@@ -93,20 +93,29 @@ def _list_account_ids(records: QuerySet[Any]) -> list[UUID]:
 
 
 def _process_accounts(
-    account_ids: Sequence[UUID],
-    process_batch: Callable[[LockedAccounts], None],
+    account_ids: Sequence[UUID], process_accounts: Callable[[LockedAccounts], None]
+) -> None:
+    def process_batch(batch: Sequence[UUID]) -> None:
+        accounts = lock_accounts(batch)
+        process_accounts(accounts)
+        publish_account_changes(RecordType.INVOICE, accounts.values())
+
+    process_batches(account_ids, process_batch)
+
+
+def process_batches(
+    record_ids: Sequence[UUID],
+    process_batch: Callable[[Sequence[UUID]], None],
     batch_size: int = ACCOUNT_BATCH_SIZE,
 ) -> None:
     """Commit each batch separately, so that a request never waits long for a lock."""
-    for batch in split_batches(account_ids, batch_size):
+    for batch in split_batches(record_ids, batch_size):
         try:
             with transaction.atomic():
-                accounts = lock_accounts(batch)
-                process_batch(accounts)
-                publish_account_changes(RecordType.INVOICE, accounts.values())
+                process_batch(batch)
         except InvalidInputError:
-            # One account whose change is refused must not stop the others.
+            # One record whose change is refused must not stop the others.
             if len(batch) > 1:
-                _process_accounts(batch, process_batch, batch_size=1)
+                process_batches(batch, process_batch, batch_size=1)
             else:
-                logger.exception("Billing skipped account %s", batch[0])
+                logger.exception("The job skipped record %s", batch[0])

@@ -7,9 +7,10 @@ from lintel.billing.models import BillingAccount
 from lintel.properties.models import Unit
 
 LockedAccounts = dict[UUID, BillingAccount]
+LockedUnits = dict[UUID, Unit]
 
 
-def lock_units(unit_ids: Iterable[UUID]) -> dict[UUID, Unit]:
+def lock_units(unit_ids: Iterable[UUID]) -> LockedUnits:
     """Lock and reload units, which serialises opening their accounts and replacing their payers."""
     units = Unit.objects.filter(id__in=set(unit_ids)).select_for_update(of=["self"], no_key=True)
     # Prefetched, not joined: a join returns a stale member when the unit changes during the lock wait.
@@ -25,3 +26,10 @@ def lock_accounts(account_ids: Iterable[UUID]) -> LockedAccounts:
 
 def lock_account(account_id: UUID) -> BillingAccount:
     return lock_accounts([account_id])[account_id]
+
+
+def lock_units_and_accounts(unit_ids: Iterable[UUID]) -> LockedUnits:
+    """Lock and reload units, and lock all their accounts, for a write that bills several of them."""
+    units = lock_units(unit_ids)
+    lock_accounts(BillingAccount.objects.filter(unit_id__in=units).values_list("id", flat=True))
+    return units

@@ -1,9 +1,11 @@
 """Replaces a unit's tenant or owner."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date
 
 from django.db import transaction
+from django.db.models import Q
+from django.utils.translation import gettext as _
 
 from lintel.billing import texts
 from lintel.billing.calculations.periods import ONE_DAY, find_regular_due_date
@@ -12,7 +14,7 @@ from lintel.billing.models import BillingAccount, ChargeSchedule, EarlierTerms, 
 from lintel.billing.services.accounts import AccountRequest, get_role_holder, open_accounts, reindex_accounts
 from lintel.billing.services.generation import build_next_invoices
 from lintel.billing.services.invoices import insert_invoices
-from lintel.billing.services.locks import lock_accounts, lock_units
+from lintel.billing.services.locks import lock_units_and_accounts
 from lintel.billing.services.schedule_changes import (
     assign_terms,
     end_schedules,
@@ -21,16 +23,17 @@ from lintel.billing.services.schedule_changes import (
 )
 from lintel.billing.services.settlement import settle_accounts
 from lintel.core.bulk import insert_instances, update_instances
+from lintel.core.errors import InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import TextTemplate
-from lintel.documents.models import Media
-from lintel.documents.services.media import set_media_audience
+from lintel.documents.models import Document
+from lintel.documents.services.documents import set_document_audience
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.properties.models import Unit
-from lintel.properties.services.units import update_unit
+from lintel.properties.services.units import set_unit_members
 
 UNIT_PAYER_FIELDS: dict[str, str] = {PayerRole.TENANT: "tenant_member", PayerRole.OWNER: "owner_member"}
 
@@ -51,9 +54,11 @@ def replace_payer(
     former_payer = get_role_holder(unit, payer_role)
     if member == former_payer:
         return
+    today = unit.property.get_today()
+    if former_payer and payer_role == PayerRole.TENANT:
+        _require_no_lease(unit, former_payer, effective_date or today)
     if planned_change := unit.payer_changes.filter(payer_role=payer_role).first():
         cancel_payer_change(actor, planned_change)
-    today = unit.property.get_today()
     # Stored first, so that open_accounts bills `member` for the days after the change.
     change = PayerChange.objects.create(
         portfolio_id=unit.portfolio_id,
@@ -73,23 +78,24 @@ def replace_payer(
         _log_change(actor, change, texts.PAYER_CHANGE_PLANNED)
 
 
-@transaction.atomic
 def assign_payer(actor: Membership | None, unit: Unit, payer_role: str, member: Membership | None) -> None:
-    """Give `member` the role now, with any account that was billed without a payer. No schedule changes."""
-    _lock_unit(unit)
-    update_unit(actor, unit, **{UNIT_PAYER_FIELDS[payer_role]: member})
-    account = unit.billing_accounts.filter(payer_role=payer_role, payer_member=None).first()
-    if member is None or account is None:
-        return
-    account.update_fields(payer_member=member)
-    invoices = list(account.invoices.all())
-    for invoice in invoices:
-        invoice.parties["payer_name"] = member.display_name
-    update_instances(invoices, ["parties"])
-    set_media_audience(
-        Media.objects.filter(id__in=account.payments.values("receipt_media")), account.get_audience()
-    )
-    reindex_accounts(BillingAccount.objects.filter(id=account.id))
+    assign_payers(actor, payer_role, {unit: member})
+
+
+@transaction.atomic
+def assign_payers(
+    actor: Membership | None, payer_role: str, members: Mapping[Unit, Membership | None]
+) -> None:
+    """Give each member the role now, with any account billed without a payer. No schedule changes."""
+    field = UNIT_PAYER_FIELDS[payer_role]
+    units = lock_units_and_accounts(unit.id for unit in members)
+    set_unit_members(actor, field, {units[unit.id]: member for unit, member in members.items()})
+    for unit, member in members.items():
+        setattr(unit, field, member)
+    accounts = BillingAccount.objects.filter(unit_id__in=units, payer_role=payer_role, payer_member=None)
+    for account in accounts.select_parties():
+        if member := members[account.unit]:
+            _transfer_account(account, member)
 
 
 @transaction.atomic
@@ -120,10 +126,26 @@ def cancel_payer_change(actor: Membership | None, change: PayerChange) -> None:
     _log_change(actor, change, texts.PAYER_CHANGE_CANCELLED)
 
 
+def _transfer_account(account: BillingAccount, member: Membership) -> None:
+    account.update_fields(payer_member=member)
+    invoices = list(account.invoices.all())
+    for invoice in invoices:
+        invoice.parties["payer_name"] = member.display_name
+    update_instances(invoices, ["parties"])
+    receipts = Document.objects.filter(record_id__in=account.payments.values("id"))
+    set_document_audience(receipts, account.get_audience())
+    reindex_accounts(BillingAccount.objects.filter(id=account.id))
+
+
+def _require_no_lease(unit: Unit, tenant: Membership, effective_date: date) -> None:
+    schedules = unit.charge_schedules.filter(is_lease_controlled=True, billing_account__payer_member=tenant)
+    if schedules.filter(Q(end_date=None) | Q(end_date__gt=effective_date)).exists():
+        message = _("{name} has a lease of this unit. End the lease to change the tenant.")
+        raise InvalidInputError(None, "lease_controlled", message.format(name=tenant.display_name))
+
+
 def _lock_unit(unit: Unit) -> Unit:
-    locked_unit = lock_units([unit.id])[unit.id]
-    lock_accounts(unit.billing_accounts.values_list("id", flat=True))
-    return locked_unit
+    return lock_units_and_accounts([unit.id])[unit.id]
 
 
 def _lock_change(change: PayerChange) -> bool:

@@ -19,6 +19,7 @@ from lintel.billing.services.activity import (
     notify_payers,
     record_account_activities,
 )
+from lintel.billing.services.documents import void_receipt_document
 from lintel.billing.services.locks import lock_account, lock_accounts
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.postings import build_posting
@@ -107,6 +108,7 @@ def reverse_payment(actor: Membership | None, payment: Payment, reason: str) -> 
     activity = _build_activity(payment, texts.PAYMENT_REVERSED, reason=reason)
     record_account_activities(actor, RecordType.PAYMENT, [activity])
     if payment.kind == PaymentKind.MONEY:
+        void_receipt_document(payment)
         _announce_receipts([payment], texts.PAYMENT_REVERSED_TITLE)
 
 

@@ -60,6 +60,9 @@ def end_schedules(
     """
     locked_schedules, accounts = lock_schedules(schedules)
     for schedule in locked_schedules:
+        if schedule.is_lease_controlled:
+            message = _("This rent follows a lease. End or renew the lease instead.")
+            raise InvalidInputError("end_date", "lease_controlled", message)
         schedule.end_date = end_date
         if is_prorated is not None:
             schedule.prorates_last_period = is_prorated

@@ -6,7 +6,6 @@ from datetime import date
 from decimal import Decimal
 
 from django.db import transaction
-from django.utils.translation import gettext as _
 
 from lintel.billing import texts
 from lintel.billing.calculations.late_fees import LateFeeRule
@@ -20,9 +19,8 @@ from lintel.billing.services.generation import build_next_invoices
 from lintel.billing.services.invoices import insert_invoices
 from lintel.billing.services.locks import LockedAccounts, lock_accounts
 from lintel.billing.services.settlement import settle_accounts
-from lintel.billing.services.validation import require_active_property, validate_charge
+from lintel.billing.services.validation import require_active_property, validate_charge, validate_end_date
 from lintel.core.bulk import insert_instances
-from lintel.core.errors import InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.money import ZERO, Money
 from lintel.core.stored_text import TextTemplate
@@ -46,6 +44,8 @@ class ScheduleDraft:
     is_prorated: bool = False
     # Waives the fees of invoices that are already overdue when they are created.
     waive_past_fees: bool = False
+    # A lease bills the days before the first due date, prorated or not, and may end before billing starts.
+    is_lease_controlled: bool = False
     # These three have the defaults of AccountRequest.
     payer_role: str = ""
     payer_member: Membership | None = None
@@ -77,10 +77,8 @@ def create_schedules(actor: Membership | None, drafts: Sequence[ScheduleDraft]) 
 def build_schedule(draft: ScheduleDraft, account: BillingAccount) -> ChargeSchedule:
     require_active_property(account.property)
     validate_charge(draft.amount, draft.late_fee_rule, account.currency)
-    if draft.end_date and draft.end_date < draft.start_date:
-        raise InvalidInputError(
-            "end_date", "before_start", _("The end date cannot be before the start date.")
-        )
+    if not draft.is_lease_controlled:
+        validate_end_date(draft.start_date, draft.end_date)
     first_due_date = calculate_first_due_date(draft.frequency, draft.day_of_period, draft.start_date)
     return ChargeSchedule(
         kind=draft.kind,
@@ -92,7 +90,8 @@ def build_schedule(draft: ScheduleDraft, account: BillingAccount) -> ChargeSched
         end_date=draft.end_date,
         prorates_first_period=draft.is_prorated,
         prorates_last_period=draft.is_prorated,
-        next_due_date=draft.start_date if draft.is_prorated else first_due_date,
+        is_lease_controlled=draft.is_lease_controlled,
+        next_due_date=draft.start_date if draft.is_prorated or draft.is_lease_controlled else first_due_date,
         **account.get_record_columns(),
         **get_terms_columns(
             ChargeTerms(draft.start_date, draft.amount, draft.tax_percent, draft.late_fee_rule)

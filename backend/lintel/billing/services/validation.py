@@ -23,6 +23,13 @@ def validate_charge(amount: Decimal, late_fee_rule: LateFeeRule | None, currency
         validate_precision(late_fee_rule.value, currency, "late_fee_rule.value")
 
 
+def validate_end_date(start_date: date, end_date: date | None) -> None:
+    if end_date and end_date < start_date:
+        raise InvalidInputError(
+            "end_date", "before_start", _("The end date cannot be before the start date.")
+        )
+
+
 def validate_transfer(
     account: BillingAccount, amount: Decimal, day: date, fx_rate: Decimal | None = None
 ) -> None:

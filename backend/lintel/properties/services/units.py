@@ -1,16 +1,17 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
 
 from django.db import transaction
 from django.db.models import ProtectedError, QuerySet
 from django.utils.translation import gettext as _
 
+from lintel.core.bulk import insert_instances, update_instances
 from lintel.core.errors import InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
 from lintel.core.search import build_sort_text, normalize_text
 from lintel.core.stored_text import TextTemplate
-from lintel.portfolios.activity import record_activity
+from lintel.portfolios.activity import build_activity, publish_changes, record_activity
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.properties import texts
@@ -31,7 +32,7 @@ def create_unit(actor: Membership, *, property: Property, label: str, **details:
     require_unused_labels(property.units.all(), [label], "label")
     unit = build_unit(property, label=label, **details)
     unit.save()
-    _log_change(actor, unit, texts.UNIT_CREATED)
+    _log_changes(actor, [unit], texts.UNIT_CREATED)
     return unit
 
 
@@ -55,18 +56,27 @@ def create_units(actor: Membership, property: Property, labels: list[UnitLabel])
 
 @transaction.atomic
 def update_unit(actor: Membership | None, unit: Unit, **changes: Any) -> None:
-    """Change the unit's own columns. A change of tenant or owner starts in billing, which calls this."""
+    """Change the unit's own columns. A change of tenant or owner starts in billing."""
     if "label" in changes:
         _lock_labels(unit.property)
         require_unused_labels(unit.property.units.exclude(id=unit.id), [changes["label"]], "label")
     unit.update_fields(**changes)
     reindex_units(Unit.objects.filter(id=unit.id))
-    _log_change(actor, unit, texts.UNIT_UPDATED)
+    _log_changes(actor, [unit], texts.UNIT_UPDATED)
+
+
+def set_unit_members(actor: Membership | None, field: str, members: Mapping[Unit, Membership | None]) -> None:
+    """Set `field`, `tenant_member` or `owner_member`, on units that the caller has locked and reloaded."""
+    for unit, member in members.items():
+        setattr(unit, field, member)
+        _index_unit(unit)
+    update_instances(list(members), [f"{field}_id", "search_text"])
+    _log_changes(actor, list(members), texts.UNIT_UPDATED)
 
 
 @transaction.atomic
 def delete_unit(actor: Membership, unit: Unit) -> None:
-    _log_change(actor, unit, texts.UNIT_DELETED)
+    _log_changes(actor, [unit], texts.UNIT_DELETED)
     try:
         unit.delete()
     except ProtectedError as error:
@@ -101,10 +111,21 @@ def _index_unit(unit: Unit) -> None:
     unit.search_text = normalize_text(unit.get_full_label(), *member_names)
 
 
-def _log_change(actor: Membership | None, unit: Unit, template: TextTemplate) -> None:
-    record_activity(
-        actor,
-        template.bind_parameters(unit=unit.get_full_label()),
-        RecordReference(RecordType.UNIT, unit.id),
-        unit.property.get_audience(Permission.VIEW_PROPERTIES, unit.tenant_member_id, unit.owner_member_id),
-    )
+def _log_changes(actor: Membership | None, units: Sequence[Unit], template: TextTemplate) -> None:
+    audiences = {
+        unit: unit.property.get_audience(
+            Permission.VIEW_PROPERTIES, unit.tenant_member_id, unit.owner_member_id
+        )
+        for unit in units
+    }
+    activities = [
+        build_activity(
+            actor,
+            template.bind_parameters(unit=unit.get_full_label()),
+            RecordReference(RecordType.UNIT, unit.id),
+            audience,
+        )
+        for unit, audience in audiences.items()
+    ]
+    insert_instances(activities)
+    publish_changes(RecordType.UNIT, audiences.values())

@@ -2,6 +2,7 @@ from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Concat
 
 from lintel.billing.models import PayerChange
+from lintel.leases.choices import LeaseStatus
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit, UnitQuerySet
 
@@ -12,7 +13,11 @@ def list_held_units(member: Membership | OuterRef) -> UnitQuerySet:
 
 def holds_unit(member: Membership) -> bool:
     """Return whether `member` is, or is scheduled to become, the tenant or owner of a unit."""
-    return list_held_units(member).exists() or PayerChange.objects.filter(member=member).exists()
+    return (
+        list_held_units(member).exists()
+        or member.leases.filter(status=LeaseStatus.ACTIVE).exists()
+        or PayerChange.objects.filter(member=member).exists()
+    )
 
 
 def annotate_member_rows(members: QuerySet[Membership], reader: Membership) -> QuerySet[Membership]:

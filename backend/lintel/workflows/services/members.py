@@ -11,7 +11,9 @@ from lintel.billing.choices import PayerRole
 from lintel.billing.services.accounts import reindex_accounts
 from lintel.billing.services.payers import replace_payer
 from lintel.core.errors import AccessDeniedError, InvalidInputError
+from lintel.documents.services.documents import reindex_documents
 from lintel.invitations.services import revoke_invitation
+from lintel.leases.services.drafts import reindex_leases
 from lintel.maintenance.services.references import reindex_member_work_orders
 from lintel.portfolios import texts
 from lintel.portfolios.grants import require_manageable, resolve_permissions
@@ -78,6 +80,8 @@ def edit_member(actor: Membership, member: Membership, **changes: Any) -> None:
     if member.display_name != previous_name:
         reindex_accounts(member.billing_accounts.all())
         reindex_member_work_orders(member)
+        reindex_leases(member.leases.all())
+        reindex_documents(member.documents.all())
     template = texts.MEMBER_EDITED if _get_access(member) == previous_access else texts.ACCESS_CHANGED
     record_member_activity(actor, template.bind_parameters(name=member.display_name), member)
 

@@ -8,6 +8,8 @@ from django.db import transaction
 from lintel.billing.services.accounts import reindex_accounts
 from lintel.billing.services.payers import UNIT_PAYER_FIELDS, replace_payer
 from lintel.billing.services.properties import change_billing_currency, resume_billing, suspend_billing
+from lintel.documents.services.documents import reindex_documents
+from lintel.leases.services.drafts import reindex_leases
 from lintel.maintenance.services.references import reindex_work_orders, require_no_quotes
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
@@ -21,10 +23,13 @@ def edit_property(actor: Membership, property: Property, **changes: Any) -> None
     if changes.get("currency", property.currency) != property.currency:
         require_no_quotes(property)
         change_billing_currency(property, changes["currency"])
+        property.leases.update(currency=changes["currency"])
     update_property(actor, property, **changes)
     if property.name != previous_name:
         reindex_accounts(property.billing_accounts.all())
         reindex_work_orders(property.work_orders.all())
+        reindex_leases(property.leases.all())
+        reindex_documents(property.documents.all())
 
 
 @transaction.atomic
@@ -50,5 +55,7 @@ def edit_unit(actor: Membership, unit: Unit, *, effective_date: date | None = No
     if "label" in changes:
         reindex_accounts(unit.billing_accounts.all())
         reindex_work_orders(unit.work_orders.all())
+        reindex_leases(unit.leases.all())
+        reindex_documents(unit.documents.all())
     for role, member in payers.items():
         replace_payer(actor, unit, role, member, effective_date)

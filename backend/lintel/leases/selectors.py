@@ -1,0 +1,93 @@
+from datetime import date, timedelta
+from decimal import Decimal
+
+from lintel.billing.calculations.late_fees import LateFeeRule, calculate_late_fee
+from lintel.billing.calculations.periods import MONTHS_PER_PERIOD, ChargeTerms, find_regular_due_date
+from lintel.core.money import ZERO
+from lintel.leases.calculations import EXPIRY_THRESHOLD_DAYS
+from lintel.leases.choices import LeaseAction, LeaseStatus, RentFrequency
+from lintel.leases.models import Lease, LeaseQuerySet
+from lintel.portfolios.models import Membership
+from lintel.properties.models import PropertyKind, Unit
+from lintel.regulations.limits import LimitWarning, TenancyTerms, list_limit_warnings
+
+
+def list_expiring_leases(membership: Membership, last_date: date | None = None) -> LeaseQuerySet:
+    """Return the member's active leases that end by `last_date` (by default in 60 days), soonest first."""
+    leases = Lease.objects.filter_by_membership(membership)
+    leases = leases.select_related("property", "unit__property", "tenant_member")
+    return filter_expiring(leases, membership.portfolio.get_today(), last_date)
+
+
+def filter_expiring(leases: LeaseQuerySet, today: date, last_date: date | None = None) -> LeaseQuerySet:
+    last_date = last_date or today + timedelta(days=max(EXPIRY_THRESHOLD_DAYS))
+    return leases.filter(status=LeaseStatus.ACTIVE, end_date__lte=last_date).order_by("end_date", "id")
+
+
+def list_available_actions(lease: Lease) -> list[LeaseAction]:
+    """Return what the state of `lease` allows, whatever a member's permissions."""
+    if lease.status == LeaseStatus.DRAFT:
+        return [LeaseAction.EDIT, LeaseAction.ACTIVATE]
+    if lease.status == LeaseStatus.ACTIVE:
+        availability = {
+            LeaseAction.CHANGE_RENT: True,
+            LeaseAction.RENEW: lease.end_date is not None,
+            LeaseAction.END: True,
+            LeaseAction.CANCEL: not lease.is_current,
+        }
+    else:
+        account = lease.billing_account
+        assert account is not None
+        is_settled = lease.settlements.exists()
+        # The tenant's next lease of the unit shares the account, and so takes over the deposit.
+        later_leases = account.leases.filter(start_date__gte=lease.start_date).exclude(id=lease.id)
+        is_account_in_use = account.leases.filter(status=LeaseStatus.ACTIVE).exists() or any(
+            not later_lease.is_cancelled() for later_lease in later_leases
+        )
+        availability = {
+            LeaseAction.RENEW: lease.status == LeaseStatus.EXPIRED and not is_account_in_use,
+            LeaseAction.END: not is_settled and not lease.is_cancelled(),
+            # Reversing an applied deposit leaves a deposit to settle again.
+            LeaseAction.SETTLE: not is_account_in_use and (not is_settled or account.deposit_amount > 0),
+        }
+    return [action for action, is_available in availability.items() if is_available]
+
+
+def find_rent_start_date(lease: Lease, effective_date: date) -> date:
+    """Return the due date of the first period that a rent changed on `effective_date` applies to."""
+    schedule = lease.get_schedule()
+    if effective_date <= schedule.start_date:
+        return schedule.start_date
+    return find_regular_due_date(schedule.get_recurrence(), effective_date) or effective_date
+
+
+def list_rent_history(lease: Lease) -> list[ChargeTerms]:
+    """Return the first terms of `lease`, and each later entry within its term that changes the rent."""
+    history = [lease.get_initial_terms()]
+    for terms in lease.schedule.list_terms() if lease.schedule else []:
+        if terms.amount != history[-1].amount and terms.effective_date <= (lease.end_date or date.max):
+            history.append(terms)
+    return history
+
+
+def list_regulation_warnings(
+    *,
+    unit: Unit,
+    rent: Decimal,
+    frequency: str = RentFrequency.MONTHLY,
+    deposit: Decimal = ZERO,
+    late_fee_rule: LateFeeRule | None = None,
+) -> list[LimitWarning]:
+    """Compare the terms with the local limits for homes. Any unit of a mixed property may be a home."""
+    property = unit.property
+    if not property.jurisdiction or property.kind == PropertyKind.COMMERCIAL:
+        return []
+    terms = TenancyTerms(
+        currency=property.currency,
+        annual_rent=rent * 12 / MONTHS_PER_PERIOD[frequency],
+        building_unit_count=property.units.count(),
+        deposit=deposit,
+        late_fee=calculate_late_fee(late_fee_rule, rent, rent, property.currency) if late_fee_rule else ZERO,
+        grace_days=late_fee_rule.grace_days if late_fee_rule else 0,
+    )
+    return list_limit_warnings(property.jurisdiction, terms, property.get_today())

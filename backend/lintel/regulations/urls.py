@@ -1,0 +1,5 @@
+from django.urls import path
+
+from lintel.regulations.views import JurisdictionListView
+
+urlpatterns = [path("jurisdictions", JurisdictionListView.as_view())]
