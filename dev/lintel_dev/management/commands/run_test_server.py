@@ -1,11 +1,12 @@
 import json
+import os
 import sys
 from argparse import ArgumentParser
 from typing import Any
 
 from django.core.management import BaseCommand
 
-from lintel_dev.databases import recreate_database
+from lintel_dev.databases import prepare_database, recreate_database
 from lintel_dev.processes import start_api, start_worker
 from lintel_dev.seed.runner import seed_database
 
@@ -17,7 +18,10 @@ class Command(BaseCommand):
         parser.add_argument("--seed", action="store_true")
 
     def handle(self, *args: Any, **options: Any) -> None:
-        recreate_database()
+        if os.environ.get("KEEP_TEST_DATABASE"):
+            prepare_database()
+        else:
+            recreate_database()
         if options["seed"]:
             seed_database()
         with start_api() as port, start_worker():
