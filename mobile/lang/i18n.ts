@@ -2,6 +2,7 @@ import { I18n } from 'i18n-js'
 
 import type { DeviceLocale } from '@/adapters/device'
 import { en } from '@/lang/en'
+import { Observable } from '@/offline/Observable'
 import type { Language } from '@/services/generated/api.schemas'
 
 type KeyPaths<Table> = {
@@ -27,7 +28,7 @@ const i18n = new I18n(
   { enableFallback: true, placeholder: /%\{(.*?)\}/gm },
 )
 
-let languageTag = 'en'
+const languageTag = new Observable('en')
 
 const getPrimarySubtag = (code: string) => code.split('-')[0]
 
@@ -37,18 +38,18 @@ export const setLocale = ({
 }: Pick<DeviceLocale, 'languageCode' | 'regionCode'>): void => {
   const language =
     LANGUAGE_CODES.find((code) => getPrimarySubtag(code) === getPrimarySubtag(languageCode)) ?? 'en'
-  languageTag = regionCode ? `${language}-${regionCode}` : language
   i18n.locale = language
+  languageTag.setValue(regionCode ? `${language}-${regionCode}` : language)
 }
 
 /** Returns a function that removes the listener. */
-export const addLocaleListener = (listener: () => void): (() => void) => i18n.onChange(listener)
+export const addLocaleListener = languageTag.subscribe
 
 /** Returns the app's language with the device's region, such as en-GB. */
-export const getLanguageTag = (): string => languageTag
+export const getLanguageTag = languageTag.getValue
 
 /** Returns the locale for `Intl`, with the Gregorian dates and Latin digits that the PDFs use. */
-export const getFormatLocale = (): string => `${languageTag}-u-ca-gregory-nu-latn`
+export const getFormatLocale = (): string => `${getLanguageTag()}-u-ca-gregory-nu-latn`
 
 export const t = (key: TranslationKey, values?: Record<string, string | number>): string =>
   i18n.t(key, values)
