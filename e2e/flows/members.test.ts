@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { expectText, fillField, pressButton, toggleSwitch } from '@/__tests__/support/interactions'
-import { openLink } from '@/__tests__/support/renderApp'
+import { openLink, renderApp } from '@/__tests__/support/renderApp'
 import { acceptInvitation } from '@/services/generated/invitations'
 import { getInvoice } from '@/services/generated/invoices'
 import { getPaymentReport, listPaymentReports, reportPayment } from '@/services/generated/payment-reports'
@@ -18,6 +18,7 @@ import {
 } from '../support/accounts'
 import { createDueInvoice } from '../support/billing'
 import { createInvitationCode, createMember, joinAsMember } from '../support/members'
+import { ProxiedPhone } from '../support/ProxiedPhone'
 
 const createBilledTenant = async () => {
   const owner = await createOwner()
@@ -100,14 +101,15 @@ it('reports a payment with its proof', async () => {
 
 it('queues a payment report offline and sends it once', async () => {
   const { owner, tenant } = await createBilledTenant()
-  const phone = await launchApp(tenant)
+  const phone = await ProxiedPhone.create(tenant)
+  await renderApp(phone)
   await expectText('You owe')
-  await act(() => phone.network.setConnected(false))
+  await act(() => phone.setAirplaneMode(true))
 
   await pressButton('I have paid')
   await pressButton('Report the payment')
   await expectText('Queued')
-  await act(() => phone.network.setConnected(true))
+  await act(() => phone.setAirplaneMode(false))
 
   await expectText('Reported payment')
   expect((await listPaymentReports({}, authorizeAs(owner))).results).toHaveLength(1)

@@ -4,9 +4,13 @@ from collections.abc import Callable
 from datetime import timedelta
 from decimal import Decimal
 from functools import partial
+from io import BytesIO
+
+from PIL import Image, ImageDraw
 
 from lintel.billing.models import PaymentReport
 from lintel.billing.services.payment_reports import decline_payment_report, report_payment
+from lintel.documents.services.media import upload_media
 from lintel.invitations.services import issue_invitation
 from lintel.notifications.models import Notification
 from lintel.notifications.services import mark_notifications_read
@@ -74,7 +78,19 @@ def _report_payment(unit: Unit, amount: Decimal) -> PaymentReport:
         date=unit.property.get_today(),
         method="bank",
         reference=f"RENT {unit.label}",
+        proof=upload_media(unit.tenant_member, _draw_transfer_confirmation(amount), "transfer.png"),
     )
+
+
+def _draw_transfer_confirmation(amount: Decimal) -> bytes:
+    image = Image.new("RGB", (600, 800), "#11703f")
+    drawing = ImageDraw.Draw(image)
+    drawing.line([(240, 250), (285, 295), (365, 205)], "white", width=18, joint="curve")
+    drawing.text((300, 400), f"EUR {amount:,.2f}", "white", anchor="mm", font_size=76)
+    drawing.text((300, 490), "Transfer sent", "white", anchor="mm", font_size=44)
+    output = BytesIO()
+    image.save(output, "PNG")
+    return output.getvalue()
 
 
 def _decline_report(portfolios: SeedPortfolios) -> None:
