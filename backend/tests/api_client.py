@@ -1,6 +1,9 @@
+import csv
+from io import StringIO
 from uuid import uuid4
 
 import time_machine
+from asgiref.sync import async_to_sync
 from rest_framework.test import APIClient
 
 from lintel.users.sessions import create_session
@@ -35,3 +38,17 @@ def get_errors(response):
 def get_result_values(response, field):
     """Return `field` of each row in a list response."""
     return [row[field] for row in response.json()["results"]]
+
+
+def read_content(response):
+    """Return the body of a plain or streamed response."""
+
+    async def join_chunks():
+        return b"".join([chunk async for chunk in response])
+
+    return async_to_sync(join_chunks)() if response.streaming else response.content
+
+
+def read_csv_rows(response):
+    """Return each row of a CSV download as a dict keyed by the header."""
+    return list(csv.DictReader(StringIO(read_content(response).decode("utf-8-sig"))))

@@ -3,10 +3,11 @@ import { Line, Rect, Text } from 'react-native-svg'
 
 import AreaLine from '@/components/devices/AreaLine'
 import ChartCanvas from '@/components/devices/ChartCanvas'
-import { calculateTicks, splitAtGaps } from '@/components/devices/chartScales'
+import { splitAtGaps } from '@/components/devices/chartScales'
 import type { DeviceHistory } from '@/services/generated/api.schemas'
 import { useTheme } from '@/theme/ThemeContext'
 import { FONTS } from '@/theme/typography'
+import { calculateTicks } from '@/utils/chartTicks'
 import { formatNumber } from '@/utils/numbers'
 
 const HEIGHT = 170

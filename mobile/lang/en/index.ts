@@ -13,6 +13,7 @@ import { offline } from '@/lang/en/offline'
 import { photos } from '@/lang/en/photos'
 import { portfolios } from '@/lang/en/portfolios'
 import { properties } from '@/lang/en/properties'
+import { reports } from '@/lang/en/reports'
 import { settings } from '@/lang/en/settings'
 import { units } from '@/lang/en/units'
 
@@ -32,6 +33,7 @@ export const en = {
   photos,
   portfolios,
   properties,
+  reports,
   settings,
   units,
 }

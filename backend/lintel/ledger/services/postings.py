@@ -10,6 +10,7 @@ from uuid import UUID
 
 from lintel.core.money import ZERO, round_money
 from lintel.core.records import RecordReference
+from lintel.core.search import normalize_text
 from lintel.ledger.models import LedgerEntry
 from lintel.ledger.selectors import find_exchange_rate
 from lintel.portfolios.models import Portfolio
@@ -97,6 +98,7 @@ def _build_difference_entries(
             source_type=posting.source.type,
             source_id=posting.source.id,
             description=posting.description,
+            search_text=normalize_text(posting.description),
         )
         for (account, category), amount in differences.items()
         if amount
