@@ -5,6 +5,7 @@ import StateView from '@/components/common/StateView'
 import AlertGroups from '@/components/home/AlertGroups'
 import MonthCard from '@/components/home/MonthCard'
 import QuickActions from '@/components/home/QuickActions'
+import NotificationBell from '@/components/notifications/NotificationBell'
 import PortfolioScreen from '@/components/portfolios/PortfolioScreen'
 import { usePropertyEmptyState } from '@/components/properties/usePropertyEmptyState'
 import { useMembership } from '@/context/MembershipContext'
@@ -21,6 +22,7 @@ const HomeScreen = () => {
 
   return (
     <PortfolioScreen
+      actions={<NotificationBell />}
       subtitle={joinDetails(
         t(`portfolios.roles.${membership.role}`),
         propertyCount ? t('home.propertyCount', { count: propertyCount }) : membership.base_currency,
