@@ -1,0 +1,24 @@
+from django.db.models import QuerySet
+from django_filters import rest_framework as filters
+
+from lintel.billing.filters import AccountRecordFilter
+from lintel.billing.models import BillingAccount
+from lintel.sales.choices import SaleStatus
+from lintel.sales.models import PaymentPlan
+
+
+class PaymentPlanFilter(AccountRecordFilter):
+    status = filters.MultipleChoiceFilter(choices=SaleStatus.choices, distinct=False)
+    is_overdue = filters.BooleanFilter(method="filter_by_overdue")
+
+    def filter_by_overdue(
+        self, plans: QuerySet[PaymentPlan], name: str, is_overdue: bool
+    ) -> QuerySet[PaymentPlan]:
+        accounts = BillingAccount.objects.filter_by_membership(self.get_membership()).filter_overdue()
+        if is_overdue:
+            return plans.filter(billing_account__in=accounts)
+        return plans.exclude(billing_account__in=accounts)
+
+
+class MilestoneFilter(filters.FilterSet):
+    property = filters.UUIDFilter("property_id")
