@@ -1,0 +1,83 @@
+"""The figures that an association enters once: unit shares and fund settings."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+from typing import Any
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from lintel.associations import texts
+from lintel.associations.selectors.funds import OPENING_CATEGORY, get_opening_balance
+from lintel.billing.services.locks import lock_units
+from lintel.core.bulk import update_instances
+from lintel.core.errors import AccessDeniedError, InvalidInputError
+from lintel.core.models import RecordType
+from lintel.core.money import ZERO, validate_precision
+from lintel.core.records import RecordReference
+from lintel.ledger.funds import sync_fund_alerts
+from lintel.ledger.models import LedgerAccount
+from lintel.ledger.services.postings import Posting, post_to_ledger
+from lintel.portfolios.activity import record_activity
+from lintel.portfolios.models import Membership
+from lintel.portfolios.roles import Permission
+from lintel.properties.models import Property
+
+
+@transaction.atomic
+def update_unit_shares(actor: Membership, property: Property, shares: Sequence[dict[str, Any]]) -> None:
+    """Set `area_sqm` and `ownership_share` on the `unit` id of each of `shares`."""
+    units = lock_units(property.units.values_list("id", flat=True))
+    for share in shares:
+        unit = units.get(share["unit"])
+        if unit is None:
+            raise AccessDeniedError
+        unit.area_sqm, unit.ownership_share = share["area_sqm"], share["ownership_share"]
+    update_instances(list(units.values()), ["area_sqm", "ownership_share"])
+    record_activity(
+        actor,
+        texts.SHARES_UPDATED.bind_parameters(name=property.name),
+        RecordReference(RecordType.PROPERTY, property.id),
+        property.get_audience(Permission.VIEW_PROPERTIES),
+    )
+
+
+@transaction.atomic
+def update_fund(
+    actor: Membership,
+    property: Property,
+    *,
+    opening_amount: Decimal,
+    opening_date: date,
+    alert_threshold: Decimal | None = None,
+) -> None:
+    validate_precision(opening_amount, property.currency, "opening_amount")
+    validate_precision(alert_threshold or ZERO, property.currency, "alert_threshold")
+    if opening_date > property.get_today():
+        raise InvalidInputError("opening_date", "future_date", _("The date cannot be in the future."))
+    # This UPDATE locks the property's row, which serialises postings of the opening balance.
+    property.update_fields(fund_alert_threshold=alert_threshold)
+    stored_amount, stored_date = get_opening_balance(property)
+    if stored_amount and stored_date and stored_date != opening_date:
+        _post_opening_balance(property, ZERO, stored_date)
+    _post_opening_balance(property, opening_amount, opening_date)
+    sync_fund_alerts([property])
+    record_activity(
+        actor,
+        texts.FUND_UPDATED.bind_parameters(name=property.name),
+        RecordReference(RecordType.FUND, property.id),
+        property.get_audience(Permission.VIEW_FINANCES),
+    )
+
+
+def _post_opening_balance(property: Property, amount: Decimal, opening_date: date) -> None:
+    posting = Posting(
+        source=RecordReference(RecordType.FUND, property.id),
+        property=property,
+        unit_id=None,
+        date=opening_date,
+        currency=property.currency,
+        totals={(LedgerAccount.FUND, OPENING_CATEGORY): amount},
+    )
+    post_to_ledger(property.portfolio, [posting])
