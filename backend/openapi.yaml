@@ -760,6 +760,277 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets:
+    get:
+      operationId: listBudgets
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - budgets
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBudgetList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createBudget
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - budgets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBudgetRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BudgetDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/{id}:
+    get:
+      operationId: getBudget
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - budgets
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BudgetDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/{id}/actuals:
+    get:
+      operationId: getBudgetActuals
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - budgets
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BudgetActuals'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/{id}/end:
+    post:
+      operationId: endBudget
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - budgets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EndBudgetRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BudgetDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/{id}/statement:
+    get:
+      operationId: getBudgetStatement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - budgets
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/{id}/statement.csv:
+    get:
+      operationId: downloadBudgetStatementCsv
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - budgets
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/{id}/statement.pdf:
+    get:
+      operationId: downloadBudgetStatementPdf
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - budgets
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/budgets/preview:
+    post:
+      operationId: previewBudget
+      description: Shows each unit's instalment without saving anything.
+      tags:
+      - budgets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewBudgetRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BudgetPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/channels:
     get:
       operationId: getChannelAvailability
@@ -1034,6 +1305,206 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChargeSchedulePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/cost-allocations:
+    get:
+      operationId: listCostAllocations
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - cost-allocations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCostAllocationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createCostAllocation
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - cost-allocations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateCostAllocationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CostAllocationDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/cost-allocations/{id}:
+    get:
+      operationId: getCostAllocation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cost-allocations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CostAllocationDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/cost-allocations/{id}/cancel:
+    post:
+      operationId: cancelCostAllocation
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cost-allocations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillingReasonRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CostAllocationDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/cost-allocations/preview:
+    post:
+      operationId: previewCostAllocation
+      description: Shows each unit's part without saving anything.
+      tags:
+      - cost-allocations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewCostAllocationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CostAllocationPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/cost-shares:
+    get:
+      operationId: listCostShares
+      description: Lists the figures behind each invoice of a cost allocation.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: invoice
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - cost-shares
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCostShareDetailList'
           description: ''
         4XX:
           description: The request was refused.
@@ -1685,6 +2156,218 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DeviceSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/funds/{id}:
+    get:
+      operationId: getFund
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fund'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateFund
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateFundRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fund'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/funds/{id}/recent-movements:
+    get:
+      operationId: getRecentFundMovements
+      description: Returns the latest movements, newest first. The statement has them
+        all.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FundMovements'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/funds/{id}/statement:
+    get:
+      operationId: getFundStatement
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - funds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/funds/{id}/statement.csv:
+    get:
+      operationId: downloadFundStatementCsv
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - funds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/funds/{id}/statement.pdf:
+    get:
+      operationId: downloadFundStatementPdf
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - funds
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: The request was refused.
@@ -2544,6 +3227,177 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/milestones:
+    get:
+      operationId: listMilestones
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - milestones
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMilestoneList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createMilestone
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMilestoneRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Milestone'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/milestones/{id}:
+    patch:
+      operationId: updateMilestone
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateMilestoneRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Milestone'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteMilestone
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/milestones/{id}/complete:
+    post:
+      operationId: completeMilestone
+      description: Issues every buyer's invoice for the milestone, once.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteMilestoneRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Milestone'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/notification-preferences:
     get:
       operationId: listNotificationPreferences
@@ -2757,6 +3611,302 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-plans:
+    get:
+      operationId: listPaymentPlans
+      parameters:
+      - in: query
+        name: billing_account
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_overdue
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - cancelled
+            - handed_over
+            - reserved
+            - sold
+        explode: true
+        style: form
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payment-plans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentPlanList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createPaymentPlan
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payment-plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePaymentPlanRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPlanDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-plans/{id}:
+    get:
+      operationId: getPaymentPlan
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-plans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPlanDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updatePaymentPlan
+      description: Replaces the stages. Each paid stage must be sent with its `id`,
+        unchanged.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdatePaymentPlanRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPlanDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-plans/{id}/cancel:
+    post:
+      operationId: cancelSale
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancelSaleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPlanDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-plans/{id}/confirm:
+    post:
+      operationId: confirmSale
+      description: Turns a reservation into a sale.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-plans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPlanDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-plans/{id}/handover:
+    post:
+      operationId: handOverUnit
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-plans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPlanDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/payment-plans/summary:
+    get:
+      operationId: getSalesSummary
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payment-plans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesSummary'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -3278,6 +4428,98 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/plan-templates:
+    get:
+      operationId: listPlanTemplates
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - plan-templates
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPlanTemplateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createPlanTemplate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - plan-templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePlanTemplateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanTemplate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/plan-templates/{id}:
+    delete:
+      operationId: deletePlanTemplate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plan-templates
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/portfolios:
     post:
       operationId: createPortfolio
@@ -3667,6 +4909,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/unit-shares:
+    post:
+      operationId: updateUnitShares
+      description: Sets the area and the ownership share of many units.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateUnitSharesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/quotes/{id}/approve:
     post:
       operationId: approveQuote
@@ -3904,6 +5181,10 @@ paths:
         required: false
         schema:
           type: string
+      - in: query
+        name: is_vacant
+        schema:
+          type: boolean
       - name: page_size
         in: query
         required: false
@@ -5239,6 +6520,197 @@ components:
           maxLength: 500
       required:
       - reason
+    Budget:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        currency:
+          type: string
+        operating_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        sinking_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        method:
+          $ref: '#/components/schemas/BudgetSplitMethod'
+        frequency:
+          $ref: '#/components/schemas/ExpenseFrequency'
+      required:
+      - currency
+      - end_date
+      - frequency
+      - id
+      - method
+      - operating_amount
+      - property
+      - property_name
+      - sinking_amount
+      - start_date
+    BudgetActuals:
+      type: object
+      properties:
+        operating:
+          $ref: '#/components/schemas/FundActuals'
+        sinking:
+          $ref: '#/components/schemas/FundActuals'
+        rate_pending_count:
+          type: integer
+      required:
+      - operating
+      - rate_pending_count
+      - sinking
+    BudgetDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        currency:
+          type: string
+        operating_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        sinking_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        method:
+          $ref: '#/components/schemas/BudgetSplitMethod'
+        frequency:
+          $ref: '#/components/schemas/ExpenseFrequency'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/BudgetShare'
+      required:
+      - currency
+      - end_date
+      - frequency
+      - id
+      - method
+      - operating_amount
+      - property
+      - property_name
+      - shares
+      - sinking_amount
+      - start_date
+    BudgetPreview:
+      type: object
+      properties:
+        end_date:
+          type: string
+          format: date
+        method:
+          $ref: '#/components/schemas/BudgetSplitMethod'
+        past_instalment_count:
+          type: integer
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/BudgetShare'
+      required:
+      - end_date
+      - method
+      - past_instalment_count
+      - shares
+    BudgetShare:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,6})?$
+        operating_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        sinking_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - operating_amount
+      - sinking_amount
+      - unit
+      - unit_label
+      - weight
+    BudgetSplitMethod:
+      enum:
+      - equal
+      - area
+      - ownership_share
+      type: string
+    CancelSaleRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        kept_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        is_refund_paid:
+          type: boolean
+          default: true
+          description: False leaves the refund as credit.
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        date:
+          type: string
+          format: date
+        reference:
+          type: string
+          maxLength: 200
+      required:
+      - kept_amount
+      - reason
+    CategorySpending:
+      type: object
+      properties:
+        name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - name
     ChangeChargeScheduleRequest:
       type: object
       properties:
@@ -5484,6 +6956,38 @@ components:
           maxLength: 1000
       required:
       - cost
+    Collections:
+      type: object
+      properties:
+        currency:
+          type: string
+        collected_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        due_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        upcoming_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - collected_amount
+      - currency
+      - due_amount
+      - overdue_amount
+      - total_amount
+      - upcoming_amount
     CommandSource:
       enum:
       - manual
@@ -5504,6 +7008,13 @@ components:
       - vendors
       - shared
       type: string
+    CompleteMilestoneRequest:
+      type: object
+      properties:
+        completed_date:
+          type: string
+          format: date
+          description: Defaults to today.
     CompleteWorkRequest:
       type: object
       properties:
@@ -5527,6 +7038,260 @@ components:
           type: string
           format: uuid
           description: Links it instead of recording one.
+    CostAllocation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        description:
+          type: string
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        shared_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        method:
+          $ref: '#/components/schemas/SplitMethod'
+        due_date:
+          type: string
+          format: date
+        total_weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,6})?$
+        total_consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+          nullable: true
+        consumption_unit:
+          type: string
+        cancellation_reason:
+          type: string
+      required:
+      - amount
+      - cancellation_reason
+      - consumption_unit
+      - currency
+      - description
+      - due_date
+      - id
+      - kind
+      - method
+      - property
+      - property_name
+      - shared_amount
+      - total_consumption
+      - total_weight
+    CostAllocationDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        description:
+          type: string
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        shared_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        method:
+          $ref: '#/components/schemas/SplitMethod'
+        due_date:
+          type: string
+          format: date
+        total_weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,6})?$
+        total_consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+          nullable: true
+        consumption_unit:
+          type: string
+        cancellation_reason:
+          type: string
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostShare'
+      required:
+      - amount
+      - cancellation_reason
+      - consumption_unit
+      - currency
+      - description
+      - due_date
+      - id
+      - kind
+      - method
+      - outstanding_amount
+      - paid_amount
+      - property
+      - property_name
+      - shared_amount
+      - shares
+      - total_consumption
+      - total_weight
+    CostAllocationPreview:
+      type: object
+      properties:
+        method:
+          $ref: '#/components/schemas/SplitMethod'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostShare'
+      required:
+      - method
+      - shares
+    CostShare:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,6})?$
+        previous_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        current_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        invoice:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceStatus'
+          nullable: true
+      required:
+      - amount
+      - consumption
+      - current_reading
+      - invoice
+      - previous_reading
+      - status
+      - unit
+      - unit_label
+      - weight
+    CostShareDetail:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,6})?$
+        previous_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        current_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        invoice:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceStatus'
+          nullable: true
+        metered_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        shared_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        allocation:
+          $ref: '#/components/schemas/CostAllocation'
+      required:
+      - allocation
+      - amount
+      - consumption
+      - current_reading
+      - invoice
+      - metered_amount
+      - previous_reading
+      - shared_amount
+      - status
+      - unit
+      - unit_label
+      - weight
     CreateAdjustmentRequest:
       type: object
       properties:
@@ -5546,6 +7311,39 @@ components:
       - amount
       - invoice
       - reason
+    CreateBudgetRequest:
+      type: object
+      properties:
+        property:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+          description: The first due date, and the first day of the budget's year.
+        operating_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        sinking_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        method:
+          $ref: '#/components/schemas/BudgetSplitMethod'
+        frequency:
+          $ref: '#/components/schemas/ExpenseFrequency'
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+      required:
+      - frequency
+      - method
+      - operating_amount
+      - property
+      - sinking_amount
+      - start_date
     CreateChargeScheduleRequest:
       type: object
       properties:
@@ -5651,6 +7449,55 @@ components:
       - kind
       - start_date
       - units
+    CreateCostAllocationRequest:
+      type: object
+      properties:
+        property:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        method:
+          $ref: '#/components/schemas/SplitMethod'
+        units:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Defaults to every unit.
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeterReadingRequest'
+        total_consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+          description: Defaults to the metered total.
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+        due_date:
+          type: string
+          format: date
+        consumption_unit:
+          type: string
+          maxLength: 12
+        payer_role:
+          $ref: '#/components/schemas/PayerRole'
+      required:
+      - amount
+      - description
+      - due_date
+      - kind
+      - method
+      - property
     CreateDeviceScheduleRequest:
       type: object
       properties:
@@ -5676,6 +7523,66 @@ components:
       - days
       - device
       - time
+    CreateMilestoneRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        expected_date:
+          type: string
+          format: date
+          nullable: true
+        property:
+          type: string
+          format: uuid
+      required:
+      - name
+      - property
+    CreatePaymentPlanRequest:
+      type: object
+      properties:
+        total_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageInputRequest'
+          maxItems: 120
+          minItems: 1
+        unit:
+          type: string
+          format: uuid
+        buyer_member:
+          type: string
+          format: uuid
+        is_reservation:
+          type: boolean
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+      required:
+      - buyer_member
+      - stages
+      - total_price
+      - unit
+    CreatePlanTemplateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        payment_plan:
+          type: string
+          format: uuid
+      required:
+      - name
+      - payment_plan
     CreatePortfolioRequest:
       type: object
       properties:
@@ -6378,6 +8285,14 @@ components:
             maxLength: 254
           - type: string
             maxLength: 0
+    EndBudgetRequest:
+      type: object
+      properties:
+        end_date:
+          type: string
+          format: date
+      required:
+      - end_date
     EndChargeScheduleRequest:
       type: object
       properties:
@@ -6417,6 +8332,12 @@ components:
       required:
       - errors
       - type
+    ExpenseFrequency:
+      enum:
+      - monthly
+      - quarterly
+      - yearly
+      type: string
     ForgottenPasswordRequest:
       type: object
       properties:
@@ -6427,6 +8348,138 @@ components:
           maxLength: 254
       required:
       - email
+    Fund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The property's id.
+        property_name:
+          type: string
+        currency:
+          type: string
+        time_zone:
+          type: string
+        balance:
+          type: string
+          format: decimal
+          readOnly: true
+        opening_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        opening_date:
+          type: string
+          format: date
+          nullable: true
+        collected_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        spent_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        alert_threshold:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        is_low:
+          type: boolean
+        rate_pending_count:
+          type: integer
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthBalance'
+      required:
+      - alert_threshold
+      - balance
+      - collected_amount
+      - currency
+      - id
+      - is_low
+      - months
+      - opening_amount
+      - opening_date
+      - property_name
+      - rate_pending_count
+      - spent_amount
+      - time_zone
+    FundActuals:
+      type: object
+      properties:
+        currency:
+          type: string
+        budget_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        collected_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        spent_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        remaining_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategorySpending'
+      required:
+      - budget_amount
+      - categories
+      - collected_amount
+      - currency
+      - remaining_amount
+      - spent_amount
+    FundMovement:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        title:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        balance:
+          type: string
+          format: decimal
+          readOnly: true
+        record_type:
+          allOf:
+          - $ref: '#/components/schemas/RecordType'
+          nullable: true
+        record_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
+      - balance
+      - date
+      - record_id
+      - record_type
+      - title
+    FundMovements:
+      type: object
+      properties:
+        movements:
+          type: array
+          items:
+            $ref: '#/components/schemas/FundMovement'
+      required:
+      - movements
     Health:
       type: object
       properties:
@@ -7176,6 +9229,79 @@ components:
       - portfolio_type
       - role
       - time_zone
+    MeterReadingRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        previous_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          description: Defaults to 0.
+        current_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+      required:
+      - current_reading
+      - unit
+    Milestone:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        currency:
+          type: string
+        time_zone:
+          type: string
+        name:
+          type: string
+        expected_date:
+          type: string
+          format: date
+          nullable: true
+        completed_date:
+          type: string
+          format: date
+          nullable: true
+        buyer_count:
+          type: integer
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - buyer_count
+      - completed_date
+      - currency
+      - expected_date
+      - id
+      - name
+      - property
+      - property_name
+      - time_zone
+      - total_amount
+    MonthBalance:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+        balance:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - balance
+      - month
     Movement:
       type: object
       description: One line of a statement. A positive amount or balance is owed by
@@ -7385,6 +9511,19 @@ components:
       required:
       - next
       - results
+    PaginatedBudgetList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Budget'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedChargeScheduleList:
       type: object
       properties:
@@ -7392,6 +9531,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChargeSchedule'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedCostAllocationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostAllocation'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedCostShareDetailList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostShareDetail'
         next:
           type: string
           nullable: true
@@ -7476,6 +9641,19 @@ components:
       required:
       - next
       - results
+    PaginatedMilestoneList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Milestone'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedMovementList:
       type: object
       properties:
@@ -7528,6 +9706,19 @@ components:
       required:
       - next
       - results
+    PaginatedPaymentPlanList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentPlan'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedPaymentReportList:
       type: object
       properties:
@@ -7535,6 +9726,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PaymentReport'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPlanTemplateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanTemplate'
         next:
           type: string
           nullable: true
@@ -7779,6 +9983,17 @@ components:
             format: uuid
           nullable: true
           description: Null for all properties.
+    PatchedUpdateMilestoneRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        expected_date:
+          type: string
+          format: date
+          nullable: true
     PatchedUpdateUnitRequest:
       type: object
       properties:
@@ -8051,6 +10266,142 @@ components:
       - card
       - other
       type: string
+    PaymentPlan:
+      type: object
+      description: The fields that a row gets from `annotate_names`, and its keys.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        total_price:
+          type: string
+          format: decimal
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/SaleStatus'
+        collections:
+          $ref: '#/components/schemas/Collections'
+      required:
+      - billing_account
+      - collections
+      - currency
+      - id
+      - payer_name
+      - property
+      - property_name
+      - status
+      - total_price
+      - unit
+      - unit_label
+    PaymentPlanDetail:
+      type: object
+      description: The fields that a row gets from `annotate_names`, and its keys.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        billing_account:
+          type: string
+          format: uuid
+        total_price:
+          type: string
+          format: decimal
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/SaleStatus'
+        collections:
+          $ref: '#/components/schemas/Collections'
+        buyer_member:
+          type: string
+          format: uuid
+        credit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        time_zone:
+          type: string
+        booking_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        cancellation_reason:
+          type: string
+        kept_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        refund_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRule'
+          nullable: true
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stage'
+      required:
+      - billing_account
+      - booking_date
+      - buyer_member
+      - cancellation_reason
+      - collections
+      - credit_amount
+      - currency
+      - end_date
+      - id
+      - kept_amount
+      - late_fee_rule
+      - payer_name
+      - property
+      - property_name
+      - refund_amount
+      - stages
+      - status
+      - time_zone
+      - total_price
+      - unit
+      - unit_label
     PaymentPreview:
       type: object
       description: The allocations of a payment, and its account's figures after it.
@@ -8274,6 +10625,22 @@ components:
       required:
       - permission
       - prerequisite
+    PlanTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateStage'
+      required:
+      - id
+      - name
+      - stages
     PortfolioSettings:
       type: object
       properties:
@@ -8306,6 +10673,67 @@ components:
       - association
       - developer
       type: string
+    PreviewBudgetRequest:
+      type: object
+      properties:
+        property:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+          description: The first due date, and the first day of the budget's year.
+        operating_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        sinking_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        method:
+          $ref: '#/components/schemas/BudgetSplitMethod'
+        frequency:
+          $ref: '#/components/schemas/ExpenseFrequency'
+      required:
+      - frequency
+      - method
+      - operating_amount
+      - property
+      - sinking_amount
+      - start_date
+    PreviewCostAllocationRequest:
+      type: object
+      properties:
+        property:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        method:
+          $ref: '#/components/schemas/SplitMethod'
+        units:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Defaults to every unit.
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeterReadingRequest'
+        total_consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+          description: Defaults to the metered total.
+      required:
+      - amount
+      - method
+      - property
     PreviewedInvoice:
       type: object
       properties:
@@ -9120,6 +11548,31 @@ components:
       required:
       - prerequisites
       - presets
+    SaleStatus:
+      enum:
+      - reserved
+      - sold
+      - handed_over
+      - cancelled
+      type: string
+    SalesSummary:
+      type: object
+      properties:
+        available_count:
+          type: integer
+        reserved_count:
+          type: integer
+        sold_count:
+          type: integer
+        collections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Collections'
+      required:
+      - available_count
+      - collections
+      - reserved_count
+      - sold_count
     SensorType:
       enum:
       - tank
@@ -9183,6 +11636,128 @@ components:
       - id
       - is_current
       - last_used_at
+    SplitMethod:
+      enum:
+      - equal
+      - area
+      - ownership_share
+      - meter
+      type: string
+    Stage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        percent:
+          type: string
+          readOnly: true
+        is_fixed_amount:
+          type: boolean
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        late_fee_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        outstanding_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/StageStatus'
+        is_overdue:
+          type: boolean
+          readOnly: true
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        last_payment_date:
+          type: string
+          format: date
+          nullable: true
+        milestone:
+          type: string
+          format: uuid
+          nullable: true
+        milestone_name:
+          type: string
+          nullable: true
+        days_after_milestone:
+          type: integer
+        invoice:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - days_after_milestone
+      - due_date
+      - id
+      - invoice
+      - is_fixed_amount
+      - is_overdue
+      - last_payment_date
+      - late_fee_amount
+      - milestone
+      - milestone_name
+      - name
+      - outstanding_amount
+      - paid_amount
+      - percent
+      - status
+    StageInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The stage that this one edits.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          nullable: true
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        milestone:
+          type: string
+          format: uuid
+          nullable: true
+        days_after_milestone:
+          type: integer
+          maximum: 3650
+          minimum: 0
+      required:
+      - name
+    StageStatus:
+      enum:
+      - pending
+      - due
+      - partial
+      - paid
+      - cancelled
+      type: string
     SubmitQuoteRequest:
       type: object
       properties:
@@ -9237,6 +11812,29 @@ components:
       required:
       - category
       - description
+    TemplateStage:
+      type: object
+      properties:
+        name:
+          type: string
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        days_after_booking:
+          type: integer
+          nullable: true
+        milestone_name:
+          type: string
+          nullable: true
+        days_after_milestone:
+          type: integer
+      required:
+      - days_after_booking
+      - days_after_milestone
+      - milestone_name
+      - name
+      - percent
     TimelineEntry:
       type: object
       properties:
@@ -9397,6 +11995,26 @@ components:
             type: string
       required:
       - labels
+    UnitShareRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        area_sqm:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        ownership_share:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,6})?$
+          nullable: true
+      required:
+      - area_sqm
+      - ownership_share
+      - unit
     UnitStatus:
       enum:
       - vacant
@@ -9412,6 +12030,48 @@ components:
           description: At most 100.
       required:
       - unread_count
+    UpdateFundRequest:
+      type: object
+      properties:
+        opening_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        opening_date:
+          type: string
+          format: date
+        alert_threshold:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          nullable: true
+      required:
+      - opening_amount
+      - opening_date
+    UpdatePaymentPlanRequest:
+      type: object
+      properties:
+        total_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageInputRequest'
+          maxItems: 120
+          minItems: 1
+      required:
+      - stages
+    UpdateUnitSharesRequest:
+      type: object
+      properties:
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitShareRequest'
+      required:
+      - shares
     UploadMediaRequest:
       type: object
       properties:

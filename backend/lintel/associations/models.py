@@ -2,11 +2,12 @@ from decimal import Decimal
 
 from django.db import models
 
-from lintel.associations.choices import BudgetFrequency, BudgetSplitMethod, SplitMethod
+from lintel.associations.choices import BudgetSplitMethod, SplitMethod
 from lintel.billing.choices import ChargeKind
 from lintel.billing.models import ChargeSchedule, Invoice
 from lintel.billing.models.accounts import AccountRecord, PayerQuerySet
 from lintel.core.models import BaseModel, MoneyField
+from lintel.ledger.choices import ExpenseFrequency
 from lintel.portfolios.models import PortfolioModel
 from lintel.portfolios.querysets import PortfolioQuerySet
 from lintel.properties.models import Property, Unit
@@ -27,7 +28,7 @@ class Budget(PortfolioModel):
     sinking_amount = MoneyField()
     currency = models.CharField(max_length=3)
     method = models.CharField(choices=BudgetSplitMethod)
-    frequency = models.CharField(choices=BudgetFrequency)
+    frequency = models.CharField(choices=ExpenseFrequency)
     schedules = models.ManyToManyField(ChargeSchedule, related_name="+")
 
     objects = BudgetQuerySet.as_manager()

@@ -51,7 +51,10 @@ class Statement:
             "is_abridged": is_abridged,
             "rows": [row for row in self.rows if row.is_total or not is_abridged],
         }
-        return {"file_name": self.get_file_name("pdf"), "html": render_to_string("associations/statement.html", context)}
+        return {
+            "file_name": self.get_file_name("pdf"),
+            "html": render_to_string("associations/statement.html", context),
+        }
 
     def build_pdf_response(self) -> HttpResponse:
         return build_pdf_response(render_pdf(self.render_document()["html"]), self.get_file_name("pdf"))
@@ -59,7 +62,11 @@ class Statement:
     def build_csv_response(self) -> StreamingHttpResponse:
         currency = self.property.currency
         rows = [
-            [*row.labels, *(None if amount is None else round_money(amount, currency) for amount in row.amounts), currency]
+            [
+                *row.labels,
+                *(None if amount is None else round_money(amount, currency) for amount in row.amounts),
+                currency,
+            ]
             for row in self.rows
         ]
         header = [*self.label_headers, *self.amount_headers, _("Currency")]
@@ -89,8 +96,15 @@ def build_budget_statement(budget: Budget) -> Statement:
     actuals = calculate_actuals(budget)
     rows = []
     for name, fund in ((_("Operating fund"), actuals.operating), (_("Sinking fund"), actuals.sinking)):
-        rows += [StatementRow([name, item.label], [None, None, item.amount, None]) for item in fund.categories]
-        totals = [fund.budget_amount, fund.collected_amount, fund.get_spent_amount(), fund.get_remaining_amount()]
+        rows += [
+            StatementRow([name, item.label], [None, None, item.amount, None]) for item in fund.categories
+        ]
+        totals = [
+            fund.budget_amount,
+            fund.collected_amount,
+            fund.get_spent_amount(),
+            fund.get_remaining_amount(),
+        ]
         rows.append(StatementRow([name, _("Total")], totals, is_total=True))
     return Statement(
         title=_("Budget against actual"),

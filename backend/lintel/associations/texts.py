@@ -4,7 +4,9 @@ from lintel.core.stored_text import define_text
 
 BUDGET_CREATED = define_text("budget.created", _("{actor} set a budget of {amount} for {name}"))
 BUDGET_ENDED = define_text("budget.ended", _("{actor} ended the budget of {name} on {date}"))
-COST_ALLOCATED = define_text("cost_allocation.created", _("{actor} split {amount} for {description} at {name}"))
+COST_ALLOCATED = define_text(
+    "cost_allocation.created", _("{actor} split {amount} for {description} at {name}")
+)
 ALLOCATION_CANCELLED = define_text(
     "cost_allocation.cancelled", _("{actor} cancelled {amount} for {description} at {name}")
 )

@@ -15,3 +15,6 @@ RATE_DELETED = define_text("exchange_rate.deleted", _("{actor} deleted the {curr
 RATES_IMPORTED = define_text("exchange_rate.imported", _("{actor} imported exchange rates: {count}"))
 BOOKS_CLOSED = define_text("ledger.closed", _("{actor} closed the books through {date}"))
 BOOKS_REOPENED = define_text("ledger.reopened", _("{actor} reopened the books"))
+
+LOW_FUND_TITLE = define_text("fund.low_title", _("Sinking fund is low"))
+LOW_FUND_DETAIL = define_text("fund.low_detail", _("{name} has less than {threshold}"))

@@ -6,13 +6,15 @@ from django.db import models
 from django.db.models import Q
 
 from lintel.core.dates import get_local_date
-from lintel.core.models import BaseModel
+from lintel.core.models import BaseModel, MoneyField
 from lintel.core.search import build_search_index
 from lintel.portfolios.audience import Audience
 from lintel.portfolios.models import Membership, PortfolioModel
 from lintel.portfolios.querysets import PortfolioQuerySet
 from lintel.portfolios.roles import Permission
 from lintel.regulations.choices import Jurisdiction
+
+IS_VACANT = Q(tenant_member=None, owner_member=None, sale_status="")
 
 
 class PropertyKind(models.TextChoices):
@@ -43,6 +45,8 @@ class Property(PortfolioModel):
     time_zone = models.CharField()
     jurisdiction = models.CharField(choices=Jurisdiction, blank=True, default="", db_default="")
     payment_instructions = models.TextField(blank=True)
+    # The sinking fund balance below which an alert is raised.
+    fund_alert_threshold = MoneyField(null=True)
     archived_at = models.DateTimeField(null=True)
     search_text = models.TextField()
 

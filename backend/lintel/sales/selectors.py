@@ -7,10 +7,9 @@ from django.db.models import Count, Max, Q, Sum
 
 from lintel.billing.choices import InvoiceKind, InvoiceStatus
 from lintel.billing.models import Invoice
-from lintel.billing.selectors.properties import IS_VACANT
 from lintel.core.money import ZERO
 from lintel.portfolios.models import Membership
-from lintel.properties.models import Unit, UnitStatus
+from lintel.properties.models import IS_VACANT, Unit, UnitStatus
 from lintel.sales.models import PaymentPlan, Stage
 
 IS_OVERDUE = Q(status=InvoiceStatus.OVERDUE)

@@ -12,8 +12,8 @@ from lintel.billing.serializers.common import (
 )
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
 from lintel.portfolios.fields import RecordField
-from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
+from lintel.properties.serializers import ResidentField
 from lintel.sales.calculations import StageDraft, calculate_percent
 from lintel.sales.choices import SaleStatus, StageStatus
 from lintel.sales.models import Milestone, PaymentPlan, Stage
@@ -47,7 +47,7 @@ class UpdatePaymentPlanSerializer(serializers.Serializer[Any]):
 
 class CreatePaymentPlanSerializer(UpdatePaymentPlanSerializer):
     unit = RecordField(Unit.objects.all())
-    buyer_member = RecordField(Membership.objects.all())
+    buyer_member = ResidentField()
     total_price = MoneyInputField()
     is_reservation = serializers.BooleanField(required=False)
     late_fee_rule = LateFeeRuleSerializer(required=False, allow_null=True)

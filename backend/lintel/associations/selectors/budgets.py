@@ -45,7 +45,9 @@ def calculate_actuals(budget: Budget) -> BudgetActuals:
         budget.property.ledger_entries.filter(date__range=(budget.start_date, budget.end_date))
         .annotate(local_amount=build_local_amount(budget.property))
         .values("account", "category")
-        .annotate(total=Sum("local_amount", default=ZERO), pending_count=Count("id", filter=Q(local_amount=None)))
+        .annotate(
+            total=Sum("local_amount", default=ZERO), pending_count=Count("id", filter=Q(local_amount=None))
+        )
     )
     totals = {(row["account"], row["category"]): row["total"] for row in rows}
 

@@ -61,7 +61,9 @@ class FundMovement:
 
 
 def get_opening_balance(property: Property) -> tuple[Decimal, date | None]:
-    entries = list(LedgerEntry.objects.filter(source_id=property.id, category=OPENING_CATEGORY).order_by("id"))
+    entries = list(
+        LedgerEntry.objects.filter(source_id=property.id, category=OPENING_CATEGORY).order_by("id")
+    )
     return sum((entry.amount for entry in entries), ZERO), entries[-1].rate_date if entries else None
 
 
@@ -70,7 +72,9 @@ def summarize_fund(property: Property) -> FundSummary:
         property.ledger_entries.filter(account=LedgerAccount.FUND)
         .annotate(local_amount=build_local_amount(property))
         .values("category", month=TruncMonth("date"))
-        .annotate(total=Sum("local_amount", default=ZERO), pending_count=Count("id", filter=Q(local_amount=None)))
+        .annotate(
+            total=Sum("local_amount", default=ZERO), pending_count=Count("id", filter=Q(local_amount=None))
+        )
     )
     balance = sum((row["total"] for row in rows), ZERO)
     collected_amount = sum((row["total"] for row in rows if row["category"] in COLLECTED_CATEGORIES), ZERO)
@@ -86,13 +90,17 @@ def summarize_fund(property: Property) -> FundSummary:
         spent_amount=opening_amount + collected_amount - balance,
         rate_pending_count=sum(row["pending_count"] for row in rows),
         months=[
-            MonthBalance(month, property.currency, sum((row["total"] for row in rows if row["month"] <= month), ZERO))
+            MonthBalance(
+                month, property.currency, sum((row["total"] for row in rows if row["month"] <= month), ZERO)
+            )
             for month in months
         ],
     )
 
 
-def list_fund_movements(property: Property, start_date: date, end_date: date) -> tuple[Decimal, list[FundMovement]]:
+def list_fund_movements(
+    property: Property, start_date: date, end_date: date
+) -> tuple[Decimal, list[FundMovement]]:
     """Return the balance before `start_date`, and the movements since, with contributions summed by month."""
     entries = property.ledger_entries.filter(account=LedgerAccount.FUND)
     converted_entries = entries.annotate(local_amount=build_local_amount(property)).exclude(local_amount=None)

@@ -4,9 +4,10 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from lintel.associations.choices import BudgetFrequency, BudgetSplitMethod
+from lintel.associations.choices import BudgetSplitMethod
 from lintel.billing.serializers.common import LateFeeRuleSerializer
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
+from lintel.ledger.choices import ExpenseFrequency
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Property
 
@@ -19,7 +20,7 @@ class PreviewBudgetSerializer(serializers.Serializer[Any]):
     operating_amount = MoneyInputField(allow_zero=True)
     sinking_amount = MoneyInputField(allow_zero=True)
     method = serializers.ChoiceField(BudgetSplitMethod.choices)
-    frequency = serializers.ChoiceField(BudgetFrequency.choices)
+    frequency = serializers.ChoiceField(ExpenseFrequency.choices)
 
     def validate_start_date(self, start_date: date) -> date:
         if start_date.day > LAST_DUE_DAY:
@@ -60,7 +61,7 @@ class BudgetSerializer(serializers.Serializer[Any]):
     operating_amount = MoneyOutputField()
     sinking_amount = MoneyOutputField()
     method = serializers.ChoiceField(BudgetSplitMethod.choices)
-    frequency = serializers.ChoiceField(BudgetFrequency.choices)
+    frequency = serializers.ChoiceField(ExpenseFrequency.choices)
 
 
 class BudgetDetailSerializer(BudgetSerializer):

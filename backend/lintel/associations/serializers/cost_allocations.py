@@ -36,7 +36,9 @@ class PreviewCostAllocationSerializer(serializers.Serializer[Any]):
     method = serializers.ChoiceField(SplitMethod.choices)
     units = RecordListField(Unit.objects.all(), required=False, help_text="Defaults to every unit.")
     readings = serializers.ListField(child=MeterReadingSerializer(), required=False)
-    total_consumption = QuantityField(required=False, allow_null=True, help_text="Defaults to the metered total.")
+    total_consumption = QuantityField(
+        required=False, allow_null=True, help_text="Defaults to the metered total."
+    )
 
 
 class CreateCostAllocationSerializer(PreviewCostAllocationSerializer):

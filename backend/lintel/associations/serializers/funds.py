@@ -1,7 +1,5 @@
-from decimal import Decimal
 from typing import Any
 
-from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from lintel.billing.services.validation import validate_end_date
@@ -39,7 +37,9 @@ class FundSerializer(serializers.Serializer[Any]):
     opening_date = serializers.DateField(allow_null=True)
     collected_amount = MoneyOutputField("property.currency")
     spent_amount = MoneyOutputField("property.currency")
-    alert_threshold = MoneyOutputField("property.currency", source="property.fund_alert_threshold", allow_null=True)
+    alert_threshold = MoneyOutputField(
+        "property.currency", source="property.fund_alert_threshold", allow_null=True
+    )
     is_low = serializers.BooleanField()
     rate_pending_count = serializers.IntegerField()
     months = MonthBalanceSerializer(many=True)

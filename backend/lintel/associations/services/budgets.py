@@ -12,7 +12,6 @@ from django.utils.translation import gettext as _
 
 from lintel.associations import texts
 from lintel.associations.calculations import calculate_instalments, list_weights
-from lintel.associations.choices import INTERVAL_MONTHS
 from lintel.associations.models import Budget, BudgetShare
 from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.choices import ChargeKind
@@ -28,6 +27,7 @@ from lintel.core.models import RecordType
 from lintel.core.money import Money, split_amount, validate_precision
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import StoredText
+from lintel.ledger.choices import INTERVAL_MONTHS
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
@@ -67,7 +67,10 @@ def preview_budget(*, property: Property, start_date: date, **fields: Any) -> Bu
     _require_no_overlap(budget)
     units = list(property.units.order_by("sort_text", "id"))
     weights = list_weights(units, budget.method)
-    shares = [BudgetShare(budget=budget, unit=unit, weight=weight) for unit, weight in zip(units, weights, strict=True)]
+    shares = [
+        BudgetShare(budget=budget, unit=unit, weight=weight)
+        for unit, weight in zip(units, weights, strict=True)
+    ]
     due_dates = [add_months(start_date, index) for index in range(0, 12, INTERVAL_MONTHS[budget.frequency])]
     last_amounts = {}
     for field in AMOUNT_FIELDS.values():
@@ -129,7 +132,9 @@ def end_budget(actor: Membership, budget: Budget, end_date: date) -> None:
     if end_date >= budget.end_date:
         message = _("This budget ends on {date}. Choose an earlier day.")
         raise InvalidInputError("end_date", "after_end", message.format(date=format_date(budget.end_date)))
-    schedules = [item for item in _list_schedules(budget) if item.end_date is None or item.end_date > end_date]
+    schedules = [
+        item for item in _list_schedules(budget) if item.end_date is None or item.end_date > end_date
+    ]
     end_schedules(actor, schedules, end_date, is_prorated=True)
     budget.update_fields(end_date=end_date)
     _log_budget(actor, budget, texts.BUDGET_ENDED.bind_parameters(name=budget.property.name, date=end_date))
@@ -160,7 +165,9 @@ def _split_instalments(
     for instalment in calculate_instalments(total, instalment_count, budget.currency):
         amounts = split_amount(instalment, weights, budget.currency)
         if total and any(weight and amount <= 0 for weight, amount in zip(weights, amounts, strict=True)):
-            raise InvalidInputError(field, "too_small", _("This amount is too small to split between the units."))
+            raise InvalidInputError(
+                field, "too_small", _("This amount is too small to split between the units.")
+            )
         splits.append(amounts)
     return splits
 

@@ -71,13 +71,22 @@ def split_cost(
 def allocate_cost(actor: Membership, *, payer_role: str = "", **fields: Any) -> CostAllocation:
     allocation, shares = split_cost(**fields)
     accounts = open_accounts(
-        [AccountRequest(share.unit, allocation.kind, payer_role, currency=allocation.currency) for share in shares]
+        [
+            AccountRequest(share.unit, allocation.kind, payer_role, currency=allocation.currency)
+            for share in shares
+        ]
     )
     for share, account in zip(shares, accounts, strict=True):
         share.billing_account, share.portfolio, share.property = account, account.portfolio, account.property
     billed_shares = [share for share in shares if share.get_amount()]
     drafts = [
-        InvoiceDraft(share.billing_account, allocation.kind, share.get_amount(), allocation.due_date, allocation.description)
+        InvoiceDraft(
+            share.billing_account,
+            allocation.kind,
+            share.get_amount(),
+            allocation.due_date,
+            allocation.description,
+        )
         for share in billed_shares
     ]
     for share, invoice in zip(billed_shares, create_invoices(actor, drafts), strict=True):
@@ -105,7 +114,9 @@ def _split_metered_amount(
     consumptions = [share.get_consumption() or ZERO for share in shares]
     metered_consumption = sum(consumptions, ZERO)
     if not metered_consumption:
-        raise InvalidInputError("readings", "no_consumption", _("The meters show no use. Split the bill another way."))
+        raise InvalidInputError(
+            "readings", "no_consumption", _("The meters show no use. Split the bill another way.")
+        )
     total_consumption = allocation.total_consumption = allocation.total_consumption or metered_consumption
     if metered_consumption > total_consumption:
         message = _("The units' meters add up to {quantity}, which is more than the bill shows.")
@@ -123,7 +134,9 @@ def _assign_readings(shares: Sequence[CostShare], readings: Sequence[MeterReadin
         message = _("These units have no meter reading: {labels}.").format(labels=format_labels(unread_units))
         raise InvalidInputError("readings", "missing_reading", message)
     if len(readings) != len(shares):
-        raise InvalidInputError("readings", "extra_reading", _("Enter one reading for each of the chosen units."))
+        raise InvalidInputError(
+            "readings", "extra_reading", _("Enter one reading for each of the chosen units.")
+        )
     for share in shares:
         reading = readings_by_unit[share.unit_id]
         share.previous_reading, share.current_reading = reading.previous_reading, reading.current_reading

@@ -16,7 +16,9 @@ def property(portfolio, clock):
 
 @pytest.fixture
 def unit(property):
-    tenant, owner = (MembershipFactory(portfolio=property.portfolio, role=role) for role in ("tenant", "unit_owner"))
+    tenant, owner = (
+        MembershipFactory(portfolio=property.portfolio, role=role) for role in ("tenant", "unit_owner")
+    )
     return UnitFactory(property=property, label="1A", area_sqm=60, tenant_member=tenant, owner_member=owner)
 
 

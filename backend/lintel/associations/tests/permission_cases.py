@@ -28,7 +28,9 @@ def build_bill_fields(scenario):
 
 
 def create_bill(scenario):
-    return allocate_cost(scenario.owner, property=scenario.property, units=[scenario.unit], **build_bill_fields(scenario))
+    return allocate_cost(
+        scenario.owner, property=scenario.property, units=[scenario.unit], **build_bill_fields(scenario)
+    )
 
 
 @register_case("POST /budgets", MANAGERS, Scope.PROPERTY)

@@ -87,5 +87,8 @@ def test_actuals_keep_the_two_funds_apart(owner_client, property, unit, body):
     create_expense(property, "4000", category="insurance")
     create_expense(property, "500", uses_fund=True)
     actuals = owner_client.get(f"/budgets/{budget_id}/actuals").json()
-    figures = [(actuals[fund]["collected_amount"], actuals[fund]["spent_amount"]) for fund in ("operating", "sinking")]
+    figures = [
+        (actuals[fund]["collected_amount"], actuals[fund]["spent_amount"])
+        for fund in ("operating", "sinking")
+    ]
     assert figures == [("10500.00", "4000.00"), ("2100.00", "500.00")]

@@ -24,7 +24,10 @@ def build_reading(unit, consumption):
 
 def test_equal_split_sums_to_the_total(post_bill, units):
     post_bill(amount="1000")
-    assert Counter(Invoice.objects.values_list("amount", flat=True)) == {Decimal("8.34"): 40, Decimal("8.33"): 80}
+    assert Counter(Invoice.objects.values_list("amount", flat=True)) == {
+        Decimal("8.34"): 40,
+        Decimal("8.33"): 80,
+    }
 
 
 def test_meter_split_divides_the_unmetered_remainder_by_area(post_bill, units):
@@ -37,7 +40,10 @@ def test_meter_split_divides_the_unmetered_remainder_by_area(post_bill, units):
 
 def test_fully_metered_bill_needs_no_areas(post_bill, property):
     unit = UnitFactory(property=property)
-    assert post_bill(method="meter", readings=[build_reading(unit, 5)]).json()["shares"][0]["amount"] == "3000.00"
+    assert (
+        post_bill(method="meter", readings=[build_reading(unit, 5)]).json()["shares"][0]["amount"]
+        == "3000.00"
+    )
 
 
 def test_meter_split_needs_a_reading_for_every_unit(post_bill, unit):

@@ -28,7 +28,11 @@ def test_balance_counts_money_collected_not_billed(owner_client, put_fund, prope
     collect_contribution(unit, "23940")
     create_expense(property, "18000", uses_fund=True)
     fund = owner_client.get(f"/funds/{property.id}").json()
-    assert (fund["collected_amount"], fund["spent_amount"], fund["balance"]) == ("23940.00", "18000.00", "45940.00")
+    assert (fund["collected_amount"], fund["spent_amount"], fund["balance"]) == (
+        "23940.00",
+        "18000.00",
+        "45940.00",
+    )
 
 
 def test_corrected_opening_balance_replaces_the_first(put_fund):
@@ -68,7 +72,9 @@ def test_removing_the_threshold_resolves_the_alert(put_fund):
 def test_statement_runs_from_opening_to_closing_balance(owner_client, put_fund, property):
     put_fund()
     create_expense(property, "18000", uses_fund=True, description="=Roof")
-    response = owner_client.get(f"/funds/{property.id}/statement.csv?start_date=2027-01-01&end_date=2027-12-31")
+    response = owner_client.get(
+        f"/funds/{property.id}/statement.csv?start_date=2027-01-01&end_date=2027-12-31"
+    )
     assert b"".join(response).decode().splitlines()[1:] == [
         "2027-01-01,Brought forward,,40000.00,EUR",
         "2027-01-01,'=Roof,-18000.00,22000.00,EUR",

@@ -64,7 +64,9 @@ class BudgetViewSet(PortfolioViewSet[Budget]):
         end_budget(request.membership, budget, **self.validate_body(serializers.EndBudgetSerializer))
         return self.build_response(budget)
 
-    @read_operation("getBudgetActuals", Permission.VIEW_FINANCES, responses=serializers.BudgetActualsSerializer)
+    @read_operation(
+        "getBudgetActuals", Permission.VIEW_FINANCES, responses=serializers.BudgetActualsSerializer
+    )
     @action(["get"], detail=True, url_path="actuals")
     def get_actuals(self, request: MemberRequest, pk: UUID) -> Response:
         return Response(serializers.BudgetActualsSerializer(calculate_actuals(self.get_object())).data)

@@ -35,13 +35,19 @@ class CostAllocationViewSet(PortfolioViewSet[CostAllocation]):
     filterset_class = PropertyRecordFilter
 
     def build_response(self, record: Any, status: int = 200) -> Response:
-        record.share_list = record.shares.select_related("unit", "invoice").only(*SHARE_COLUMNS).order_by("unit__sort_text")
+        record.share_list = (
+            record.shares.select_related("unit", "invoice").only(*SHARE_COLUMNS).order_by("unit__sort_text")
+        )
         invoices = [share.invoice for share in record.share_list if share.invoice]
         record.paid_amount = sum(invoice.paid_amount for invoice in invoices)
         record.outstanding_amount = sum(invoice.outstanding_amount for invoice in invoices)
         return super().build_response(record, status)
 
-    @read_operation("listCostAllocations", Permission.VIEW_BILLING, responses=serializers.CostAllocationSerializer(many=True))
+    @read_operation(
+        "listCostAllocations",
+        Permission.VIEW_BILLING,
+        responses=serializers.CostAllocationSerializer(many=True),
+    )
     def list(self, request: MemberRequest) -> Response:
         return self.build_page_response(serializer_class=serializers.CostAllocationSerializer)
 

@@ -5,7 +5,12 @@ from rest_framework.decorators import action
 from rest_framework.response import Response
 
 from lintel.associations.selectors.funds import list_fund_movements, summarize_fund
-from lintel.associations.serializers.funds import FundMovementsSerializer, FundPeriodSerializer, FundSerializer, UpdateFundSerializer
+from lintel.associations.serializers.funds import (
+    FundMovementsSerializer,
+    FundPeriodSerializer,
+    FundSerializer,
+    UpdateFundSerializer,
+)
 from lintel.associations.services.setup import update_fund
 from lintel.associations.statements import Statement, build_fund_statement
 from lintel.core.dates import MAX_DATE, MIN_DATE
@@ -42,17 +47,32 @@ class FundViewSet(PortfolioViewSet[Property]):
         _, movements = list_fund_movements(self.get_object(), MIN_DATE, MAX_DATE)
         return Response(FundMovementsSerializer({"movements": movements[::-1][:RECENT_MOVEMENT_COUNT]}).data)
 
-    @read_operation("getFundStatement", Permission.VIEW_FINANCES, parameters=[FundPeriodSerializer], responses=PrintableDocumentSerializer)
+    @read_operation(
+        "getFundStatement",
+        Permission.VIEW_FINANCES,
+        parameters=[FundPeriodSerializer],
+        responses=PrintableDocumentSerializer,
+    )
     @action(["get"], detail=True, url_path="statement")
     def get_statement(self, request: MemberRequest, pk: UUID) -> Response:
         return Response(self._build_statement().render_document())
 
-    @read_operation("downloadFundStatementPdf", Permission.VIEW_FINANCES, parameters=[FundPeriodSerializer], responses=PDF_RESPONSE)
+    @read_operation(
+        "downloadFundStatementPdf",
+        Permission.VIEW_FINANCES,
+        parameters=[FundPeriodSerializer],
+        responses=PDF_RESPONSE,
+    )
     @action(["get"], detail=True, url_path="statement.pdf")
     def download_pdf(self, request: MemberRequest, pk: UUID) -> HttpResponse:
         return self._build_statement().build_pdf_response()
 
-    @read_operation("downloadFundStatementCsv", Permission.VIEW_FINANCES, parameters=[FundPeriodSerializer], responses=FILE_RESPONSE)
+    @read_operation(
+        "downloadFundStatementCsv",
+        Permission.VIEW_FINANCES,
+        parameters=[FundPeriodSerializer],
+        responses=FILE_RESPONSE,
+    )
     @action(["get"], detail=True, url_path="statement.csv")
     def download_csv(self, request: MemberRequest, pk: UUID) -> StreamingHttpResponse:
         return self._build_statement().build_csv_response()

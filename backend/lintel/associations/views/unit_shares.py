@@ -14,9 +14,16 @@ from lintel.properties.models import Property
 class UnitShareViewSet(PortfolioViewSet[Property]):
     queryset = Property.objects.all()
 
-    @write_operation("updateUnitShares", Permission.MANAGE_PROPERTIES, request=UpdateUnitSharesSerializer, responses={204: None})
+    @write_operation(
+        "updateUnitShares",
+        Permission.MANAGE_PROPERTIES,
+        request=UpdateUnitSharesSerializer,
+        responses={204: None},
+    )
     @action(["post"], detail=True, url_path="unit-shares")
     def update_shares(self, request: MemberRequest, pk: UUID) -> Response:
         """Sets the area and the ownership share of many units."""
-        update_unit_shares(request.membership, self.get_object(), **self.validate_body(UpdateUnitSharesSerializer))
+        update_unit_shares(
+            request.membership, self.get_object(), **self.validate_body(UpdateUnitSharesSerializer)
+        )
         return Response(status=204)

@@ -4,16 +4,15 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, Q, Sum
+from django.db.models import Count, Sum
 
 from lintel.billing.models import BillingAccount
 from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
-from lintel.properties.models import Property, Unit
+from lintel.properties.models import IS_VACANT, Property, Unit
 
 # The rows for which Unit.get_status returns VACANT.
-IS_VACANT = Q(tenant_member=None, owner_member=None, sale_status="")
 
 
 @dataclass

@@ -84,9 +84,16 @@ def _find_account(
         if invoice.unit_id != unit.id:
             raise InvalidInputError("invoice", "other_unit", _("This invoice belongs to another unit."))
         return invoice.billing_account
-    accounts = list(BillingAccount.objects.filter(unit_id=unit.id)[:2])
+    accounts = list(BillingAccount.objects.filter(unit_id=unit.id))
+    if len(accounts) > 1:
+        accounts = [item for item in accounts if not _is_settled_sale(item)] or accounts
     if len(accounts) > 1:
         raise InvalidInputError(
             "billing_account", "required", _("This unit has several payers. Choose who paid.")
         )
     return accounts[0] if accounts else None
+
+
+def _is_settled_sale(account: BillingAccount) -> bool:
+    """Return True for the account of a cancelled or fully paid sale, which expects no payment."""
+    return account.is_sale and not account.invoices.filter(outstanding_amount__gt=0).exists()

@@ -11,7 +11,8 @@ from uuid import UUID
 from lintel.core.money import ZERO, round_money
 from lintel.core.records import RecordReference
 from lintel.core.search import normalize_text
-from lintel.ledger.models import LedgerEntry
+from lintel.ledger.funds import sync_fund_alerts
+from lintel.ledger.models import LedgerAccount, LedgerEntry
 from lintel.ledger.selectors import find_exchange_rate
 from lintel.portfolios.models import Portfolio
 from lintel.properties.models import Property
@@ -57,7 +58,11 @@ def post_to_ledger(portfolio: Portfolio, postings: Sequence[Posting]) -> list[Le
         if fx_rate is not None:
             convert_entries([*earlier_entries, *entries], fx_rate, portfolio.base_currency)
         new_entries += entries
-    return LedgerEntry.objects.bulk_create(new_entries, batch_size=1000)
+    LedgerEntry.objects.bulk_create(new_entries, batch_size=1000)
+    fund_properties = {entry.property for entry in new_entries if entry.account == LedgerAccount.FUND}
+    if monitored_properties := [item for item in fund_properties if item.fund_alert_threshold is not None]:
+        sync_fund_alerts(monitored_properties)
+    return new_entries
 
 
 def convert_entries(entries: Sequence[LedgerEntry], fx_rate: Decimal, base_currency: str) -> None:

@@ -28,7 +28,6 @@ from lintel.core.stored_text import TextTemplate
 from lintel.notifications.models import NotificationType
 from lintel.notifications.services import notify_members
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import RESIDENT_ROLES
 from lintel.properties.models import Unit, UnitStatus
 from lintel.sales import texts
 from lintel.sales.calculations import StageDraft
@@ -51,8 +50,6 @@ def create_plan(
 ) -> PaymentPlan:
     milestones = lock_milestones(unit.property_id)
     unit = lock_units([unit.id])[unit.id]
-    if buyer_member.role not in RESIDENT_ROLES or buyer_member.removed_at:
-        raise InvalidInputError("buyer_member", "wrong_role", _("Choose a unit owner as the buyer."))
     if PaymentPlan.objects.filter_live().filter(unit=unit).exists():
         message = _("{unit} already has a payment plan.").format(unit=unit.get_full_label())
         raise InvalidInputError("unit", "already_sold", message)
