@@ -1,0 +1,72 @@
+"""Replaces numbers, thresholds, periods and jurisdictions with placeholders that carry their values."""
+
+import re
+from collections.abc import Sequence
+from decimal import Decimal
+
+from lintel.assistant.understanding.lexicon import Lexicon
+from lintel.assistant.understanding.periods import PeriodPhrase
+from lintel.assistant.understanding.tokens import Token, find_value, merge_tokens
+
+# A separator before exactly three digits groups thousands; any other starts the fraction.
+_NUMBER_PATTERN = re.compile(
+    r"(?P<whole>\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(?:[.,](?P<fraction>\d{1,2}))?(?P<thousands>k)?"
+)
+DAYS_PER_UNIT = {"days": 1, "weeks": 7, "months": 30}
+# Less than any currency's minor unit, so that subtracting it makes an exclusive bound inclusive.
+AMOUNT_EPSILON = Decimal("0.00001")
+
+
+def mark_values(tokens: Sequence[Token], lexicon: Lexicon) -> list[Token]:
+    tokens = lexicon.jurisdictions.replace_phrases(
+        tokens, lambda key, phrase: merge_tokens(phrase, "{place}", key)
+    )
+    marked_tokens = lexicon.numbers.replace_phrases(list(map(_mark_digits, tokens)), _mark_number_word)
+    marked_tokens = lexicon.months.replace_phrases(marked_tokens, _mark_month)
+    marked_tokens = lexicon.thresholds.replace_phrases(marked_tokens, _mark_threshold)
+    return lexicon.periods.replace_phrases(marked_tokens, _mark_period)
+
+
+def _mark_digits(token: Token) -> Token:
+    match = _NUMBER_PATTERN.fullmatch(token.text)
+    if match is None:
+        return token
+    number = Decimal(f"{re.sub('[.,]', '', match['whole'])}.{match['fraction'] or 0}")
+    return merge_tokens([token], "{number}", number * 1000 if match["thousands"] else number)
+
+
+def _mark_number_word(key: str, phrase: Sequence[Token]) -> Token | None:
+    return merge_tokens(phrase, "{number}", Decimal(key)) if key.isdecimal() else None
+
+
+def _mark_month(key: str, phrase: Sequence[Token]) -> Token | None:
+    """The key `numbered` is for months written with their number. The key `none` protects other meanings."""
+    month = str(int(find_value(phrase, "{number}"))) if key == "numbered" else key
+    return (
+        merge_tokens(phrase, "{month}", int(month)) if month.isdecimal() and 1 <= int(month) <= 12 else None
+    )
+
+
+def _mark_threshold(key: str, phrase: Sequence[Token]) -> Token:
+    """Return a token whose value holds Query fields."""
+    number = find_value(phrase, "{number}")
+    number = Decimal(1) if number is None else number
+    if key == "row_limit":
+        return merge_tokens(phrase, "{limit}", {"row_limit": max(int(number), 1)})
+    unit, comparison = key.split("_")
+    bound = "below" if comparison == "below" else "above"
+    is_inclusive = comparison == "from"
+    if unit == "amount":
+        return merge_tokens(
+            phrase, "{threshold}", {f"amount_{bound}": number - AMOUNT_EPSILON if is_inclusive else number}
+        )
+    day_count = int(number * DAYS_PER_UNIT[unit])
+    return merge_tokens(
+        phrase, "{threshold}", {f"days_{bound}": day_count - 1 if is_inclusive else day_count}
+    )
+
+
+def _mark_period(key: str, phrase: Sequence[Token]) -> Token | None:
+    numbers = [int(token.value) for token in phrase if token.text == "{number}"]
+    period = PeriodPhrase(key, numbers, [token.value for token in phrase if token.text == "{month}"])
+    return merge_tokens(phrase, "{period}", period) if period.is_valid() else None
