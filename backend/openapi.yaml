@@ -760,6 +760,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts/{id}/statement:
+    get:
+      operationId: getAccountStatement
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - billing-accounts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts/{id}/statement.csv:
+    get:
+      operationId: downloadAccountStatementCsv
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - billing-accounts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/budgets:
     get:
       operationId: listBudgets
@@ -2163,6 +2242,313 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/exchange-rates:
+    get:
+      operationId: listExchangeRates
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - exchange-rates
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExchangeRateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: addExchangeRate
+      description: Adds a rate, and converts the entries that were waiting for it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exchange-rates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExchangeRateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExchangeRate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/exchange-rates/{id}:
+    delete:
+      operationId: deleteExchangeRate
+      description: Deletes a rate. The entries that it has converted keep their base
+        amounts.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exchange-rates
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/exchange-rates/import:
+    post:
+      operationId: importExchangeRates
+      description: Imports a European Central Bank file, as XML, CSV or zipped CSV.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exchange-rates
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadMediaRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/expenses:
+    get:
+      operationId: listExpenses
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_recurring
+        schema:
+          type: boolean
+        description: Only the first expense of each running series.
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExpenseList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: recordExpense
+      description: Records an expense or, with an income category, other income.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordExpenseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/expenses/{id}:
+    get:
+      operationId: getExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/expenses/{id}/recurrence:
+    delete:
+      operationId: stopExpenseRecurrence
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/expenses/{id}/reversal:
+    post:
+      operationId: reverseExpense
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReverseExpenseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/funds/{id}:
     get:
       operationId: getFund
@@ -2830,6 +3216,54 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/NamedCode'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/ledger/closing:
+    post:
+      operationId: closeBooks
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - ledger
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CloseBooksRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/ledger/status:
+    get:
+      operationId: getLedgerStatus
+      tags:
+      - ledger
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerStatus'
           description: ''
         4XX:
           description: The request was refused.
@@ -5152,6 +5586,548 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/arrears:
+    get:
+      operationId: getArrears
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArrearsSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/arrears.csv:
+    get:
+      operationId: downloadArrearsCsv
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/arrears/payers:
+    get:
+      operationId: listPayerArrears
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayerArrearsList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/collections:
+    get:
+      operationId: getCollections
+      description: Returns paid, due and forecast amounts by month of due date.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionsReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/deposits:
+    get:
+      operationId: getDepositsHeld
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepositsHeld'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/deposits/payers:
+    get:
+      operationId: listPayerDeposits
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayerDepositList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/ledger:
+    get:
+      operationId: listLedgerEntries
+      parameters:
+      - in: query
+        name: account
+        schema:
+          type: string
+          enum:
+          - deposit
+          - expense
+          - fund
+          - income
+          - profit
+          - tax
+      - in: query
+        name: category
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: is_rate_pending
+        schema:
+          type: boolean
+      - in: query
+        name: is_unassigned
+        schema:
+          type: boolean
+        description: Whether it belongs to no unit.
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLedgerEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/ledger.csv:
+    get:
+      operationId: downloadLedgerCsv
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/profit-and-loss:
+    get:
+      operationId: getProfitAndLoss
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfitAndLoss'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/rent-roll:
+    get:
+      operationId: getRentRoll
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RentRollSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/rent-roll.csv:
+    get:
+      operationId: downloadRentRollCsv
+      parameters:
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/rent-roll/units:
+    get:
+      operationId: listRentRollUnits
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRentRollRowList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reports/statement:
+    get:
+      operationId: getLedgerStatement
+      description: Returns the statement of the portfolio, a property or a unit.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/roles:
     get:
       operationId: getRoleRules
@@ -5165,6 +6141,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RoleRules'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/search:
+    get:
+      operationId: searchRecords
+      description: Finds the records that a team member may open.
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - property
+          - unit
+          - member
+          - invoice
+          - work_order
+          - document
+          type: string
+          minLength: 1
+        description: Lists more of one type.
+      tags:
+      - search
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
           description: ''
         4XX:
           description: The request was refused.
@@ -6148,6 +7166,23 @@ components:
       - id
       - invoice
       - reason
+    AgeBucket:
+      type: object
+      properties:
+        min_days:
+          type: integer
+          description: Days after the due date.
+        max_days:
+          type: integer
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - max_days
+      - min_days
     Alert:
       type: object
       properties:
@@ -6311,6 +7346,34 @@ components:
           format: decimal
           pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
           description: The approval is refused if the quote has another amount.
+    ArrearsSummary:
+      type: object
+      properties:
+        currency:
+          type: string
+          description: The base currency, in which the amounts are given.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        display_currency:
+          allOf:
+          - $ref: '#/components/schemas/DisplayCurrency'
+          nullable: true
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgeBucket'
+      required:
+      - amount
+      - buckets
+      - currency
+      - display_currency
+      - rate_pending_count
     AssignVendorRequest:
       type: object
       properties:
@@ -6711,6 +7774,29 @@ components:
       required:
       - amount
       - name
+    CategoryTotal:
+      type: object
+      properties:
+        account:
+          $ref: '#/components/schemas/LedgerAccount'
+        category:
+          type: string
+        name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        previous_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - account
+      - amount
+      - category
+      - name
+      - previous_amount
     ChangeChargeScheduleRequest:
       type: object
       properties:
@@ -6943,6 +8029,16 @@ components:
       - past_invoice_count
       - payer_name
       - total_amount
+    CloseBooksRequest:
+      type: object
+      properties:
+        closed_through_date:
+          type: string
+          format: date
+          nullable: true
+          description: Null reopens the books.
+      required:
+      - closed_through_date
     CloseWorkOrderRequest:
       type: object
       properties:
@@ -6988,6 +8084,49 @@ components:
       - overdue_amount
       - total_amount
       - upcoming_amount
+    CollectionsReport:
+      type: object
+      properties:
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        due_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        forecast_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+          description: The base currency, in which the amounts are given.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        display_currency:
+          allOf:
+          - $ref: '#/components/schemas/DisplayCurrency'
+          nullable: true
+          readOnly: true
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthCollections'
+      required:
+      - currency
+      - display_currency
+      - due_amount
+      - forecast_amount
+      - months
+      - paid_amount
+      - rate_pending_count
+      - total_amount
     CommandSource:
       enum:
       - manual
@@ -7700,12 +8839,21 @@ components:
       description: The amounts are in the base currency, and null for a member who
         may not view billing.
       properties:
+        currency:
+          type: string
+          description: The base currency, in which the amounts are given.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        display_currency:
+          allOf:
+          - $ref: '#/components/schemas/DisplayCurrency'
+          nullable: true
+          readOnly: true
         month:
           type: string
           format: date
           description: The first day of the month.
-        currency:
-          type: string
         property_count:
           type: integer
           description: Archived properties are not counted.
@@ -7736,9 +8884,6 @@ components:
           readOnly: true
           nullable: true
           description: What is outstanding from earlier months.
-        rate_pending_count:
-          type: integer
-          description: Records left out for lack of an exchange rate.
         alert_groups:
           type: array
           items:
@@ -7747,6 +8892,7 @@ components:
       - alert_groups
       - arrears_amount
       - currency
+      - display_currency
       - due_amount
       - forecast_amount
       - month
@@ -7760,6 +8906,32 @@ components:
         reason:
           type: string
           maxLength: 1000
+    DepositsHeld:
+      type: object
+      properties:
+        currency:
+          type: string
+          description: The base currency, in which the amounts are given.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        display_currency:
+          allOf:
+          - $ref: '#/components/schemas/DisplayCurrency'
+          nullable: true
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        account_count:
+          type: integer
+      required:
+      - account_count
+      - amount
+      - currency
+      - display_currency
+      - rate_pending_count
     Device:
       type: object
       description: The settings that a request and a response give in the same form.
@@ -8261,6 +9433,20 @@ components:
       - device_count
       - is_mqtt_available
       - online_count
+    DisplayCurrency:
+      type: object
+      properties:
+        currency:
+          type: string
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          nullable: true
+          description: Divide a base amount by it. Null without a current rate.
+      required:
+      - currency
+      - rate
     EmailBillingDocument:
       type: object
       properties:
@@ -8332,12 +9518,219 @@ components:
       required:
       - errors
       - type
+    ExchangeRate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        currency:
+          type: string
+        date:
+          type: string
+          format: date
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          description: Units of the base currency per unit of `currency`.
+      required:
+      - currency
+      - date
+      - id
+      - rate
+    ExchangeRateRequest:
+      type: object
+      properties:
+        currency:
+          type: string
+          minLength: 1
+        date:
+          type: string
+          format: date
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          description: Units of the base currency per unit of `currency`.
+      required:
+      - currency
+      - date
+      - rate
+    Expense:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        category:
+          $ref: '#/components/schemas/ExpenseCategory'
+        is_income:
+          type: boolean
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+        date:
+          type: string
+          format: date
+        uses_fund:
+          type: boolean
+        reversal_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseRecurrence'
+          nullable: true
+          description: Null unless its series will repeat again.
+      required:
+      - amount
+      - category
+      - currency
+      - date
+      - description
+      - id
+      - is_income
+      - property
+      - property_name
+      - recurrence
+      - reversal_date
+      - unit
+      - unit_label
+      - uses_fund
+    ExpenseCategory:
+      enum:
+      - maintenance
+      - utilities
+      - cleaning
+      - insurance
+      - property_tax
+      - management
+      - loan_interest
+      - professional_fees
+      - bank_fees
+      - other
+      - facilities
+      - interest_earned
+      - insurance_claim
+      - other_income
+      type: string
+    ExpenseDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        category:
+          $ref: '#/components/schemas/ExpenseCategory'
+        is_income:
+          type: boolean
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+        date:
+          type: string
+          format: date
+        uses_fund:
+          type: boolean
+        reversal_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseRecurrence'
+          nullable: true
+          description: Null unless its series will repeat again.
+        bill:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          nullable: true
+        recorded_by_name:
+          type: string
+          nullable: true
+        reversal_reason:
+          type: string
+      required:
+      - amount
+      - bill
+      - category
+      - currency
+      - date
+      - description
+      - id
+      - is_income
+      - property
+      - property_name
+      - recorded_by_name
+      - recurrence
+      - reversal_date
+      - reversal_reason
+      - unit
+      - unit_label
+      - uses_fund
     ExpenseFrequency:
       enum:
       - monthly
       - quarterly
       - yearly
       type: string
+    ExpenseRecurrence:
+      type: object
+      properties:
+        first_expense:
+          type: string
+          format: uuid
+        frequency:
+          $ref: '#/components/schemas/ExpenseFrequency'
+        next_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - end_date
+      - first_expense
+      - frequency
+      - next_date
     ForgottenPasswordRequest:
       type: object
       properties:
@@ -8991,6 +10384,104 @@ components:
       - flat
       - percent
       type: string
+    LedgerAccount:
+      enum:
+      - income
+      - expense
+      - deposit
+      - fund
+      - tax
+      type: string
+    LedgerEntry:
+      type: object
+      description: A positive amount raises its account, and a correction is negative.
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        account:
+          $ref: '#/components/schemas/LedgerAccount'
+        category:
+          type: string
+        category_name:
+          type: string
+          readOnly: true
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        currency:
+          type: string
+        fx_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          nullable: true
+        base_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+          description: Null while the rate is pending.
+        source_type:
+          $ref: '#/components/schemas/RecordType'
+        source_id:
+          type: string
+          format: uuid
+      required:
+      - account
+      - amount
+      - base_amount
+      - category
+      - category_name
+      - currency
+      - date
+      - description
+      - fx_rate
+      - id
+      - property
+      - property_name
+      - source_id
+      - source_type
+      - unit
+      - unit_label
+    LedgerStatus:
+      type: object
+      properties:
+        closed_through_date:
+          type: string
+          format: date
+          nullable: true
+        currencies:
+          type: array
+          items:
+            type: string
+          description: The foreign currencies in use.
+        missing_rates:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingRate'
+      required:
+      - closed_through_date
+      - currencies
+      - missing_rates
     Media:
       type: object
       properties:
@@ -9289,6 +10780,22 @@ components:
       - property_name
       - time_zone
       - total_amount
+    MissingRate:
+      type: object
+      properties:
+        currency:
+          type: string
+        date:
+          type: string
+          format: date
+          description: The earliest date that needs a rate.
+        entry_count:
+          type: integer
+          description: Zero when only today's rate is missing.
+      required:
+      - currency
+      - date
+      - entry_count
     MonthBalance:
       type: object
       properties:
@@ -9302,6 +10809,35 @@ components:
       required:
       - balance
       - month
+    MonthCollections:
+      type: object
+      properties:
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        due_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        forecast_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+      required:
+      - due_amount
+      - forecast_amount
+      - month
+      - paid_amount
+      - total_amount
     Movement:
       type: object
       description: One line of a statement. A positive amount or balance is owed by
@@ -9602,6 +11138,32 @@ components:
       required:
       - next
       - results
+    PaginatedExchangeRateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExchangeRate'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedExpenseList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedInvoiceList:
       type: object
       properties:
@@ -9609,6 +11171,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invoice'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedLedgerEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LedgerEntry'
         next:
           type: string
           nullable: true
@@ -9680,6 +11255,19 @@ components:
       required:
       - next
       - results
+    PaginatedPayerArrearsList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayerArrears'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedPayerChangeList:
       type: object
       properties:
@@ -9687,6 +11275,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PayerChange'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPayerDepositList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayerDeposit'
         next:
           type: string
           nullable: true
@@ -9765,6 +11366,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Refund'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedRentRollRowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RentRollRow'
         next:
           type: string
           nullable: true
@@ -10043,6 +11657,40 @@ components:
           description: Empty for each portfolio's base currency.
         biometric_enabled:
           type: boolean
+    PayerArrears:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The billing account.
+        unit_label:
+          type: string
+        property_name:
+          type: string
+        currency:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        oldest_due_date:
+          type: string
+          format: date
+        invoice_count:
+          type: integer
+      required:
+      - amount
+      - currency
+      - id
+      - invoice_count
+      - oldest_due_date
+      - payer_name
+      - property_name
+      - unit_label
     PayerChange:
       type: object
       properties:
@@ -10074,6 +11722,32 @@ components:
       - member_name
       - payer_role
       - unit
+      - unit_label
+    PayerDeposit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        property_name:
+          type: string
+        currency:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - currency
+      - id
+      - payer_name
+      - property_name
       - unit_label
     PayerRole:
       enum:
@@ -10589,6 +12263,33 @@ components:
       - id
       - level
       - 'on'
+    PeriodProfit:
+      type: object
+      properties:
+        income:
+          type: string
+          format: decimal
+          readOnly: true
+        expense:
+          type: string
+          format: decimal
+          readOnly: true
+        profit:
+          type: string
+          format: decimal
+          readOnly: true
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+      required:
+      - end_date
+      - expense
+      - income
+      - profit
+      - start_date
     Permission:
       enum:
       - view_properties
@@ -10783,6 +12484,80 @@ components:
       required:
       - file_name
       - html
+    ProfitAndLoss:
+      type: object
+      description: 'On a cash basis: money counts on the day that it is received or
+        paid.'
+      properties:
+        income:
+          type: string
+          format: decimal
+          readOnly: true
+        expense:
+          type: string
+          format: decimal
+          readOnly: true
+        profit:
+          type: string
+          format: decimal
+          readOnly: true
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        currency:
+          type: string
+          description: The base currency, in which the amounts are given.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        display_currency:
+          allOf:
+          - $ref: '#/components/schemas/DisplayCurrency'
+          nullable: true
+          readOnly: true
+        previous:
+          $ref: '#/components/schemas/PeriodProfit'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/PeriodProfit'
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTotal'
+        properties:
+          type: array
+          items:
+            $ref: '#/components/schemas/PropertyProfit'
+          description: Empty unless the report is of the portfolio.
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitProfit'
+          description: Empty unless the report is of one property.
+        tax_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Tax collected, which is not income.
+      required:
+      - categories
+      - currency
+      - display_currency
+      - end_date
+      - expense
+      - income
+      - months
+      - previous
+      - profit
+      - properties
+      - rate_pending_count
+      - start_date
+      - tax_amount
+      - units
     Property:
       type: object
       properties:
@@ -10890,6 +12665,38 @@ components:
       - property
       - rate_pending_count
       - unit_count
+    PropertyProfit:
+      type: object
+      properties:
+        income:
+          type: string
+          format: decimal
+          readOnly: true
+        expense:
+          type: string
+          format: decimal
+          readOnly: true
+        profit:
+          type: string
+          format: decimal
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PropertyKind'
+        unit_count:
+          type: integer
+      required:
+      - expense
+      - id
+      - income
+      - kind
+      - name
+      - profit
+      - unit_count
     PropertyRow:
       type: object
       properties:
@@ -10988,6 +12795,20 @@ components:
       - approved
       - declined
       type: string
+    RateImport:
+      type: object
+      properties:
+        added_count:
+          type: integer
+        skipped_count:
+          type: integer
+          description: Quotes whose currency and date already had a rate.
+        converted_entry_count:
+          type: integer
+      required:
+      - added_count
+      - converted_entry_count
+      - skipped_count
     ReceiptSummary:
       type: object
       properties:
@@ -11022,6 +12843,55 @@ components:
       - method
       - number
       - reversal_date
+    RecordExpenseRequest:
+      type: object
+      properties:
+        property:
+          type: string
+          format: uuid
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        category:
+          $ref: '#/components/schemas/ExpenseCategory'
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        date:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 200
+        currency:
+          type: string
+          minLength: 1
+        fx_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,16})?$
+          nullable: true
+        uses_fund:
+          type: boolean
+          description: Post it to the sinking fund.
+        bill:
+          type: string
+          format: uuid
+          nullable: true
+        frequency:
+          $ref: '#/components/schemas/ExpenseFrequency'
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: The last day on which it may repeat.
+      required:
+      - amount
+      - category
+      - date
+      - property
     RecordPaymentRequest:
       type: object
       properties:
@@ -11453,6 +13323,65 @@ components:
       - time_zone
       - usage_baseline
       - volume_litres
+    RentRollRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        property_name:
+          type: string
+        currency:
+          type: string
+        tenant_name:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/UnitStatus'
+        monthly_rent:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+      required:
+      - currency
+      - id
+      - monthly_rent
+      - property_name
+      - status
+      - tenant_name
+      - unit_label
+    RentRollSummary:
+      type: object
+      properties:
+        currency:
+          type: string
+          description: The base currency, in which the amounts are given.
+        rate_pending_count:
+          type: integer
+          description: Records left out for lack of an exchange rate.
+        display_currency:
+          allOf:
+          - $ref: '#/components/schemas/DisplayCurrency'
+          nullable: true
+          readOnly: true
+        monthly_rent:
+          type: string
+          format: decimal
+          readOnly: true
+        unit_count:
+          type: integer
+        occupied_unit_count:
+          type: integer
+      required:
+      - currency
+      - display_currency
+      - monthly_rent
+      - occupied_unit_count
+      - rate_pending_count
+      - unit_count
     ReportPaymentRequest:
       type: object
       properties:
@@ -11508,6 +13437,15 @@ components:
       required:
       - code
       - new_password
+    ReverseExpenseRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - reason
     Role:
       enum:
       - owner
@@ -11573,6 +13511,63 @@ components:
       - collections
       - reserved_count
       - sold_count
+    SearchGroup:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/SearchResultType'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        has_more:
+          type: boolean
+      required:
+      - has_more
+      - results
+      - type
+    SearchResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subtitle:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+          nullable: true
+      required:
+      - amount
+      - currency
+      - id
+      - subtitle
+      - title
+    SearchResultType:
+      enum:
+      - property
+      - unit
+      - member
+      - invoice
+      - work_order
+      - document
+      type: string
+    SearchResults:
+      type: object
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchGroup'
+      required:
+      - groups
     SensorType:
       enum:
       - tank
@@ -11995,6 +13990,35 @@ components:
             type: string
       required:
       - labels
+    UnitProfit:
+      type: object
+      properties:
+        income:
+          type: string
+          format: decimal
+          readOnly: true
+        expense:
+          type: string
+          format: decimal
+          readOnly: true
+        profit:
+          type: string
+          format: decimal
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the entries that belong to no unit.
+        name:
+          type: string
+          nullable: true
+      required:
+      - expense
+      - id
+      - income
+      - name
+      - profit
     UnitShareRequest:
       type: object
       properties:

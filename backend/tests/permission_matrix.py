@@ -31,6 +31,8 @@ class Scope(Enum):
     MEMBER = auto()
     # The call names and returns no existing record.
     NONE = auto()
+    # The same, and members who are limited to some properties are refused.
+    NONE_UNLIMITED = auto()
 
 
 @dataclass

@@ -22,6 +22,7 @@ TARGETS_BY_SCOPE = {
     Scope.ALL_PROPERTIES: ["own", "other_portfolio"],
     Scope.MEMBER: ["own", "other_unit", "other_portfolio"],
     Scope.NONE: ["own"],
+    Scope.NONE_UNLIMITED: ["own"],
 }
 
 
@@ -53,7 +54,9 @@ def roll_back_changes():
 def is_permitted(case, actor, target):
     if actor.role not in case.roles or target == "other_portfolio":
         return False
-    if actor.is_property_limited and (target == "other_property" or case.scope == Scope.ALL_PROPERTIES):
+    if actor.is_property_limited and (
+        target == "other_property" or case.scope in (Scope.ALL_PROPERTIES, Scope.NONE_UNLIMITED)
+    ):
         return False
     return target == "own" or (actor.role in TEAM and case.scope != Scope.MEMBER)
 

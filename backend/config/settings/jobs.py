@@ -8,6 +8,8 @@ JOB_INTERVAL_SECONDS = {
     "lintel.portfolios.tasks.delete_expired_idempotency_records": 3600,
     "lintel.documents.tasks.delete_unattached_media": 3600,
     "lintel.documents.tasks.render_missing_documents": 3600,
+    "lintel.ledger.tasks.repeat_due_expenses": 3600,
+    "lintel.ledger.tasks.summarize_new_entries": 300,
     "lintel.billing.tasks.generate_due_invoices": 3600,
     "lintel.billing.tasks.review_due_dates": 300,
     "lintel.billing.tasks.store_missing_receipts": 3600,

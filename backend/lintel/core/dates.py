@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
@@ -21,3 +22,11 @@ def add_months(start_date: date, month_count: int) -> date:
 def get_month_range(day: date) -> tuple[date, date]:
     """Return the first and last date of the month that contains `day`."""
     return day.replace(day=1), day + relativedelta(day=31)
+
+
+def generate_months(start_date: date, end_date: date) -> Iterator[date]:
+    """Yield the first day of each month that the range touches."""
+    month = start_date.replace(day=1)
+    while month <= end_date:
+        yield month
+        month = add_months(month, 1)

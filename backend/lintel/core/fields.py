@@ -17,6 +17,9 @@ from lintel.core.dates import MAX_DATE, MIN_DATE
 from lintel.core.money import MAX_AMOUNT, Money, serialize_money
 from lintel.core.stored_text import StoredText, render_text
 
+MIN_EXCHANGE_RATE = Decimal("0.0000000001")
+MAX_EXCHANGE_RATE = Decimal("1000000000")
+
 
 @extend_schema_field({"type": "string", "format": "decimal"})
 class MoneyOutputField(serializers.Field[Any, Any, str, Any]):
@@ -53,6 +56,13 @@ class MoneyInputField(serializers.DecimalField):
         if amount == 0 and not self.allow_zero:
             raise serializers.ValidationError(_("The amount cannot be zero."), "zero_amount")
         return amount
+
+
+class ExchangeRateField(serializers.DecimalField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            26, 16, min_value=MIN_EXCHANGE_RATE, max_value=MAX_EXCHANGE_RATE, normalize_output=True, **kwargs
+        )
 
 
 class DateInputField(serializers.DateField):

@@ -1,8 +1,10 @@
 import datetime
+from decimal import Decimal
 from typing import Self
 
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
+from django.db.models.functions import Cast, TruncMonth
 
 from lintel.core.dates import add_months
 from lintel.core.models import MoneyField, RecordType
@@ -45,6 +47,13 @@ class ExchangeRate(PortfolioModel):
 
 
 class LedgerEntryQuerySet(PortfolioQuerySet["LedgerEntry"]):
+    def annotate_names(self) -> Self:
+        return self.annotate(property_name=F("property__name"), unit_label=F("unit__label"))
+
+    def annotate_month(self) -> Self:
+        # DATE_TRUNC returns a timestamp, which a UNION with MonthlyTotal.month would keep.
+        return self.annotate(month=Cast(TruncMonth("date"), models.DateField()))
+
     def filter_rate_pending(self) -> Self:
         return self.filter(base_amount=None)
 
@@ -92,6 +101,16 @@ class LedgerEntry(PortfolioModel):
             models.Index(name="ledger_entry_by_account", fields=["portfolio", "account", "date", "id"]),
             build_search_index("ledger_entry_search"),
         ]
+
+    def get_cash_amount(self) -> Decimal:
+        """Return `amount`, positive for money in and negative for money out."""
+        return self._apply_cash_sign(self.amount)
+
+    def get_base_cash_amount(self) -> Decimal | None:
+        return None if self.base_amount is None else self._apply_cash_sign(self.base_amount)
+
+    def _apply_cash_sign(self, amount: Decimal) -> Decimal:
+        return -amount if self.account == LedgerAccount.EXPENSE else amount
 
 
 class MonthlyTotalQuerySet(PortfolioQuerySet["MonthlyTotal"]):
@@ -172,6 +191,11 @@ class Expense(PortfolioModel):
 
     def get_audience(self) -> Audience:
         return self.property.get_audience(Permission.VIEW_FINANCES)
+
+    def find_running_series(self) -> "Expense | None":
+        """Return the first expense of this one's series, if that series will repeat again."""
+        first_expense = self.first_expense or self
+        return first_expense if first_expense.next_date else None
 
     def calculate_next_date(self, previous_date: datetime.date) -> datetime.date | None:
         """Return the date of the repeat after the one on `previous_date`, if the series has one."""

@@ -14,7 +14,7 @@ from lintel.billing.choices import InvoiceKind
 from lintel.billing.models import Allocation, ChargeSchedule, Invoice
 from lintel.billing.models.schedules import HAS_REGULAR_NEXT_PERIOD
 from lintel.billing.selectors.conversion import ConvertedTotal, CurrencyConverter, Subtotal
-from lintel.core.dates import add_months
+from lintel.core.dates import generate_months
 from lintel.core.money import ZERO, calculate_percentage, round_money
 from lintel.ledger.models import LedgerEntry
 from lintel.portfolios.models import Membership
@@ -41,7 +41,7 @@ def summarize_months(
     `scope` narrows it by `property_id` or `unit_id`. Paid amounts take their payment's rate, others today's.
     """
     base_currency = membership.portfolio.base_currency
-    summaries = {month: MonthSummary(month) for month in _generate_months(start_date, end_date)}
+    summaries = {month: MonthSummary(month) for month in generate_months(start_date, end_date)}
     invoices = _filter_invoices(membership, scope).filter(expected_date__range=(start_date, end_date))
     rows = invoices.values_list("expected_date", "currency", "is_open").annotate(
         Sum("paid_amount"),
@@ -77,22 +77,19 @@ def summarize_months(
 
 def calculate_arrears(membership: Membership, before_date: date, **scope: UUID) -> ConvertedTotal:
     """Return what is outstanding on invoices due before `before_date`, in the base currency."""
-    invoices = _filter_invoices(membership, scope).filter(is_open=True, due_date__lt=before_date)
+    invoices = list_arrears_invoices(membership, before_date, **scope)
     rows = invoices.values_list("currency").annotate(Sum("outstanding_amount"), Count("id"))
     portfolio = membership.portfolio
     return CurrencyConverter(portfolio).calculate_total(map(Subtotal._make, rows), portfolio.base_currency)
 
 
+def list_arrears_invoices(membership: Membership, before_date: date, **scope: UUID) -> QuerySet[Invoice]:
+    return _filter_invoices(membership, scope).filter(is_open=True, due_date__lt=before_date)
+
+
 def _filter_invoices(membership: Membership, scope: dict[str, UUID]) -> QuerySet[Invoice]:
     invoices = Invoice.objects.filter_by_membership(membership).filter_live()
     return invoices.filter(~Q(kind=InvoiceKind.DEPOSIT), **scope)
-
-
-def _generate_months(start_date: date, end_date: date) -> Iterator[date]:
-    month = start_date.replace(day=1)
-    while month <= end_date:
-        yield month
-        month = add_months(month, 1)
 
 
 def _add_foreign_payments(

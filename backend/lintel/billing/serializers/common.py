@@ -17,11 +17,6 @@ class PercentField(serializers.DecimalField):
         super().__init__(7, 4, min_value=Decimal(0), max_value=Decimal(100), normalize_output=True, **kwargs)
 
 
-class ExchangeRateField(serializers.DecimalField):
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(26, 16, min_value=Decimal("0.0000000001"), normalize_output=True, **kwargs)
-
-
 class DocumentNumberField(serializers.CharField):
     def to_representation(self, value: Any) -> str:
         return format_document_number(value)

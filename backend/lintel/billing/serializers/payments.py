@@ -4,9 +4,15 @@ from rest_framework import serializers
 
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PaymentKind, PaymentMethod
 from lintel.billing.models import Allocation, BillingAccount, Invoice
-from lintel.billing.serializers.common import AccountRecordSerializer, DocumentNumberField, ExchangeRateField
+from lintel.billing.serializers.common import AccountRecordSerializer, DocumentNumberField
 from lintel.billing.services.documents import can_email_payer
-from lintel.core.fields import CurrencyField, DateInputField, MoneyInputField, MoneyOutputField
+from lintel.core.fields import (
+    CurrencyField,
+    DateInputField,
+    ExchangeRateField,
+    MoneyInputField,
+    MoneyOutputField,
+)
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Unit
 

@@ -8,6 +8,7 @@ from lintel.billing.choices import LateFeeType
 from lintel.billing.models import BillingAccount
 from lintel.core.errors import InvalidInputError
 from lintel.core.money import validate_precision
+from lintel.ledger.services.validation import validate_posting_date, validate_typed_rate
 from lintel.properties.models import Property
 
 
@@ -35,11 +36,8 @@ def validate_transfer(
 ) -> None:
     """Check money that came into or left `account` on `day`."""
     validate_amount(amount, account.currency)
-    if day > account.property.get_today():
-        raise InvalidInputError("date", "future_date", _("The date cannot be in the future."))
-    if fx_rate not in (None, 1) and account.currency == account.portfolio.base_currency:
-        message = _("Amounts in {currency} need no exchange rate.").format(currency=account.currency)
-        raise InvalidInputError("fx_rate", "base_currency", message)
+    validate_posting_date(account.property, day)
+    validate_typed_rate(account.portfolio, account.currency, fx_rate)
 
 
 def require_active_property(property: Property) -> None:

@@ -14,6 +14,7 @@ from lintel.documents.services.media import attach_media
 from lintel.ledger import texts
 from lintel.ledger.models import Expense, LedgerAccount
 from lintel.ledger.services.postings import Posting, post_to_ledger
+from lintel.ledger.services.validation import validate_posting_date, validate_typed_rate
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
@@ -119,17 +120,14 @@ def _lock_expense(expense: Expense) -> Expense:
 
 def _validate_expense(expense: Expense) -> None:
     validate_precision(expense.amount, expense.currency)
+    validate_posting_date(expense.property, expense.date)
+    validate_typed_rate(expense.portfolio, expense.currency, expense.fx_rate)
     if expense.unit and expense.unit.property_id != expense.property_id:
         raise InvalidInputError("unit", "wrong_property", _("This unit is in another property."))
-    if expense.date > expense.property.get_today():
-        raise InvalidInputError("date", "future_date", _("The date cannot be in the future."))
     if expense.end_date and expense.end_date < expense.date:
         raise InvalidInputError(
             "end_date", "before_start", _("The end date cannot be before the start date.")
         )
-    if expense.fx_rate not in (None, 1) and expense.currency == expense.portfolio.base_currency:
-        message = _("Amounts in {currency} need no exchange rate.").format(currency=expense.currency)
-        raise InvalidInputError("fx_rate", "base_currency", message)
 
 
 def _insert_expense(actor: Membership | None, expense: Expense) -> None:

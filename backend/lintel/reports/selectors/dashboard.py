@@ -5,6 +5,7 @@ from decimal import Decimal
 from lintel.alerts.selectors import AlertGroup, list_alert_groups
 from lintel.billing.selectors.forecast import calculate_arrears, summarize_months
 from lintel.core.dates import get_month_range
+from lintel.ledger.models import LedgerEntry
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.properties.models import Property
@@ -42,4 +43,8 @@ def get_dashboard(membership: Membership) -> Dashboard:
         dashboard.total_amount = month.paid_amount + month.due_amount + month.forecast_amount
         dashboard.arrears_amount = arrears.amount
         dashboard.rate_pending_count = month.rate_pending_count + arrears.rate_pending_count
+    if membership.has_permission(Permission.VIEW_FINANCES):
+        # This month's pending payments are in both counts, so the two cannot be added.
+        pending_entries = LedgerEntry.objects.filter_by_membership(membership).filter_rate_pending()
+        dashboard.rate_pending_count = max(dashboard.rate_pending_count, pending_entries.count())
     return dashboard

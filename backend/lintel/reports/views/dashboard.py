@@ -15,4 +15,5 @@ class DashboardView(APIView):
         """Returns everything on Home, for any team member."""
         if request.membership.role not in TEAM_ROLES:
             raise AccessDeniedError
-        return Response(DashboardSerializer(get_dashboard(request.membership)).data)
+        dashboard = get_dashboard(request.membership)
+        return Response(DashboardSerializer(dashboard, context={"request": request}).data)

@@ -23,6 +23,9 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         unit = Unit.objects.get(id=options["unit_id"])
         interval = timedelta(days=options["days"])
+        # Entries can move to another month, so the totals job has to add them up again.
+        unit.property.monthly_totals.all().delete()
+        unit.property.ledger_entries.update(is_summarized=False)
         # Oldest first, so that no row takes a unique date that another row still holds.
         querysets: list[models.QuerySet[Any]] = [
             unit.billing_accounts.select_for_update(),

@@ -1,0 +1,131 @@
+"""Reports as CSV downloads, in the active language."""
+
+from collections.abc import Iterator
+from datetime import date
+from decimal import Decimal
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.http import StreamingHttpResponse
+from django.utils.translation import gettext as _
+
+from lintel.billing.models import BillingAccount
+from lintel.core.csv_export import CsvRow, build_csv_response, generate_batches
+from lintel.core.money import round_money
+from lintel.ledger.models import LedgerAccount
+from lintel.portfolios.models import Membership
+from lintel.reports.labels import ACCOUNT_LABELS, get_category_label
+from lintel.reports.selectors.arrears import list_payer_arrears
+from lintel.reports.selectors.rent_roll import RentRollRow, build_rent_roll_rows, list_rent_roll_units
+from lintel.reports.selectors.statements import build_account_statement
+
+
+def export_ledger(entries: QuerySet[Any], base_currency: str) -> StreamingHttpResponse:
+    """Write one row an entry. Money in less money out is the cash that moved, in `base_currency`."""
+    header = [
+        _("Date"),
+        _("Property"),
+        _("Unit"),
+        _("Account"),
+        _("Category"),
+        _("Description"),
+        _("Amount"),
+        _("Currency"),
+        _("Exchange rate"),
+        _("Money in ({currency})").format(currency=base_currency),
+        _("Money out ({currency})").format(currency=base_currency),
+    ]
+    return build_csv_response(f"{_('Ledger')}.csv", header, _generate_ledger_batches(entries, base_currency))
+
+
+def export_account_statement(
+    account: BillingAccount, start_date: date, end_date: date
+) -> StreamingHttpResponse:
+    statement, currency = build_account_statement(account, start_date, end_date), account.currency
+
+    def build_row(day: date, title: str, detail: str, amount: Decimal | None, balance: Decimal) -> CsvRow:
+        amounts = [amount and round_money(amount, currency), round_money(balance, currency)]
+        return [day, account.get_payer_name(), account.get_unit_name(), title, detail, *amounts, currency]
+
+    rows = [
+        build_row(start_date, _("Opening balance"), "", None, statement.opening_balance),
+        *(
+            build_row(item.date, item.title, item.detail, item.amount, item.balance)
+            for item in statement.movements
+        ),
+        build_row(end_date, _("Closing balance"), "", None, statement.closing_balance),
+    ]
+    header = [
+        _("Date"),
+        _("Payer"),
+        _("Unit"),
+        _("Description"),
+        _("Details"),
+        _("Amount"),
+        _("Balance"),
+        _("Currency"),
+    ]
+    return build_csv_response(f"{_('Statement')}.csv", header, [rows])
+
+
+def export_arrears(membership: Membership, **scope: UUID) -> StreamingHttpResponse:
+    def build_row(row: dict[str, Any]) -> CsvRow:
+        amount = round_money(row["arrears_amount"], row["currency"])
+        return [
+            row["property_name"],
+            row["unit_label"],
+            row["payer_name"],
+            row["oldest_due_date"],
+            amount,
+            row["currency"],
+        ]
+
+    header = [_("Property"), _("Unit"), _("Payer"), _("Oldest due date"), _("Amount"), _("Currency")]
+    batches = generate_batches(list_payer_arrears(membership, **scope))
+    return build_csv_response(f"{_('Arrears')}.csv", header, (map(build_row, batch) for batch in batches))
+
+
+def export_rent_roll(membership: Membership, **scope: UUID) -> StreamingHttpResponse:
+    def build_row(row: RentRollRow) -> CsvRow:
+        rent = row.monthly_rent and round_money(row.monthly_rent, row.currency)
+        return [row.property_name, row.unit_label, row.tenant_name, rent, row.currency]
+
+    header = [_("Property"), _("Unit"), _("Tenant"), _("Monthly rent"), _("Currency")]
+    unit_batches = generate_batches(list_rent_roll_units(membership, **scope))
+    batches = (map(build_row, build_rent_roll_rows(membership, units)) for units in unit_batches)
+    return build_csv_response(f"{_('Rent roll')}.csv", header, batches)
+
+
+def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iterator[Iterator[CsvRow]]:
+    @cache
+    def get_labels(account: str, category: str) -> tuple[str, str]:
+        return str(ACCOUNT_LABELS[account]), get_category_label(account, category)
+
+    def build_row(entry: Any) -> CsvRow:
+        return (
+            entry.date,
+            entry.property_name,
+            entry.unit_label,
+            *get_labels(entry.account, entry.category),
+            entry.description,
+            round_money(entry.amount, entry.currency),
+            entry.currency,
+            *_build_conversion_cells(entry, base_currency),
+        )
+
+    columns = ("id", "date", "property_name", "unit_label", "account", "category", "description")
+    rows = entries.order_by("date", "id").values_list(
+        *columns, "amount", "currency", "fx_rate", "base_amount", named=True
+    )
+    for batch in generate_batches(rows):
+        yield map(build_row, batch)
+
+
+def _build_conversion_cells(entry: Any, base_currency: str) -> CsvRow:
+    if entry.base_amount is None:
+        return _("Rate pending"), None, None
+    rate, amount = entry.fx_rate.normalize(), round_money(abs(entry.base_amount), base_currency)
+    is_money_out = (entry.base_amount > 0) == (entry.account == LedgerAccount.EXPENSE)
+    return (rate, None, amount) if is_money_out else (rate, amount, None)

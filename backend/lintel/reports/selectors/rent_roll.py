@@ -1,0 +1,133 @@
+"""Each unit's current monthly rent, before tax. `scope` is a `property_id` or a `unit_id`."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from django.db.models import (
+    Case,
+    Count,
+    DecimalField,
+    Exists,
+    F,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    Sum,
+    Value,
+    When,
+)
+from django.db.models.functions import Coalesce, Greatest
+
+from lintel.billing.choices import ChargeFrequency, ChargeKind
+from lintel.billing.models import ChargeSchedule, EarlierTerms
+from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
+from lintel.billing.selectors.properties import IS_VACANT
+from lintel.portfolios.models import Membership
+from lintel.properties.models import Unit
+
+UNIT_COLUMNS = {"property_id": "property_id", "unit_id": "id"}
+
+
+@dataclass(frozen=True)
+class RentRollSummary:
+    currency: str
+    monthly_rent: Decimal
+    unit_count: int
+    occupied_unit_count: int
+    rate_pending_count: int
+
+
+@dataclass(frozen=True)
+class RentRollRow:
+    id: UUID
+    unit_label: str
+    property_name: str
+    tenant_name: str | None
+    status: str
+    currency: str
+    # None without a rent, or while a rent in another currency than the property's has no rate.
+    monthly_rent: Decimal | None
+
+
+def summarize_rent_roll(membership: Membership, **scope: UUID) -> RentRollSummary:
+    """Return the occupancy, and the total rent in the base currency at today's rates."""
+    counts = _filter_units(membership, scope).aggregate(
+        unit_count=Count("id"), occupied_unit_count=Count("id", filter=~IS_VACANT)
+    )
+    rows = _list_current_rents(membership).filter(**scope).values_list("currency")
+    subtotals = map(Subtotal._make, rows.annotate(total=Sum("monthly_amount"), count=Count("id")))
+    currency = membership.portfolio.base_currency
+    total = CurrencyConverter(membership.portfolio).calculate_total(subtotals, currency)
+    return RentRollSummary(currency, total.amount, rate_pending_count=total.rate_pending_count, **counts)
+
+
+def list_rent_roll_units(membership: Membership, **scope: UUID) -> QuerySet[Any]:
+    """Return the units by property, with the annotations that `build_rent_roll_rows` reads."""
+    units = _filter_units(membership, scope).annotate(
+        property_name=F("property__name"),
+        currency=F("property__currency"),
+        tenant_name=F("tenant_member__display_name"),
+    )
+    return units.order_by("property_id", "sort_text", "id")
+
+
+def build_rent_roll_rows(membership: Membership, units: Sequence[Any]) -> list[RentRollRow]:
+    rents = _list_current_rents(membership).filter(unit_id__in=[unit.id for unit in units])
+    subtotals = defaultdict(list)
+    for unit_id, currency, amount in rents.values_list("unit_id", "currency", F("monthly_amount")):
+        subtotals[unit_id].append(Subtotal(currency, amount, 1))
+    converter = CurrencyConverter(membership.portfolio)
+    rows = []
+    for unit in units:
+        total = converter.calculate_total(subtotals[unit.id], unit.currency)
+        rent = None if total.rate_pending_count else total.amount or None
+        rows.append(
+            RentRollRow(
+                unit.id,
+                unit.label,
+                unit.property_name,
+                unit.tenant_name,
+                unit.get_status(),
+                unit.currency,
+                rent,
+            )
+        )
+    return rows
+
+
+def _filter_units(membership: Membership, scope: dict[str, UUID]) -> QuerySet[Unit]:
+    lookups = {UNIT_COLUMNS[column]: value for column, value in scope.items()}
+    return Unit.objects.filter_by_membership(membership).filter(property__archived_at=None, **lookups)
+
+
+def _list_current_rents(membership: Membership) -> QuerySet[Any]:
+    today = membership.portfolio.get_today()
+    rents = ChargeSchedule.objects.filter(kind=ChargeKind.RENT).exclude(frequency=ChargeFrequency.ONCE)
+    rents = rents.filter_running_from(today)
+    # The billing of a sitting tenant can start later, as it does after an import.
+    earlier_rents = rents.filter(unit_id=OuterRef("unit_id"), start_date__lt=OuterRef("start_date"))
+    has_sitting_tenant = Unit.objects.filter(
+        id=OuterRef("unit_id"), tenant_member__billing_accounts=OuterRef("billing_account_id")
+    )
+    is_current = Q(start_date__lte=today) | Q(Exists(has_sitting_tenant), ~Exists(earlier_rents))
+
+    earlier_terms = EarlierTerms.objects.filter(
+        schedule=OuterRef("id"), effective_date__lte=Greatest(OuterRef("start_date"), Value(today))
+    ).order_by("-effective_date")
+    amount = Case(
+        When(effective_date__lte=Greatest("start_date", Value(today)), then="amount"),
+        default=Coalesce(Subquery(earlier_terms.values("amount")[:1]), "amount"),
+        output_field=DecimalField(),
+    )
+    month_count = Case(
+        When(frequency=ChargeFrequency.YEARLY, then=12),
+        When(frequency=ChargeFrequency.QUARTERLY, then=3),
+        default=1,
+    )
+    current_rents = rents.filter_by_membership(membership).filter(is_current, property__archived_at=None)
+    return current_rents.alias(monthly_amount=amount / month_count)

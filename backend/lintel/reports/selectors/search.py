@@ -1,0 +1,134 @@
+"""Search across the kinds of record that a team member may open."""
+
+from collections.abc import Callable, Collection, Iterator
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from django.db import models
+from django.db.models import QuerySet
+
+from lintel.billing.filters import InvoiceFilter
+from lintel.billing.models import Invoice
+from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.core.search import build_search_condition
+from lintel.documents.models import Document
+from lintel.maintenance.models import WorkOrder
+from lintel.portfolios.models import Membership
+from lintel.portfolios.permissions import MemberRequest
+from lintel.portfolios.querysets import PortfolioQuerySet
+from lintel.portfolios.roles import CONTACT_PERMISSIONS, TEAM_PERMISSIONS, Permission, Role
+from lintel.properties.models import Property, Unit
+
+
+class SearchResultType(models.TextChoices):
+    PROPERTY = "property"
+    UNIT = "unit"
+    MEMBER = "member"
+    INVOICE = "invoice"
+    WORK_ORDER = "work_order"
+    DOCUMENT = "document"
+
+
+class SearchResult(NamedTuple):
+    id: UUID
+    title: str
+    subtitle: str
+    amount: Decimal | None = None
+    currency: str | None = None
+
+
+@dataclass(frozen=True)
+class SearchGroup:
+    type: str
+    results: list[SearchResult]
+    has_more: bool
+
+
+@dataclass(frozen=True)
+class Search:
+    request: MemberRequest
+    query: str
+    row_limit: int
+
+    def find_rows(self, records: PortfolioQuerySet[Any], *columns: str) -> QuerySet[Any, Any]:
+        """Return the id and `columns` of the readable `records` whose `search_text` matches."""
+        records = records.filter_by_membership(self.request.membership)
+        matches = records.filter(build_search_condition(self.query, "search_text"))
+        return matches.values_list("id", *columns)[: self.row_limit]
+
+
+def search_records(
+    request: MemberRequest, query: str, types: Collection[str], limit: int
+) -> list[SearchGroup]:
+    """Return up to `limit` results for each of `types` that has any."""
+    search = Search(request, query, limit + 1)
+    groups = []
+    for type, (permissions, find_results) in SOURCES.items():
+        is_permitted = any(map(request.membership.has_permission, permissions))
+        if type in types and is_permitted and (results := list(find_results(search))):
+            groups.append(SearchGroup(type, results[:limit], len(results) > limit))
+    return groups
+
+
+def _join_details(*details: str | None) -> str:
+    return " · ".join(filter(None, details))
+
+
+def _find_properties(search: Search) -> Iterator[SearchResult]:
+    for row in search.find_rows(Property.objects.order_by("search_text", "id"), "name", "address_text"):
+        yield SearchResult(*row)
+
+
+def _find_units(search: Search) -> Iterator[SearchResult]:
+    units = Unit.objects.order_by("property_id", "sort_text", "id")
+    columns = ("property__name", "label", "tenant_member__display_name", "owner_member__display_name")
+    for unit_id, property_name, label, *names in search.find_rows(units, *columns):
+        yield SearchResult(unit_id, f"{property_name} {label}", _join_details(*names))
+
+
+def _find_members(search: Search) -> Iterator[SearchResult]:
+    members = Membership.objects.filter_active().order_by("search_text", "id")
+    for member_id, name, role, email in search.find_rows(members, "display_name", "role", "email"):
+        yield SearchResult(member_id, name, _join_details(str(Role(role).label), email))
+
+
+def _find_invoices(search: Search) -> Iterator[SearchResult]:
+    condition = InvoiceFilter(queryset=Invoice.objects.none(), request=search.request).build_search_condition(
+        search.query
+    )
+    invoices = Invoice.objects.filter_by_membership(search.request.membership).filter(condition)
+    invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount", "currency")
+    for invoice in invoices.order_by("-expected_date", "-id")[: search.row_limit]:
+        parties = invoice.parties
+        unit_name = f"{parties['property_name']} {parties['unit_label']}"
+        subtitle = _join_details(invoice.get_formatted_number(), parties["payer_name"], unit_name)
+        yield SearchResult(invoice.id, invoice.get_title(), subtitle, invoice.amount, invoice.currency)
+
+
+def _find_titled_records(search: Search, records: PortfolioQuerySet[Any]) -> Iterator[SearchResult]:
+    newest_records = records.order_by("-created_at", "-id")
+    for record_id, title, *location in search.find_rows(
+        newest_records, "title", "property__name", "unit__label"
+    ):
+        yield SearchResult(record_id, title, " ".join(filter(None, location)))
+
+
+def _find_work_orders(search: Search) -> Iterator[SearchResult]:
+    return _find_titled_records(search, WorkOrder.objects.all())
+
+
+def _find_documents(search: Search) -> Iterator[SearchResult]:
+    return _find_titled_records(search, Document.objects.all())
+
+
+# For each type, the permissions of which a member needs one. A document also has its own audience.
+SOURCES: dict[str, tuple[Collection[Permission], Callable[[Search], Iterator[SearchResult]]]] = {
+    SearchResultType.PROPERTY: ([Permission.VIEW_PROPERTIES], _find_properties),
+    SearchResultType.UNIT: ([Permission.VIEW_PROPERTIES], _find_units),
+    SearchResultType.MEMBER: (CONTACT_PERMISSIONS, _find_members),
+    SearchResultType.INVOICE: ([Permission.VIEW_BILLING], _find_invoices),
+    SearchResultType.WORK_ORDER: ([Permission.VIEW_MAINTENANCE], _find_work_orders),
+    SearchResultType.DOCUMENT: (TEAM_PERMISSIONS, _find_documents),
+}
