@@ -14,3 +14,7 @@ def create_jpeg_file(size=(40, 30), **save_options):
 
 def upload_photo(member):
     return upload_media(member, create_jpeg_file().read(), "photo.jpg")
+
+
+def create_upload(member, title="Inventory", file_name="inventory.txt", content=b"One table", **fields):
+    return create_document(member, media=upload_media(member, content, file_name), title=title, **fields)

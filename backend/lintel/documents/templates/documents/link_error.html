@@ -1,0 +1,2 @@
+{% extends "core/page.html" %}
+{% block content %}<p>{{ message }}</p>{% endblock %}
