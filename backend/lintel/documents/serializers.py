@@ -2,9 +2,14 @@ from typing import Any
 
 from django.core.files import File
 from django.utils.translation import gettext as _
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from lintel.documents.models import Media
+from lintel.core.models import RecordType
+from lintel.documents.models import Document, DocumentKind, Media, ShareLink
+from lintel.documents.services.share_links import build_share_url
+from lintel.portfolios.fields import RecordField
+from lintel.properties.models import Property, Unit
 
 MAX_UPLOAD_MEGABYTES = 25
 
@@ -65,7 +70,9 @@ class DocumentDetailSerializer(DocumentRowSerializer):
 class DocumentFieldsSerializer(serializers.Serializer[Any]):
     title = serializers.CharField(max_length=200)
     tags = serializers.ListField(child=serializers.CharField(max_length=40), max_length=20, required=False)
-    property = RecordField(Property.objects.all(), required=False, allow_null=True, help_text="Ignored when there is a `unit`.")
+    property = RecordField(
+        Property.objects.all(), required=False, allow_null=True, help_text="Ignored when there is a `unit`."
+    )
     unit = RecordField(Unit.objects.all(), required=False, allow_null=True)
     is_visible_to_payer = serializers.BooleanField(required=False)
 

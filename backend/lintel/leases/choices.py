@@ -11,7 +11,8 @@ class LeaseStatus(models.TextChoices):
 class LeaseStatusFilter(models.TextChoices):
     DRAFT = "draft"
     ACTIVE = "active"
-    EXPIRING = "expiring"
+    UPCOMING = "upcoming"  # Active, and not started yet.
+    EXPIRING = "expiring"  # Active, and ending within 60 days.
     EXPIRED = "expired"
     ENDED = "ended"
 

@@ -1,15 +1,29 @@
 from datetime import date, timedelta
 from decimal import Decimal
+from typing import NamedTuple
 
 from lintel.billing.calculations.late_fees import LateFeeRule, calculate_late_fee
-from lintel.billing.calculations.periods import MONTHS_PER_PERIOD, ChargeTerms, find_regular_due_date
+from lintel.billing.calculations.periods import (
+    MONTHS_PER_PERIOD,
+    ChargeTerms,
+    find_regular_due_date,
+    generate_periods,
+    prorate_amount,
+)
 from lintel.core.money import ZERO
 from lintel.leases.calculations import EXPIRY_THRESHOLD_DAYS
 from lintel.leases.choices import LeaseAction, LeaseStatus, RentFrequency
 from lintel.leases.models import Lease, LeaseQuerySet
 from lintel.portfolios.models import Membership
+from lintel.portfolios.roles import Permission
 from lintel.properties.models import PropertyKind, Unit
 from lintel.regulations.limits import LimitWarning, TenancyTerms, list_limit_warnings
+
+
+class LastRent(NamedTuple):
+    currency: str
+    due_date: date | None = None
+    amount: Decimal | None = None
 
 
 def list_expiring_leases(membership: Membership, last_date: date | None = None) -> LeaseQuerySet:
@@ -51,6 +65,26 @@ def list_available_actions(lease: Lease) -> list[LeaseAction]:
             LeaseAction.SETTLE: not is_account_in_use and (not is_settled or account.deposit_amount > 0),
         }
     return [action for action, is_available in availability.items() if is_available]
+
+
+def list_permitted_actions(lease: Lease, membership: Membership) -> list[LeaseAction]:
+    if not membership.has_permission(Permission.MANAGE_LEASES):
+        return []
+    can_settle = membership.has_permission(Permission.MANAGE_BILLING)
+    return [action for action in list_available_actions(lease) if can_settle or action != LeaseAction.SETTLE]
+
+
+def calculate_last_rent(lease: Lease, end_date: date) -> LastRent:
+    """Return what the last period would cost if `lease` ended on `end_date`."""
+    schedule, periods = lease.schedule, []
+    if schedule:
+        recurrence = schedule.get_recurrence()._replace(end_date=end_date)
+        periods = list(generate_periods(recurrence, schedule.start_date, end_date))
+    if not schedule or not periods:
+        return LastRent(lease.currency)
+    due_date = periods[-1].start_date
+    amount = prorate_amount(schedule.get_terms(due_date).amount, periods[-1], lease.currency)
+    return LastRent(lease.currency, due_date, amount)
 
 
 def find_rent_start_date(lease: Lease, effective_date: date) -> date:

@@ -3,6 +3,7 @@ from io import BytesIO
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
+from lintel.documents.services.documents import create_document
 from lintel.documents.services.media import upload_media
 
 

@@ -1,5 +1,7 @@
-from lintel.documents.tests.factories import create_jpeg_file, upload_photo
-from tests.permission_matrix import ALL_ROLES, Call, Scope, register_case
+from lintel.documents.services.media import store_media
+from lintel.documents.services.share_links import create_share_link
+from lintel.documents.tests.factories import create_jpeg_file, create_upload, upload_photo
+from tests.permission_matrix import ALL_ROLES, MANAGERS, TEAM, TENANT, Call, Scope, register_case
 
 
 @register_case("POST /media", ALL_ROLES, Scope.NONE)

@@ -64,7 +64,9 @@ def test_next_tenant_does_not_inherit_edited_document(owner, owner_client, unit)
     next_tenant = MembershipFactory(portfolio=owner.portfolio)
     owner_client.patch(f"/units/{unit.id}", {"tenant_member": next_tenant.id})
 
-    owner_client.patch(f"/documents/{document.id}", {"title": "ID", "unit": unit.id, "is_visible_to_payer": True})
+    owner_client.patch(
+        f"/documents/{document.id}", {"title": "ID", "unit": unit.id, "is_visible_to_payer": True}
+    )
 
     assert (list_titles(unit.tenant_member), list_titles(next_tenant)) == (["ID"], [])
 
@@ -80,7 +82,9 @@ def test_hiding_document_hides_its_file(owner, owner_client, unit):
 def test_limited_member_must_choose_property(unit):
     member = create_limited_member(unit.property, "manager")
 
-    response = create_api_client(member).post("/documents", {"media": upload_photo(member).id, "title": "Plan"})
+    response = create_api_client(member).post(
+        "/documents", {"media": upload_photo(member).id, "title": "Plan"}
+    )
 
     assert get_errors(response) == [("property", "required")]
 

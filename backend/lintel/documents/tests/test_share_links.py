@@ -61,6 +61,11 @@ def test_link_fails_once_creator_loses_document(client, owner, owner_client, uni
 def test_markup_upload_is_never_inline(client, owner, owner_client, file_name):
     document = create_upload(owner, file_name=file_name, content=b"<svg><script>alert(1)</script></svg>")
 
-    responses = [owner_client.get(f"/documents/{document.id}/file"), client.get(create_link(owner_client, document)["url"])]
+    responses = [
+        owner_client.get(f"/documents/{document.id}/file"),
+        client.get(create_link(owner_client, document)["url"]),
+    ]
 
-    assert {response["Content-Disposition"] for response in responses} == {f'attachment; filename="{file_name}"'}
+    assert {response["Content-Disposition"] for response in responses} == {
+        f'attachment; filename="{file_name}"'
+    }

@@ -51,7 +51,10 @@ class DocumentViewSet(PortfolioViewSet[Document]):
         return build_media_response(get_or_render_file(self.get_object()))
 
     @write_operation(
-        "createDocument", Permission.MANAGE_LEASES, request=CreateDocumentSerializer, responses={201: DocumentDetailSerializer}
+        "createDocument",
+        Permission.MANAGE_LEASES,
+        request=CreateDocumentSerializer,
+        responses={201: DocumentDetailSerializer},
     )
     def create(self, request: MemberRequest) -> Response:
         document = create_document(request.membership, **self.validate_body(CreateDocumentSerializer))

@@ -77,7 +77,9 @@ class DeductionSerializer(serializers.Serializer[Any]):
 
 
 class SettleDepositSerializer(serializers.Serializer[Any]):
-    deductions = serializers.ListField(child=DeductionSerializer(), max_length=MAX_DEDUCTION_COUNT, required=False)
+    deductions = serializers.ListField(
+        child=DeductionSerializer(), max_length=MAX_DEDUCTION_COUNT, required=False
+    )
     writes_off_debt = serializers.BooleanField(required=False)
     method = serializers.ChoiceField(PaymentMethod.choices, required=False)
     reference = serializers.CharField(max_length=200, required=False, allow_blank=True)

@@ -40,7 +40,9 @@ class LeaseSerializer(serializers.Serializer[Any]):
         today = get_local_date(instance.time_zone)
         instance.remaining_days = (instance.end_date - today).days if instance.end_date else None
         instance.is_expiring = instance.alert_threshold_days is not None
-        instance.current_rent = instance.get_terms(today).amount if instance.has_changed_terms else instance.rent
+        instance.current_rent = (
+            instance.get_terms(today).amount if instance.has_changed_terms else instance.rent
+        )
         return super().to_representation(instance)
 
 

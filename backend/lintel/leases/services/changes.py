@@ -40,7 +40,9 @@ def change_rent(actor: Membership, lease: Lease, *, rent: Decimal, effective_dat
 
 
 @transaction.atomic
-def renew_lease(actor: Membership, lease: Lease, *, end_date: date | None, rent: Decimal | None = None) -> None:
+def renew_lease(
+    actor: Membership, lease: Lease, *, end_date: date | None, rent: Decimal | None = None
+) -> None:
     """Extend `lease` to `end_date`, or without end. `rent` applies from the first period of the new term."""
     lease = lock_lease(lease, LeaseAction.RENEW)
     assert lease.end_date is not None
@@ -51,7 +53,9 @@ def renew_lease(actor: Membership, lease: Lease, *, end_date: date | None, rent:
     _move_end_date(actor, lease, end_date, is_terminated=False)
     if rent is not None and rent != lease.get_terms(rent_start_date).amount:
         _set_rent(actor, lease, rent, rent_start_date)
-    store_lease_document(lease, RENEWAL, terms=lease.get_terms(rent_start_date), rent_start_date=rent_start_date)
+    store_lease_document(
+        lease, RENEWAL, terms=lease.get_terms(rent_start_date), rent_start_date=rent_start_date
+    )
     if end_date:
         log_leases(actor, [lease], texts.LEASE_RENEWED, date=end_date)
     else:
@@ -74,8 +78,11 @@ def end_lease(actor: Membership, lease: Lease, *, end_date: date) -> None:
 def cancel_lease(actor: Membership, lease: Lease) -> None:
     """End a lease that has not started, so that it bills nothing. A deposit paid stays to be settled."""
     lease = lock_lease(lease, LeaseAction.CANCEL)
-    _move_end_date(actor, lease, min(lease.property.get_today(), lease.start_date - ONE_DAY), is_terminated=True)
-    cancel_unpaid_deposit(actor, Invoice.objects.filter(id__in=[lease.deposit_invoice_id]))
+    _move_end_date(
+        actor, lease, min(lease.property.get_today(), lease.start_date - ONE_DAY), is_terminated=True
+    )
+    if lease.deposit_invoice_id:
+        cancel_unpaid_deposit(actor, Invoice.objects.filter(id=lease.deposit_invoice_id))
     log_leases(actor, [lease], texts.LEASE_CANCELLED)
 
 
@@ -109,7 +116,9 @@ def _move_end_date(actor: Membership, lease: Lease, end_date: date | None, *, is
     review_leases(actor, {lease.unit_id: lease.unit})
 
 
-def _set_schedule_end_dates(actor: Membership, schedules: list[ChargeSchedule], end_date: date | None) -> None:
+def _set_schedule_end_dates(
+    actor: Membership, schedules: list[ChargeSchedule], end_date: date | None
+) -> None:
     schedules, accounts = lock_schedules(schedules)
     invoices = Invoice.objects.filter_live().filter(schedule__in=schedules)
     billed_periods = set(invoices.values_list("schedule_id", "period_start_date"))

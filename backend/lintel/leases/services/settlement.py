@@ -1,8 +1,8 @@
 """Settles the deposit after a move-out."""
 
+import datetime
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date as Date
 from decimal import Decimal
 from typing import Any, TypedDict
 
@@ -45,7 +45,7 @@ class SettlementRequest:
     # These three describe the refund. `date` defaults to today.
     method: str = PaymentMethod.BANK
     reference: str = ""
-    date: Date | None = None
+    date: datetime.date | None = None
 
 
 @transaction.atomic
@@ -65,7 +65,10 @@ def settle_deposit(actor: Membership, lease: Lease, request: SettlementRequest) 
     debt = account.balance_due - applied_amount
     written_off_amount = debt if request.writes_off_debt else ZERO
     credits = {PaymentKind.APPLIED_DEPOSIT: applied_amount, PaymentKind.WRITE_OFF: written_off_amount}
-    drafts = [PaymentDraft(account=account, amount=amount, date=today, kind=kind) for kind, amount in credits.items()]
+    drafts = [
+        PaymentDraft(account=account, amount=amount, date=today, kind=kind)
+        for kind, amount in credits.items()
+    ]
     record_payments(actor, [draft for draft in drafts if draft.amount])
     refund_amount = _refund_balances(actor, lock_account(account_id), request)
 
@@ -81,7 +84,9 @@ def settle_deposit(actor: Membership, lease: Lease, request: SettlementRequest) 
         written_off_amount=written_off_amount,
         remaining_amount=debt - written_off_amount,
     )
-    settlement.document = store_lease_document(lease, STATEMENT, **_build_statement(settlement, arrears_lines, request))
+    settlement.document = store_lease_document(
+        lease, STATEMENT, **_build_statement(settlement, arrears_lines, request)
+    )
     settlement.save()
     lease.update_fields(status=LeaseStatus.ENDED, is_terminated=True)
     log_leases(actor, [lease], texts.DEPOSIT_SETTLED, amount=Money(refund_amount, lease.currency))
@@ -106,13 +111,18 @@ def cancel_unpaid_deposit(actor: Membership, invoices: QuerySet[Invoice]) -> Non
 def _list_arrears(account: BillingAccount) -> list[StatementLine]:
     # Titles are lazy because the statement is rendered in the tenant's language.
     invoices = account.invoices.filter(is_open=True).order_by("due_date", "number")
-    lines: list[StatementLine] = [(lazy(item.get_title, str)(), -item.outstanding_amount) for item in invoices]
+    lines: list[StatementLine] = [
+        (lazy(item.get_title, str)(), -item.outstanding_amount) for item in invoices
+    ]
     return [*lines, (_("Refund to pay back"), -account.refund_debt)]
 
 
 def _bill_deductions(actor: Membership, account: BillingAccount, deductions: Sequence[Deduction]) -> Decimal:
     today = account.property.get_today()
-    drafts = [InvoiceDraft(account, InvoiceKind.OTHER, item["amount"], today, item["description"]) for item in deductions]
+    drafts = [
+        InvoiceDraft(account, InvoiceKind.OTHER, item["amount"], today, item["description"])
+        for item in deductions
+    ]
     for index, draft in enumerate(drafts):
         validate_precision(draft.amount, account.currency, f"deductions.{index}.amount")
     return sum((invoice.amount for invoice in create_invoices(actor, drafts)), ZERO)

@@ -43,7 +43,9 @@ def write_draft(scenario):
 def change_lease(scenario):
     start_date = get_future_date(scenario, 40)
     lease = create_active_lease(scenario.unit, start_date=start_date, end_date=get_future_date(scenario, 200))
-    return Call(lease.id, {"rent": "1030", "effective_date": start_date, "end_date": get_future_date(scenario, 300)})
+    return Call(
+        lease.id, {"rent": "1030", "effective_date": start_date, "end_date": get_future_date(scenario, 300)}
+    )
 
 
 @register_case("POST /leases/{pk}/settlement", MANAGERS)

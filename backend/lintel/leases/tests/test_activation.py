@@ -41,7 +41,9 @@ def test_running_tenancy_bills_from_next_due_date_and_keeps_earlier_invoices(uni
     assert list_invoice_values("due_date", "amount") == [("2027-07-01", 900), ("2027-08-01", 1000)]
 
 
-@pytest.mark.parametrize(("start_date", "expected_date"), [("2027-05-31", "2027-05-31"), ("2027-05-30", "2027-07-01")])
+@pytest.mark.parametrize(
+    ("start_date", "expected_date"), [("2027-05-31", "2027-05-31"), ("2027-05-30", "2027-07-01")]
+)
 def test_billing_start_date_skips_past_after_31_days(unit, tenant, start_date, expected_date):
     assert str(create_active_lease(unit, tenant, start_date).billing_start_date) == expected_date
 

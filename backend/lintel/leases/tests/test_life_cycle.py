@@ -37,7 +37,10 @@ def test_lease_shows_rent_changed_from_billing_once_in_force(owner_client, unit,
 
     advance_to_date(clock, "2027-08-01")
 
-    assert (rents_before, get_result_values(owner_client.get("/leases"), "rent")) == (["1000.00"], ["1030.00"])
+    assert (rents_before, get_result_values(owner_client.get("/leases"), "rent")) == (
+        ["1000.00"],
+        ["1030.00"],
+    )
 
 
 def test_billing_cannot_end_schedule_of_lease(owner_client, unit, tenant):
@@ -101,7 +104,9 @@ def test_paying_arrears_does_not_revive_ended_lease(owner_client, unit, tenant, 
     advance_to_date(clock, "2027-08-10")
     owner_client.post(f"/leases/{lease.id}/end", {"end_date": "2027-08-10"})
 
-    owner_client.post("/payments", {"unit": unit.id, "amount": "1400", "date": "2027-08-10", "method": "bank"})
+    owner_client.post(
+        "/payments", {"unit": unit.id, "amount": "1400", "date": "2027-08-10", "method": "bank"}
+    )
     advance_to_date(clock, "2027-11-01")
 
     assert get_state(lease) == ("ended", None)

@@ -2,7 +2,9 @@ import pytest
 
 
 def list_warnings(client, unit, jurisdiction, currency="EUR", kind="residential", **terms):
-    client.patch(f"/properties/{unit.property_id}", {"jurisdiction": jurisdiction, "currency": currency, "kind": kind})
+    client.patch(
+        f"/properties/{unit.property_id}", {"jurisdiction": jurisdiction, "currency": currency, "kind": kind}
+    )
     return client.post("/leases/regulation-warnings", {"unit": unit.id, "rent": "2000", **terms}).json()
 
 

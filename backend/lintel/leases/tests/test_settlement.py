@@ -87,7 +87,9 @@ def test_deposit_that_secures_next_lease_cannot_be_settled(owner_client, unit, t
 
 
 def test_settlement_needs_billing_permission(portfolio, end_tenancy):
-    member = MembershipFactory(portfolio=portfolio, role="staff", permissions=["view_leases", "manage_leases"])
+    member = MembershipFactory(
+        portfolio=portfolio, role="staff", permissions=["view_leases", "manage_leases"]
+    )
 
     assert create_api_client(member).post(end_tenancy("2000")).status_code == 403
 

@@ -20,7 +20,12 @@ class ClauseViewSet(PortfolioViewSet[Clause]):
     def list(self, request: MemberRequest) -> Response:
         return self.build_page_response()
 
-    @write_operation("createClause", Permission.MANAGE_LEASES, request=ClauseTextSerializer, responses={201: ClauseSerializer})
+    @write_operation(
+        "createClause",
+        Permission.MANAGE_LEASES,
+        request=ClauseTextSerializer,
+        responses={201: ClauseSerializer},
+    )
     def create(self, request: MemberRequest) -> Response:
         clause = save_clause(request.membership, **self.validate_body(ClauseTextSerializer))
         return self.build_response(clause, 201)
@@ -36,7 +41,9 @@ class ClauseViewSet(PortfolioViewSet[Clause]):
         delete_clause(request.membership, self.get_object())
         return Response(status=204)
 
-    @write_operation("addStarterClauses", Permission.MANAGE_LEASES, responses={201: ClauseSerializer(many=True)})
+    @write_operation(
+        "addStarterClauses", Permission.MANAGE_LEASES, responses={201: ClauseSerializer(many=True)}
+    )
     @action(["post"], detail=False, url_path="starter-set", pagination_class=None)
     def add_starter_clauses(self, request: MemberRequest) -> Response:
         return Response(ClauseSerializer(add_starter_clauses(request.membership), many=True).data, 201)

@@ -10,7 +10,11 @@ from lintel.leases.filters import LeaseFilter
 from lintel.leases.models import Lease
 from lintel.leases.selectors import list_regulation_warnings
 from lintel.leases.serializers.requests import RentTermsSerializer, SaveLeaseSerializer
-from lintel.leases.serializers.responses import LeaseDetailSerializer, LeaseSerializer, RegulationWarningSerializer
+from lintel.leases.serializers.responses import (
+    LeaseDetailSerializer,
+    LeaseSerializer,
+    RegulationWarningSerializer,
+)
 from lintel.leases.services.documents import render_agreement
 from lintel.leases.services.drafts import create_lease, delete_lease, update_lease
 from lintel.portfolios.operations import read_operation, write_operation
@@ -18,6 +22,7 @@ from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
 READ_PERMISSIONS = (Permission.VIEW_LEASES, Permission.VIEW_OWN_ACCOUNT)
+# A list loads only these schedules, since every other lease still has its first rent.
 HAS_CHANGED_TERMS = Q(schedule__effective_date__gt=F("schedule__start_date")) | ~Q(schedule__amount=F("rent"))
 ROW_COLUMNS = (
     "status",
@@ -62,7 +67,10 @@ class LeaseViewSet(BaseLeaseViewSet):
         return self.build_response(self.get_object())
 
     @write_operation(
-        "createLease", Permission.MANAGE_LEASES, request=SaveLeaseSerializer, responses={201: LeaseDetailSerializer}
+        "createLease",
+        Permission.MANAGE_LEASES,
+        request=SaveLeaseSerializer,
+        responses={201: LeaseDetailSerializer},
     )
     def create(self, request: MemberRequest) -> Response:
         """Creates a draft, which bills nothing until it is activated."""

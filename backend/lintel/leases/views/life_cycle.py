@@ -12,7 +12,11 @@ from lintel.leases.serializers.requests import (
     RenewLeaseSerializer,
     SettleDepositSerializer,
 )
-from lintel.leases.serializers.responses import ActivationPreviewSerializer, DepositSettlementSerializer, LastRentSerializer
+from lintel.leases.serializers.responses import (
+    ActivationPreviewSerializer,
+    DepositSettlementSerializer,
+    LastRentSerializer,
+)
 from lintel.leases.services.activation import activate_lease, preview_activation
 from lintel.leases.services.changes import cancel_lease, change_rent, end_lease, renew_lease
 from lintel.leases.services.settlement import SettlementRequest, preview_settlement, settle_deposit
@@ -31,7 +35,10 @@ class LeaseLifeCycleViewSet(BaseLeaseViewSet):
         return self.build_reloaded_response(lease)
 
     @read_operation(
-        "previewLeaseActivation", Permission.MANAGE_LEASES, request=ActivateLeaseSerializer, responses=ActivationPreviewSerializer
+        "previewLeaseActivation",
+        Permission.MANAGE_LEASES,
+        request=ActivateLeaseSerializer,
+        responses=ActivationPreviewSerializer,
     )
     @action(["post"], detail=True, url_path="activate/preview")
     def preview_activation(self, request: MemberRequest, pk: UUID) -> Response:
@@ -61,7 +68,9 @@ class LeaseLifeCycleViewSet(BaseLeaseViewSet):
         end_lease(request.membership, lease, **self.validate_body(EndLeaseSerializer))
         return self.build_reloaded_response(lease)
 
-    @read_operation("previewLeaseEnd", Permission.MANAGE_LEASES, request=EndLeaseSerializer, responses=LastRentSerializer)
+    @read_operation(
+        "previewLeaseEnd", Permission.MANAGE_LEASES, request=EndLeaseSerializer, responses=LastRentSerializer
+    )
     @action(["post"], detail=True, url_path="end/preview")
     def preview_end(self, request: MemberRequest, pk: UUID) -> Response:
         last_rent = calculate_last_rent(self.get_object(), **self.validate_body(EndLeaseSerializer))
@@ -75,7 +84,9 @@ class LeaseLifeCycleViewSet(BaseLeaseViewSet):
         cancel_lease(request.membership, lease)
         return self.build_reloaded_response(lease)
 
-    @write_operation("settleDeposit", Permission.MANAGE_LEASES, moves_money=True, request=SettleDepositSerializer)
+    @write_operation(
+        "settleDeposit", Permission.MANAGE_LEASES, moves_money=True, request=SettleDepositSerializer
+    )
     @action(["post"], detail=True, url_path="settlement")
     def settle_deposit(self, request: MemberRequest, pk: UUID) -> Response:
         """Settles the deposit of an ended or expired lease. It also needs `manage_billing`."""
@@ -84,11 +95,16 @@ class LeaseLifeCycleViewSet(BaseLeaseViewSet):
         return self.build_reloaded_response(lease)
 
     @read_operation(
-        "previewDepositSettlement", Permission.MANAGE_LEASES, request=SettleDepositSerializer, responses=DepositSettlementSerializer
+        "previewDepositSettlement",
+        Permission.MANAGE_LEASES,
+        request=SettleDepositSerializer,
+        responses=DepositSettlementSerializer,
     )
     @action(["post"], detail=True, url_path="settlement/preview")
     def preview_settlement(self, request: MemberRequest, pk: UUID) -> Response:
-        settlement = preview_settlement(request.membership, self.get_object(), self._parse_settlement_request())
+        settlement = preview_settlement(
+            request.membership, self.get_object(), self._parse_settlement_request()
+        )
         return Response(DepositSettlementSerializer(settlement).data)
 
     def _parse_settlement_request(self) -> SettlementRequest:

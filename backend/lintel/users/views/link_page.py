@@ -1,12 +1,11 @@
 """The web page behind an e-mailed link. It hands the code in the URL's fragment to the app."""
 
 from django.http import Http404, HttpRequest, HttpResponse
-from django.shortcuts import render
 from django.utils.translation import gettext_lazy as _
 from django.views.decorators.http import require_safe
 from django_stubs_ext import StrOrPromise
 
-from lintel.core.tokens import generate_token
+from lintel.core.pages import render_page
 from lintel.users.link_codes import CODE_PATTERN, LinkAction
 
 PAGE_TEXTS: dict[str, tuple[StrOrPromise, StrOrPromise]] = {
@@ -30,16 +29,10 @@ def show_link_page(request: HttpRequest, action: str) -> HttpResponse:
     if action not in PAGE_TEXTS:
         raise Http404
     title, instructions = PAGE_TEXTS[action]
-    nonce = generate_token()
     context = {
         "action": action,
         "title": title,
         "instructions": instructions,
         "code_pattern": CODE_PATTERN.pattern,
-        "nonce": nonce,
     }
-    response = render(request, "users/link_page.html", context)
-    response["Content-Security-Policy"] = (
-        f"default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'"
-    )
-    return response
+    return render_page(request, "users/link_page.html", context)

@@ -77,24 +77,38 @@ class LeaseHistory:
         rent = Decimal(RENTS[TWO_MONTHS_LATE_UNIT])
         end_date = add_months(self.this_month, 8) - ONE_DAY
         running_lease = self._create_draft(
-            TWO_MONTHS_LATE_UNIT, "", self.timeline.start_date, rent, end_date=end_date, other_tenant_names=["Yusuf Karim"]
+            TWO_MONTHS_LATE_UNIT,
+            "",
+            self.timeline.start_date,
+            rent,
+            end_date=end_date,
+            other_tenant_names=["Yusuf Karim"],
         )
         activate_lease(self.owner, running_lease, opening_deposit=rent, billing_start_date=next_month)
         move_in_date = self.timeline.today + timedelta(days=24)
-        activate_lease(self.owner, self._create_draft(MOVE_IN_UNIT, "Inês Duarte", move_in_date, Decimal(1120)))
+        activate_lease(
+            self.owner, self._create_draft(MOVE_IN_UNIT, "Inês Duarte", move_in_date, Decimal(1120))
+        )
         self._create_draft(SETTLED_UNIT, "Callum Reid", next_month.replace(day=20), Decimal(1100))
 
     def add_documents(self) -> None:
         for unit_name, title, tags, is_visible in UPLOADS:
             media = upload_media(self.owner, f"{title} for {unit_name}\n".encode(), f"{title}.txt")
             document = create_document(
-                self.owner, media=media, title=title, tags=tags, unit=self.units[unit_name], is_visible_to_payer=is_visible
+                self.owner,
+                media=media,
+                title=title,
+                tags=tags,
+                unit=self.units[unit_name],
+                is_visible_to_payer=is_visible,
             )
         create_share_link(self.owner, document)
         # The worker lists the other receipts.
         store_receipt(self.units[TWO_MONTHS_LATE_UNIT].payments.latest("date"))
 
-    def _create_draft(self, unit_name: str, tenant_name: str, start_date: date, rent: Decimal = RENT, **terms: Any) -> Lease:
+    def _create_draft(
+        self, unit_name: str, tenant_name: str, start_date: date, rent: Decimal = RENT, **terms: Any
+    ) -> Lease:
         """Draft a year's lease for a new member called `tenant_name`, or else for the unit's tenant."""
         unit = self.units[unit_name]
         new_tenant = add_member(self.owner, display_name=tenant_name, role="tenant") if tenant_name else None

@@ -1,0 +1,19 @@
+interface DocumentListRowProps {
+  document: DocumentRow
+  /** Leaves out the unit, which the screen already names. */
+  isInUnit?: boolean
+}
+
+const DocumentListRow = ({ document, isInUnit }: DocumentListRowProps) => {
+  const navigation = useAppNavigation()
+  return (
+    <ListRow
+      title={document.title}
+      subtitle={joinDetails(!isInUnit && getDocumentLocation(document), formatShortDate(document.created_at), ...document.tags)}
+      leading={<DocumentTile document={document} />}
+      onPress={() => navigation.push('DocumentDetail', { id: document.id })}
+    />
+  )
+}
+
+export default DocumentListRow

@@ -1,0 +1,3 @@
+const PropertyDocuments = ({ property }: { property: Property }) => <RecentDocuments propertyId={property.id} count={10} />
+
+export default PropertyDocuments

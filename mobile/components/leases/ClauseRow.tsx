@@ -1,0 +1,22 @@
+interface ClauseRowProps {
+  clause: ClauseText
+  onEdit: () => void
+  onRemove: () => void
+}
+
+/** The remove button is the row's sibling, since a screen reader cannot reach a button inside another. */
+const ClauseRow = ({ clause: { title, body }, onEdit, onRemove }: ClauseRowProps) => (
+  <View style={styles.row}>
+    <View style={styles.text}>
+      <ListRow title={title} subtitle={body} trailing={null} onPress={onEdit} />
+    </View>
+    <IconButton icon="close" label={t('leases.clauses.remove', { title })} onPress={onRemove} />
+  </View>
+)
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: 4 },
+  text: { flex: 1 },
+})
+
+export default ClauseRow

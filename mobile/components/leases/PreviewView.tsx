@@ -1,0 +1,14 @@
+interface PreviewViewProps<Data> {
+  query: QueryState<Data>
+  children: (data: Data) => ReactNode
+}
+
+/** Shows what a form would do, or why the server would refuse it. */
+const PreviewView = <Data,>({ query: { data, error }, children }: PreviewViewProps<Data>) => {
+  if (data !== undefined) {
+    return children(data)
+  }
+  return error ? <Notice tone="warning" message={getErrorMessage(error)} /> : <Skeleton rowCount={2} />
+}
+
+export default PreviewView

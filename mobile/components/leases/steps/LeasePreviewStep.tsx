@@ -1,0 +1,22 @@
+const LeasePreviewStep = ({ form }: LeaseStepProps) => {
+  const values = form.getValues()
+  const unit = requireValue(values.unit, 'unit')
+  const { late_fee_rule: rule, ...request } = buildLeaseRequest(values)
+  return (
+    <>
+      <Card>
+        <Headline label={t(`charges.frequencies.${values.frequency}`)} value={formatMoney(values.rent, unit.currency)} caption={`${unit.property_name} ${unit.label}`} />
+      </Card>
+      <LeaseTerms
+        terms={{
+          ...request,
+          currency: unit.currency,
+          tenant_name: requireValue(values.tenant_member, 'tenant_member').display_name,
+          late_fee_rule: rule && { cap_percent: null, ...rule },
+        }}
+      />
+    </>
+  )
+}
+
+export default LeasePreviewStep

@@ -1,0 +1,9 @@
+export const useClauses = () =>
+  useApiQuery(['clauses'], (options) => fetchAllPages((cursor) => listClauses({ cursor }, options)))
+
+export const useSaveClause = (id?: string) =>
+  useApiMutation((body: ClauseTextRequest, options) => id ? updateClause(id, body, options) : createClause(body, options))
+
+export const useDeleteClause = () => useApiMutation(deleteClause)
+
+export const useAddStarterClauses = () => useApiMutation((_, options) => addStarterClauses(options))
