@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import axios from 'axios'
 
-import { chooseDate, expectText, fillField, pressButton, toggleSwitch } from '@/__tests__/support/interactions'
+import {
+  chooseDate,
+  expectText,
+  fillField,
+  pressButton,
+  toggleSwitch,
+} from '@/__tests__/support/interactions'
 import { activateLease, createLease } from '@/services/generated/leases'
 
 import { authorizeAs, createOwner, createRentedUnit, launchApp, SERVER_URL } from '../support/accounts'
@@ -39,7 +45,10 @@ it('builds a lease, shares it and activates it with a prorated first month', asy
 
   await expectText('Active')
   expect(phone.sharedFiles).toEqual([
-    { fileName: 'Lease, Nadia Karim.pdf', content: expect.stringMatching(/Omar Karim.*€2,200\.00.*Repairs/s) },
+    {
+      fileName: 'Lease, Nadia Karim.pdf',
+      content: expect.stringMatching(/Omar Karim.*€2,200\.00.*Repairs/s),
+    },
   ])
 })
 
@@ -47,7 +56,14 @@ it('records a move-out and refunds the deposit less arrears and damage', async (
   const owner = await createOwner()
   const unit = await createRentedUnit(owner)
   const { id } = await createLease(
-    { unit: unit.id, tenant_member: unit.tenant_member!, start_date: `${LAST_YEAR}-01-01`, billing_start_date: `${LAST_YEAR}-08-01`, rent: '1000', deposit: '1000' },
+    {
+      unit: unit.id,
+      tenant_member: unit.tenant_member!,
+      start_date: `${LAST_YEAR}-01-01`,
+      billing_start_date: `${LAST_YEAR}-08-01`,
+      rent: '1000',
+      deposit: '1000',
+    },
     authorizeAs(owner),
   )
   await activateLease(id, { opening_deposit: '1000', opening_arrears: '277.42' }, authorizeAs(owner))
@@ -73,7 +89,8 @@ it('attaches a document, and shares a link that works until it is turned off', a
   const unit = await createRentedUnit(owner)
   const phone = await launchApp(owner, `units/${unit.id}`)
   phone.pickedDocument = phone.addFile('Inventory.txt', 'text/plain', 'Two chairs')
-  const openLink = () => axios.get(`${SERVER_URL}${new URL(phone.sharedTexts[0]!).pathname}`, { validateStatus: null })
+  const openLink = () =>
+    axios.get(`${SERVER_URL}${new URL(phone.sharedTexts[0]!).pathname}`, { validateStatus: null })
 
   await pressButton('Add document')
   await pressButton('File')

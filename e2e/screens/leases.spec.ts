@@ -14,9 +14,18 @@ const openLease = (preview: Preview, status: string, path = 'leases/:id') =>
 /** Fills the builder up to the step at `lastIndex`, for a home in England in a new portfolio. */
 const fillBuilder = async (preview: Preview, lastIndex: number) => {
   await preview.signUp()
-  const property = await preview.callApi('/properties', { name: 'Elm House', kind: 'residential', currency: 'GBP', jurisdiction: 'GB-ENG' })
+  const property = await preview.callApi('/properties', {
+    name: 'Elm House',
+    kind: 'residential',
+    currency: 'GBP',
+    jurisdiction: 'GB-ENG',
+  })
   const tenant = await preview.callApi('/members', { display_name: 'Priya Shah', role: 'tenant' })
-  const unit = await preview.callApi('/units', { property: property.id, label: '2A', tenant_member: tenant.id })
+  const unit = await preview.callApi('/units', {
+    property: property.id,
+    label: '2A',
+    tenant_member: tenant.id,
+  })
   const [clause] = await preview.callApi('/clauses/starter-set', {})
   await preview.openPath(`leases/new?unitId=${unit.id}`)
   const steps = [
@@ -106,6 +115,10 @@ captureScreen('leases-documents-property', async (preview) => {
   await preview.pressControl(t('documents.title'), 'tab')
 })
 
-captureScreen('leases-document', (preview) => openAs(preview, 'owner', 'documents/:id', '/documents?search=gas'))
+captureScreen('leases-document', (preview) =>
+  openAs(preview, 'owner', 'documents/:id', '/documents?search=gas'),
+)
 
-captureScreen('leases-document-form', (preview) => openAs(preview, 'owner', 'documents/new?unitId=:id', '/units?search=nadia'))
+captureScreen('leases-document-form', (preview) =>
+  openAs(preview, 'owner', 'documents/new?unitId=:id', '/units?search=nadia'),
+)

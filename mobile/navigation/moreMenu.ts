@@ -25,6 +25,13 @@ const SECTIONS: MenuSection[] = [
     title: 'navigation.sections.buildings',
     items: [
       {
+        route: 'Leases',
+        title: 'leases.menuTitle',
+        description: 'leases.menuDescription',
+        icon: 'file-sign',
+        permission: 'view_leases',
+      },
+      {
         route: 'Devices',
         title: 'devices.title',
         description: 'devices.description',

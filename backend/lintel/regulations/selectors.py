@@ -19,7 +19,7 @@ class Regulation:
     summary: str
     # A missing key means that the limit is unknown, not that there is none.
     limits: dict[str, Any]
-    legal_citation: str | None
+    legal_citation: str
     source: str
     source_date: str | None
     source_type: str

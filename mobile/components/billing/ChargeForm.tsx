@@ -16,6 +16,7 @@ import MoneyField from '@/components/forms/MoneyField'
 import RecordListField from '@/components/forms/RecordListField'
 import SegmentedField from '@/components/forms/SegmentedField'
 import SelectField from '@/components/forms/SelectField'
+import ChargeRegulationWarnings from '@/components/leases/ChargeRegulationWarnings'
 import { unitSource } from '@/components/properties/recordSources'
 import { useMembership } from '@/context/MembershipContext'
 import { useCreateCharges, useFetchChargePreview } from '@/hooks/api/charges'
@@ -49,7 +50,7 @@ const ChargeForm = ({ unit, propertyId }: ChargeFormProps) => {
     ),
   })
   const { control } = form
-  const [units, frequency] = useWatch({ control, name: ['units', 'frequency'] })
+  const [units, frequency, chargeKind] = useWatch({ control, name: ['units', 'frequency', 'kind'] })
   const [confirmation, setConfirmation] = useState<string | null>(null)
   const currency = units[0]?.currency ?? membership.base_currency
   const shortcutPropertyId = propertyId ?? units[0]?.property
@@ -136,6 +137,12 @@ const ChargeForm = ({ unit, propertyId }: ChargeFormProps) => {
         {isRecurring && <DueDayField control={control} name="day_of_period" />}
       </Columns>
       <LateFeeFields control={control} currency={currency} />
+      {units[0] && (
+        <ChargeRegulationWarnings
+          control={control}
+          charge={{ unit: units[0].id, kind: chargeKind, frequency }}
+        />
+      )}
       <ChargeOptions control={control} isRecurring={isRecurring} />
       <ChargePreview control={control} />
       {confirmation && (

@@ -1,9 +1,8 @@
 import { type Control, useWatch } from 'react-hook-form'
 
-import { describeDueDate, getStatusBadge } from '@/components/billing/billingLabels'
 import { buildChargeRequest, type ChargeValues } from '@/components/billing/chargeValues'
+import PreviewedInvoiceRow from '@/components/billing/PreviewedInvoiceRow'
 import DetailRow from '@/components/common/DetailRow'
-import ListRow from '@/components/common/ListRow'
 import Notice from '@/components/common/Notice'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
@@ -14,7 +13,6 @@ import { getErrorMessage } from '@/services/apiErrors'
 import { formatDate } from '@/utils/dates'
 import { formatMoney, isPositive } from '@/utils/money'
 import { isDecimal } from '@/utils/numbers'
-import { joinDetails } from '@/utils/text'
 
 const VISIBLE_INVOICE_COUNT = 12
 
@@ -45,21 +43,9 @@ const ChargePreview = ({ control }: ChargePreviewProps) => {
         })}
       />
       <RowCard>
-        {preview.invoices
-          .slice(0, VISIBLE_INVOICE_COUNT)
-          .map(({ title, due_date, late_fee_amount, amount, status }) => (
-            <ListRow
-              key={due_date}
-              title={title}
-              subtitle={joinDetails(
-                describeDueDate(due_date),
-                isPositive(late_fee_amount) &&
-                  t('billing.payment.includesFee', { amount: formatMoney(late_fee_amount, currency) }),
-              )}
-              value={formatMoney(amount, currency)}
-              badge={getStatusBadge(status)}
-            />
-          ))}
+        {preview.invoices.slice(0, VISIBLE_INVOICE_COUNT).map((invoice) => (
+          <PreviewedInvoiceRow key={invoice.due_date} invoice={invoice} currency={currency} />
+        ))}
         {preview.invoice_count > 1 && (
           <DetailRow
             isTotal

@@ -1,3 +1,20 @@
+import { type ReactNode, useState } from 'react'
+
+import FilterChips from '@/components/common/FilterChips'
+import FloatingButton from '@/components/common/FloatingButton'
+import PagedList from '@/components/common/PagedList'
+import SearchBar from '@/components/common/SearchBar'
+import DocumentListRow from '@/components/documents/DocumentListRow'
+import type { DocumentScope } from '@/components/documents/documentValues'
+import { usePermission } from '@/context/MembershipContext'
+import { useDocuments } from '@/hooks/api/documents'
+import { useSearch } from '@/hooks/useSearch'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { DocumentKind } from '@/services/generated/api.schemas'
+import { formatMonthAndYear } from '@/utils/dates'
+import { buildOptions } from '@/utils/options'
+
 interface DocumentListProps extends DocumentScope {
   header?: ReactNode
 }
@@ -17,7 +34,9 @@ const DocumentList = ({ header, ...scope }: DocumentListProps) => {
             {header}
             <SearchBar search={search} placeholder={t('documents.searchPlaceholder')} />
             <FilterChips
-              options={buildOptions(['all', ...Object.values(DocumentKind)], (value) => t(value === 'all' ? 'common.all' : `documents.kinds.${value}`))}
+              options={buildOptions(['all', ...Object.values(DocumentKind)], (value) =>
+                t(value === 'all' ? 'common.all' : `documents.kinds.${value}`),
+              )}
               value={filter}
               onChange={setFilter}
             />
@@ -26,9 +45,18 @@ const DocumentList = ({ header, ...scope }: DocumentListProps) => {
         renderRow={(document) => <DocumentListRow document={document} />}
         getSection={({ created_at }) => ({ title: formatMonthAndYear(created_at) })}
         isFiltered={!!(search.query || kind)}
-        emptyState={{ icon: 'folder-outline', title: t('documents.emptyTitle'), message: t('documents.empty') }}
+        emptyState={{
+          icon: 'folder-outline',
+          title: t('documents.emptyTitle'),
+          message: t('documents.empty'),
+        }}
       />
-      {canManage && <FloatingButton label={t('documents.add')} onPress={() => navigation.navigate('NewDocument', scope)} />}
+      {canManage && (
+        <FloatingButton
+          label={t('documents.add')}
+          onPress={() => navigation.navigate('NewDocument', scope)}
+        />
+      )}
     </>
   )
 }

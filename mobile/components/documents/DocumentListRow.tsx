@@ -1,3 +1,11 @@
+import ListRow from '@/components/common/ListRow'
+import DocumentTile from '@/components/documents/DocumentTile'
+import { getDocumentLocation } from '@/components/documents/documentValues'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { DocumentRow } from '@/services/generated/api.schemas'
+import { formatShortDate } from '@/utils/dates'
+import { joinDetails } from '@/utils/text'
+
 interface DocumentListRowProps {
   document: DocumentRow
   /** Leaves out the unit, which the screen already names. */
@@ -9,7 +17,11 @@ const DocumentListRow = ({ document, isInUnit }: DocumentListRowProps) => {
   return (
     <ListRow
       title={document.title}
-      subtitle={joinDetails(!isInUnit && getDocumentLocation(document), formatShortDate(document.created_at), ...document.tags)}
+      subtitle={joinDetails(
+        !isInUnit && getDocumentLocation(document),
+        formatShortDate(document.created_at),
+        ...document.tags,
+      )}
       leading={<DocumentTile document={document} />}
       onPress={() => navigation.push('DocumentDetail', { id: document.id })}
     />

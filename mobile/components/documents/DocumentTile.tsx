@@ -1,3 +1,9 @@
+import type { IconName } from '@/components/common/Icon'
+import Tile from '@/components/common/Tile'
+import { isImageDocument } from '@/components/documents/documentValues'
+import { DocumentKind, type DocumentRow } from '@/services/generated/api.schemas'
+import type { Tone } from '@/theme/colors'
+
 const KIND_TILES: Record<DocumentKind, { icon: IconName; tone: Tone }> = {
   upload: { icon: 'file-document-outline', tone: 'neutral' },
   lease: { icon: 'file-sign', tone: 'info' },

@@ -1,3 +1,8 @@
-const PropertyDocuments = ({ property }: { property: Property }) => <RecentDocuments propertyId={property.id} count={10} />
+import RecentDocuments from '@/components/documents/RecentDocuments'
+import type { Property } from '@/services/generated/api.schemas'
+
+const PropertyDocuments = ({ property }: { property: Property }) => (
+  <RecentDocuments propertyId={property.id} count={10} />
+)
 
 export default PropertyDocuments

@@ -1,3 +1,19 @@
+import { useState } from 'react'
+
+import AppText from '@/components/common/AppText'
+import Button from '@/components/common/Button'
+import ConfirmDialog from '@/components/common/ConfirmDialog'
+import IconButton from '@/components/common/IconButton'
+import ListRow from '@/components/common/ListRow'
+import RowCard from '@/components/common/RowCard'
+import SectionHeader from '@/components/common/SectionHeader'
+import { useAdapters } from '@/context/AdaptersContext'
+import { useCreateShareLink, useRevokeShareLink, useShareLinks } from '@/hooks/api/documents'
+import { useCopyText } from '@/hooks/useSharing'
+import { t } from '@/lang/i18n'
+import { formatDateTime } from '@/utils/dates'
+import { showErrorToast } from '@/utils/toast'
+
 const ShareLinks = ({ documentId }: { documentId: string }) => {
   const { sharing } = useAdapters()
   const copyText = useCopyText()
@@ -26,16 +42,42 @@ const ShareLinks = ({ documentId }: { documentId: string }) => {
             subtitle={created_by_name}
             trailing={
               <>
-                {!!url && <IconButton icon="content-copy" color="primary" label={t('documents.links.copy')} onPress={() => copyText(url)} />}
-                <IconButton icon="link-variant-off" color="danger" label={t('documents.links.revoke')} onPress={() => setRevokedId(id)} />
+                {!!url && (
+                  <IconButton
+                    icon="content-copy"
+                    color="primary"
+                    label={t('documents.links.copy')}
+                    onPress={() => copyText(url)}
+                  />
+                )}
+                <IconButton
+                  icon="link-variant-off"
+                  color="danger"
+                  label={t('documents.links.revoke')}
+                  onPress={() => setRevokedId(id)}
+                />
               </>
             }
           />
         ))}
       </RowCard>
-      <Button isCompact variant="outlined" icon="link-variant" label={t('documents.links.create')} isLoading={createLink.isPending} onPress={() => shareNewLink().catch(showErrorToast)} />
+      <Button
+        isCompact
+        variant="outlined"
+        icon="link-variant"
+        label={t('documents.links.create')}
+        isLoading={createLink.isPending}
+        onPress={() => shareNewLink().catch(showErrorToast)}
+      />
       {revokedId && (
-        <ConfirmDialog isDestructive title={t('documents.links.revoke')} message={t('documents.links.revokeMessage')} confirmLabel={t('documents.links.revoke')} onConfirm={() => revokeLink.mutateAsync(revokedId)} onClose={() => setRevokedId(null)} />
+        <ConfirmDialog
+          isDestructive
+          title={t('documents.links.revoke')}
+          message={t('documents.links.revokeMessage')}
+          confirmLabel={t('documents.links.revoke')}
+          onConfirm={() => revokeLink.mutateAsync(revokedId)}
+          onClose={() => setRevokedId(null)}
+        />
       )}
     </>
   )

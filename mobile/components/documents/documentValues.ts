@@ -1,8 +1,16 @@
+import type { DocumentRow } from '@/services/generated/api.schemas'
+
 export type DocumentScope = { propertyId?: string; unitId?: string }
 
 /** Splits on the commas of Latin, Arabic and CJK keyboards. */
-export const parseTags = (text: string): string[] => text.split(/[,،，、]/).map((tag) => tag.trim()).filter(Boolean)
+export const parseTags = (text: string): string[] =>
+  text
+    .split(/[,،，、]/)
+    .map((tag) => tag.trim())
+    .filter(Boolean)
 
-export const isImageDocument = ({ content_type }: DocumentRow): boolean => ['image/jpeg', 'image/png'].includes(content_type)
+export const isImageDocument = ({ content_type }: DocumentRow): boolean =>
+  ['image/jpeg', 'image/png'].includes(content_type)
 
-export const getDocumentLocation = ({ property_name, unit_label }: DocumentRow): string => [property_name, unit_label].filter(Boolean).join(' ')
+export const getDocumentLocation = ({ property_name, unit_label }: DocumentRow): string =>
+  [property_name, unit_label].filter(Boolean).join(' ')

@@ -10,13 +10,17 @@ import { t } from '@/lang/i18n'
 import { CONTENT_COLUMN, SCREEN_PADDING } from '@/theme/layout'
 
 interface FormScreenProps<Values extends FieldValues>
-  extends PropsWithChildren, SubmitProps<Values>, Pick<AppBarProps, 'title' | 'subtitle' | 'actions'> {}
+  extends
+    PropsWithChildren,
+    SubmitProps<Values>,
+    Pick<AppBarProps, 'title' | 'subtitle' | 'actions' | 'backIcon'> {}
 
 /** Screen shrinks to the space above the keyboard, where the system keeps the focused input in view. */
 const FormScreen = <Values extends FieldValues>({
   title,
   subtitle,
   actions,
+  backIcon = 'close',
   children,
   ...submitProps
 }: FormScreenProps<Values>) => (
@@ -24,7 +28,7 @@ const FormScreen = <Values extends FieldValues>({
     title={title}
     subtitle={subtitle}
     actions={actions}
-    backIcon="close"
+    backIcon={backIcon}
     footer={<SubmitButton {...submitProps} />}
   >
     <ScrollView

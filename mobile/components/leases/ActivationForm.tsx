@@ -1,3 +1,27 @@
+import { useWatch } from 'react-hook-form'
+
+import PreviewedInvoiceRow from '@/components/billing/PreviewedInvoiceRow'
+import AppText from '@/components/common/AppText'
+import Columns from '@/components/common/Columns'
+import Notice from '@/components/common/Notice'
+import RowCard from '@/components/common/RowCard'
+import SectionHeader from '@/components/common/SectionHeader'
+import DateField from '@/components/forms/DateField'
+import FormScreen from '@/components/forms/FormScreen'
+import MoneyField from '@/components/forms/MoneyField'
+import SwitchField from '@/components/forms/SwitchField'
+import { describeLeaseParties } from '@/components/leases/leaseLabels'
+import PreviewView from '@/components/leases/PreviewView'
+import { useActivateLease, useActivationPreview } from '@/hooks/api/leases'
+import { useAppForm } from '@/hooks/useAppForm'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { ActivateLeaseRequest, LeaseDetail } from '@/services/generated/api.schemas'
+import { countDays, formatDate, getToday } from '@/utils/dates'
+import { formatMoney, isPositive } from '@/utils/money'
+import { isDecimal } from '@/utils/numbers'
+import { showToast } from '@/utils/toast'
+
 // A lease that began longer ago than this is not billed from its start.
 const MAX_BACK_BILLING_DAYS = 31
 
@@ -45,7 +69,13 @@ const ActivationForm = ({ lease }: { lease: LeaseDetail }) => {
   }
 
   return (
-    <FormScreen title={t('leases.activate.title')} subtitle={describeLeaseParties(lease)} form={form} submitLabel={t('leases.activate.title')} onSubmit={submitActivation}>
+    <FormScreen
+      title={t('leases.activate.title')}
+      subtitle={describeLeaseParties(lease)}
+      form={form}
+      submitLabel={t('leases.activate.title')}
+      onSubmit={submitActivation}
+    >
       <DateField
         isOptional
         control={control}
@@ -71,12 +101,25 @@ const ActivationForm = ({ lease }: { lease: LeaseDetail }) => {
         {({ invoices, replaced_tenant_name, inherited_balance }) => (
           <>
             <RowCard>
-              {invoices.map((invoice, index) => <PreviewedInvoiceRow key={index} invoice={invoice} currency={currency} />)}
+              {invoices.map((invoice, index) => (
+                <PreviewedInvoiceRow key={index} invoice={invoice} currency={currency} />
+              ))}
             </RowCard>
             {invoices.length === 0 && <Notice message={t('leases.activate.noInvoices')} />}
-            {!!replaced_tenant_name && <Notice tone="warning" message={t('leases.activate.replacesTenant', { name: replaced_tenant_name })} />}
+            {!!replaced_tenant_name && (
+              <Notice
+                tone="warning"
+                message={t('leases.activate.replacesTenant', { name: replaced_tenant_name })}
+              />
+            )}
             {isPositive(inherited_balance) && (
-              <Notice tone="warning" message={t('leases.activate.inheritsBalance', { amount: formatMoney(inherited_balance, currency), name: lease.tenant_name })} />
+              <Notice
+                tone="warning"
+                message={t('leases.activate.inheritsBalance', {
+                  amount: formatMoney(inherited_balance, currency),
+                  name: lease.tenant_name,
+                })}
+              />
             )}
           </>
         )}

@@ -1,3 +1,10 @@
+import { StyleSheet, View } from 'react-native'
+
+import IconButton from '@/components/common/IconButton'
+import ListRow from '@/components/common/ListRow'
+import { t } from '@/lang/i18n'
+import type { ClauseText } from '@/services/generated/api.schemas'
+
 interface ClauseRowProps {
   clause: ClauseText
   onEdit: () => void

@@ -1,3 +1,10 @@
+import FormSheet from '@/components/forms/FormSheet'
+import SwitchField from '@/components/forms/SwitchField'
+import TextField from '@/components/forms/TextField'
+import { useAppForm } from '@/hooks/useAppForm'
+import { t } from '@/lang/i18n'
+import type { ClauseText } from '@/services/generated/api.schemas'
+
 interface ClauseSheetProps {
   draftKey: string
   clause?: ClauseText
@@ -8,7 +15,10 @@ interface ClauseSheetProps {
 }
 
 const ClauseSheet = ({ draftKey, clause, onKeep, onSubmit, onClose }: ClauseSheetProps) => {
-  const form = useAppForm({ draftKey, defaultValues: { title: clause?.title ?? '', body: clause?.body ?? '', isKept: false } })
+  const form = useAppForm({
+    draftKey,
+    defaultValues: { title: clause?.title ?? '', body: clause?.body ?? '', isKept: false },
+  })
   const { control } = form
   return (
     <FormSheet

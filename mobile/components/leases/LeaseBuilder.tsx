@@ -1,3 +1,29 @@
+import { StackActions, usePreventRemove } from '@react-navigation/native'
+import { useState } from 'react'
+
+import AppText from '@/components/common/AppText'
+import StackedBar from '@/components/common/StackedBar'
+import FormScreen from '@/components/forms/FormScreen'
+import {
+  type LeaseValues,
+  buildLeaseRequest,
+  buildNewLeaseValues,
+  toLeaseValues,
+} from '@/components/leases/leaseValues'
+import ClausesStep from '@/components/leases/steps/ClausesStep'
+import DatesStep from '@/components/leases/steps/DatesStep'
+import LateFeeStep from '@/components/leases/steps/LateFeeStep'
+import LeasePreviewStep from '@/components/leases/steps/LeasePreviewStep'
+import PartiesStep from '@/components/leases/steps/PartiesStep'
+import RentTermsStep from '@/components/leases/steps/RentTermsStep'
+import { useMembership } from '@/context/MembershipContext'
+import { useSaveLease } from '@/hooks/api/leases'
+import { useAppForm } from '@/hooks/useAppForm'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { LeaseDetail, Unit } from '@/services/generated/api.schemas'
+import { requireValue } from '@/utils/requireValue'
+
 const STEPS = [
   { name: 'parties', Content: PartiesStep },
   { name: 'dates', Content: DatesStep },
@@ -50,8 +76,13 @@ const LeaseBuilder = ({ unit = null, lease }: LeaseBuilderProps) => {
       submitLabel={t(isLastStep ? 'leases.builder.save' : 'leases.builder.next')}
       onSubmit={isLastStep ? submitLease : () => setStepIndex(stepIndex + 1)}
     >
-      <StackedBar summary={progress} segments={STEPS.map((_, index) => ({ weight: 1, color: index <= stepIndex ? 'primary' : 'divider' }))} />
-      <AppText role="heading" variant="title">{t(`leases.builder.steps.${name}`)}</AppText>
+      <StackedBar
+        summary={progress}
+        segments={STEPS.map((_, index) => ({ weight: 1, color: index <= stepIndex ? 'primary' : 'divider' }))}
+      />
+      <AppText role="heading" variant="title">
+        {t(`leases.builder.steps.${name}`)}
+      </AppText>
       <Content form={form} />
     </FormScreen>
   )

@@ -1,3 +1,13 @@
+import { getUnitName } from '@/components/billing/billingLabels'
+import ListRow from '@/components/common/ListRow'
+import RowCard from '@/components/common/RowCard'
+import Tile from '@/components/common/Tile'
+import { describeLeaseDate, getLeaseBadge } from '@/components/leases/leaseLabels'
+import { useLeases } from '@/hooks/api/leases'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { ListLeasesParams } from '@/services/generated/api.schemas'
+import { joinDetails } from '@/utils/text'
+
 interface LeaseLinksProps {
   title: string
   filter?: ListLeasesParams

@@ -1,3 +1,17 @@
+import { type ReactNode, useState } from 'react'
+
+import FilterChips from '@/components/common/FilterChips'
+import FloatingButton from '@/components/common/FloatingButton'
+import PagedList from '@/components/common/PagedList'
+import SearchBar from '@/components/common/SearchBar'
+import LeaseRow from '@/components/leases/LeaseRow'
+import { usePermission } from '@/context/MembershipContext'
+import { useLeases } from '@/hooks/api/leases'
+import { useSearch } from '@/hooks/useSearch'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { buildOptions } from '@/utils/options'
+
 const STATUS_FILTERS = ['all', 'active', 'expiring', 'draft', 'expired', 'ended'] as const
 
 interface LeaseListProps {
@@ -20,7 +34,9 @@ const LeaseList = ({ header, propertyId }: LeaseListProps) => {
             {header}
             <SearchBar search={search} placeholder={t('leases.searchPlaceholder')} />
             <FilterChips
-              options={buildOptions(STATUS_FILTERS, (value) => t(value === 'all' ? 'common.all' : `leases.statuses.${value}`))}
+              options={buildOptions(STATUS_FILTERS, (value) =>
+                t(value === 'all' ? 'common.all' : `leases.statuses.${value}`),
+              )}
               value={filter}
               onChange={setFilter}
             />
@@ -30,7 +46,9 @@ const LeaseList = ({ header, propertyId }: LeaseListProps) => {
         isFiltered={!!(search.query || status)}
         emptyState={{ icon: 'file-sign', title: t('leases.emptyTitle'), message: t('leases.empty') }}
       />
-      {canManage && <FloatingButton label={t('leases.add')} onPress={() => navigation.navigate('NewLease')} />}
+      {canManage && (
+        <FloatingButton label={t('leases.add')} onPress={() => navigation.navigate('NewLease')} />
+      )}
     </>
   )
 }

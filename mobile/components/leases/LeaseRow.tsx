@@ -1,3 +1,11 @@
+import ListRow from '@/components/common/ListRow'
+import Tile from '@/components/common/Tile'
+import { describeLeaseDate, getLeaseBadge } from '@/components/leases/leaseLabels'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { Lease } from '@/services/generated/api.schemas'
+import { formatMoney } from '@/utils/money'
+import { joinDetails } from '@/utils/text'
+
 interface LeaseRowProps {
   lease: Lease
   /** Leaves out the unit, which the screen already names. */

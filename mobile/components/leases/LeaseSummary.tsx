@@ -1,3 +1,16 @@
+import Button, { type ButtonProps } from '@/components/common/Button'
+import Card from '@/components/common/Card'
+import Columns from '@/components/common/Columns'
+import Headline from '@/components/common/Headline'
+import StackedBar from '@/components/common/StackedBar'
+import StatRow from '@/components/common/StatRow'
+import { describeLeaseDate, getLeaseBadge } from '@/components/leases/leaseLabels'
+import { t } from '@/lang/i18n'
+import type { LeaseDetail } from '@/services/generated/api.schemas'
+import { countDays } from '@/utils/dates'
+import { formatMoney, isPositive } from '@/utils/money'
+import { joinDetails } from '@/utils/text'
+
 interface LeaseSummaryProps {
   lease: LeaseDetail
   /** The first is the main action. */
@@ -29,13 +42,24 @@ const LeaseSummary = ({ lease, actions }: LeaseSummaryProps) => {
         <StatRow
           stats={[
             { label: t('leases.depositHeld'), value: formatMoney(deposit_held, currency) },
-            { label: t('leases.owed'), value: formatMoney(balance_due, currency), valueColor: isPositive(balance_due) ? 'danger' : undefined },
+            {
+              label: t('leases.owed'),
+              value: formatMoney(balance_due, currency),
+              valueColor: isPositive(balance_due) ? 'danger' : undefined,
+            },
           ]}
         />
       )}
       <Columns minColumnWidth={130}>
         {actions.map(({ label, onPress, isLoading }, index) => (
-          <Button key={label} isCompact variant={index === 0 ? 'filled' : 'outlined'} label={label} isLoading={isLoading} onPress={onPress} />
+          <Button
+            key={label}
+            isCompact
+            variant={index === 0 ? 'filled' : 'outlined'}
+            label={label}
+            isLoading={isLoading}
+            onPress={onPress}
+          />
         ))}
       </Columns>
     </Card>

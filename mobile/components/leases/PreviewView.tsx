@@ -1,3 +1,10 @@
+import type { ReactNode } from 'react'
+
+import Notice from '@/components/common/Notice'
+import type { QueryState } from '@/components/common/QueryView'
+import Skeleton from '@/components/common/Skeleton'
+import { getErrorMessage } from '@/services/apiErrors'
+
 interface PreviewViewProps<Data> {
   query: QueryState<Data>
   children: (data: Data) => ReactNode

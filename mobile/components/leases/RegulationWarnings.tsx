@@ -1,3 +1,16 @@
+import { View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Button from '@/components/common/Button'
+import Card from '@/components/common/Card'
+import Notice from '@/components/common/Notice'
+import { useAdapters } from '@/context/AdaptersContext'
+import { useRegulationWarnings } from '@/hooks/api/leases'
+import { t } from '@/lang/i18n'
+import type { RentTermsRequest } from '@/services/generated/api.schemas'
+import { isDecimal } from '@/utils/numbers'
+import { showErrorToast } from '@/utils/toast'
+
 /** Warns about terms that go past a recorded local limit. It never blocks saving. */
 const RegulationWarnings = ({ terms }: { terms: RentTermsRequest }) => {
   const { links } = useAdapters()
@@ -7,13 +20,21 @@ const RegulationWarnings = ({ terms }: { terms: RentTermsRequest }) => {
     <Card key={legal_citation}>
       {warnings
         .filter((warning) => warning.legal_citation === legal_citation)
-        .map(({ code, message }) => <Notice key={code} tone="warning" icon="scale-balance" message={message} />)}
+        .map(({ code, message }) => (
+          <Notice key={code} tone="warning" icon="scale-balance" message={message} />
+        ))}
       <View>
         <AppText variant="control">{legal_citation}</AppText>
         <AppText variant="secondary">{summary}</AppText>
       </View>
       <AppText variant="caption">{t('leases.rules.notice')}</AppText>
-      <Button isCompact variant="outlined" icon="open-in-new" label={t('leases.rules.source')} onPress={() => links.openUrl(source_url).catch(showErrorToast)} />
+      <Button
+        isCompact
+        variant="outlined"
+        icon="open-in-new"
+        label={t('leases.rules.source')}
+        onPress={() => links.openUrl(source_url).catch(showErrorToast)}
+      />
     </Card>
   ))
 }

@@ -1,3 +1,9 @@
+import DetailRow from '@/components/common/DetailRow'
+import RowCard from '@/components/common/RowCard'
+import { t } from '@/lang/i18n'
+import type { DepositSettlement } from '@/services/generated/api.schemas'
+import { formatMoney, isPositive } from '@/utils/money'
+
 const SettlementFigures = ({ settlement }: { settlement: DepositSettlement }) => {
   const { currency, remaining_amount } = settlement
   const lines = [
@@ -11,11 +17,23 @@ const SettlementFigures = ({ settlement }: { settlement: DepositSettlement }) =>
       <DetailRow label={t('leases.depositHeld')} value={formatMoney(settlement.deposit_amount, currency)} />
       {lines
         .filter(({ amount }) => isPositive(amount))
-        .map(({ label, amount, sign }, index) => <DetailRow key={index} label={label} value={formatMoney(`${sign}${amount}`, currency)} />)}
+        .map(({ label, amount, sign }, index) => (
+          <DetailRow key={index} label={label} value={formatMoney(`${sign}${amount}`, currency)} />
+        ))}
       {isPositive(remaining_amount) ? (
-        <DetailRow isTotal label={t('leases.settlement.remaining')} value={formatMoney(remaining_amount, currency)} valueColor="danger" />
+        <DetailRow
+          isTotal
+          label={t('leases.settlement.remaining')}
+          value={formatMoney(remaining_amount, currency)}
+          valueColor="danger"
+        />
       ) : (
-        <DetailRow isTotal label={t('billing.refund.title')} value={formatMoney(settlement.refund_amount, currency)} valueColor="success" />
+        <DetailRow
+          isTotal
+          label={t('billing.refund.title')}
+          value={formatMoney(settlement.refund_amount, currency)}
+          valueColor="success"
+        />
       )}
     </RowCard>
   )

@@ -1,3 +1,30 @@
+import { useState } from 'react'
+import { useFieldArray, useWatch } from 'react-hook-form'
+
+import TransferFields from '@/components/billing/TransferFields'
+import AppText from '@/components/common/AppText'
+import Button from '@/components/common/Button'
+import Card from '@/components/common/Card'
+import ConfirmDialog from '@/components/common/ConfirmDialog'
+import IconButton from '@/components/common/IconButton'
+import SectionHeader from '@/components/common/SectionHeader'
+import FormScreen from '@/components/forms/FormScreen'
+import MoneyField from '@/components/forms/MoneyField'
+import SwitchField from '@/components/forms/SwitchField'
+import TextField from '@/components/forms/TextField'
+import { describeLeaseParties } from '@/components/leases/leaseLabels'
+import PreviewView from '@/components/leases/PreviewView'
+import SettlementFigures from '@/components/leases/SettlementFigures'
+import { useFetchSettlementPreview, useSettleDeposit, useSettlementPreview } from '@/hooks/api/leases'
+import { useAppForm } from '@/hooks/useAppForm'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { LeaseDetail, SettleDepositRequest } from '@/services/generated/api.schemas'
+import { getToday } from '@/utils/dates'
+import { formatMoney, isPositive } from '@/utils/money'
+import { isDecimal } from '@/utils/numbers'
+import { showToast } from '@/utils/toast'
+
 const SettlementForm = ({ lease }: { lease: LeaseDetail }) => {
   const navigation = useAppNavigation()
   const settleDeposit = useSettleDeposit(lease.id)
@@ -15,13 +42,19 @@ const SettlementForm = ({ lease }: { lease: LeaseDetail }) => {
     writes_off_debt,
     deductions: deductions
       .filter(({ amount }) => isDecimal(amount) && isPositive(amount))
-      .map(({ description, amount }) => ({ description: description.trim() || t('charges.kinds.other'), amount })),
+      .map(({ description, amount }) => ({
+        description: description.trim() || t('charges.kinds.other'),
+        amount,
+      })),
   })
 
   const requestConfirmation = async (values: SettleDepositRequest) => {
     const { refund_amount } = await fetchPreview(values)
     setConfirmation(
-      t(isPositive(refund_amount) ? 'leases.settlement.confirmRefund' : 'leases.settlement.confirm', { amount: formatMoney(refund_amount, lease.currency), name: lease.tenant_name }),
+      t(isPositive(refund_amount) ? 'leases.settlement.confirmRefund' : 'leases.settlement.confirm', {
+        amount: formatMoney(refund_amount, lease.currency),
+        name: lease.tenant_name,
+      }),
     )
   }
 
@@ -33,7 +66,13 @@ const SettlementForm = ({ lease }: { lease: LeaseDetail }) => {
   }
 
   return (
-    <FormScreen title={t('leases.settlement.title')} subtitle={describeLeaseParties(lease)} form={form} submitLabel={t('leases.settlement.title')} onSubmit={requestConfirmation}>
+    <FormScreen
+      title={t('leases.settlement.title')}
+      subtitle={describeLeaseParties(lease)}
+      form={form}
+      submitLabel={t('leases.settlement.title')}
+      onSubmit={requestConfirmation}
+    >
       <SectionHeader title={t('leases.settlement.deductions')} />
       <AppText color="textSecondary">{t('leases.settlement.deductionsHint')}</AppText>
       {fields.map(({ id }, index) => (
@@ -45,10 +84,21 @@ const SettlementForm = ({ lease }: { lease: LeaseDetail }) => {
             maxLength={120}
             trailing={<IconButton icon="close" label={t('common.delete')} onPress={() => remove(index)} />}
           />
-          <MoneyField control={control} name={`deductions.${index}.amount`} label={t('billing.amount')} currency={lease.currency} />
+          <MoneyField
+            control={control}
+            name={`deductions.${index}.amount`}
+            label={t('billing.amount')}
+            currency={lease.currency}
+          />
         </Card>
       ))}
-      <Button isCompact variant="outlined" icon="plus" label={t('leases.settlement.addDeduction')} onPress={() => append({ description: '', amount: '' })} />
+      <Button
+        isCompact
+        variant="outlined"
+        icon="plus"
+        label={t('leases.settlement.addDeduction')}
+        onPress={() => append({ description: '', amount: '' })}
+      />
       <SectionHeader title={t('leases.settlement.statement')} />
       <PreviewView query={preview}>
         {(settlement) => (
@@ -62,7 +112,13 @@ const SettlementForm = ({ lease }: { lease: LeaseDetail }) => {
         )}
       </PreviewView>
       {confirmation && (
-        <ConfirmDialog title={t('leases.settlement.title')} message={confirmation} confirmLabel={t('leases.settlement.title')} onConfirm={saveSettlement} onClose={() => setConfirmation(null)} />
+        <ConfirmDialog
+          title={t('leases.settlement.title')}
+          message={confirmation}
+          confirmLabel={t('leases.settlement.title')}
+          onConfirm={saveSettlement}
+          onClose={() => setConfirmation(null)}
+        />
       )}
     </FormScreen>
   )

@@ -1,3 +1,7 @@
+import FilterChips from '@/components/common/FilterChips'
+import { calculateTermEnd } from '@/components/leases/leaseValues'
+import { t } from '@/lang/i18n'
+
 const TERM_MONTHS = [6, 12, 24]
 
 interface TermChipsProps {
@@ -11,7 +15,10 @@ const TermChips = ({ startDate, endDate, onChange }: TermChipsProps) => (
   <FilterChips
     options={[
       { value: '', label: t('charges.noEnd') },
-      ...TERM_MONTHS.map((count) => ({ value: calculateTermEnd(startDate, count), label: t('leases.builder.months', { count }) })),
+      ...TERM_MONTHS.map((count) => ({
+        value: calculateTermEnd(startDate, count),
+        label: t('leases.builder.months', { count }),
+      })),
     ]}
     value={endDate}
     onChange={onChange}

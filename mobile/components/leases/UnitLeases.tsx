@@ -1,3 +1,14 @@
+import ListRow from '@/components/common/ListRow'
+import RowCard from '@/components/common/RowCard'
+import SectionHeader from '@/components/common/SectionHeader'
+import Tile from '@/components/common/Tile'
+import LeaseRow from '@/components/leases/LeaseRow'
+import { useMembership, usePermission } from '@/context/MembershipContext'
+import { useLeases } from '@/hooks/api/leases'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { Unit } from '@/services/generated/api.schemas'
+
 const VISIBLE_LEASE_COUNT = 5
 
 const UnitLeases = ({ unit }: { unit: Unit }) => {
@@ -13,12 +24,23 @@ const UnitLeases = ({ unit }: { unit: Unit }) => {
     <>
       <SectionHeader
         title={t('leases.title')}
-        action={canManage && { label: t('leases.add'), onPress: () => navigation.navigate('NewLease', { unitId: unit.id }) }}
+        action={
+          canManage && {
+            label: t('leases.add'),
+            onPress: () => navigation.navigate('NewLease', { unitId: unit.id }),
+          }
+        }
       />
       <RowCard>
-        {leases.map((lease) => <LeaseRow key={lease.id} isInUnit lease={lease} />)}
+        {leases.map((lease) => (
+          <LeaseRow key={lease.id} isInUnit lease={lease} />
+        ))}
         {leases.length === 0 && (
-          <ListRow title={t('leases.emptyTitle')} subtitle={t('leases.empty')} leading={<Tile icon="file-sign" tone="neutral" />} />
+          <ListRow
+            title={t('leases.emptyTitle')}
+            subtitle={t('leases.empty')}
+            leading={<Tile icon="file-sign" tone="neutral" />}
+          />
         )}
       </RowCard>
     </>

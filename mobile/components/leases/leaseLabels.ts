@@ -1,3 +1,11 @@
+import { getUnitName } from '@/components/billing/billingLabels'
+import type { BadgeProps } from '@/components/common/Badge'
+import { t } from '@/lang/i18n'
+import type { Lease } from '@/services/generated/api.schemas'
+import type { Tone } from '@/theme/colors'
+import { formatShortDate } from '@/utils/dates'
+import { joinDetails } from '@/utils/text'
+
 const STATE_TONES = {
   draft: 'neutral',
   upcoming: 'info',
@@ -28,7 +36,13 @@ export const getLeaseBadge = (lease: Lease): BadgeProps => {
 }
 
 /** Names the date that matters now: the start, or else the end. */
-export const describeLeaseDate = ({ status, is_current, is_cancelled, start_date, end_date }: Lease): string | undefined => {
+export const describeLeaseDate = ({
+  status,
+  is_current,
+  is_cancelled,
+  start_date,
+  end_date,
+}: Lease): string | undefined => {
   if (is_cancelled) {
     return undefined
   }
@@ -40,4 +54,5 @@ export const describeLeaseDate = ({ status, is_current, is_cancelled, start_date
     : t('charges.noEnd')
 }
 
-export const describeLeaseParties = (lease: Lease): string => joinDetails(lease.tenant_name, getUnitName(lease))
+export const describeLeaseParties = (lease: Lease): string =>
+  joinDetails(lease.tenant_name, getUnitName(lease))

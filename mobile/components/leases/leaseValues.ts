@@ -1,3 +1,19 @@
+import { add } from 'date-fns/add'
+
+import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
+import type { MemberChoice } from '@/components/properties/MemberField'
+import type { AppForm } from '@/hooks/useAppForm'
+import {
+  type ClauseText,
+  type LeaseDetail,
+  type Membership,
+  RentFrequency,
+  type SaveLeaseRequest,
+  type Unit,
+} from '@/services/generated/api.schemas'
+import { getToday, toIsoDate } from '@/utils/dates'
+import { requireValue } from '@/utils/requireValue'
+
 export const DEFAULT_TERM_MONTHS = 12
 
 export interface LeaseValues extends LateFeeValues {
@@ -50,7 +66,11 @@ export const buildNewLeaseValues = (unit: Unit | null, membership: Membership): 
   }
 }
 
-export const toLeaseValues = (lease: LeaseDetail, unit: Unit | null, membership: Membership): LeaseValues => ({
+export const toLeaseValues = (
+  lease: LeaseDetail,
+  unit: Unit | null,
+  membership: Membership,
+): LeaseValues => ({
   unit,
   tenant_member: { id: lease.tenant_member, display_name: lease.tenant_name },
   otherTenants: lease.other_tenant_names.map((name) => ({ name })),

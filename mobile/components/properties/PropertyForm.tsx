@@ -1,9 +1,11 @@
 import CurrencyField from '@/components/forms/CurrencyField'
 import FormScreen from '@/components/forms/FormScreen'
 import SegmentedField from '@/components/forms/SegmentedField'
+import SelectField from '@/components/forms/SelectField'
 import TextField from '@/components/forms/TextField'
 import TimeZoneField from '@/components/forms/TimeZoneField'
 import { useMembership } from '@/context/MembershipContext'
+import { useJurisdictionOptions } from '@/hooks/api/leases'
 import { useSaveProperty } from '@/hooks/api/properties'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
@@ -18,6 +20,7 @@ interface PropertyFormProps {
 const PropertyForm = ({ property, onSaved }: PropertyFormProps) => {
   const membership = useMembership()
   const saveProperty = useSaveProperty(property?.id)
+  const jurisdictions = useJurisdictionOptions()
   const form = useAppForm({
     draftKey: `property:${property?.id ?? 'new'}`,
     defaultValues: {
@@ -26,6 +29,7 @@ const PropertyForm = ({ property, onSaved }: PropertyFormProps) => {
       kind: property?.kind ?? PropertyKind.residential,
       currency: property?.currency ?? membership.base_currency,
       time_zone: property?.time_zone ?? membership.time_zone,
+      jurisdiction: property?.jurisdiction ?? '',
       payment_instructions: property?.payment_instructions ?? '',
     },
   })
@@ -66,6 +70,14 @@ const PropertyForm = ({ property, onSaved }: PropertyFormProps) => {
         hint={t('properties.currencyHint')}
       />
       <TimeZoneField control={control} name="time_zone" label={t('portfolios.timeZone')} />
+      <SelectField
+        isOptional
+        control={control}
+        name="jurisdiction"
+        label={t('leases.rules.jurisdiction')}
+        hint={t('leases.rules.jurisdictionHint')}
+        options={jurisdictions}
+      />
       <TextField
         isOptional
         multiline

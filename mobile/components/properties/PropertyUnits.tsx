@@ -9,6 +9,7 @@ import SectionHeader from '@/components/common/SectionHeader'
 import Skeleton from '@/components/common/Skeleton'
 import StateView from '@/components/common/StateView'
 import Tile from '@/components/common/Tile'
+import UpcomingLeases from '@/components/leases/UpcomingLeases'
 import FloorGrid from '@/components/properties/FloorGrid'
 import PlannedChanges from '@/components/properties/PlannedChanges'
 import { UNIT_STATES } from '@/components/properties/unitStates'
@@ -26,6 +27,7 @@ interface PropertyUnitsProps {
 const PropertyUnits = ({ property }: PropertyUnitsProps) => {
   const navigation = useAppNavigation()
   const canManage = usePermission('manage_properties')
+  const canViewLeases = usePermission('view_leases')
   const unitsQuery = useUnitGrid(property.id)
   const [isList, setIsList] = useState(false)
   const params = { propertyId: property.id }
@@ -90,6 +92,7 @@ const PropertyUnits = ({ property }: PropertyUnitsProps) => {
                 onPress={unitsQuery.fetchNextPage}
               />
             )}
+            {canViewLeases && <UpcomingLeases propertyId={property.id} />}
             <PlannedChanges filter={{ property: property.id }} />
           </>
         )

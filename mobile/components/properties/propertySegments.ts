@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 
 import PropertyDevices from '@/components/devices/PropertyDevices'
+import PropertyDocuments from '@/components/documents/PropertyDocuments'
 import PropertyUnits from '@/components/properties/PropertyUnits'
 import type { TranslationKey } from '@/lang/i18n'
 import type { Permission, Property } from '@/services/generated/api.schemas'
@@ -14,5 +15,6 @@ export interface PropertySegment {
 
 export const PROPERTY_SEGMENTS: PropertySegment[] = [
   { title: 'properties.units', permission: 'view_properties', Content: PropertyUnits },
+  { title: 'documents.title', permission: 'view_leases', Content: PropertyDocuments },
   { title: 'devices.title', permission: 'view_devices', Content: PropertyDevices },
 ]

@@ -1,7 +1,33 @@
+import { useRef } from 'react'
+
+import type { LocalFile } from '@/adapters/files'
+import { useUploadMedia } from '@/hooks/api/media'
+import { useApiMutation } from '@/hooks/useApiMutation'
+import { useApiQuery } from '@/hooks/useApiQuery'
+import { usePagedQuery } from '@/hooks/usePagedQuery'
+import { useShareDownload } from '@/hooks/useSharing'
+import type {
+  CreateDocumentRequest,
+  DocumentDetail,
+  ListDocumentsParams,
+  PatchedDocumentFieldsRequest,
+} from '@/services/generated/api.schemas'
+import {
+  createDocument,
+  downloadDocument,
+  getDocument,
+  updateDocument,
+  deleteDocument,
+  listDocuments,
+} from '@/services/generated/documents'
+import { createShareLink, revokeShareLink, listShareLinks } from '@/services/generated/share-links'
+import { fetchAllPages } from '@/services/pages'
+
 export const useDocuments = (params: ListDocumentsParams) =>
   usePagedQuery(['documents', params], (cursor, options) => listDocuments({ ...params, cursor }, options))
 
-export const useDocument = (id: string) => useApiQuery(['document', id], (options) => getDocument(id, options))
+export const useDocument = (id: string) =>
+  useApiQuery(['document', id], (options) => getDocument(id, options))
 
 /** Returns a function that uploads and attaches a file. A retry reuses the upload, so it adds one document. */
 export const useCreateDocument = () => {
@@ -17,19 +43,27 @@ export const useCreateDocument = () => {
 }
 
 export const useUpdateDocument = () =>
-  useApiMutation(({ id, ...body }: PatchedDocumentFieldsRequest & { id: string }, options) => updateDocument(id, body, options))
+  useApiMutation(({ id, ...body }: PatchedDocumentFieldsRequest & { id: string }, options) =>
+    updateDocument(id, body, options),
+  )
 
 export const useDeleteDocument = () => useApiMutation(deleteDocument)
 
 export const useShareDocument = ({ id, file_name, content_type }: DocumentDetail) => {
   const { mutate, isPending } = useShareDownload()
   const shareDocument = () =>
-    mutate({ fetchFile: (options) => downloadDocument(id, options), fileName: file_name, mimeType: content_type })
+    mutate({
+      fetchFile: (options) => downloadDocument(id, options),
+      fileName: file_name,
+      mimeType: content_type,
+    })
   return { shareDocument, isSharing: isPending }
 }
 
 export const useShareLinks = (document: string) =>
-  useApiQuery(['shareLinks', document], (options) => fetchAllPages((cursor) => listShareLinks({ document, cursor }, options)))
+  useApiQuery(['shareLinks', document], (options) =>
+    fetchAllPages((cursor) => listShareLinks({ document, cursor }, options)),
+  )
 
 export const useCreateShareLink = () => useApiMutation(createShareLink)
 

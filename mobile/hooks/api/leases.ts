@@ -1,15 +1,58 @@
+import type { QueryState } from '@/components/common/QueryView'
+import { useApiMutation } from '@/hooks/useApiMutation'
+import { useApiQuery } from '@/hooks/useApiQuery'
+import { usePagedQuery } from '@/hooks/usePagedQuery'
+import { usePreviewQuery } from '@/hooks/usePreviewQuery'
+import { useRequestContext } from '@/hooks/useRequestContext'
+import { useSharePdf } from '@/hooks/useSharing'
+import { getLanguageTag } from '@/lang/i18n'
+import type {
+  ActivateLeaseRequest,
+  ChangeRentRequest,
+  EndLeaseRequest,
+  ListLeasesParams,
+  RenewLeaseRequest,
+  RentTermsRequest,
+  SaveLeaseRequest,
+  SettleDepositRequest,
+} from '@/services/generated/api.schemas'
+import { listJurisdictions } from '@/services/generated/jurisdictions'
+import {
+  activateLease,
+  endLease,
+  getLease,
+  getLeaseAgreement,
+  previewDepositSettlement,
+  previewLeaseActivation,
+  previewLeaseEnd,
+  renewLease,
+  cancelLease,
+  changeRent,
+  createLease,
+  deleteLease,
+  listLeases,
+  listRegulationWarnings,
+  settleDeposit,
+  updateLease,
+} from '@/services/generated/leases'
+import type { Option } from '@/utils/options'
+
 export const useLeases = (params: ListLeasesParams) =>
   usePagedQuery(['leases', params], (cursor, options) => listLeases({ ...params, cursor }, options))
 
 export const useLease = (id: string) => useApiQuery(['lease', id], (options) => getLease(id, options))
 
 export const useSaveLease = (id?: string) =>
-  useApiMutation((body: SaveLeaseRequest, options) => id ? updateLease(id, body, options) : createLease(body, options))
+  useApiMutation((body: SaveLeaseRequest, options) =>
+    id ? updateLease(id, body, options) : createLease(body, options),
+  )
 
 export const useDeleteLease = () => useApiMutation(deleteLease)
 
 export const useActivationPreview = (id: string, body: ActivateLeaseRequest) =>
-  usePreviewQuery(`activation:${id}`, body, (request, options) => previewLeaseActivation(id, request, options))
+  usePreviewQuery(`activation:${id}`, body, (request, options) =>
+    previewLeaseActivation(id, request, options),
+  )
 
 export const useActivateLease = (id: string) =>
   useApiMutation((body: ActivateLeaseRequest, options) => activateLease(id, body, options))
@@ -29,7 +72,9 @@ export const useEndLease = (id: string) =>
 export const useCancelLease = () => useApiMutation(cancelLease)
 
 export const useSettlementPreview = (id: string, body: SettleDepositRequest) =>
-  usePreviewQuery(`settlement:${id}`, body, (request, options) => previewDepositSettlement(id, request, options))
+  usePreviewQuery(`settlement:${id}`, body, (request, options) =>
+    previewDepositSettlement(id, request, options),
+  )
 
 /** Returns a function that previews exactly `body`, since the debounced preview can lag behind the form. */
 export const useFetchSettlementPreview = (id: string) => {

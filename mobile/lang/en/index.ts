@@ -3,8 +3,10 @@ import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
 import { common } from '@/lang/en/common'
 import { devices } from '@/lang/en/devices'
+import { documents } from '@/lang/en/documents'
 import { dues } from '@/lang/en/dues'
 import { home } from '@/lang/en/home'
+import { leases } from '@/lang/en/leases'
 import { maintenance } from '@/lang/en/maintenance'
 import { members } from '@/lang/en/members'
 import { navigation } from '@/lang/en/navigation'
@@ -22,9 +24,11 @@ export const en = {
   billing,
   charges,
   common,
+  documents,
   dues,
   devices,
   home,
+  leases,
   maintenance,
   members,
   navigation,

@@ -119,6 +119,7 @@ export const leases = {
     jurisdiction: 'Local rules',
     jurisdictionHint: 'Lintel warns when a home’s deposit or late fee goes past a known limit.',
     source: 'Read the source',
-    notice: 'This is not legal advice. An AI model compiled it from public sources, and it may be out of date.',
+    notice:
+      'This is not legal advice. An AI model compiled it from public sources, and it may be out of date.',
   },
 }

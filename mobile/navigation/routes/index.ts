@@ -3,6 +3,7 @@ import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
 import { type DeviceParams, deviceRoutes } from '@/navigation/routes/devices'
 import { type DuesParams, duesRoutes } from '@/navigation/routes/dues'
 import { type HomeParams, homeRoutes } from '@/navigation/routes/home'
+import { type LeaseParams, leaseRoutes } from '@/navigation/routes/leases'
 import { type MaintenanceParams, maintenanceRoutes } from '@/navigation/routes/maintenance'
 import { type MemberParams, memberRoutes } from '@/navigation/routes/members'
 import { type OfflineParams, offlineRoutes } from '@/navigation/routes/offline'
@@ -16,6 +17,7 @@ export type RouteParams = AuthParams &
   DuesParams &
   DeviceParams &
   HomeParams &
+  LeaseParams &
   MaintenanceParams &
   MemberParams &
   OfflineParams &
@@ -29,6 +31,7 @@ export const routes: RouteTable<RouteParams> = {
   ...duesRoutes,
   ...deviceRoutes,
   ...homeRoutes,
+  ...leaseRoutes,
   ...maintenanceRoutes,
   ...memberRoutes,
   ...offlineRoutes,

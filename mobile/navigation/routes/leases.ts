@@ -1,3 +1,17 @@
+import type { DocumentScope } from '@/components/documents/documentValues'
+import type { RouteTable } from '@/navigation/types'
+import DocumentDetailScreen from '@/screens/documents/DocumentDetailScreen'
+import DocumentListScreen from '@/screens/documents/DocumentListScreen'
+import EditDocumentScreen from '@/screens/documents/EditDocumentScreen'
+import NewDocumentScreen from '@/screens/documents/NewDocumentScreen'
+import ActivateLeaseScreen from '@/screens/leases/ActivateLeaseScreen'
+import ClauseLibraryScreen from '@/screens/leases/ClauseLibraryScreen'
+import EditLeaseScreen from '@/screens/leases/EditLeaseScreen'
+import LeaseDetailScreen from '@/screens/leases/LeaseDetailScreen'
+import LeasesScreen from '@/screens/leases/LeasesScreen'
+import NewLeaseScreen from '@/screens/leases/NewLeaseScreen'
+import SettleDepositScreen from '@/screens/leases/SettleDepositScreen'
+
 export type LeaseParams = {
   Leases: undefined
   NewLease: { unitId?: string } | undefined

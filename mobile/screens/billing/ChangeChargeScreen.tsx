@@ -5,6 +5,7 @@ import DateField from '@/components/forms/DateField'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
 import NumberField from '@/components/forms/NumberField'
+import ChargeRegulationWarnings from '@/components/leases/ChargeRegulationWarnings'
 import { useMembership } from '@/context/MembershipContext'
 import { useChangeCharge, useCharge } from '@/hooks/api/charges'
 import { useAppForm } from '@/hooks/useAppForm'
@@ -66,6 +67,7 @@ const ChangeChargeForm = ({ charge, onSaved }: ChangeChargeFormProps) => {
         suffix="%"
       />
       <LateFeeFields control={control} currency={charge.currency} />
+      <ChargeRegulationWarnings control={control} charge={charge} />
     </FormScreen>
   )
 }

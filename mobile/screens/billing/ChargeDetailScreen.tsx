@@ -13,6 +13,7 @@ import PagedList from '@/components/common/PagedList'
 import QueryScreen from '@/components/common/QueryScreen'
 import RowCard from '@/components/common/RowCard'
 import Screen from '@/components/common/Screen'
+import LeaseLinks from '@/components/leases/LeaseLinks'
 import { usePermission } from '@/context/MembershipContext'
 import { useCharge } from '@/hooks/api/charges'
 import { useInvoices } from '@/hooks/api/invoices'
@@ -26,6 +27,7 @@ import { formatPercent } from '@/utils/numbers'
 const ChargeDetailScreen = ({ navigation, route }: RouteProps<'ChargeDetail'>) => {
   const { id } = route.params
   const canManage = usePermission('manage_billing')
+  const canViewLeases = usePermission('view_leases')
   const invoices = useInvoices({ schedule: id, ordering: 'newest_due_first' })
   const [isEnding, setIsEnding] = useState(false)
 
@@ -58,16 +60,21 @@ const ChargeDetailScreen = ({ navigation, route }: RouteProps<'ChargeDetail'>) =
                 label={t('charges.change')}
                 onPress={() => navigation.navigate('ChangeCharge', { id })}
               />
-              <Button
-                isCompact
-                variant="outlined"
-                label={t('charges.end')}
-                onPress={() => setIsEnding(true)}
-              />
+              {!charge.is_lease_controlled && (
+                <Button
+                  isCompact
+                  variant="outlined"
+                  label={t('charges.end')}
+                  onPress={() => setIsEnding(true)}
+                />
+              )}
             </Columns>
           )}
         </Card>
         <PayerCard record={charge} />
+        {charge.is_lease_controlled && canViewLeases && (
+          <LeaseLinks title={t('leases.lease')} filter={{ schedule: id }} />
+        )}
         <RowCard>
           <DetailRow
             label={t('charges.dueDay')}

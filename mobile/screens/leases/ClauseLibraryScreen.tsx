@@ -1,3 +1,17 @@
+import { useState } from 'react'
+
+import ConfirmDialog from '@/components/common/ConfirmDialog'
+import FloatingButton from '@/components/common/FloatingButton'
+import Notice from '@/components/common/Notice'
+import PagedList from '@/components/common/PagedList'
+import Screen from '@/components/common/Screen'
+import ClauseRow from '@/components/leases/ClauseRow'
+import ClauseSheet from '@/components/leases/ClauseSheet'
+import { useAddStarterClauses, useClauses, useDeleteClause, useSaveClause } from '@/hooks/api/clauses'
+import { t } from '@/lang/i18n'
+import type { Clause } from '@/services/generated/api.schemas'
+import { showErrorToast } from '@/utils/toast'
+
 const ClauseLibraryScreen = () => {
   const clauses = useClauses()
   const [editor, setEditor] = useState<{ clause?: Clause } | null>(null)
@@ -10,16 +24,35 @@ const ClauseLibraryScreen = () => {
       <PagedList
         query={clauses}
         header={!!clauses.data?.length && <Notice message={t('leases.clauses.libraryNotice')} />}
-        renderRow={(clause) => <ClauseRow clause={clause} onEdit={() => setEditor({ clause })} onRemove={() => setRemovedClause(clause)} />}
+        renderRow={(clause) => (
+          <ClauseRow
+            clause={clause}
+            onEdit={() => setEditor({ clause })}
+            onRemove={() => setRemovedClause(clause)}
+          />
+        )}
         emptyState={{
           icon: 'text-box-multiple-outline',
           title: t('leases.clauses.emptyTitle'),
           message: t('leases.clauses.empty'),
-          actions: [{ label: t('leases.clauses.addStarterSet'), isLoading: addStarterSet.isPending, onPress: () => addStarterSet.mutateAsync().catch(showErrorToast) }],
+          actions: [
+            {
+              label: t('leases.clauses.addStarterSet'),
+              isLoading: addStarterSet.isPending,
+              onPress: () => addStarterSet.mutateAsync().catch(showErrorToast),
+            },
+          ],
         }}
       />
       <FloatingButton label={t('leases.clauses.add')} onPress={() => setEditor({})} />
-      {editor && <ClauseSheet draftKey={`clause:${editor.clause?.id ?? 'new'}`} clause={editor.clause} onSubmit={saveClause.mutateAsync} onClose={() => setEditor(null)} />}
+      {editor && (
+        <ClauseSheet
+          draftKey={`clause:${editor.clause?.id ?? 'new'}`}
+          clause={editor.clause}
+          onSubmit={saveClause.mutateAsync}
+          onClose={() => setEditor(null)}
+        />
+      )}
       {removedClause && (
         <ConfirmDialog
           isDestructive

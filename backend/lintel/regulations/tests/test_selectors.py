@@ -14,5 +14,5 @@ def test_choices_match_records():
     assert {record.topic for record in load_regulations()} == set(RegulationTopic.values)
 
 
-def test_every_limit_has_citation_and_source():
-    assert all(record.legal_citation and record.source for record in load_regulations() if record.limits)
+def test_every_record_has_citation_and_source():
+    assert all(record.legal_citation and record.source for record in load_regulations())

@@ -1,3 +1,12 @@
+import { useWatch } from 'react-hook-form'
+
+import LateFeeFields, { toLateFeeRule } from '@/components/billing/LateFeeFields'
+import AppText from '@/components/common/AppText'
+import type { LeaseStepProps } from '@/components/leases/leaseValues'
+import RegulationWarnings from '@/components/leases/RegulationWarnings'
+import { t } from '@/lang/i18n'
+import { requireValue } from '@/utils/requireValue'
+
 const LateFeeStep = ({ form }: LeaseStepProps) => {
   const { unit, rent, frequency } = form.getValues()
   const { id, currency } = requireValue(unit, 'unit')

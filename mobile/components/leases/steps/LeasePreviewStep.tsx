@@ -1,3 +1,11 @@
+import Card from '@/components/common/Card'
+import Headline from '@/components/common/Headline'
+import LeaseTerms from '@/components/leases/LeaseTerms'
+import { type LeaseStepProps, buildLeaseRequest } from '@/components/leases/leaseValues'
+import { t } from '@/lang/i18n'
+import { formatMoney } from '@/utils/money'
+import { requireValue } from '@/utils/requireValue'
+
 const LeasePreviewStep = ({ form }: LeaseStepProps) => {
   const values = form.getValues()
   const unit = requireValue(values.unit, 'unit')
@@ -5,7 +13,11 @@ const LeasePreviewStep = ({ form }: LeaseStepProps) => {
   return (
     <>
       <Card>
-        <Headline label={t(`charges.frequencies.${values.frequency}`)} value={formatMoney(values.rent, unit.currency)} caption={`${unit.property_name} ${unit.label}`} />
+        <Headline
+          label={t(`charges.frequencies.${values.frequency}`)}
+          value={formatMoney(values.rent, unit.currency)}
+          caption={`${unit.property_name} ${unit.label}`}
+        />
       </Card>
       <LeaseTerms
         terms={{
