@@ -1391,6 +1391,163 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/clauses:
+    get:
+      operationId: listClauses
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - clauses
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClauseList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createClause
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - clauses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClauseTextRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clause'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/clauses/{id}:
+    put:
+      operationId: updateClause
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clauses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClauseTextRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clause'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteClause
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clauses
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/clauses/starter-set:
+    post:
+      operationId: addStarterClauses
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - clauses
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Clause'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/cost-allocations:
     get:
       operationId: listCostAllocations
@@ -2235,6 +2392,223 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DeviceSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/documents:
+    get:
+      operationId: listDocuments
+      description: Lists documents, newest first. `search` matches the title, tags,
+        property, unit and payer.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - lease
+            - receipt
+            - statement
+            - upload
+        explode: true
+        style: form
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: record
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - documents
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDocumentRowList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createDocument
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateDocumentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/documents/{id}:
+    get:
+      operationId: getDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateDocument
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDocumentFieldsRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteDocument
+      description: Deletes an uploaded document, with its file and links.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/documents/{id}/file:
+    get:
+      operationId: downloadDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: The request was refused.
@@ -3216,6 +3590,575 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/NamedCode'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases:
+    get:
+      operationId: listLeases
+      description: Lists leases by tenant name. A unit's leases come latest first,
+        and expiring ones soonest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: property
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: schedule
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - active
+          - draft
+          - ended
+          - expired
+          - expiring
+          - upcoming
+      - in: query
+        name: unit
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - leases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaseList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createLease
+      description: Creates a draft, which bills nothing until it is activated.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveLeaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}:
+    get:
+      operationId: getLease
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateLease
+      description: Changes a draft. An optional field that is left out keeps its value.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveLeaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteLease
+      description: Deletes a draft.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/activate:
+    post:
+      operationId: activateLease
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivateLeaseRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/activate/preview:
+    post:
+      operationId: previewLeaseActivation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivateLeaseRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivationPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/agreement:
+    get:
+      operationId: getLeaseAgreement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/cancel:
+    post:
+      operationId: cancelLease
+      description: Ends a lease that has not started.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/end:
+    post:
+      operationId: endLease
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EndLeaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/end/preview:
+    post:
+      operationId: previewLeaseEnd
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EndLeaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LastRent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/renew:
+    post:
+      operationId: renewLease
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RenewLeaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/rent:
+    post:
+      operationId: changeRent
+      description: Changes the rent of the periods that start on or after `effective_date`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeRentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/settlement:
+    post:
+      operationId: settleDeposit
+      description: Settles the deposit of an ended or expired lease. It also needs
+        `manage_billing`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettleDepositRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/{id}/settlement/preview:
+    post:
+      operationId: previewDepositSettlement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettleDepositRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepositSettlement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/leases/regulation-warnings:
+    post:
+      operationId: listRegulationWarnings
+      description: Compares the terms with the recorded limits of the unit's jurisdiction.
+        It is not legal advice.
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RentTermsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RegulationWarning'
           description: ''
         4XX:
           description: The request was refused.
@@ -6190,6 +7133,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/share-links:
+    get:
+      operationId: listShareLinks
+      description: Lists the links that have neither expired nor been revoked.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: document
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - share-links
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShareLinkList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createShareLink
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - share-links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateShareLinkRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/share-links/{id}:
+    delete:
+      operationId: revokeShareLink
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - share-links
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/units:
     get:
       operationId: listUnits
@@ -7069,6 +8110,51 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    ActivateLeaseRequest:
+      type: object
+      properties:
+        billing_start_date:
+          type: string
+          format: date
+          nullable: true
+        opening_arrears:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        opening_credit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        opening_deposit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          description: The deposit already held. Only the rest is billed.
+    ActivationPreview:
+      type: object
+      properties:
+        currency:
+          type: string
+        billing_start_date:
+          type: string
+          format: date
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewedInvoice'
+        replaced_tenant_name:
+          type: string
+          nullable: true
+        inherited_balance:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - billing_start_date
+      - currency
+      - inherited_balance
+      - invoices
+      - replaced_tenant_name
     ActivityEntry:
       type: object
       properties:
@@ -7859,6 +8945,19 @@ components:
       required:
       - password
       - phone
+    ChangeRentRequest:
+      type: object
+      properties:
+        rent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        effective_date:
+          type: string
+          format: date
+      required:
+      - effective_date
+      - rent
     ChannelAvailability:
       type: object
       properties:
@@ -8029,6 +9128,48 @@ components:
       - past_invoice_count
       - payer_name
       - total_amount
+    Clause:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+        id:
+          type: string
+          format: uuid
+      required:
+      - body
+      - id
+      - title
+    ClauseText:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+      required:
+      - body
+      - title
+    ClauseTextRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - body
+      - title
     CloseBooksRequest:
       type: object
       properties:
@@ -8662,6 +9803,37 @@ components:
       - days
       - device
       - time
+    CreateDocumentRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        property:
+          type: string
+          format: uuid
+          nullable: true
+          description: Ignored when there is a `unit`.
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        is_visible_to_payer:
+          type: boolean
+        media:
+          type: string
+          format: uuid
+      required:
+      - media
+      - title
     CreateMilestoneRequest:
       type: object
       properties:
@@ -8741,6 +9913,14 @@ components:
       - base_currency
       - name
       - type
+    CreateShareLinkRequest:
+      type: object
+      properties:
+        document:
+          type: string
+          format: uuid
+      required:
+      - document
     CreateUnitRequest:
       type: object
       properties:
@@ -8906,6 +10086,67 @@ components:
         reason:
           type: string
           maxLength: 1000
+    DeductionRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+      required:
+      - amount
+      - description
+    DepositSettlement:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        currency:
+          type: string
+        deposit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        credit_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        arrears_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettledDeduction'
+          readOnly: true
+        refund_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        written_off_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        remaining_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - arrears_amount
+      - credit_amount
+      - currency
+      - date
+      - deductions
+      - deposit_amount
+      - refund_amount
+      - remaining_amount
+      - written_off_amount
     DepositsHeld:
       type: object
       properties:
@@ -9447,6 +10688,115 @@ components:
       required:
       - currency
       - rate
+    DocumentDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DocumentKind'
+        title:
+          type: string
+        tags:
+          type: array
+          items:
+            type: string
+        property_name:
+          type: string
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        content_type:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        property:
+          type: string
+          format: uuid
+          nullable: true
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        payer_name:
+          type: string
+          nullable: true
+          description: The tenant or owner who may see it.
+        media:
+          type: string
+          format: uuid
+          nullable: true
+        file_name:
+          type: string
+        record_type:
+          allOf:
+          - $ref: '#/components/schemas/RecordType'
+          nullable: true
+          readOnly: true
+        record_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - content_type
+      - created_at
+      - file_name
+      - id
+      - kind
+      - media
+      - payer_name
+      - property
+      - property_name
+      - record_id
+      - record_type
+      - tags
+      - title
+      - unit
+      - unit_label
+    DocumentKind:
+      enum:
+      - upload
+      - lease
+      - receipt
+      - statement
+      type: string
+    DocumentRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DocumentKind'
+        title:
+          type: string
+        tags:
+          type: array
+          items:
+            type: string
+        property_name:
+          type: string
+          nullable: true
+        unit_label:
+          type: string
+          nullable: true
+        content_type:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - content_type
+      - created_at
+      - id
+      - kind
+      - property_name
+      - tags
+      - title
+      - unit_label
     EmailBillingDocument:
       type: object
       properties:
@@ -9489,6 +10839,15 @@ components:
           description: The last billed day. Null removes the end.
         is_prorated:
           type: boolean
+      required:
+      - end_date
+    EndLeaseRequest:
+      type: object
+      properties:
+        end_date:
+          type: string
+          format: date
+          description: The day of the move-out, which is the last billed day.
       required:
       - end_date
     ErrorDetail:
@@ -10334,6 +11693,23 @@ components:
       enum:
       - en
       type: string
+    LastRent:
+      type: object
+      description: The last period's rent before tax. Both fields are null if the
+        lease bills no period.
+      properties:
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - due_date
     LateFeeRule:
       type: object
       properties:
@@ -10383,6 +11759,245 @@ components:
       enum:
       - flat
       - percent
+      type: string
+    Lease:
+      type: object
+      description: A lease, with the rent that is in force today.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/LeaseStatus'
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        tenant_member:
+          type: string
+          format: uuid
+        tenant_name:
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        remaining_days:
+          type: integer
+          nullable: true
+        is_current:
+          type: boolean
+          description: Whether the lease is active and has started.
+        is_terminated:
+          type: boolean
+          description: Whether `end_date` is an agreed move-out.
+        is_cancelled:
+          type: boolean
+        is_expiring:
+          type: boolean
+        currency:
+          type: string
+        rent:
+          type: string
+          format: decimal
+          readOnly: true
+        frequency:
+          $ref: '#/components/schemas/RentFrequency'
+      required:
+      - currency
+      - end_date
+      - frequency
+      - id
+      - is_cancelled
+      - is_current
+      - is_expiring
+      - is_terminated
+      - property
+      - property_name
+      - remaining_days
+      - rent
+      - start_date
+      - status
+      - tenant_member
+      - tenant_name
+      - unit
+      - unit_label
+    LeaseAction:
+      enum:
+      - edit
+      - activate
+      - change_rent
+      - renew
+      - end
+      - cancel
+      - settle
+      type: string
+    LeaseDetail:
+      type: object
+      description: '`balance_due`, `deposit_held` and `settlement` are null for a
+        member who may not view billing.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/LeaseStatus'
+        property:
+          type: string
+          format: uuid
+        property_name:
+          type: string
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        tenant_member:
+          type: string
+          format: uuid
+        tenant_name:
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        remaining_days:
+          type: integer
+          nullable: true
+        is_current:
+          type: boolean
+          description: Whether the lease is active and has started.
+        is_terminated:
+          type: boolean
+          description: Whether `end_date` is an agreed move-out.
+        is_cancelled:
+          type: boolean
+        is_expiring:
+          type: boolean
+        currency:
+          type: string
+        rent:
+          type: string
+          format: decimal
+          readOnly: true
+        frequency:
+          $ref: '#/components/schemas/RentFrequency'
+        time_zone:
+          type: string
+        other_tenant_names:
+          type: array
+          items:
+            type: string
+        landlord_name:
+          type: string
+        billing_start_date:
+          type: string
+          format: date
+          nullable: true
+        day_of_period:
+          type: integer
+        is_prorated:
+          type: boolean
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRule'
+          nullable: true
+        deposit:
+          type: string
+          format: decimal
+          readOnly: true
+        clauses:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClauseText'
+        rent_history:
+          type: array
+          items:
+            $ref: '#/components/schemas/RentStep'
+        billing_account:
+          type: string
+          format: uuid
+          nullable: true
+        document:
+          type: string
+          format: uuid
+          nullable: true
+        balance_due:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        deposit_held:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        settlement:
+          allOf:
+          - $ref: '#/components/schemas/DepositSettlement'
+          nullable: true
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaseAction'
+      required:
+      - actions
+      - balance_due
+      - billing_account
+      - billing_start_date
+      - clauses
+      - currency
+      - day_of_period
+      - deposit
+      - deposit_held
+      - document
+      - end_date
+      - frequency
+      - id
+      - is_cancelled
+      - is_current
+      - is_expiring
+      - is_prorated
+      - is_terminated
+      - landlord_name
+      - late_fee_rule
+      - other_tenant_names
+      - property
+      - property_name
+      - remaining_days
+      - rent
+      - rent_history
+      - settlement
+      - start_date
+      - status
+      - tax_percent
+      - tenant_member
+      - tenant_name
+      - time_zone
+      - unit
+      - unit_label
+    LeaseStatus:
+      enum:
+      - draft
+      - active
+      - expired
+      - ended
       type: string
     LedgerAccount:
       enum:
@@ -11073,6 +12688,19 @@ components:
       required:
       - next
       - results
+    PaginatedClauseList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clause'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedCostAllocationList:
       type: object
       properties:
@@ -11138,6 +12766,19 @@ components:
       required:
       - next
       - results
+    PaginatedDocumentRowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentRow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedExchangeRateList:
       type: object
       properties:
@@ -11171,6 +12812,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invoice'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedLeaseList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lease'
         next:
           type: string
           nullable: true
@@ -11385,6 +13039,19 @@ components:
       required:
       - next
       - results
+    PaginatedShareLinkList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareLink'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedSignedInDeviceList:
       type: object
       properties:
@@ -11472,6 +13139,31 @@ components:
           description: HH:mm in the property's time zone.
         action:
           $ref: '#/components/schemas/DeviceAction'
+    PatchedDocumentFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        property:
+          type: string
+          format: uuid
+          nullable: true
+          description: Ignored when there is a `unit`.
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        is_visible_to_payer:
+          type: boolean
     PatchedPortfolioSettingsRequest:
       type: object
       properties:
@@ -13323,6 +15015,45 @@ components:
       - time_zone
       - usage_baseline
       - volume_litres
+    RegulationWarning:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        summary:
+          type: string
+        legal_citation:
+          type: string
+        source_url:
+          type: string
+      required:
+      - code
+      - legal_citation
+      - message
+      - source_url
+      - summary
+    RenewLeaseRequest:
+      type: object
+      properties:
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: Null removes the end date.
+        rent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+      required:
+      - end_date
+    RentFrequency:
+      enum:
+      - monthly
+      - quarterly
+      - yearly
+      type: string
     RentRollRow:
       type: object
       properties:
@@ -13382,6 +15113,42 @@ components:
       - occupied_unit_count
       - rate_pending_count
       - unit_count
+    RentStep:
+      type: object
+      properties:
+        effective_date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - effective_date
+    RentTermsRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        rent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        frequency:
+          $ref: '#/components/schemas/RentFrequency'
+        deposit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+      required:
+      - rent
+      - unit
     ReportPaymentRequest:
       type: object
       properties:
@@ -13511,6 +15278,72 @@ components:
       - collections
       - reserved_count
       - sold_count
+    SaveLeaseRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        rent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        frequency:
+          $ref: '#/components/schemas/RentFrequency'
+        deposit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+        tenant_member:
+          type: string
+          format: uuid
+        other_tenant_names:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 10
+        landlord_name:
+          type: string
+          maxLength: 120
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        billing_start_date:
+          type: string
+          format: date
+          nullable: true
+          description: Defaults to `start_date`, or to the next due date if that is
+            over 31 days ago.
+        day_of_period:
+          type: integer
+          maximum: 28
+          minimum: 1
+        tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+        is_prorated:
+          type: boolean
+        clauses:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClauseTextRequest'
+          maxItems: 60
+      required:
+      - rent
+      - start_date
+      - tenant_member
+      - unit
     SearchGroup:
       type: object
       properties:
@@ -13574,6 +15407,58 @@ components:
       - meter
       - generic
       type: string
+    SettleDepositRequest:
+      type: object
+      properties:
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeductionRequest'
+          maxItems: 30
+        writes_off_debt:
+          type: boolean
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        reference:
+          type: string
+          maxLength: 200
+        date:
+          type: string
+          format: date
+          description: The date of the refund. Defaults to today.
+    SettledDeduction:
+      type: object
+      properties:
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - description
+    ShareLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null in a replayed response.
+        created_by_name:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - created_by_name
+      - expires_at
+      - id
+      - url
     SignInCodeRequest:
       type: object
       properties:
