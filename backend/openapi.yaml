@@ -11692,6 +11692,14 @@ components:
     Language:
       enum:
       - en
+      - de
+      - es
+      - fr
+      - it
+      - pt
+      - ar
+      - zh-hans
+      - ja
       type: string
     LastRent:
       type: object

@@ -22,7 +22,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 15_000,
-    locale: 'en-GB',
+    locale: process.env.SCREENSHOT_LOCALE ?? 'en-GB',
     timezoneId: 'Europe/Dublin',
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },

@@ -8,6 +8,7 @@ import type { Adapters } from '@/adapters'
 import AccountGate from '@/components/auth/AccountGate'
 import BiometricOffer from '@/components/auth/BiometricOffer'
 import ToastHost from '@/components/common/ToastHost'
+import LayoutDirectionDialog from '@/components/settings/LayoutDirectionDialog'
 import { AdaptersContext } from '@/context/AdaptersContext'
 import { SessionProvider } from '@/context/SessionContext'
 import { setLocale } from '@/lang/i18n'
@@ -36,6 +37,7 @@ export const createApp = (adapters: Adapters, queryClient = createQueryClient())
                       <PaperHost>
                         <RootNavigator />
                         <BiometricOffer />
+                        <LayoutDirectionDialog />
                       </PaperHost>
                     </AccountGate>
                   </OfflineProvider>

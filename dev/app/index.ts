@@ -5,15 +5,16 @@ import { phoneAdapters } from '@/adapters'
 import { createApp } from '@/App'
 
 import { createBrowserAdapters } from './browser/adapters'
+import { applyLayoutDirection } from './browser/layoutDirection'
 import { createFakeSubscriptions } from './fakes/fakeSubscriptions'
 import { getDevServerUrl } from './serverUrl'
 
-registerRootComponent(
-  createApp({
-    ...phoneAdapters,
-    ...(Platform.OS === 'web' && createBrowserAdapters()),
-    push: { register: async () => `fake-push-${phoneAdapters.device.createUuid()}` },
-    subscriptions: createFakeSubscriptions(),
-    serverUrl: getDevServerUrl(),
-  }),
-)
+const App = createApp({
+  ...phoneAdapters,
+  ...(Platform.OS === 'web' && createBrowserAdapters()),
+  push: { register: async () => `fake-push-${phoneAdapters.device.createUuid()}` },
+  subscriptions: createFakeSubscriptions(),
+  serverUrl: getDevServerUrl(),
+})
+
+registerRootComponent(Platform.OS === 'web' ? applyLayoutDirection(App) : App)

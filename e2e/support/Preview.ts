@@ -1,5 +1,9 @@
 import { expect, type Page } from '@playwright/test'
 
+import { isRightToLeftLanguage } from '@/lang/i18n'
+
+import { LANGUAGE } from './locale'
+
 const SEED_PASSWORD = 'lintel-demo'
 
 interface Session {
@@ -67,7 +71,14 @@ export class Preview {
 
   /** Starts the app at the deep link `path`. */
   async openPath(path: string) {
-    const items = { serverUrl: process.env.TEST_SERVER_URL!, 'secure:session': JSON.stringify(this.session) }
+    if (this.session && LANGUAGE !== 'en') {
+      this.session.user = await this.callApi('/auth/me', { language: LANGUAGE }, 'PATCH')
+    }
+    const items = {
+      isRightToLeft: String(isRightToLeftLanguage()),
+      serverUrl: process.env.TEST_SERVER_URL!,
+      'secure:session': JSON.stringify(this.session),
+    }
     await this.page.addInitScript(
       (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
       Object.entries(items),

@@ -1,7 +1,9 @@
 import { expect, type Page, test } from '@playwright/test'
 
+import { LANGUAGE } from './locale'
 import { Preview } from './Preview'
 
+const LANGUAGE_SUFFIX = LANGUAGE === 'en' ? '' : `-${LANGUAGE}`
 const SETTLE_TIME_MS = 200
 
 const VARIANTS = {
@@ -65,7 +67,7 @@ export const captureScreen = (name: string, showScreen: (preview: Preview) => Pr
       await page.emulateMedia({ colorScheme })
       await page.setViewportSize(viewport)
       await page.waitForTimeout(SETTLE_TIME_MS)
-      await page.screenshot({ path: `var/screenshots/${variantName}/${name}.png` })
+      await page.screenshot({ path: `var/screenshots/${variantName}${LANGUAGE_SUFFIX}/${name}.png` })
       await expect.poll(() => findOverflowingTexts(page)).toEqual([])
     }
     expect(errors).toEqual([])

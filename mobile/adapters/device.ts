@@ -1,8 +1,10 @@
+import { reloadAppAsync } from 'expo'
 import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import * as Haptics from 'expo-haptics'
 import { getCalendars, getLocales } from 'expo-localization'
 import * as SplashScreen from 'expo-splash-screen'
+import { I18nManager } from 'react-native'
 
 export interface DeviceLocale {
   languageCode: string
@@ -15,6 +17,9 @@ export interface DeviceLocale {
 export interface DeviceAdapter {
   getName: () => string
   getLocale: () => DeviceLocale
+  isRightToLeft: () => boolean
+  /** Restarts the app, since the layout direction is fixed at start. */
+  setRightToLeft: (isRightToLeft: boolean) => Promise<void>
   createUuid: () => string
   playSuccessHaptic: () => void
   keepSplashScreen: () => void
@@ -32,6 +37,12 @@ export const device: DeviceAdapter = {
       decimalSeparator: locale.decimalSeparator ?? '.',
       timeZone: getCalendars()[0].timeZone ?? 'UTC',
     }
+  },
+  isRightToLeft: () => I18nManager.isRTL,
+  setRightToLeft: (isRightToLeft) => {
+    I18nManager.allowRTL(isRightToLeft)
+    I18nManager.forceRTL(isRightToLeft)
+    return reloadAppAsync()
   },
   createUuid: randomUUID,
   playSuccessHaptic: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),

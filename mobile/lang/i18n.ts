@@ -1,7 +1,8 @@
 import { I18n } from 'i18n-js'
 
 import type { DeviceLocale } from '@/adapters/device'
-import { en } from '@/lang/en'
+import type { en } from '@/lang/en'
+import { LANGUAGES } from '@/lang/languages'
 import { Observable } from '@/offline/Observable'
 import type { Language } from '@/services/generated/api.schemas'
 
@@ -13,11 +14,6 @@ type KeyPaths<Table> = {
 
 export type TranslationKey = KeyPaths<typeof en>
 
-/** Every language of the server, with its name in that language. */
-const LANGUAGES: Record<Language, { name: string; translations: object }> = {
-  en: { name: 'English', translations: en },
-}
-
 const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[]
 
 export const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code) => ({ value: code, label: LANGUAGES[code].name }))
@@ -27,6 +23,10 @@ const i18n = new I18n(
   // Only %{name} is a placeholder: {{name}} is the syntax of users' message templates.
   { enableFallback: true, placeholder: /%\{(.*?)\}/gm },
 )
+
+for (const code of LANGUAGE_CODES) {
+  i18n.pluralization.register(code, (_, count) => [LANGUAGES[code].getPluralCategory(count), 'other'])
+}
 
 const languageTag = new Observable('en')
 
@@ -47,6 +47,8 @@ export const addLocaleListener = languageTag.subscribe
 
 /** Returns the app's language with the device's region, such as en-GB. */
 export const getLanguageTag = languageTag.getValue
+
+export const isRightToLeftLanguage = (): boolean => i18n.locale === 'ar'
 
 /** Returns the locale for `Intl`, with the Gregorian dates and Latin digits that the PDFs use. */
 export const getFormatLocale = (): string => `${getLanguageTag()}-u-ca-gregory-nu-latn`

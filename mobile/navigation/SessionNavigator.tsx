@@ -75,7 +75,12 @@ const SessionNavigator = ({ sessionState, pendingLink, onLinkOpened }: SessionNa
   }
   return (
     <RecordRoutesContext value={RECORD_ROUTES}>
-      <NavigationContainer ref={container} theme={theme} onReady={showApp}>
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        direction={device.isRightToLeft() ? 'rtl' : 'ltr'}
+        onReady={showApp}
+      >
         {sessionState === 'member' ? (
           <TabNavigator />
         ) : (

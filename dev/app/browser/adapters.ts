@@ -3,6 +3,7 @@ import { type Adapters, phoneAdapters } from '@/adapters'
 import BrowserCameraPreview from './BrowserCameraPreview'
 import BrowserDatePicker from './BrowserDatePicker'
 import { browserFileStorage } from './fileStorage'
+import { browserLayoutDirection } from './layoutDirection'
 
 // A field's frame already shows its focus.
 const PREVIEW_CSS = 'input, textarea { outline: none }'
@@ -27,6 +28,7 @@ export const createBrowserAdapters = (): Partial<Adapters> => {
     biometrics: { isAvailable: async () => true, authenticate: async (message) => window.confirm(message) },
     CameraPreview: BrowserCameraPreview,
     DatePicker: BrowserDatePicker,
+    device: { ...phoneAdapters.device, ...browserLayoutDirection },
     files: {
       ...phoneAdapters.files,
       createUploadPart: async ({ uri, name, mimeType }) =>

@@ -23,6 +23,7 @@ export class FakePhone {
     decimalSeparator: '.',
     timeZone: 'UTC',
   }
+  isRightToLeft = false
   initialUrl: string | null = null
   /** What the document picker returns. */
   pickedDocument: LocalFile | null = null
@@ -53,6 +54,8 @@ export class FakePhone {
       device: {
         getName: () => 'Test phone',
         getLocale: () => this.locale,
+        isRightToLeft: () => this.isRightToLeft,
+        setRightToLeft: async (isRightToLeft) => void (this.isRightToLeft = isRightToLeft),
         createUuid: () => crypto.randomUUID(),
         playSuccessHaptic: ignoreCall,
         keepSplashScreen: ignoreCall,

@@ -31,8 +31,8 @@ const AppText = ({ variant = 'body', color, isCentered, isTabular, style, ...pro
 }
 
 const styles = StyleSheet.create({
-  // React Native mirrors `left` in a right-to-left layout, whatever the script of the text.
-  leading: { textAlign: 'left' },
+  // Text follows the direction of the layout, whatever its own script.
+  leading: { textAlign: 'start' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 })

@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
-import { I18nManager, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
+import { useAdapters } from '@/context/AdaptersContext'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeContext'
 
@@ -14,7 +15,7 @@ interface IconProps {
 
 const Icon = ({ name, size = 22, color = 'textSecondary' }: IconProps) => {
   const { colors } = useTheme()
-  const isMirrored = I18nManager.isRTL && /-(left|right)$/.test(name)
+  const isMirrored = useAdapters().device.isRightToLeft() && /-(left|right)$/.test(name)
   return (
     <MaterialCommunityIcons
       aria-hidden

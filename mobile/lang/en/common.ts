@@ -21,6 +21,11 @@ export const common = {
   seeAll: 'See all',
   selectedCount: { one: '%{count} selected', other: '%{count} selected' },
   stillLoading: 'This is taking longer than usual…',
+  restart: {
+    title: 'Restart Lintel?',
+    message: 'This language reads in the other direction. The layout follows after a restart.',
+    confirm: 'Restart',
+  },
   form: {
     required: 'Fill this in.',
     requiredChoice: 'Choose one.',
