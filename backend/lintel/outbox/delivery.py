@@ -1,11 +1,10 @@
 import logging
-from collections.abc import Callable
 from datetime import timedelta
 
 from django.db import transaction
 from django.utils import timezone
 
-from lintel.outbox.email import send_email
+from lintel.outbox.email import SharedEmailConnection, send_email
 from lintel.outbox.errors import DeliveryError
 from lintel.outbox.models import DeliveryChannel, DeliveryStatus, FailureReason, OutgoingMessage
 from lintel.outbox.push import send_push
@@ -19,19 +18,13 @@ MAX_ATTEMPT_COUNT = 30
 FIRST_RETRY_SECONDS = 30
 MAX_RETRY_SECONDS = 3600
 
-SENDERS: dict[str, Callable[[OutgoingMessage], None]] = {
-    DeliveryChannel.EMAIL: send_email,
-    DeliveryChannel.SMS: send_sms,
-    DeliveryChannel.PUSH: send_push,
-}
-
 
 @transaction.atomic
-def deliver_next_message() -> bool:
-    """Attempt one due message, codes and tokens first. Return False when none is due."""
+def deliver_next_message(email_connection: SharedEmailConnection) -> bool:
+    """Attempt one due message, secrets first and bulk messages last. Return False when none is due."""
     message = (
         OutgoingMessage.objects.filter(status=DeliveryStatus.PENDING, next_attempt_at__lte=timezone.now())
-        .order_by("-has_secret", "next_attempt_at")
+        .order_by("-has_secret", "is_bulk", "next_attempt_at")
         .select_for_update(skip_locked=True)
         .first()
     )
@@ -39,7 +32,7 @@ def deliver_next_message() -> bool:
         return False
     message.attempt_count += 1
     try:
-        _send_message(message)
+        _send_message(message, email_connection)
     except DeliveryError as error:
         _record_failure(message, error.reason)
     except OSError as error:
@@ -58,12 +51,17 @@ def deliver_next_message() -> bool:
     return True
 
 
-def _send_message(message: OutgoingMessage) -> None:
+def _send_message(message: OutgoingMessage, email_connection: SharedEmailConnection) -> None:
     if message.expires_at and message.expires_at <= timezone.now():
         raise DeliveryError(FailureReason.EXPIRED)
     if not is_channel_available(message.channel):
         raise DeliveryError(FailureReason.CHANNEL_UNAVAILABLE)
-    SENDERS[message.channel](message)
+    if message.channel == DeliveryChannel.EMAIL:
+        send_email(message, email_connection)
+    elif message.channel == DeliveryChannel.SMS:
+        send_sms(message)
+    else:
+        send_push(message)
 
 
 def _record_failure(message: OutgoingMessage, reason: FailureReason) -> None:

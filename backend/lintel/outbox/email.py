@@ -1,7 +1,9 @@
 import smtplib
+from contextlib import suppress
 from email.utils import formataddr
 
-from django.core.mail import EmailMultiAlternatives
+from django.core.mail import EmailMultiAlternatives, get_connection
+from django.core.mail.backends.base import BaseEmailBackend
 
 from lintel.core.formatting import collapse_whitespace
 from lintel.core.pdf import render_pdf
@@ -9,9 +11,35 @@ from lintel.outbox.errors import DeliveryError
 from lintel.outbox.models import FailureReason, OutgoingMessage
 
 
-def send_email(message: OutgoingMessage) -> None:
+class SharedEmailConnection:
+    """One SMTP connection for the bulk messages of a batch. It opens on first use and after an error."""
+
+    def __init__(self) -> None:
+        self._backend: BaseEmailBackend | None = None
+
+    def send_email(self, email: EmailMultiAlternatives) -> None:
+        backend = self._backend = self._backend or get_connection()
+        try:
+            backend.open()
+            backend.send_messages([email])
+        except Exception:
+            self.close()
+            raise
+
+    def close(self) -> None:
+        if self._backend:
+            with suppress(OSError):
+                self._backend.close()
+            self._backend = None
+
+
+def send_email(message: OutgoingMessage, shared_connection: SharedEmailConnection) -> None:
     try:
-        _build_email(message).send()
+        email = _build_email(message)
+        if message.is_bulk:
+            shared_connection.send_email(email)
+        else:
+            email.send()
     except smtplib.SMTPRecipientsRefused as error:
         [(status_code, _)] = error.recipients.values()
         raise DeliveryError(_get_failure_reason(status_code)) from error

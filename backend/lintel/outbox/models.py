@@ -40,6 +40,8 @@ class OutgoingMessage(BaseModel):
     attachment_html = models.TextField(blank=True)
     # The bodies of a message with a code or token are erased once it is sent or has failed.
     has_secret = models.BooleanField(default=False)
+    # A message of a mailing is sent after all others that are due.
+    is_bulk = models.BooleanField(default=False, db_default=False)
     expires_at = models.DateTimeField(null=True)
 
     status = models.CharField(choices=DeliveryStatus, default=DeliveryStatus.PENDING)
@@ -51,7 +53,7 @@ class OutgoingMessage(BaseModel):
         indexes = [
             models.Index(
                 name="outbox_pending",
-                fields=["-has_secret", "next_attempt_at"],
+                fields=["-has_secret", "is_bulk", "next_attempt_at"],
                 condition=models.Q(status="pending"),
             )
         ]
