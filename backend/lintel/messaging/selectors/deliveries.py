@@ -1,0 +1,38 @@
+from collections import Counter
+from collections.abc import Iterable
+from typing import Any
+
+from django.db.models import Count, F, QuerySet
+
+from lintel.messaging.choices import RecipientStatus
+from lintel.messaging.models import Announcement, Delivery
+
+COUNT_COLUMNS = ("pending_count", "sent_count", "failed_count", "skipped_count")
+
+
+def refresh_counts(announcements: Iterable[Announcement]) -> None:
+    """Assign, without saving, the present counts of those `announcements` that are still being delivered."""
+    unfinished_announcements = [announcement for announcement in announcements if announcement.pending_count]
+    if not unfinished_announcements:
+        return
+    deliveries: QuerySet[Any] = Delivery.objects.filter(
+        announcement__in=unfinished_announcements
+    ).annotate_status()
+    rows = deliveries.values_list("announcement", "status").annotate(Count("id"))
+    counts = Counter({(announcement_id, status): count for announcement_id, status, count in rows})
+    for announcement in unfinished_announcements:
+        announcement.sent_count = counts[announcement.id, RecipientStatus.SENT]
+        announcement.failed_count = counts[announcement.id, RecipientStatus.FAILED]
+        announcement.skipped_count = counts[announcement.id, RecipientStatus.SKIPPED]
+        finished_count = announcement.sent_count + announcement.failed_count + announcement.skipped_count
+        announcement.pending_count = (
+            announcement.recipient_count * len(announcement.channels) - finished_count
+        )
+
+
+def list_deliveries(announcement: Announcement, status: str | None = None) -> QuerySet[Delivery]:
+    deliveries = Delivery.objects.filter(announcement=announcement)
+    deliveries = deliveries.filter_by_status(status) if status else deliveries.annotate_status()
+    return deliveries.annotate(
+        member_name=F("member__display_name"), failure_reason=F("outgoing_message__failure_reason")
+    ).order_by("id")
