@@ -6,12 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import AppText from '@/components/common/AppText'
 import Icon from '@/components/common/Icon'
 import { useMembership } from '@/context/MembershipContext'
+import { useUnreadMessageCount } from '@/hooks/api/messages'
 import { useLanguageTag } from '@/hooks/useLanguage'
 import { t } from '@/lang/i18n'
 import { routes } from '@/navigation/routes'
 import RouteStack from '@/navigation/RouteStack'
 import { getTabName, listTabs } from '@/navigation/tabs'
 import type { RouteName } from '@/navigation/types'
+import { useTheme } from '@/theme/ThemeContext'
+import { isTeamMember } from '@/utils/roles'
 
 const TAB_BAR_HEIGHT = 60
 
@@ -22,7 +25,15 @@ const getTabColor = (isFocused: boolean) => (isFocused ? 'primary' : 'textSecond
 const TabNavigator = () => {
   const membership = useMembership()
   const insets = useSafeAreaInsets()
+  const { colors } = useTheme()
+  const unreadCount = useUnreadMessageCount(!isTeamMember(membership))
   useLanguageTag()
+
+  const unreadOptions = unreadCount > 0 && {
+    tabBarAccessibilityLabel: `${t('navigation.messages')}, ${t('notifications.unread', { count: unreadCount })}`,
+    tabBarBadge: unreadCount > 99 ? '99+' : unreadCount,
+    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onPrimary },
+  }
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon' }}>
@@ -32,6 +43,7 @@ const TabNavigator = () => {
           name={getTabName(tab.route)}
           options={({ route }) => ({
             tabBarAccessibilityLabel: t(tab.title),
+            ...(tab.route === 'Inbox' && unreadOptions),
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? tab.activeIcon : tab.icon} size={25} color={getTabColor(focused)} />
             ),

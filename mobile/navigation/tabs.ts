@@ -63,6 +63,13 @@ const TABS: Tab[] = [
     isAvailable: ({ permissions }) => permissions.includes('perform_jobs'),
   },
   {
+    route: 'Inbox',
+    title: 'navigation.messages',
+    icon: 'message-text-outline',
+    activeIcon: 'message-text',
+    isAvailable: (membership) => !isTeamMember(membership),
+  },
+  {
     route: 'More',
     title: 'navigation.more',
     icon: 'view-grid-outline',

@@ -1,0 +1,5 @@
+import TemplateForm from '@/components/messages/TemplateForm'
+
+const NewTemplateScreen = () => <TemplateForm />
+
+export default NewTemplateScreen
