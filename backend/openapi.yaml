@@ -180,6 +180,226 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/announcements:
+    get:
+      operationId: listAnnouncements
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnnouncementList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: sendAnnouncement
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendAnnouncementRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/announcements/{id}:
+    get:
+      operationId: getAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/announcements/{id}/deliveries:
+    get:
+      operationId: listDeliveries
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - sent
+          - failed
+          - skipped
+          type: string
+          minLength: 1
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeliveryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/announcements/{id}/retry:
+    post:
+      operationId: retryAnnouncement
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - announcements
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/announcements/preview:
+    post:
+      operationId: previewAnnouncement
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendAnnouncementRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnnouncementPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/announcements/recipient-count:
+    post:
+      operationId: countRecipients
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AudienceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipientCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/auth/code:
     post:
       operationId: requestSignInCode
@@ -3424,6 +3644,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invoices/{id}/reminder:
+    post:
+      operationId: sendInvoiceReminder
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendReminderRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/invoices/{id}/void:
     post:
       operationId: voidInvoice
@@ -4598,6 +4855,136 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - messages
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInboxMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/messages/{id}:
+    get:
+      operationId: getMessage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxMessage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/messages/{id}/read:
+    post:
+      operationId: markMessageRead
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/messages/read:
+    post:
+      operationId: markAllMessagesRead
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - messages
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/messages/unread-count:
+    get:
+      operationId: countUnreadMessages
+      tags:
+      - messages
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -6529,6 +6916,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/reminder-rules:
+    get:
+      operationId: listReminderRules
+      tags:
+      - reminder-rules
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReminderRule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: setReminderRule
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reminder-rules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetReminderRuleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderRule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/reports/arrears:
     get:
       operationId: getArrears
@@ -7225,6 +7665,176 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/templates:
+    get:
+      operationId: listTemplates
+      tags:
+      - templates
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MessageTemplate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createTemplate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTemplateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageTemplate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/templates/{id}:
+    get:
+      operationId: getTemplate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageTemplate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateTemplate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateTemplateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageTemplate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteTemplate
+      description: A built-in template returns to its default text.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/templates/preview:
+    post:
+      operationId: previewTemplate
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewTemplateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TemplatePreview'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -8424,6 +9034,99 @@ components:
       - outstanding_amount
       - status
       - title
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        sender_name:
+          type: string
+          nullable: true
+        is_reminder:
+          type: boolean
+          readOnly: true
+        audience:
+          $ref: '#/components/schemas/AudienceType'
+        target_name:
+          type: string
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageChannel'
+        subject:
+          type: string
+        body:
+          type: string
+        sms_body:
+          type: string
+        recipient_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        pending_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sent_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        failed_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        skipped_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - audience
+      - body
+      - channels
+      - created_at
+      - failed_count
+      - id
+      - is_reminder
+      - pending_count
+      - recipient_count
+      - sender_name
+      - sent_count
+      - skipped_count
+      - sms_body
+      - subject
+      - target_name
+    AnnouncementPreview:
+      type: object
+      properties:
+        recipient_count:
+          type: integer
+        reachable_count:
+          type: integer
+        sms_recipient_count:
+          type: integer
+        sms_segment_count:
+          type: integer
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipientWarning'
+        sample:
+          allOf:
+          - $ref: '#/components/schemas/TemplatePreview'
+          nullable: true
+      required:
+      - reachable_count
+      - recipient_count
+      - sample
+      - sms_recipient_count
+      - sms_segment_count
+      - warnings
     ApproveQuoteRequest:
       type: object
       properties:
@@ -8468,6 +9171,33 @@ components:
           format: uuid
       required:
       - vendor_member
+    AudienceRequest:
+      type: object
+      properties:
+        audience:
+          $ref: '#/components/schemas/AudienceType'
+        property:
+          type: string
+          format: uuid
+          nullable: true
+        units:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+      required:
+      - audience
+    AudienceType:
+      enum:
+      - all
+      - property
+      - units
+      - tenants
+      - owners
+      - arrears
+      - vendors
+      type: string
     BillingAccount:
       type: object
       description: The money of one payer on one unit.
@@ -9921,6 +10651,26 @@ components:
           format: uuid
       required:
       - document
+    CreateTemplateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        channel:
+          $ref: '#/components/schemas/TemplateChannel'
+      required:
+      - body
+      - channel
+      - name
     CreateUnitRequest:
       type: object
       properties:
@@ -10100,6 +10850,32 @@ components:
       required:
       - amount
       - description
+    Delivery:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        member:
+          type: string
+          format: uuid
+        member_name:
+          type: string
+        channel:
+          $ref: '#/components/schemas/MessageChannel'
+        status:
+          $ref: '#/components/schemas/RecipientStatus'
+        reason:
+          type: string
+          readOnly: true
+          description: Why it has not been sent.
+      required:
+      - channel
+      - id
+      - member
+      - member_name
+      - reason
+      - status
     DepositSettlement:
       type: object
       properties:
@@ -11239,6 +12015,37 @@ components:
           type: string
       required:
       - status
+    InboxMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        sender_name:
+          type: string
+        is_reminder:
+          type: boolean
+        subject:
+          type: string
+        body:
+          type: string
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - created_at
+      - id
+      - is_reminder
+      - read_at
+      - sender_name
+      - subject
     Invitation:
       type: object
       properties:
@@ -12343,6 +13150,49 @@ components:
       - portfolio_type
       - role
       - time_zone
+    MessageChannel:
+      enum:
+      - in_app
+      - email
+      - sms
+      type: string
+    MessageTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        portfolio:
+          type: string
+          format: uuid
+        default_key:
+          type: string
+        name:
+          type: string
+          maxLength: 120
+        channel:
+          $ref: '#/components/schemas/TemplateChannel'
+        subject:
+          type: string
+        body:
+          type: string
+        is_built_in:
+          type: boolean
+          readOnly: true
+        is_edited:
+          type: boolean
+          readOnly: true
+      required:
+      - body
+      - channel
+      - default_key
+      - id
+      - is_built_in
+      - is_edited
+      - name
+      - portfolio
+      - subject
     MeterReadingRequest:
       type: object
       properties:
@@ -12657,6 +13507,19 @@ components:
       required:
       - next
       - results
+    PaginatedAnnouncementList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedBillingAccountList:
       type: object
       properties:
@@ -12735,6 +13598,19 @@ components:
       required:
       - next
       - results
+    PaginatedDeliveryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Delivery'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedDeviceCommandLogList:
       type: object
       properties:
@@ -12807,6 +13683,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Expense'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedInboxMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InboxMessage'
         next:
           type: string
           nullable: true
@@ -13308,6 +14197,20 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedUpdateTemplateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
     PatchedUpdateUnitRequest:
       type: object
       properties:
@@ -14135,6 +15038,22 @@ components:
       - amount
       - method
       - property
+    PreviewTemplateRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - body
+      - unit
     PreviewedInvoice:
       type: object
       properties:
@@ -14543,6 +15462,44 @@ components:
       - method
       - number
       - reversal_date
+    RecipientCount:
+      type: object
+      properties:
+        recipient_count:
+          type: integer
+      required:
+      - recipient_count
+    RecipientStatus:
+      enum:
+      - pending
+      - sent
+      - failed
+      - skipped
+      type: string
+    RecipientWarning:
+      type: object
+      properties:
+        code:
+          type: string
+        description:
+          type: string
+        channel:
+          allOf:
+          - $ref: '#/components/schemas/MessageChannel'
+          nullable: true
+        recipient_count:
+          type: integer
+        names:
+          type: array
+          items:
+            type: string
+          description: The first 50.
+      required:
+      - channel
+      - code
+      - description
+      - names
+      - recipient_count
     RecordExpenseRequest:
       type: object
       properties:
@@ -15042,6 +15999,42 @@ components:
       - message
       - source_url
       - summary
+    ReminderKind:
+      enum:
+      - before_due
+      - on_due
+      - after_due
+      - second_notice
+      type: string
+    ReminderRule:
+      type: object
+      properties:
+        portfolio:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/ReminderKind'
+        name:
+          type: string
+          readOnly: true
+        is_enabled:
+          type: boolean
+        day_count:
+          type: integer
+          maximum: 30
+          minimum: 0
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageChannel'
+      required:
+      - channels
+      - day_count
+      - is_enabled
+      - kind
+      - name
+      - portfolio
     RenewLeaseRequest:
       type: object
       properties:
@@ -15409,12 +16402,75 @@ components:
             $ref: '#/components/schemas/SearchGroup'
       required:
       - groups
+    SendAnnouncementRequest:
+      type: object
+      properties:
+        audience:
+          $ref: '#/components/schemas/AudienceType'
+        property:
+          type: string
+          format: uuid
+          nullable: true
+        units:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageChannel'
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        sms_body:
+          type: string
+          description: Defaults to `body`.
+          maxLength: 10000
+      required:
+      - audience
+      - body
+      - channels
+      - subject
+    SendReminderRequest:
+      type: object
+      properties:
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageChannel'
     SensorType:
       enum:
       - tank
       - meter
       - generic
       type: string
+    SetReminderRuleRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReminderKind'
+        is_enabled:
+          type: boolean
+        day_count:
+          type: integer
+          maximum: 30
+          minimum: 0
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageChannel'
+      required:
+      - channels
+      - day_count
+      - is_enabled
+      - kind
     SettleDepositRequest:
       type: object
       properties:
@@ -15700,6 +16756,32 @@ components:
       required:
       - category
       - description
+    TemplateChannel:
+      enum:
+      - email
+      - sms
+      type: string
+    TemplatePreview:
+      type: object
+      properties:
+        recipient_name:
+          type: string
+        subject:
+          type: string
+        body:
+          type: string
+        missing_variables:
+          type: array
+          items:
+            type: string
+        sms_segment_count:
+          type: integer
+      required:
+      - body
+      - missing_variables
+      - recipient_name
+      - sms_segment_count
+      - subject
     TemplateStage:
       type: object
       properties:

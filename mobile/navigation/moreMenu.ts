@@ -32,6 +32,13 @@ const SECTIONS: MenuSection[] = [
         permission: 'view_leases',
       },
       {
+        route: 'Messages',
+        title: 'navigation.messages',
+        description: 'messages.description',
+        icon: 'bullhorn-outline',
+        permission: 'send_messages',
+      },
+      {
         route: 'Devices',
         title: 'devices.title',
         description: 'devices.description',

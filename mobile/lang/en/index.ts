@@ -9,6 +9,7 @@ import { home } from '@/lang/en/home'
 import { leases } from '@/lang/en/leases'
 import { maintenance } from '@/lang/en/maintenance'
 import { members } from '@/lang/en/members'
+import { messages } from '@/lang/en/messages'
 import { navigation } from '@/lang/en/navigation'
 import { notifications } from '@/lang/en/notifications'
 import { offline } from '@/lang/en/offline'
@@ -31,6 +32,7 @@ export const en = {
   leases,
   maintenance,
   members,
+  messages,
   navigation,
   notifications,
   offline,

@@ -6,6 +6,7 @@ import { type HomeParams, homeRoutes } from '@/navigation/routes/home'
 import { type LeaseParams, leaseRoutes } from '@/navigation/routes/leases'
 import { type MaintenanceParams, maintenanceRoutes } from '@/navigation/routes/maintenance'
 import { type MemberParams, memberRoutes } from '@/navigation/routes/members'
+import { type MessageParams, messageRoutes } from '@/navigation/routes/messages'
 import { type OfflineParams, offlineRoutes } from '@/navigation/routes/offline'
 import { type PortfolioParams, portfolioRoutes } from '@/navigation/routes/portfolios'
 import { type PropertyParams, propertyRoutes } from '@/navigation/routes/properties'
@@ -20,6 +21,7 @@ export type RouteParams = AuthParams &
   LeaseParams &
   MaintenanceParams &
   MemberParams &
+  MessageParams &
   OfflineParams &
   PortfolioParams &
   PropertyParams &
@@ -34,6 +36,7 @@ export const routes: RouteTable<RouteParams> = {
   ...leaseRoutes,
   ...maintenanceRoutes,
   ...memberRoutes,
+  ...messageRoutes,
   ...offlineRoutes,
   ...portfolioRoutes,
   ...propertyRoutes,
