@@ -15,7 +15,7 @@ from lintel.billing.choices import ChargeKind, InvoiceKind, PayerRole, PaymentKi
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.services.invoices import InvoiceDraft, create_invoices
 from lintel.billing.services.locks import LockedUnits, lock_accounts, lock_units_and_accounts
-from lintel.billing.services.payments import PaymentDraft, record_payments
+from lintel.billing.services.opening_balances import OpeningBalance, enter_opening_balances
 from lintel.billing.services.refunds import OpeningDeposit, record_opening_deposits
 from lintel.billing.services.schedules import ScheduleDraft, create_schedules
 from lintel.core.bulk import insert_instances, split_batches, update_instances
@@ -182,17 +182,8 @@ def _bill_deposits(actor: Membership | None, accounts: dict[Lease, BillingAccoun
 
 
 def _enter_opening_balances(actor: Membership | None, accounts: dict[Lease, BillingAccount]) -> None:
-    arrears, credits, deposits = [], [], []
+    balances = []
     for lease, account in accounts.items():
         day = min(lease.property.get_today(), lease.get_schedule().start_date)
-        if lease.opening_arrears:
-            arrears.append(InvoiceDraft(account, InvoiceKind.OPENING_ARREARS, lease.opening_arrears, day))
-        if amount := lease.opening_credit:
-            credits.append(
-                PaymentDraft(account=account, amount=amount, date=day, kind=PaymentKind.OPENING_CREDIT)
-            )
-        if amount := lease.opening_deposit:
-            deposits.append(OpeningDeposit(account, account.opening_deposit_amount + amount, day))
-    create_invoices(actor, arrears)
-    record_payments(actor, credits)
-    record_opening_deposits(actor, deposits)
+        balances.append(OpeningBalance(account, day, lease.opening_arrears, lease.opening_credit, lease.opening_deposit))
+    enter_opening_balances(actor, balances)
