@@ -857,6 +857,375 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-imports:
+    get:
+      operationId: listBankImports
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - bank-imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBankImportList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createBankImport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/BankFileRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankImportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-imports/{id}:
+    get:
+      operationId: getBankImport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankImportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-imports/{id}/ignore-debits:
+    post:
+      operationId: ignoreBankDebits
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankImportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-imports/preview:
+    post:
+      operationId: previewBankImport
+      tags:
+      - bank-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/BankFileRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankImportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-lines:
+    get:
+      operationId: listBankLines
+      parameters:
+      - in: query
+        name: bank_import
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: group
+        schema:
+          type: string
+          enum:
+          - ignored
+          - reconciled
+          - to_review
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - bank-lines
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBankLineList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-lines/{id}:
+    get:
+      operationId: getBankLine
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-lines
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankLineDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-lines/{id}/expense:
+    post:
+      operationId: bookBankLine
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-lines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookBankLineRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankLineDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-lines/{id}/ignore:
+    post:
+      operationId: ignoreBankLine
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-lines
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankLineDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-lines/{id}/match:
+    post:
+      operationId: matchBankLine
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-lines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchBankLineRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankLineDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-lines/{id}/undo:
+    post:
+      operationId: reopenBankLine
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-lines
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankLineDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/billing-accounts:
     get:
       operationId: listBillingAccounts
@@ -7841,6 +8210,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/unit-imports:
+    post:
+      operationId: createUnitImport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - unit-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UnitFileRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/unit-imports/{id}:
+    get:
+      operationId: getUnitImport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - unit-imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/unit-imports/preview:
+    post:
+      operationId: previewUnitImport
+      tags:
+      - unit-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UnitFileRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitImportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/unit-imports/template.xlsx:
+    get:
+      operationId: downloadUnitTemplate
+      tags:
+      - unit-imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/units:
     get:
       operationId: listUnits
@@ -8720,6 +9196,35 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccountSuggestion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        payer_name:
+          type: string
+          nullable: true
+        property_name:
+          type: string
+        unit_label:
+          type: string
+        currency:
+          type: string
+        balance_due:
+          type: string
+          format: decimal
+          readOnly: true
+        reason:
+          $ref: '#/components/schemas/MatchReason'
+      required:
+      - balance_due
+      - currency
+      - id
+      - payer_name
+      - property_name
+      - reason
+      - unit_label
     ActivateLeaseRequest:
       type: object
       properties:
@@ -9198,6 +9703,357 @@ components:
       - arrears
       - vendors
       type: string
+    BankFileRequest:
+      type: object
+      description: Validates to `file_name`, `content` and `options`, plus the fields
+        of a subclass.
+      properties:
+        file:
+          type: string
+          format: binary
+        column_mapping:
+          type: string
+          description: 'A JSON object from field to heading, such as {"date": "Datum",
+            "amount": "Bedrag"} or {"unit": "Woning"}. A value can also be a zero-based
+            index, a list, or null for no column. The preview lists the field names
+            in `table.available_fields`.'
+        date_order:
+          $ref: '#/components/schemas/DateOrder'
+        decimal_separator:
+          $ref: '#/components/schemas/DecimalSeparator'
+        encoding:
+          $ref: '#/components/schemas/TextEncoding'
+        sheet:
+          type: string
+          minLength: 1
+        currency:
+          type: string
+          minLength: 1
+          description: For a file that names none. Defaults to the base currency.
+      required:
+      - file
+    BankImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        file_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatus'
+        total_count:
+          type: integer
+        processed_count:
+          type: integer
+        duplicate_count:
+          type: integer
+        has_balance_mismatch:
+          type: boolean
+      required:
+      - created_at
+      - duplicate_count
+      - file_name
+      - has_balance_mismatch
+      - id
+      - processed_count
+      - status
+      - total_count
+    BankImportDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        file_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatus'
+        total_count:
+          type: integer
+        processed_count:
+          type: integer
+        duplicate_count:
+          type: integer
+        has_balance_mismatch:
+          type: boolean
+        reconciled_count:
+          type: integer
+        review_count:
+          type: integer
+        ignored_count:
+          type: integer
+        unmatched_debit_count:
+          type: integer
+      required:
+      - created_at
+      - duplicate_count
+      - file_name
+      - has_balance_mismatch
+      - id
+      - ignored_count
+      - processed_count
+      - reconciled_count
+      - review_count
+      - status
+      - total_count
+      - unmatched_debit_count
+    BankImportPreview:
+      type: object
+      properties:
+        table:
+          allOf:
+          - $ref: '#/components/schemas/TableLayout'
+          nullable: true
+          description: Null for a format that has no columns.
+        blocking_message:
+          type: string
+          nullable: true
+          description: Why the file cannot be imported yet.
+        error_count:
+          type: integer
+        row_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowIssue'
+          description: The first 100.
+        notices:
+          type: array
+          items:
+            type: string
+        file_name:
+          type: string
+        format:
+          $ref: '#/components/schemas/StatementFormat'
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankTotal'
+          description: Unsigned. Empty until every amount has one reading.
+        line_count:
+          type: integer
+        new_count:
+          type: integer
+        duplicate_count:
+          type: integer
+        first_date:
+          type: string
+          format: date
+          nullable: true
+        last_date:
+          type: string
+          format: date
+          nullable: true
+        has_balance_mismatch:
+          type: boolean
+        uses_default_currency:
+          type: boolean
+        sample_lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankTransaction'
+      required:
+      - blocking_message
+      - duplicate_count
+      - error_count
+      - file_name
+      - first_date
+      - format
+      - has_balance_mismatch
+      - last_date
+      - line_count
+      - new_count
+      - notices
+      - row_errors
+      - sample_lines
+      - table
+      - totals
+      - uses_default_currency
+    BankLine:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Positive for money received.
+        currency:
+          type: string
+        description:
+          type: string
+        counterparty_name:
+          type: string
+        id:
+          type: string
+          format: uuid
+        bank_import:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/BankLineStatus'
+        match_reason:
+          allOf:
+          - $ref: '#/components/schemas/MatchReason'
+          nullable: true
+          description: Set if it posted by itself.
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchedPayment'
+        expense:
+          allOf:
+          - $ref: '#/components/schemas/BookedExpense'
+          nullable: true
+      required:
+      - amount
+      - bank_import
+      - counterparty_name
+      - currency
+      - date
+      - description
+      - expense
+      - id
+      - match_reason
+      - payments
+      - status
+    BankLineDetail:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Positive for money received.
+        currency:
+          type: string
+        description:
+          type: string
+        counterparty_name:
+          type: string
+        id:
+          type: string
+          format: uuid
+        bank_import:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/BankLineStatus'
+        match_reason:
+          allOf:
+          - $ref: '#/components/schemas/MatchReason'
+          nullable: true
+          description: Set if it posted by itself.
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchedPayment'
+        expense:
+          allOf:
+          - $ref: '#/components/schemas/BookedExpense'
+          nullable: true
+        review_reason:
+          allOf:
+          - $ref: '#/components/schemas/ReviewReason'
+          nullable: true
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountSuggestion'
+        similar_payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarTransfer'
+        similar_reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarTransfer'
+      required:
+      - amount
+      - bank_import
+      - counterparty_name
+      - currency
+      - date
+      - description
+      - expense
+      - id
+      - match_reason
+      - payments
+      - review_reason
+      - similar_payments
+      - similar_reports
+      - status
+      - suggestions
+    BankLinePartRequest:
+      type: object
+      properties:
+        billing_account:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+      required:
+      - amount
+      - billing_account
+    BankLineStatus:
+      enum:
+      - queued
+      - unmatched
+      - matched
+      - booked
+      - ignored
+      - reversed
+      type: string
+    BankTotal:
+      type: object
+      properties:
+        currency:
+          type: string
+        credit_total:
+          type: string
+        debit_total:
+          type: string
+      required:
+      - credit_total
+      - currency
+      - debit_total
+    BankTransaction:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Positive for money received.
+        currency:
+          type: string
+        description:
+          type: string
+        counterparty_name:
+          type: string
+      required:
+      - amount
+      - counterparty_name
+      - currency
+      - date
+      - description
     BillingAccount:
       type: object
       description: The money of one payer on one unit.
@@ -9399,6 +10255,38 @@ components:
           maxLength: 500
       required:
       - reason
+    BookBankLineRequest:
+      type: object
+      properties:
+        property:
+          type: string
+          format: uuid
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        category:
+          $ref: '#/components/schemas/ExpenseCategory'
+        description:
+          type: string
+          maxLength: 200
+      required:
+      - category
+      - property
+    BookedExpense:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category_name:
+          type: string
+        description:
+          type: string
+      required:
+      - category_name
+      - description
+      - id
     Budget:
       type: object
       properties:
@@ -10830,6 +11718,17 @@ components:
       - property_count
       - rate_pending_count
       - total_amount
+    DateOrder:
+      enum:
+      - day_first
+      - month_first
+      - year_first
+      type: string
+    DecimalSeparator:
+      enum:
+      - point
+      - comma
+      type: string
     DeclineQuoteRequest:
       type: object
       properties:
@@ -11876,6 +12775,43 @@ components:
           maxLength: 254
       required:
       - email
+    FormatChoice:
+      type: object
+      properties:
+        answer:
+          type: string
+        reading:
+          type: string
+          description: The ISO date or the decimal that this answer gives.
+      required:
+      - answer
+      - reading
+    FormatOption:
+      enum:
+      - date_order
+      - decimal_separator
+      type: string
+    FormatQuestion:
+      type: object
+      properties:
+        option:
+          allOf:
+          - $ref: '#/components/schemas/FormatOption'
+          description: The request field that takes the answer.
+        message:
+          type: string
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormatChoice'
+        answer:
+          type: string
+          description: Blank while the question is open.
+      required:
+      - answer
+      - choices
+      - message
+      - option
     Fund:
       type: object
       properties:
@@ -12015,6 +12951,81 @@ components:
           type: string
       required:
       - status
+    ImportStatus:
+      enum:
+      - running
+      - completed
+      - failed
+      type: string
+    ImportedRecordCounts:
+      type: object
+      properties:
+        property_count:
+          type: integer
+        unit_count:
+          type: integer
+        tenant_count:
+          type: integer
+        owner_count:
+          type: integer
+        lease_count:
+          type: integer
+      required:
+      - lease_count
+      - owner_count
+      - property_count
+      - tenant_count
+      - unit_count
+    ImportedTotal:
+      type: object
+      properties:
+        currency:
+          type: string
+        rent_total:
+          type: string
+          format: decimal
+          readOnly: true
+        deposit_total:
+          type: string
+          format: decimal
+          readOnly: true
+        arrears_total:
+          type: string
+          format: decimal
+          readOnly: true
+        credit_total:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - arrears_total
+      - credit_total
+      - currency
+      - deposit_total
+      - rent_total
+    ImportedUnit:
+      type: object
+      properties:
+        property_name:
+          type: string
+        unit_label:
+          type: string
+        resident_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        rent:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+      required:
+      - currency
+      - property_name
+      - rent
+      - resident_name
+      - unit_label
     InboxMessage:
       type: object
       properties:
@@ -12912,6 +13923,67 @@ components:
       - closed_through_date
       - currencies
       - missing_rates
+    MatchBankLineRequest:
+      type: object
+      properties:
+        parts:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankLinePartRequest'
+          maxItems: 200
+        payment:
+          type: string
+          format: uuid
+        payment_report:
+          type: string
+          format: uuid
+    MatchReason:
+      enum:
+      - reference
+      - similar_reference
+      - unit_label
+      - payer_name
+      - amount
+      type: string
+    MatchedPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        payer_name:
+          type: string
+          nullable: true
+        property_name:
+          type: string
+        unit_label:
+          type: string
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+        reversal_date:
+          type: string
+          format: date
+          nullable: true
+        is_linked:
+          type: boolean
+          description: Undoing the match keeps it.
+      required:
+      - amount
+      - currency
+      - date
+      - id
+      - is_linked
+      - payer_name
+      - property_name
+      - reversal_date
+      - unit_label
     Media:
       type: object
       properties:
@@ -13514,6 +14586,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Announcement'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedBankImportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankImport'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedBankLineList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankLine'
         next:
           type: string
           nullable: true
@@ -16214,6 +17312,15 @@ components:
           maxLength: 300
       required:
       - reason
+    ReviewReason:
+      enum:
+      - several_accounts
+      - other_currency
+      - future_date
+      - bank_reversal
+      - similar_payment
+      - similar_line
+      type: string
     Role:
       enum:
       - owner
@@ -16254,6 +17361,19 @@ components:
       required:
       - prerequisites
       - presets
+    RowIssue:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        column:
+          type: string
+        message:
+          type: string
+      required:
+      - column
+      - message
+      - row_number
     SaleStatus:
       enum:
       - reserved
@@ -16580,6 +17700,36 @@ components:
       - id
       - is_current
       - last_used_at
+    SimilarTransfer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        payer_name:
+          type: string
+          nullable: true
+        property_name:
+          type: string
+        unit_label:
+          type: string
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        date:
+          type: string
+          format: date
+      required:
+      - amount
+      - currency
+      - date
+      - id
+      - payer_name
+      - property_name
+      - unit_label
     SplitMethod:
       enum:
       - equal
@@ -16702,6 +17852,13 @@ components:
       - paid
       - cancelled
       type: string
+    StatementFormat:
+      enum:
+      - table
+      - camt
+      - mt940
+      - ofx
+      type: string
     SubmitQuoteRequest:
       type: object
       properties:
@@ -16756,6 +17913,65 @@ components:
       required:
       - category
       - description
+    TableColumn:
+      type: object
+      properties:
+        heading:
+          type: string
+        field:
+          type: string
+          nullable: true
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - field
+      - heading
+      - samples
+    TableField:
+      type: object
+      properties:
+        name:
+          type: string
+        title:
+          type: string
+      required:
+      - name
+      - title
+    TableLayout:
+      type: object
+      properties:
+        sheet:
+          type: string
+          description: Blank for a CSV file.
+        sheet_names:
+          type: array
+          items:
+            type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/TableColumn'
+        available_fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/TableField'
+        missing_fields:
+          type: array
+          items:
+            type: string
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormatQuestion'
+      required:
+      - available_fields
+      - columns
+      - missing_fields
+      - questions
+      - sheet
+      - sheet_names
     TemplateChannel:
       enum:
       - email
@@ -16805,6 +18021,17 @@ components:
       - milestone_name
       - name
       - percent
+    TextEncoding:
+      enum:
+      - utf-8
+      - utf-16
+      - cp1252
+      - cp1250
+      - cp1251
+      - cp1256
+      - gb18030
+      - cp932
+      type: string
     TimelineEntry:
       type: object
       properties:
@@ -16904,6 +18131,45 @@ components:
       - tenant_member
       - tenant_name
       - time_zone
+    UnitFileRequest:
+      type: object
+      description: Validates to `file_name`, `content` and `options`, plus the fields
+        of a subclass.
+      properties:
+        file:
+          type: string
+          format: binary
+        column_mapping:
+          type: string
+          description: 'A JSON object from field to heading, such as {"date": "Datum",
+            "amount": "Bedrag"} or {"unit": "Woning"}. A value can also be a zero-based
+            index, a list, or null for no column. The preview lists the field names
+            in `table.available_fields`.'
+        date_order:
+          $ref: '#/components/schemas/DateOrder'
+        decimal_separator:
+          $ref: '#/components/schemas/DecimalSeparator'
+        encoding:
+          $ref: '#/components/schemas/TextEncoding'
+        sheet:
+          type: string
+          minLength: 1
+        property:
+          type: string
+          format: uuid
+          description: For rows that name no property.
+        property_name:
+          type: string
+          minLength: 1
+          description: Instead of `property`. Defaults to the row's address, or else
+            to the portfolio's name.
+          maxLength: 120
+        bills_current_month:
+          type: boolean
+          default: false
+          description: Also bill the rent that was due earlier this month.
+      required:
+      - file
     UnitGridCell:
       type: object
       properties:
@@ -16950,6 +18216,98 @@ components:
       - vacant
       - occupied
       type: string
+    UnitImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        file_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatus'
+        total_count:
+          type: integer
+        processed_count:
+          type: integer
+        new_records:
+          $ref: '#/components/schemas/ImportedRecordCounts'
+        error_message:
+          type: string
+      required:
+      - created_at
+      - error_message
+      - file_name
+      - id
+      - new_records
+      - processed_count
+      - status
+      - total_count
+    UnitImportPreview:
+      type: object
+      properties:
+        table:
+          allOf:
+          - $ref: '#/components/schemas/TableLayout'
+          nullable: true
+          description: Null for a format that has no columns.
+        blocking_message:
+          type: string
+          nullable: true
+          description: Why the file cannot be imported yet.
+        error_count:
+          type: integer
+        row_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowIssue'
+          description: The first 100.
+        notices:
+          type: array
+          items:
+            type: string
+        unit_count:
+          type: integer
+          description: The units in the file, including rows with errors.
+        changed_unit_count:
+          type: integer
+        new_records:
+          $ref: '#/components/schemas/ImportedRecordCounts'
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedTotal'
+        first_billing_date:
+          type: string
+          format: date
+          nullable: true
+        warning_count:
+          type: integer
+        row_warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowIssue'
+        sample_units:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedUnit'
+      required:
+      - blocking_message
+      - changed_unit_count
+      - error_count
+      - first_billing_date
+      - new_records
+      - notices
+      - row_errors
+      - row_warnings
+      - sample_units
+      - table
+      - totals
+      - unit_count
+      - warning_count
     UnitLabelStyle:
       enum:
       - floor_letter

@@ -14,6 +14,8 @@ JOB_INTERVAL_SECONDS = {
     "lintel.billing.tasks.review_due_dates": 300,
     "lintel.billing.tasks.store_missing_receipts": 3600,
     "lintel.leases.tasks.review_due_leases": 300,
+    "lintel.banking.tasks.resume_bank_imports": 120,
+    "lintel.imports.tasks.resume_unit_imports": 120,
     "lintel.maintenance.tasks.review_work_orders": 60,
     "lintel.devices.tasks.review_due_devices": 10,
     "lintel.devices.tasks.delete_expired_samples": 3600,

@@ -58,9 +58,15 @@ class BankLineQuerySet(BankQuerySet["BankLine"]):
         if group == BankLineGroup.IGNORED:
             return self.filter(status=BankLineStatus.IGNORED)
         # Reversals are few, so listing their lines first keeps the page query on its index.
-        matches = BankMatch.objects.filter(payment__portfolio_id=portfolio_id, payment__reversal_date__isnull=False)
-        booked_lines = BankLine.objects.filter(portfolio_id=portfolio_id, status=BankLineStatus.BOOKED, expense__reversal_date__isnull=False)
-        is_reversed = Q(id__in=list(matches.values_list("line_id", flat=True).union(booked_lines.values_list("id"))))
+        matches = BankMatch.objects.filter(
+            payment__portfolio_id=portfolio_id, payment__reversal_date__isnull=False
+        )
+        booked_lines = BankLine.objects.filter(
+            portfolio_id=portfolio_id, status=BankLineStatus.BOOKED, expense__reversal_date__isnull=False
+        )
+        is_reversed = Q(
+            id__in=list(matches.values_list("line_id", flat=True).union(booked_lines.values_list("id")))
+        )
         if group == BankLineGroup.TO_REVIEW:
             return self.filter(Q(status=BankLineStatus.UNMATCHED) | is_reversed)
         return self.filter(~is_reversed, status__in=[BankLineStatus.MATCHED, BankLineStatus.BOOKED])
@@ -94,7 +100,9 @@ class BankLine(PortfolioModel):
     class Meta:
         constraints = [
             models.CheckConstraint(name="bank_line_amount_not_zero", condition=~Q(amount=0)),
-            models.CheckConstraint(name="only_booked_line_has_expense", condition=Q(status="booked") ^ Q(expense=None)),
+            models.CheckConstraint(
+                name="only_booked_line_has_expense", condition=Q(status="booked") ^ Q(expense=None)
+            ),
         ]
         indexes = [
             models.Index(name="bank_line_list", fields=["portfolio", "date", "id"]),

@@ -22,20 +22,34 @@ TRANSFER_COLUMNS = (*PAYER_COLUMNS, "amount", "date")
 def list_unmatched_payments(lines: Sequence[BankLine]) -> PaymentQuerySet:
     """Return the payments near the dates of `lines` for which no bank line accounts."""
     return Payment.objects.filter(
-        portfolio_id=lines[0].portfolio_id, date__range=_get_date_range(lines), kind=PaymentKind.MONEY, reversal_date=None, bank_match=None
+        portfolio_id=lines[0].portfolio_id,
+        date__range=_get_date_range(lines),
+        kind=PaymentKind.MONEY,
+        reversal_date=None,
+        bank_match=None,
     )
 
 
 def list_pending_reports(lines: Sequence[BankLine]) -> PaymentReportQuerySet:
-    return PaymentReport.objects.filter(portfolio_id=lines[0].portfolio_id, date__range=_get_date_range(lines), status=PaymentReportStatus.PENDING)
+    return PaymentReport.objects.filter(
+        portfolio_id=lines[0].portfolio_id,
+        date__range=_get_date_range(lines),
+        status=PaymentReportStatus.PENDING,
+    )
 
 
 def describe_lines(lines: Sequence[BankLine]) -> list[dict[str, Any]]:
     """Return the columns of each line with its payments, and with the status that follows from them."""
-    rows: dict[UUID, dict[str, Any]] = {line.id: {**vars(line), "expense": line.expense, "payments": []} for line in lines}
+    rows: dict[UUID, dict[str, Any]] = {
+        line.id: {**vars(line), "expense": line.expense, "payments": []} for line in lines
+    }
     matched_ids = [line.id for line in lines if line.status == BankLineStatus.MATCHED]
-    payments: Any = Payment.objects.filter(bank_match__line_id__in=matched_ids).annotate_names().order_by("id")
-    for payment in payments.values(*TRANSFER_COLUMNS, "reversal_date", "bank_match__line_id", "bank_match__is_linked"):
+    payments: Any = (
+        Payment.objects.filter(bank_match__line_id__in=matched_ids).annotate_names().order_by("id")
+    )
+    for payment in payments.values(
+        *TRANSFER_COLUMNS, "reversal_date", "bank_match__line_id", "bank_match__is_linked"
+    ):
         row = rows[payment["bank_match__line_id"]]
         row["payments"].append(payment)
         if payment["reversal_date"]:
@@ -59,10 +73,14 @@ def describe_line_choices(line: BankLine) -> dict[str, list[Any]]:
         transfers = transfers.filter(amount=line.amount, currency=line.currency)
         if accounts:
             transfers = transfers.filter(billing_account_id__in=accounts)
-        return list(transfers.annotate_names().order_by("-date", "-id").values(*TRANSFER_COLUMNS)[:MAX_SIMILAR_COUNT])
+        return list(
+            transfers.annotate_names().order_by("-date", "-id").values(*TRANSFER_COLUMNS)[:MAX_SIMILAR_COUNT]
+        )
 
     return {
-        "suggestions": [{**accounts[key], "reason": reason} for key, reason in reasons.items() if key in accounts],
+        "suggestions": [
+            {**accounts[key], "reason": reason} for key, reason in reasons.items() if key in accounts
+        ],
         "similar_payments": list_similar(list_unmatched_payments([line])),
         "similar_reports": list_similar(list_pending_reports([line])),
     }

@@ -14,7 +14,9 @@ MAX_PART_COUNT = 200
 
 
 class BankFileSerializer(ImportFileSerializer):
-    currency = CurrencyField(required=False, help_text="For a file that names none. Defaults to the base currency.")
+    currency = CurrencyField(
+        required=False, help_text="For a file that names none. Defaults to the base currency."
+    )
 
 
 class BankTotalSerializer(serializers.Serializer[Any]):
@@ -77,7 +79,9 @@ class SimilarTransferSerializer(BankPayerSerializer):
 
 class MatchedPaymentSerializer(SimilarTransferSerializer):
     reversal_date = serializers.DateField(allow_null=True)
-    is_linked = serializers.BooleanField(source="bank_match__is_linked", help_text="Undoing the match keeps it.")
+    is_linked = serializers.BooleanField(
+        source="bank_match__is_linked", help_text="Undoing the match keeps it."
+    )
 
 
 class BookedExpenseSerializer(serializers.Serializer[Any]):
@@ -91,7 +95,9 @@ class BankLineSerializer(BankTransactionSerializer):
     bank_import = serializers.UUIDField(source="bank_import_id")
     date = serializers.DateField()
     status = serializers.ChoiceField(BankLineStatus.choices)
-    match_reason = serializers.ChoiceField(MatchReason.choices, allow_null=True, help_text="Set if it posted by itself.")
+    match_reason = serializers.ChoiceField(
+        MatchReason.choices, allow_null=True, help_text="Set if it posted by itself."
+    )
     payments = MatchedPaymentSerializer(many=True)
     expense = BookedExpenseSerializer(allow_null=True)
 

@@ -23,7 +23,9 @@ class BankViewSet(PortfolioViewSet[ModelT]):
         """A write can post a payment to any property, so it needs that permission on all of them."""
         super().check_permissions(request)
         member = self.request.membership
-        if request.method == "POST" and (member.is_property_limited or not member.has_permission(Permission.RECORD_PAYMENTS)):
+        if request.method == "POST" and (
+            member.is_property_limited or not member.has_permission(Permission.RECORD_PAYMENTS)
+        ):
             raise AccessDeniedError
 
 
@@ -35,7 +37,9 @@ class BankImportViewSet(BankViewSet[BankImport]):
     def build_response(self, record: BankImport, status: int = 200) -> Response:
         return Response(self.get_serializer({**vars(record), **selectors.count_lines(record)}).data, status)
 
-    @read_operation("listBankImports", Permission.MANAGE_FINANCES, responses=serializers.BankImportSerializer(many=True))
+    @read_operation(
+        "listBankImports", Permission.MANAGE_FINANCES, responses=serializers.BankImportSerializer(many=True)
+    )
     def list(self, request: MemberRequest) -> Response:
         return self.build_page_response(serializer_class=serializers.BankImportSerializer)
 
@@ -43,13 +47,26 @@ class BankImportViewSet(BankViewSet[BankImport]):
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
         return self.build_response(self.get_object())
 
-    @read_operation("previewBankImport", Permission.MANAGE_FINANCES, request=serializers.BankFileSerializer, responses=serializers.BankImportPreviewSerializer)
+    @read_operation(
+        "previewBankImport",
+        Permission.MANAGE_FINANCES,
+        request=serializers.BankFileSerializer,
+        responses=serializers.BankImportPreviewSerializer,
+    )
     @action(["post"], detail=False, url_path="preview")
     def preview_import(self, request: MemberRequest) -> Response:
-        preview = imports.preview_statement(request.membership, **self.validate_body(serializers.BankFileSerializer))
+        preview = imports.preview_statement(
+            request.membership, **self.validate_body(serializers.BankFileSerializer)
+        )
         return Response(serializers.BankImportPreviewSerializer(preview).data)
 
-    @write_operation("createBankImport", Permission.MANAGE_FINANCES, moves_money=True, request=serializers.BankFileSerializer, responses={201: serializers.BankImportDetailSerializer})
+    @write_operation(
+        "createBankImport",
+        Permission.MANAGE_FINANCES,
+        moves_money=True,
+        request=serializers.BankFileSerializer,
+        responses={201: serializers.BankImportDetailSerializer},
+    )
     def create(self, request: MemberRequest) -> Response:
         body = self.validate_body(serializers.BankFileSerializer)
         return self.build_response(imports.import_statement(request.membership, **body), 201)
@@ -81,23 +98,37 @@ class BankLineViewSet(BankViewSet[BankLine]):
         [values] = selectors.describe_lines([record])
         return Response(self.get_serializer(values | selectors.describe_line_choices(record)).data, status)
 
-    @read_operation("listBankLines", Permission.MANAGE_FINANCES, responses=serializers.BankLineSerializer(many=True))
+    @read_operation(
+        "listBankLines", Permission.MANAGE_FINANCES, responses=serializers.BankLineSerializer(many=True)
+    )
     def list(self, request: MemberRequest) -> Response:
         page: Any = self.paginate_queryset(self.filter_queryset(self.get_queryset()))
-        return self.get_paginated_response(serializers.BankLineSerializer(selectors.describe_lines(page), many=True).data)
+        return self.get_paginated_response(
+            serializers.BankLineSerializer(selectors.describe_lines(page), many=True).data
+        )
 
     @read_operation("getBankLine", Permission.MANAGE_FINANCES)
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
         return self.build_response(self.get_object())
 
-    @write_operation("matchBankLine", Permission.MANAGE_FINANCES, moves_money=True, request=serializers.MatchBankLineSerializer)
+    @write_operation(
+        "matchBankLine",
+        Permission.MANAGE_FINANCES,
+        moves_money=True,
+        request=serializers.MatchBankLineSerializer,
+    )
     @action(["post"], detail=True, url_path="match")
     def match_line(self, request: MemberRequest, pk: UUID) -> Response:
         line = self.get_object()
         review.match_line(request.membership, line, **self.validate_body(serializers.MatchBankLineSerializer))
         return self.build_response(line)
 
-    @write_operation("bookBankLine", Permission.MANAGE_FINANCES, moves_money=True, request=serializers.BookBankLineSerializer)
+    @write_operation(
+        "bookBankLine",
+        Permission.MANAGE_FINANCES,
+        moves_money=True,
+        request=serializers.BookBankLineSerializer,
+    )
     @action(["post"], detail=True, url_path="expense")
     def book_line(self, request: MemberRequest, pk: UUID) -> Response:
         line = self.get_object()

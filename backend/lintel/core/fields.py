@@ -7,6 +7,7 @@ from typing import Any
 from zoneinfo import available_timezones
 
 import phonenumbers
+from django.core.files import File
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -16,6 +17,8 @@ from lintel.core.currencies import DECIMAL_PLACES
 from lintel.core.dates import MAX_DATE, MIN_DATE
 from lintel.core.money import MAX_AMOUNT, Money, serialize_money
 from lintel.core.stored_text import StoredText, render_text
+
+MAX_UPLOAD_MEGABYTES = 25
 
 MIN_EXCHANGE_RATE = Decimal("0.0000000001")
 MAX_EXCHANGE_RATE = Decimal("1000000000")
@@ -117,6 +120,15 @@ class PhoneNumberField(serializers.CharField):
         if not phonenumbers.is_possible_number(number):
             raise serializers.ValidationError(message, "invalid_phone")
         return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+class UploadField(serializers.FileField):
+    def to_internal_value(self, data: Any) -> "File[bytes]":
+        file: File[bytes] = super().to_internal_value(data)
+        if file.size > MAX_UPLOAD_MEGABYTES * 1024 * 1024:
+            message = _("Files can be up to {limit} MB.").format(limit=MAX_UPLOAD_MEGABYTES)
+            raise serializers.ValidationError(message, "file_too_large")
+        return file
 
 
 @extend_schema_field(str)

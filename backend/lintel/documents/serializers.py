@@ -1,26 +1,14 @@
 from typing import Any
 
-from django.core.files import File
-from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from lintel.core.fields import UploadField
 from lintel.core.models import RecordType
 from lintel.documents.models import Document, DocumentKind, Media, ShareLink
 from lintel.documents.services.share_links import build_share_url
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Property, Unit
-
-MAX_UPLOAD_MEGABYTES = 25
-
-
-class UploadField(serializers.FileField):
-    def to_internal_value(self, data: Any) -> "File[bytes]":
-        file: File[bytes] = super().to_internal_value(data)
-        if file.size > MAX_UPLOAD_MEGABYTES * 1024 * 1024:
-            message = _("Files can be up to {limit} MB.").format(limit=MAX_UPLOAD_MEGABYTES)
-            raise serializers.ValidationError(message, "file_too_large")
-        return file
 
 
 class UploadMediaSerializer(serializers.Serializer[Any]):

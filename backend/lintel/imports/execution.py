@@ -20,9 +20,18 @@ from lintel.properties.models import PropertyKind
 from lintel.properties.services.properties import create_property
 
 
-def execute_plan(actor: Membership, plan: ImportPlan, report_progress: Callable[[int], None] | None = None) -> None:
+def execute_plan(
+    actor: Membership, plan: ImportPlan, report_progress: Callable[[int], None] | None = None
+) -> None:
     for property in plan.new_properties:
-        create_property(actor, id=property.id, name=property.name, kind=PropertyKind.RESIDENTIAL, currency=property.currency, address_text=property.address_text)
+        create_property(
+            actor,
+            id=property.id,
+            name=property.name,
+            kind=PropertyKind.RESIDENTIAL,
+            currency=property.currency,
+            address_text=property.address_text,
+        )
     for member in plan.new_members:
         member.created_by = actor
     insert_instances(plan.new_members)
@@ -58,7 +67,11 @@ def _build_lease(item: UnitPlan) -> Lease:
 
 
 def _assign_members(actor: Membership, items: Sequence[UnitPlan], role: PayerRole) -> None:
-    members = {item.unit: item.members[role] for item in items if role in item.members and not get_role_holder(item.unit, role)}
+    members = {
+        item.unit: item.members[role]
+        for item in items
+        if role in item.members and not get_role_holder(item.unit, role)
+    }
     if members:
         assign_payers(actor, role, members)
 
@@ -73,12 +86,23 @@ def _enter_balances(actor: Membership, items: Sequence[UnitPlan], role: PayerRol
             amounts.append((max(balance, ZERO), max(-balance, ZERO), deposit))
     if requests:
         pairs = zip(open_accounts(requests), amounts, strict=True)
-        enter_opening_balances(actor, [OpeningBalance(account, account.property.get_today(), *values) for account, values in pairs])
+        enter_opening_balances(
+            actor,
+            [OpeningBalance(account, account.property.get_today(), *values) for account, values in pairs],
+        )
 
 
 def _bill_rent(actor: Membership, items: Sequence[UnitPlan]) -> None:
     drafts = [
-        ScheduleDraft(unit=item.unit, kind=ChargeKind.RENT, amount=item.rent, start_date=start_date, end_date=item.row.lease_end, day_of_period=item.row.due_day, is_prorated=True)
+        ScheduleDraft(
+            unit=item.unit,
+            kind=ChargeKind.RENT,
+            amount=item.rent,
+            start_date=start_date,
+            end_date=item.row.lease_end,
+            day_of_period=item.row.due_day,
+            is_prorated=True,
+        )
         for item in items
         if (start_date := _find_billing_start_date(item))
     ]

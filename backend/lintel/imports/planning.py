@@ -52,13 +52,25 @@ class UnitPlan:
         return bool(self.rent or self.deposit or self.balance)
 
     def has_changes(self) -> bool:
-        return self.is_new or self.has_money() or any(get_role_holder(self.unit, role) != member for role, member in self.members.items())
+        return (
+            self.is_new
+            or self.has_money()
+            or any(get_role_holder(self.unit, role) != member for role, member in self.members.items())
+        )
 
 
 class ImportPlan:
     """It only adds: no stored value is replaced, so that importing a file again changes nothing."""
 
-    def __init__(self, actor: Membership, table: Table, *, property: Property | None, property_name: str, bills_current_month: bool) -> None:
+    def __init__(
+        self,
+        actor: Membership,
+        table: Table,
+        *,
+        property: Property | None,
+        property_name: str,
+        bills_current_month: bool,
+    ) -> None:
         self.portfolio = actor.portfolio
         self.table = table
         self.default_property = property
@@ -84,11 +96,15 @@ class ImportPlan:
         return [plan for plan in self.units if plan.has_changes()]
 
     def _load_records(self, actor: Membership, property_ids: set[UUID]) -> None:
-        units = Unit.objects.filter(property_id__in=property_ids).select_related("tenant_member", "owner_member")
+        units = Unit.objects.filter(property_id__in=property_ids).select_related(
+            "tenant_member", "owner_member"
+        )
         self.stored_units = {(unit.property_id, unit.label.casefold()): unit for unit in units}
         accounts = BillingAccount.objects.filter(property_id__in=property_ids, is_sale=False)
         self.billed_roles = set(accounts.values_list("unit_id", "payer_role"))
-        residents = Membership.objects.filter_by_membership(actor).filter_active().filter(role__in=RESIDENT_ROLES)
+        residents = (
+            Membership.objects.filter_by_membership(actor).filter_active().filter(role__in=RESIDENT_ROLES)
+        )
         self.members: dict[tuple[Any, ...], Membership] = {
             (member.role, compact_text(member.display_name), member.email or member.phone): member
             for member in residents.exclude(email="", phone="")
@@ -97,10 +113,19 @@ class ImportPlan:
     def _resolve_property(self, row: UnitRow) -> Property:
         if self.default_property and not row.property_name:
             return self.default_property
-        name = row.property_name or self.default_property_name or row.address[:MAX_NAME_LENGTH] or self.portfolio.name
+        name = (
+            row.property_name
+            or self.default_property_name
+            or row.address[:MAX_NAME_LENGTH]
+            or self.portfolio.name
+        )
         if name.casefold() not in self.properties:
             self.properties[name.casefold()] = property = Property(
-                portfolio=self.portfolio, name=name, address_text=row.address, currency=row.currency or self.portfolio.base_currency, time_zone=self.portfolio.time_zone
+                portfolio=self.portfolio,
+                name=name,
+                address_text=row.address,
+                currency=row.currency or self.portfolio.base_currency,
+                time_zone=self.portfolio.time_zone,
             )
             self.new_properties.append(property)
         return self.properties[name.casefold()]
@@ -115,18 +140,30 @@ class ImportPlan:
                 if (row.tenant and first_row.tenant) or (row.owner and first_row.owner):
                     message = _("A unit has one tenant and one owner, so this person is left out.")
                     self.reader.add_warning(row.source, "role", message)
-                for name in (item.name for item in fields(row) if not getattr(first_row, item.name) and getattr(row, item.name)):
+                for name in (
+                    item.name
+                    for item in fields(row)
+                    if not getattr(first_row, item.name) and getattr(row, item.name)
+                ):
                     setattr(first_row, name, getattr(row, name))
                 continue
             if first_row is not row:
-                message = _("{label} is also in row {row_number}.").format(label=row.label, row_number=first_row.source.number)
+                message = _("{label} is also in row {row_number}.").format(
+                    label=row.label, row_number=first_row.source.number
+                )
                 self.table.add_error(row.source, "unit", message)
             merged_rows.append((property, row))
         return merged_rows
 
     def _plan_unit(self, property: Property, row: UnitRow) -> UnitPlan:
         stored_unit = self.stored_units.get((property.id, row.label.casefold()))
-        unit = stored_unit or build_unit(property, label=row.label, floor=row.floor, area_sqm=row.area_sqm, ownership_share=row.ownership_share)
+        unit = stored_unit or build_unit(
+            property,
+            label=row.label,
+            floor=row.floor,
+            area_sqm=row.area_sqm,
+            ownership_share=row.ownership_share,
+        )
         unit.property = property
         plan = UnitPlan(row, unit, is_new=stored_unit is None)
         if (row.owner or unit.owner_member) and (not row.is_let or (self.prefers_owners and not row.rent)):
@@ -163,7 +200,9 @@ class ImportPlan:
         scope_id = unit.id if role == Role.TENANT else unit.property_id
         key = (role, compact_text(contact.name), contact.email or contact.phone or scope_id)
         if key not in self.members:
-            self.members[key] = build_membership(self.portfolio, display_name=contact.name, role=role, email=contact.email, phone=contact.phone)
+            self.members[key] = build_membership(
+                self.portfolio, display_name=contact.name, role=role, email=contact.email, phone=contact.phone
+            )
             self.new_members.append(self.members[key])
         return self.members[key]
 
@@ -172,29 +211,43 @@ class ImportPlan:
         plan.rent, plan.deposit = row.rent, row.deposit
         if not row.rent:
             if row.lease_start or "rent" in self.table.columns:
-                self.reader.add_warning(row.source, "rent", _("Without a rent, the tenant gets no lease and no invoices."))
+                self.reader.add_warning(
+                    row.source, "rent", _("Without a rent, the tenant gets no lease and no invoices.")
+                )
             return
         if row.lease_end and (row.lease_start or row.lease_end) <= row.lease_end < today:
-            message = _("This date has passed but the unit is still let, so the lease continues with no end date.")
+            message = _(
+                "This date has passed but the unit is still let, so the lease continues with no end date."
+            )
             self.reader.add_warning(row.source, "lease_end", message)
             row.lease_end = None
         first_date = today.replace(day=1) if self.bills_current_month else today
-        # An opening balance includes the rent of a lease that began recently. Without one, that rent is billed.
+        # An opening balance includes the rent of a recent lease. Without one, that rent is billed.
         has_balances = "opening_balance" in self.table.columns
-        if row.lease_start and row.lease_start >= (first_date if has_balances else today - MAX_BACK_BILLING_INTERVAL):
+        if row.lease_start and row.lease_start >= (
+            first_date if has_balances else today - MAX_BACK_BILLING_INTERVAL
+        ):
             plan.billing_start_date = row.lease_start
         else:
-            plan.billing_start_date = calculate_first_due_date(ChargeFrequency.MONTHLY, row.due_day, first_date)
+            plan.billing_start_date = calculate_first_due_date(
+                ChargeFrequency.MONTHLY, row.due_day, first_date
+            )
 
     def _validate_unit(self, plan: UnitPlan) -> None:
         row, property = plan.row, plan.unit.property
         if row.currency not in ("", property.currency):
-            message = _("{name} is kept in {currency}.").format(name=property.name, currency=property.currency)
+            message = _("{name} is kept in {currency}.").format(
+                name=property.name, currency=property.currency
+            )
             self.table.add_error(row.source, "currency", message)
         if not row.is_let and row.deposit:
-            self.reader.add_warning(row.source, "deposit", _("The unit has no tenant, so this deposit is left out."))
+            self.reader.add_warning(
+                row.source, "deposit", _("The unit has no tenant, so this deposit is left out.")
+            )
         if not row.is_let and row.opening_balance and plan.balance_role == PayerRole.TENANT:
-            self.table.add_error(row.source, "opening_balance", _("Name the tenant or owner whose balance this is."))
+            self.table.add_error(
+                row.source, "opening_balance", _("Name the tenant or owner whose balance this is.")
+            )
         for field_name in ("rent", "deposit", "opening_balance"):
             self._run_check(row, field_name, validate_precision, getattr(row, field_name), property.currency)
         if row.lease_start:
@@ -202,7 +255,9 @@ class ImportPlan:
         if plan.has_changes():
             self._run_check(row, "property", require_active_property, property)
 
-    def _run_check(self, row: UnitRow, field_name: str, validate: Callable[..., None], *arguments: object) -> None:
+    def _run_check(
+        self, row: UnitRow, field_name: str, validate: Callable[..., None], *arguments: object
+    ) -> None:
         try:
             validate(*arguments)
         except InvalidInputError as error:

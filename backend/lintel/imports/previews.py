@@ -26,7 +26,9 @@ def describe_plan(plan: ImportPlan) -> dict[str, Any]:
     changed_units = plan.list_changed_units()
     notices = plan.table.list_notices()
     if unchanged_count := len(plan.units) - len(changed_units):
-        notices.append(_("Units that are in Lintel already, and stay as they are: {count}").format(count=unchanged_count))
+        notices.append(
+            _("Units that are in Lintel already, and stay as they are: {count}").format(count=unchanged_count)
+        )
     currencies = sorted({item.unit.property.currency for item in changed_units if item.has_money()})
     return {
         **describe_table(plan.table),
@@ -35,7 +37,9 @@ def describe_plan(plan: ImportPlan) -> dict[str, Any]:
         "changed_unit_count": len(changed_units),
         "new_records": count_records(plan),
         "totals": [_calculate_totals(changed_units, currency) for currency in currencies],
-        "first_billing_date": min(filter(None, (item.billing_start_date for item in changed_units)), default=None),
+        "first_billing_date": min(
+            filter(None, (item.billing_start_date for item in changed_units)), default=None
+        ),
         "warning_count": len(plan.reader.warnings),
         "row_warnings": list_first_issues(plan.reader.warnings),
         "sample_units": [_describe_unit(item) for item in changed_units[:SAMPLE_UNIT_COUNT]],

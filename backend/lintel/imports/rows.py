@@ -86,7 +86,11 @@ class RowReader:
         if "owner_name" in table.columns:
             is_owner_list = table.columns.keys().isdisjoint(NAME_FIELDS)
         else:
-            is_owner_list = prefers_owners and has_plain_name and table.columns.keys().isdisjoint({"role", "rent", "given_name", "family_name"})
+            is_owner_list = (
+                prefers_owners
+                and has_plain_name
+                and table.columns.keys().isdisjoint({"role", "rent", "given_name", "family_name"})
+            )
         for detail in ("name", "email", "phone"):
             if is_owner_list and f"tenant_{detail}" in table.columns.keys() - table.column_mapping.keys():
                 table.columns.setdefault(f"owner_{detail}", table.columns.pop(f"tenant_{detail}"))
@@ -136,21 +140,29 @@ class RowReader:
             return row
         return Row(row.number, ["" if other == cell else other for other in row.cells])
 
-    def _read_row(self, row: Row, property_name: str, numbers: Mapping[Cell, Decimal], dates: Mapping[Cell, date]) -> UnitRow:
+    def _read_row(
+        self, row: Row, property_name: str, numbers: Mapping[Cell, Decimal], dates: Mapping[Cell, date]
+    ) -> UnitRow:
         table = self.table
         values = {name: self._read_number(row, name, numbers) for name in NUMBER_FIELDS}
         label = FLOAT_SUFFIX_PATTERN.sub(r"\1", table.get_text(row, "unit"))
         if not label:
             table.add_error(row, "unit", _("This row does not name its unit."))
         status = table.get_text(row, "status")
-        is_vacant = not columns.VACANT_WORDS.isdisjoint([*split_words(status)[:1], compact_text(table.get_text(row, "tenant_name"))])
+        is_vacant = not columns.VACANT_WORDS.isdisjoint(
+            [*split_words(status)[:1], compact_text(table.get_text(row, "tenant_name"))]
+        )
         tenant = None if is_vacant else self._read_contact(row, "tenant", NAME_FIELDS)
         owner = self._read_contact(row, "owner", ("owner_name",))
         role = compact_text(table.get_text(row, "role"))
         if role in columns.OWNER_WORDS:
             tenant, owner = None, tenant or owner
         elif tenant and role and role not in columns.TENANT_WORDS:
-            self.add_warning(row, "role", _("{name} is neither a tenant nor an owner, and is left out.").format(name=tenant.name))
+            self.add_warning(
+                row,
+                "role",
+                _("{name} is neither a tenant nor an owner, and is left out.").format(name=tenant.name),
+            )
             tenant = None
         is_let = tenant is not None or bool(status and not is_vacant and values["rent"])
         if values["rent"] and not is_let and not is_vacant:
@@ -189,14 +201,18 @@ class RowReader:
 
     def _limit_text(self, row: Row, field_name: str, text: str, max_length: int) -> str:
         if len(text) > max_length:
-            self.table.add_error(row, field_name, _("Use at most {limit} characters.").format(limit=max_length))
+            self.table.add_error(
+                row, field_name, _("Use at most {limit} characters.").format(limit=max_length)
+            )
         return text[:max_length]
 
     def _read_currency(self, row: Row) -> str:
         text = self.table.get_text(row, "currency").upper()
         if text and not find_currency_code(text):
             self.table.add_error(row, "currency", _("This is not a known currency."))
-        return find_currency_code(f"{text} {self.table.get_text(row, 'rent')} {self.table.get_heading('rent')}")
+        return find_currency_code(
+            f"{text} {self.table.get_text(row, 'rent')} {self.table.get_heading('rent')}"
+        )
 
     def _read_floor(self, row: Row) -> int | None:
         text = FLOAT_SUFFIX_PATTERN.sub(r"\1", self.table.get_text(row, "floor"))
@@ -205,14 +221,18 @@ class RowReader:
         if match := re.fullmatch(r"(?i)(?:floor |level )?(-?\d{1,3})(?!.*UG)\D*", text):
             return int(match[1])
         if text:
-            self.add_warning(row, "floor", _("“{value}” is not a floor number, and is left out.").format(value=text[:60]))
+            self.add_warning(
+                row, "floor", _("“{value}” is not a floor number, and is left out.").format(value=text[:60])
+            )
         return None
 
     def _read_due_day(self, row: Row) -> int:
         match = re.fullmatch(r"(\d{1,2})(?:[.,]0+|\D*)", self.table.get_text(row, "due_day") or "1")
         if match and 1 <= int(match[1]) <= LAST_DUE_DAY:
             return int(match[1])
-        self.table.add_error(row, "due_day", _("Enter a day from 1 to {last_day}.").format(last_day=LAST_DUE_DAY))
+        self.table.add_error(
+            row, "due_day", _("Enter a day from 1 to {last_day}.").format(last_day=LAST_DUE_DAY)
+        )
         return 1
 
     def _read_contact(self, row: Row, role: str, name_fields: tuple[str, ...]) -> Contact | None:
@@ -221,7 +241,11 @@ class RowReader:
         name = " ".join(filter(None, parts[::2] if all(parts) else parts))
         if not name:
             return None
-        return Contact(self._limit_text(row, f"{role}_name", name, MAX_NAME_LENGTH), self._read_email(row, f"{role}_email"), self._read_phone(row, f"{role}_phone"))
+        return Contact(
+            self._limit_text(row, f"{role}_name", name, MAX_NAME_LENGTH),
+            self._read_email(row, f"{role}_email"),
+            self._read_phone(row, f"{role}_phone"),
+        )
 
     def _read_email(self, row: Row, field_name: str) -> str:
         text = self.table.get_text(row, field_name)
@@ -230,7 +254,11 @@ class RowReader:
             if text:
                 validate_email(email)
         except ValidationError:
-            self.add_warning(row, field_name, _("“{value}” is not an e-mail address, and is left out.").format(value=text[:60]))
+            self.add_warning(
+                row,
+                field_name,
+                _("“{value}” is not an e-mail address, and is left out.").format(value=text[:60]),
+            )
             return ""
         return self._limit_text(row, field_name, email, MAX_EMAIL_LENGTH)
 
@@ -238,7 +266,9 @@ class RowReader:
         text = FLOAT_SUFFIX_PATTERN.sub(r"\1", self.table.get_text(row, field_name))
         phone = text and _parse_phone(re.split("[;,]", text)[0], self.phone_region)
         if text and not phone:
-            message = _("“{value}” is left out. Write the number with its country code, like +44 7700 900123.")
+            message = _(
+                "“{value}” is left out. Write the number with its country code, like +44 7700 900123."
+            )
             self.add_warning(row, field_name, message.format(value=text[:60]))
         return phone
 

@@ -3,18 +3,29 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.core.fields import MoneyOutputField
-from lintel.core.tabular.serializers import ImportFileSerializer, ImportJobSerializer, ImportPreviewSerializer, RowIssueSerializer
+from lintel.core.tabular.serializers import (
+    ImportFileSerializer,
+    ImportJobSerializer,
+    ImportPreviewSerializer,
+    RowIssueSerializer,
+)
 from lintel.imports.rows import MAX_NAME_LENGTH
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Property
 
 
 class UnitFileSerializer(ImportFileSerializer):
-    property = RecordField(Property.objects.all(), required=False, help_text="For rows that name no property.")
-    property_name = serializers.CharField(
-        max_length=MAX_NAME_LENGTH, required=False, help_text="Instead of `property`. Defaults to the row's address, or else to the portfolio's name."
+    property = RecordField(
+        Property.objects.all(), required=False, help_text="For rows that name no property."
     )
-    bills_current_month = serializers.BooleanField(default=False, help_text="Also bill the rent that was due earlier this month.")
+    property_name = serializers.CharField(
+        max_length=MAX_NAME_LENGTH,
+        required=False,
+        help_text="Instead of `property`. Defaults to the row's address, or else to the portfolio's name.",
+    )
+    bills_current_month = serializers.BooleanField(
+        default=False, help_text="Also bill the rent that was due earlier this month."
+    )
 
 
 class ImportedRecordCountsSerializer(serializers.Serializer[Any]):

@@ -63,8 +63,14 @@ def finish_unit_import(import_id: UUID) -> None:
                     _complete_import(unit_import, plan)
         except Exception as error:
             logger.exception("Unit import %s failed", import_id)
-            message = error.message if isinstance(error, InvalidInputError) else _("Something went wrong. Try again.")
-            running_imports.update(status=ImportStatus.FAILED, error_message=message, content=b"", processed_count=0)
+            message = (
+                error.message
+                if isinstance(error, InvalidInputError)
+                else _("Something went wrong. Try again.")
+            )
+            running_imports.update(
+                status=ImportStatus.FAILED, error_message=message, content=b"", processed_count=0
+            )
 
 
 def _build_import(actor: Membership, *, options: ReadOptions, **fields: Any) -> UnitImport:
@@ -74,8 +80,16 @@ def _build_import(actor: Membership, *, options: ReadOptions, **fields: Any) -> 
 def _build_plan(unit_import: UnitImport) -> ImportPlan:
     actor, options = unit_import.created_by, ReadOptions(**unit_import.options)
     saved_layouts = load_saved_layouts(UnitImport.objects.filter(portfolio_id=actor.portfolio_id))
-    table = Table(read_sheets(bytes(unit_import.content), options.encoding), UNIT_SCHEMA, options, saved_layouts)
-    plan = ImportPlan(actor, table, property=unit_import.property, property_name=unit_import.property_name, bills_current_month=unit_import.bills_current_month)
+    table = Table(
+        read_sheets(bytes(unit_import.content), options.encoding), UNIT_SCHEMA, options, saved_layouts
+    )
+    plan = ImportPlan(
+        actor,
+        table,
+        property=unit_import.property,
+        property_name=unit_import.property_name,
+        bills_current_month=unit_import.bills_current_month,
+    )
     _require_permissions(actor, plan)
     return plan
 
@@ -92,7 +106,11 @@ def _build_valid_plan(unit_import: UnitImport) -> ImportPlan:
 def _require_permissions(actor: Membership, plan: ImportPlan) -> None:
     if actor.removed_at or not actor.has_permission(Permission.MANAGE_PROPERTIES):
         raise AccessDeniedError
-    permissions = {Permission.MANAGE_LEASES if item.has_lease() else Permission.MANAGE_BILLING for item in plan.units if item.has_money()}
+    permissions = {
+        Permission.MANAGE_LEASES if item.has_lease() else Permission.MANAGE_BILLING
+        for item in plan.units
+        if item.has_money()
+    }
     if not all(map(actor.has_permission, permissions)):
         message = _("This file has rents or balances. To import them you need to manage leases and billing.")
         raise AccessDeniedError(message)
@@ -103,11 +121,21 @@ def _complete_import(unit_import: UnitImport, plan: ImportPlan) -> None:
     unit_import.processed_count = unit_import.total_count
     unit_import.content = b""
     unit_import.save()
-    record_portfolio_activity(unit_import.created_by, texts.UNITS_IMPORTED.bind_parameters(file_name=unit_import.file_name))
-    publish_changes(RecordType.UNIT, {item.unit.property.get_audience(Permission.VIEW_PROPERTIES) for item in plan.units})
+    record_portfolio_activity(
+        unit_import.created_by, texts.UNITS_IMPORTED.bind_parameters(file_name=unit_import.file_name)
+    )
+    publish_changes(
+        RecordType.UNIT, {item.unit.property.get_audience(Permission.VIEW_PROPERTIES) for item in plan.units}
+    )
 
 
 def _store_progress(import_id: UUID, processed_count: int) -> None:
     # A second connection, because what the import's own transaction writes is invisible until it ends.
-    with closing(connections.create_connection(DEFAULT_DB_ALIAS)) as connection, connection.cursor() as cursor:
-        cursor.execute(f"UPDATE {UnitImport._meta.db_table} SET processed_count = %s WHERE id = %s", [processed_count, import_id])
+    with (
+        closing(connections.create_connection(DEFAULT_DB_ALIAS)) as connection,
+        connection.cursor() as cursor,
+    ):
+        cursor.execute(
+            f"UPDATE {UnitImport._meta.db_table} SET processed_count = %s WHERE id = %s",
+            [processed_count, import_id],
+        )

@@ -32,15 +32,28 @@ class UnitImportViewSet(PortfolioViewSet[UnitImport]):
     def download_template(self, request: MemberRequest) -> HttpResponse:
         return build_file_response(build_template(), "units.xlsx", TEMPLATE_CONTENT_TYPE)
 
-    @read_operation("previewUnitImport", Permission.MANAGE_PROPERTIES, request=UnitFileSerializer, responses=UnitImportPreviewSerializer)
+    @read_operation(
+        "previewUnitImport",
+        Permission.MANAGE_PROPERTIES,
+        request=UnitFileSerializer,
+        responses=UnitImportPreviewSerializer,
+    )
     @action(["post"], detail=False, url_path="preview")
     def preview_import(self, request: MemberRequest) -> Response:
         preview = services.preview_unit_import(request.membership, **self.validate_body(UnitFileSerializer))
         return Response(UnitImportPreviewSerializer(preview).data)
 
-    @write_operation("createUnitImport", Permission.MANAGE_PROPERTIES, moves_money=True, request=UnitFileSerializer, responses={201: UnitImportSerializer})
+    @write_operation(
+        "createUnitImport",
+        Permission.MANAGE_PROPERTIES,
+        moves_money=True,
+        request=UnitFileSerializer,
+        responses={201: UnitImportSerializer},
+    )
     def create(self, request: MemberRequest) -> Response:
-        unit_import = services.create_unit_import(request.membership, **self.validate_body(UnitFileSerializer))
+        unit_import = services.create_unit_import(
+            request.membership, **self.validate_body(UnitFileSerializer)
+        )
         if unit_import.status == ImportStatus.RUNNING:
             enqueue_task(run_unit_import, str(unit_import.id))
         return self.build_response(unit_import, 201)

@@ -59,11 +59,21 @@ class AccountIndex:
         self.property_names: set[str] = set()
         self._add_units(portfolio_id)
         is_active = (
-            Q(payer_member=None) | Q(payer_member=F("unit__tenant_member")) | Q(payer_member=F("unit__owner_member")) | Q(is_sale=True) | Q(balance_due__gt=0)
+            Q(payer_member=None)
+            | Q(payer_member=F("unit__tenant_member"))
+            | Q(payer_member=F("unit__owner_member"))
+            | Q(is_sale=True)
+            | Q(balance_due__gt=0)
         )
-        accounts = BillingAccount.objects.filter(portfolio_id=portfolio_id).annotate(is_active=is_active)
+        accounts = BillingAccount.objects.filter(portfolio_id=portfolio_id)
         for row in accounts.order_by("id").values(
-            "id", "unit_id", "payer_member__display_name", "payment_reference", "currency", "balance_due", "is_active"
+            "id",
+            "unit_id",
+            "payer_member__display_name",
+            "payment_reference",
+            "currency",
+            "balance_due",
+            is_active=is_active,
         ):
             account = Candidate(
                 id=row["id"],
@@ -79,14 +89,21 @@ class AccountIndex:
         """Return the accounts that `line` names."""
         if references := line.find_references():
             # An unknown reference belongs to another portfolio that shares the bank account.
-            return ExactMatch(MatchReason.REFERENCE, [self.by_reference[item] for item in sorted(references) if item in self.by_reference])
+            return ExactMatch(
+                MatchReason.REFERENCE,
+                [self.by_reference[item] for item in sorted(references) if item in self.by_reference],
+            )
         unit_ids = self._find_unit_ids(line.description)
         accounts = self._list_unit_accounts(unit_ids)
         if accounts and len(unit_ids) == 1:
             sender_words = frozenset(split_words(line.counterparty_name))
             text_words = sender_words.union(split_words(line.description))
-            named_accounts = [account for account in accounts if account.name_words and account.name_words <= text_words]
-            likely_accounts = [account for account in accounts if account.is_active or account.name_words & sender_words]
+            named_accounts = [
+                account for account in accounts if account.name_words and account.name_words <= text_words
+            ]
+            likely_accounts = [
+                account for account in accounts if account.is_active or account.name_words & sender_words
+            ]
             # A sender who pays for another unit may have mistyped the label.
             accounts = named_accounts or [*(likely_accounts or accounts), *self.by_name.get(sender_words, [])]
             accounts = list(dict.fromkeys([*accounts, *self._find_by_similar_reference(line.description)]))
@@ -106,12 +123,19 @@ class AccountIndex:
         if match.reason == MatchReason.REFERENCE:
             add_evidence(match.accounts, MatchReason.REFERENCE, 10)
         add_evidence(self._find_by_similar_reference(line.description), MatchReason.SIMILAR_REFERENCE, 5)
-        add_evidence(self._list_unit_accounts(self._find_unit_ids(line.description)), MatchReason.UNIT_LABEL, 2)
-        add_evidence(self._find_by_name(line.counterparty_name or line.description), MatchReason.PAYER_NAME, 2)
+        add_evidence(
+            self._list_unit_accounts(self._find_unit_ids(line.description)), MatchReason.UNIT_LABEL, 2
+        )
+        add_evidence(
+            self._find_by_name(line.counterparty_name or line.description), MatchReason.PAYER_NAME, 2
+        )
         if len(owing_accounts := self.by_balance.get(line.amount, [])) <= MAX_SUGGESTION_COUNT:
             add_evidence(owing_accounts, MatchReason.AMOUNT, 0)
         ranking = sorted(scores, key=lambda account: -scores[account] - (account.balance_due == line.amount))
-        return [{"account": str(account.id), "reason": reasons[account]} for account in ranking[:MAX_SUGGESTION_COUNT]]
+        return [
+            {"account": str(account.id), "reason": reasons[account]}
+            for account in ranking[:MAX_SUGGESTION_COUNT]
+        ]
 
     def _add_units(self, portfolio_id: UUID) -> None:
         units = Unit.objects.filter(portfolio_id=portfolio_id)
@@ -135,7 +159,12 @@ class AccountIndex:
         keys = sorted(find_labels(text, self.label_word_counts))
         padded_text = _pad_words(text)
         names = {name for name in self.property_names if name in padded_text} if keys else set()
-        return [unit_id for key in keys for unit_id, name in self.units_by_label[key].items() if not names or name in names]
+        return [
+            unit_id
+            for key in keys
+            for unit_id, name in self.units_by_label[key].items()
+            if not names or name in names
+        ]
 
     def _list_unit_accounts(self, unit_ids: Iterable[UUID]) -> list[Candidate]:
         return [account for unit_id in unit_ids for account in self.by_unit[unit_id]]
@@ -144,18 +173,24 @@ class AccountIndex:
         return [
             self.by_reference[reference]
             for candidate in set(find_reference_candidates(text)) - find_references(text)
-            for reference, _distance, _index in process.extract(candidate, self.references, scorer=OSA.distance, score_cutoff=MAX_REFERENCE_DISTANCE)
+            for reference, _distance, _index in process.extract(
+                candidate, self.references, scorer=OSA.distance, score_cutoff=MAX_REFERENCE_DISTANCE
+            )
         ]
 
     def _find_by_name(self, text: str) -> list[Candidate]:
-        """Return the accounts whose payer shares the most words with `text`, and at least half of their name."""
+        """Return the accounts whose payer's name has the most words in `text`, and at least half."""
         words = frozenset(split_words(text))
         if words in self.by_name:
             return self.by_name[words]
         groups = (self.by_name_word.get(word, []) for word in sorted(words) if len(word) > 1)
         counts = Counter(account for group in groups if len(group) <= MAX_NAME_FREQUENCY for account in group)
         best_count = max(counts.values(), default=0)
-        return [account for account, count in counts.items() if count == best_count and 2 * count >= len(account.name_words)]
+        return [
+            account
+            for account, count in counts.items()
+            if count == best_count and 2 * count >= len(account.name_words)
+        ]
 
 
 def _pad_words(text: str) -> str:

@@ -15,7 +15,9 @@ TRANSACTION_FIELDS = [field.name for field in fields(Transaction)]
 
 def exclude_duplicates(portfolio_id: UUID, transactions: Sequence[Transaction]) -> list[Transaction]:
     """Return the new `transactions`. A stored line cancels only one, so a real second payment stays."""
-    lines = BankLine.objects.filter(portfolio_id=portfolio_id, date__in={item.date for item in transactions})
+    lines = BankLine.objects.filter(
+        portfolio_id=portfolio_id, date__in={item.date for item in transactions if item.date}
+    )
     stored = [Transaction(**values) for values in lines.values(*TRANSACTION_FIELDS)]
     identifier_counts = Counter(item.transaction_identifier for item in transactions)
 
@@ -25,9 +27,16 @@ def exclude_duplicates(portfolio_id: UUID, transactions: Sequence[Transaction]) 
     def lacks_identifier(new: Transaction, stored: Transaction) -> bool:
         return not (new.transaction_identifier and stored.transaction_identifier)
 
-    remaining, stored = _cancel_pairs(transactions, stored, lambda item: (item.transaction_identifier, _get_content(item)))
+    remaining, stored = _cancel_pairs(
+        transactions, stored, lambda item: (item.transaction_identifier, _get_content(item))
+    )
     # Some banks number each file from 1, so an identifier does not outweigh another payment reference.
-    remaining, stored = _cancel_pairs(remaining, stored, lambda item: (item.transaction_identifier, find_references(item.description)), has_unique_identifier)
+    remaining, stored = _cancel_pairs(
+        remaining,
+        stored,
+        lambda item: (item.transaction_identifier, find_references(item.description)),
+        has_unique_identifier,
+    )
     return _cancel_pairs(remaining, stored, _get_content, lacks_identifier)[0]
 
 
@@ -46,7 +55,14 @@ def _cancel_pairs(
     remaining = []
     for item in transactions:
         group = groups[item.date, item.amount, item.currency, get_key(item)]
-        index = next((index for index, other in enumerate(group) if _may_share_account(item, other) and is_pair(item, other)), None)
+        index = next(
+            (
+                index
+                for index, other in enumerate(group)
+                if _may_share_account(item, other) and is_pair(item, other)
+            ),
+            None,
+        )
         if index is None:
             remaining.append(item)
         else:

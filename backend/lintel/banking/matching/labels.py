@@ -13,7 +13,9 @@ UNIT_WORDS = build_vocabulary(
 )
 NUMBER_WORDS = build_vocabulary("no, nr, number, numero, رقم")
 CONJUNCTIONS = build_vocabulary("and, et, und, y, e, و") | {"&", "+", ","}
-STREET_PATTERN = re.compile(r".*(?:strasse|str|weg|gasse|platz|allee)|street|st|road|rd|avenue|ave|lane|rue|rua|calle")
+STREET_PATTERN = re.compile(
+    r".*(?:strasse|str|weg|gasse|platz|allee)|street|st|road|rd|avenue|ave|lane|rue|rua|calle"
+)
 UNIT_PREFIX_PATTERN = re.compile(rf"\b({'|'.join(sorted(UNIT_WORDS | NUMBER_WORDS))})(?:[-./]|(?=\d))")
 ROOM_SUFFIX_PATTERN = re.compile(r"([a-z\d-]{1,12}) ?(?:号室|号房|室)")
 # "A-12" and "1,200.50" are one word each, so that no part of them is taken for a label.
@@ -28,7 +30,11 @@ LabelKey = tuple[str, ...]
 
 def split_label_words(text: str) -> list[str]:
     text = ROOM_SUFFIX_PATTERN.sub(r" unit \1 ", normalize_text(text))
-    return [word for word in WORD_PATTERN.findall(UNIT_PREFIX_PATTERN.sub(r"\1 ", text)) if word not in NUMBER_WORDS]
+    return [
+        word
+        for word in WORD_PATTERN.findall(UNIT_PREFIX_PATTERN.sub(r"\1 ", text))
+        if word not in NUMBER_WORDS
+    ]
 
 
 def parse_label(label: str) -> tuple[LabelKey, int]:
@@ -46,7 +52,9 @@ def find_labels(text: str, word_counts: Mapping[LabelKey, int]) -> set[LabelKey]
     previous_end = None
     for start in range(len(words)):
         previous_word = words[start - 1] if start else ""
-        is_introduced = previous_word in UNIT_WORDS or (previous_word in CONJUNCTIONS and previous_end == start - 1)
+        is_introduced = previous_word in UNIT_WORDS or (
+            previous_word in CONJUNCTIONS and previous_end == start - 1
+        )
         for end in range(start + 1, min(start + MAX_LABEL_WORD_COUNT, len(words)) + 1):
             key = _build_key(words[start:end])
             if key not in word_counts:

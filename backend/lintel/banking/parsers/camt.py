@@ -33,7 +33,9 @@ def parse_camt(text: str) -> Statement:
             _find_text(balance, "Tp/CdOrPrtry/Cd", "Tp/Cd"): _apply_sign(_find_text(balance, "Amt"), balance)
             for balance in section.findall("Bal")
         }
-        statement.add_transactions(transactions, balances.get("OPBD", balances.get("PRCD")), balances.get("CLBD"))
+        statement.add_transactions(
+            transactions, balances.get("OPBD", balances.get("PRCD")), balances.get("CLBD")
+        )
     return statement
 
 
@@ -52,7 +54,9 @@ def _read_entry(entry: Element, account_identifier: str, account_currency: str) 
 
     transactions = []
     for amount, part_details in parts:
-        texts = [item.text for detail in part_details for path in REMITTANCE_PATHS for item in detail.findall(path)]
+        texts = [
+            item.text for detail in part_details for path in REMITTANCE_PATHS for item in detail.findall(path)
+        ]
         end_to_end_ids = [_find_text(detail, "Refs/EndToEndId") for detail in part_details]
         texts += [text for text in end_to_end_ids if text.upper().startswith("RF")]
         if len(parts) == 1 or not part_details:
@@ -65,7 +69,9 @@ def _read_entry(entry: Element, account_identifier: str, account_currency: str) 
                 amount=amount,
                 currency=currency,
                 description=join_texts(texts),
-                counterparty_name=join_texts(_find_text(detail, f"{party_path}/Nm", f"{party_path}/Pty/Nm") for detail in part_details),
+                counterparty_name=join_texts(
+                    _find_text(detail, f"{party_path}/Nm", f"{party_path}/Pty/Nm") for detail in part_details
+                ),
                 transaction_identifier=join_texts([_find_text(entry, "AcctSvcrRef"), *identifiers]),
                 account_identifier=account_identifier,
                 is_reversal=_find_text(entry, "RvslInd") in ("true", "1"),

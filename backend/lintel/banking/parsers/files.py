@@ -25,7 +25,9 @@ PARSERS: list[tuple[str, str, Callable[[str], Statement]]] = [
 ]
 
 
-def parse_statement(content: bytes, default_currency: str, options: ReadOptions, saved_layouts: SavedLayouts) -> Statement:
+def parse_statement(
+    content: bytes, default_currency: str, options: ReadOptions, saved_layouts: SavedLayouts
+) -> Statement:
     """Parse `content`, or raise InvalidInputError. `default_currency` applies where the file names none."""
     statement = _parse_content(content, options, saved_layouts)
     for transaction in statement.transactions:
@@ -34,7 +36,9 @@ def parse_statement(content: bytes, default_currency: str, options: ReadOptions,
     if not all(map(_is_valid, statement.transactions)):
         raise files.build_damaged_file_error()
     files.validate_row_count(len(statement.transactions))
-    statement.transactions = [transaction for transaction in statement.transactions if round(transaction.amount, 4)]
+    statement.transactions = [
+        transaction for transaction in statement.transactions if round(transaction.amount, 4)
+    ]
     return statement
 
 

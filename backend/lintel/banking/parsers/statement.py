@@ -35,11 +35,18 @@ class Statement:
     has_balance_mismatch: bool = False
     # Entries that the bank lists but has not booked.
     unbooked_count: int = 0
+    # Rows of a table that have a date but no amount.
+    missing_amount_count: int = 0
     # Whether some amounts came without a currency.
     uses_default_currency: bool = False
     table: Table | None = None
 
-    def add_transactions(self, transactions: list[Transaction], opening_balance: Decimal | None, closing_balance: Decimal | None) -> None:
+    def add_transactions(
+        self,
+        transactions: list[Transaction],
+        opening_balance: Decimal | None,
+        closing_balance: Decimal | None,
+    ) -> None:
         self.transactions += transactions
         if opening_balance is not None and closing_balance is not None:
             net_amount = sum(transaction.amount for transaction in transactions)
@@ -49,4 +56,6 @@ class Statement:
 def join_texts(texts: Iterable[str | None]) -> str:
     """Join the distinct `texts`, leaving out the codes that banks write for a missing value."""
     distinct_texts = dict.fromkeys(clean_text(text) for text in texts if text)
-    return " ".join(text for text in distinct_texts if text.upper() not in MISSING_VALUE_CODES)[:MAX_TEXT_LENGTH]
+    return " ".join(text for text in distinct_texts if text.upper() not in MISSING_VALUE_CODES)[
+        :MAX_TEXT_LENGTH
+    ]

@@ -13,12 +13,16 @@ from lintel.banking.parsers.statement import Statement, Transaction, join_texts
 
 # Tag 86 is free text, numbered subfields ("166?00…?20…"), or named subfields ("/NAME/…/REMI/…").
 NUMBERED_START_PATTERN = re.compile(r"\w{0,4}\s*([?>~<^])\d\d")
-NAMED_SUBFIELD_PATTERN = re.compile(r"/(NAME|REMI|EREF|CNTP|ORDP|BENM|ADDR|IBAN|BIC|TRTP|MARF|CSID|PURP|ISDT|RTRN|ULT[CD])/")
+NAMED_SUBFIELD_PATTERN = re.compile(
+    r"/(NAME|REMI|EREF|CNTP|ORDP|BENM|ADDR|IBAN|BIC|TRTP|MARF|CSID|PURP|ISDT|RTRN|ULT[CD])/"
+)
 SEPA_KEYWORD_PATTERN = re.compile(r"(?:EREF|KREF|MREF|CRED|DEBT|SVWZ|ABWA|ABWE)\+(?:NOTPROVIDED)?")
 
 
 def parse_mt940(text: str) -> Statement:
-    sections = mt940.parse_statements(StringIO(text, newline=None), options=mt940.Options.all(), processors={"post_transaction_details": []})
+    sections = mt940.parse_statements(
+        StringIO(text, newline=None), options=mt940.Options.all(), processors={"post_transaction_details": []}
+    )
     statement = Statement(StatementFormat.MT940)
     for section in sections:
         account_identifier = join_texts([section.data.get("account_identification")])
@@ -39,8 +43,8 @@ def _read_transaction(data: dict[str, Any], account_identifier: str) -> Transact
         date=date(booking_date.year, booking_date.month, booking_date.day),
         amount=data["amount"].amount,
         currency=data.get("currency") or "",
-        description=join_texts([description, data.get("customer_reference")]),
-        counterparty_name=join_texts([counterparty_name or data.get("extra_details")]),
+        description=join_texts([description, data.get("customer_reference"), data.get("extra_details")]),
+        counterparty_name=join_texts([counterparty_name]),
         transaction_identifier=join_texts([data.get("bank_reference")]),
         account_identifier=account_identifier,
         is_reversal=data["status"].upper().startswith("R"),
@@ -71,5 +75,9 @@ def _split_subfields(pattern: re.Pattern[str], text: str) -> dict[str, str]:
 
 
 def _find_balance(data: dict[str, Any], side: str) -> Decimal | None:
-    balance = data.get(f"final_{side}_balance") or data.get(f"intermediate_{side}_balance") or data.get(f"{side}_balance")
+    balance = (
+        data.get(f"final_{side}_balance")
+        or data.get(f"intermediate_{side}_balance")
+        or data.get(f"{side}_balance")
+    )
     return balance.amount.amount if balance else None

@@ -9,16 +9,14 @@ from django.utils.translation import gettext as _
 from lintel.banking.choices import StatementFormat
 from lintel.banking.matching.references import find_references
 from lintel.banking.parsers.columns import BALANCE_WORDS, CREDIT_WORDS, DEBIT_WORDS, UNBOOKED_WORDS
+from lintel.banking.parsers.currencies import read_currencies
 from lintel.banking.parsers.statement import Statement, Transaction, join_texts
 from lintel.core.money import ZERO
 from lintel.core.tabular.dates import parse_date
 from lintel.core.tabular.files import Cell, Row, format_cell
-from lintel.core.tabular.numbers import find_currency_code, parse_number
+from lintel.core.tabular.numbers import parse_number
 from lintel.core.tabular.table import Table
 from lintel.core.tabular.vocabulary import compact_text, is_total_label
-
-# "$" and "¥" each stand for several currencies.
-CURRENCY_SYMBOLS = {"€": "EUR", "£": "GBP", "R$": "BRL", "₹": "INR", "円": "JPY", "人民币": "CNY", "RMB": "CNY"}
 
 
 def parse_table(table: Table) -> Statement:
@@ -36,26 +34,26 @@ def parse_table(table: Table) -> Statement:
     amounts = _read_amounts(table, rows, amount_fields, numbers)
     if amounts is None:
         return statement
-    heading_currency, title_currency = _find_file_currencies(table, amount_fields)
-    for row, amount in zip(rows, amounts, strict=True):
-        currency_text = " ".join(table.get_text(row, name) for name in ("currency", *amount_fields))
+    for row, amount, currency in zip(rows, amounts, read_currencies(table, rows, amount_fields), strict=True):
         statement.transactions.append(
             Transaction(
                 date=dates.get(table.get_cell(row, "date")),
                 amount=amount,
-                currency=heading_currency or _find_currency(currency_text.upper()) or title_currency,
+                currency=currency,
                 description=join_texts(descriptions[row.number]),
                 counterparty_name=join_texts([table.get_text(row, "counterparty")]),
                 transaction_identifier=join_texts([table.get_text(row, "transaction_id")]),
             )
         )
     balances = [numbers.get(table.get_cell(row, "balance")) for row in rows]
-    statement.has_balance_mismatch = not (_is_balanced(amounts, balances) or _is_balanced(amounts[::-1], balances[::-1]))
+    statement.has_balance_mismatch = not (
+        _is_balanced(amounts, balances) or _is_balanced(amounts[::-1], balances[::-1])
+    )
     return statement
 
 
 def _choose_amount_fields(table: Table) -> list[str]:
-    sides = [name for name in ("credit", "debit") if name in table.columns]
+    sides: list[str] = [name for name in ("credit", "debit") if name in table.columns]
     is_mapped = {name: bool(table.column_mapping.get(name)) for name in ("amount", "credit", "debit")}
     prefers_sides = is_mapped["credit"] or is_mapped["debit"] or not is_mapped["amount"]
     if len(sides) == 2 and prefers_sides:
@@ -73,7 +71,9 @@ def _choose_amount_fields(table: Table) -> list[str]:
     return []
 
 
-def _select_rows(table: Table, amount_fields: Sequence[str], statement: Statement) -> tuple[list[Row], dict[int, list[str]]]:
+def _select_rows(
+    table: Table, amount_fields: Sequence[str], statement: Statement
+) -> tuple[list[Row], dict[int, list[str]]]:
     """Return the rows that are booked transactions, and the parts of each one's description."""
     rows: list[Row] = []
     descriptions: dict[int, list[str]] = {}
@@ -82,6 +82,7 @@ def _select_rows(table: Table, amount_fields: Sequence[str], statement: Statemen
         date_cell, description = table.get_cell(row, "date"), table.get_text(row, "description")
         amount_cells = [cell for name in amount_fields for cell in table.list_cells(row, name)]
         if not amount_cells:
+            statement.missing_amount_count += date_cell in valid_dates
             if rows and description and date_cell == "" and row.cells[0] == "":
                 descriptions[rows[-1].number].append(description)
         elif UNBOOKED_WORDS & {compact_text(table.get_text(row, name)) for name in ("status", "date")}:
@@ -102,7 +103,9 @@ def _select_rows(table: Table, amount_fields: Sequence[str], statement: Statemen
 
 def _is_summary_row(table: Table, row: Row, amount_cells: Sequence[Cell]) -> bool:
     """Return whether a row without a valid date is a total, a balance or a footnote."""
-    labels = [cell for cell in row.cells if isinstance(cell, str) and len(cell) > 1 and not parse_number(cell)]
+    labels = [
+        cell for cell in row.cells if isinstance(cell, str) and len(cell) > 1 and not parse_number(cell)
+    ]
     if any(is_total_label(label) or compact_text(label) in BALANCE_WORDS for label in labels):
         return True
     if "date" not in table.columns:
@@ -117,7 +120,9 @@ def _list_balance_fields(table: Table, rows: Sequence[Row]) -> list[str]:
     return ["balance"] if is_readable else []
 
 
-def _read_amounts(table: Table, rows: Sequence[Row], amount_fields: Sequence[str], numbers: Mapping[Cell, Decimal]) -> list[Decimal] | None:
+def _read_amounts(
+    table: Table, rows: Sequence[Row], amount_fields: Sequence[str], numbers: Mapping[Cell, Decimal]
+) -> list[Decimal] | None:
     columns = {}
     for name in amount_fields:
         cells = [table.get_cell(row, name) for row in rows]
@@ -142,7 +147,9 @@ def _apply_directions(table: Table, rows: Sequence[Row], amounts: list[Decimal])
         markers = ["".join(map(format_cell, row.cells[index : index + 1])) for row in rows]
         if all(map(_parse_direction, markers)):
             table.columns["direction"] = [index]
-            return [amount * _parse_direction(marker) for amount, marker in zip(amounts, markers, strict=True)]
+            return [
+                amount * _parse_direction(marker) for amount, marker in zip(amounts, markers, strict=True)
+            ]
     if "direction" not in table.columns:
         return amounts
     for row in rows:
@@ -155,19 +162,6 @@ def _parse_direction(marker: str) -> int:
     """Return 1 for a credit, -1 for a debit and 0 for any other `marker`."""
     word = compact_text(marker)
     return (marker == "+" or word in CREDIT_WORDS) - (marker == "-" or word in DEBIT_WORDS)
-
-
-def _find_file_currencies(table: Table, amount_fields: Sequence[str]) -> tuple[str, str]:
-    """Return the currency in the amount's heading, and the one in the title rows if they name only one."""
-    headings = " ".join(table.get_heading(name) for name in amount_fields)
-    title_currencies = {_find_currency(format_cell(cell)) for row in table.title_rows for cell in row.cells}
-    # These codes are also English words, as in "ALL TRANSACTIONS".
-    title_currencies -= {"", "ALL", "TOP", "TRY", "CUP", "BOB", "PEN"}
-    return _find_currency(headings.upper()), title_currencies.pop() if len(title_currencies) == 1 else ""
-
-
-def _find_currency(text: str) -> str:
-    return find_currency_code(text) or next((code for symbol, code in CURRENCY_SYMBOLS.items() if symbol in text), "")
 
 
 def _is_balanced(amounts: Sequence[Decimal], balances: Sequence[Decimal | None]) -> bool:

@@ -30,7 +30,9 @@ from lintel.portfolios.models import Membership
 SAMPLE_LINE_COUNT = 5
 
 
-def preview_statement(actor: Membership, *, file_name: str, content: bytes, options: ReadOptions, currency: str = "") -> dict[str, Any]:
+def preview_statement(
+    actor: Membership, *, file_name: str, content: bytes, options: ReadOptions, currency: str = ""
+) -> dict[str, Any]:
     statement = _read_statement(actor, content, options, currency)
     transactions = _list_importable(statement)
     new_count = len(exclude_duplicates(actor.portfolio_id, transactions))
@@ -53,7 +55,9 @@ def preview_statement(actor: Membership, *, file_name: str, content: bytes, opti
 
 
 @transaction.atomic
-def import_statement(actor: Membership, *, file_name: str, content: bytes, options: ReadOptions, currency: str = "") -> BankImport:
+def import_statement(
+    actor: Membership, *, file_name: str, content: bytes, options: ReadOptions, currency: str = ""
+) -> BankImport:
     """Store the new lines of a statement and match them, in a worker if they are many."""
     statement = _read_statement(actor, content, options, currency)
     table = statement.table
@@ -101,7 +105,9 @@ def _build_line(bank_import: BankImport, item: Transaction) -> BankLine:
         portfolio_id=bank_import.portfolio_id,
         bank_import_id=bank_import.id,
         status=BankLineStatus.QUEUED if item.amount > 0 else BankLineStatus.UNMATCHED,
-        search_text=normalize_text(item.counterparty_name, item.description, serialize_money(item.amount, item.currency)),
+        search_text=normalize_text(
+            item.counterparty_name, item.description, serialize_money(item.amount, item.currency)
+        ),
         **{name: getattr(item, name) for name in TRANSACTION_FIELDS},
     )
 
@@ -129,4 +135,7 @@ def _list_notices(statement: Statement) -> list[str]:
     if statement.unbooked_count:
         message = _("Lines left out because the bank has not booked them: {count}")
         notices.append(message.format(count=statement.unbooked_count))
+    if statement.missing_amount_count:
+        message = _("Rows left out because they have no amount: {count}")
+        notices.append(message.format(count=statement.missing_amount_count))
     return [*notices, *(statement.table.list_notices() if statement.table else [])]

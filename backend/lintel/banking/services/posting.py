@@ -38,7 +38,9 @@ def match_queued_lines(bank_import: BankImport) -> None:
 @transaction.atomic
 def _match_next_batch(import_id: UUID, index: AccountIndex) -> BankImport:
     bank_import = lock_bank_import(import_id)
-    lines = list(bank_import.lines.filter(status=BankLineStatus.QUEUED).order_by("date", "id")[:IMPORT_BATCH_SIZE])
+    lines = list(
+        bank_import.lines.filter(status=BankLineStatus.QUEUED).order_by("date", "id")[:IMPORT_BATCH_SIZE]
+    )
     _match_lines(bank_import, lines, index)
     is_complete = len(lines) < IMPORT_BATCH_SIZE
     bank_import.update_fields(
@@ -56,10 +58,14 @@ def _match_lines(bank_import: BankImport, lines: Sequence[BankLine], index: Acco
     account_ids = {line: match.accounts[0].id for line, match in matches.items() if match.is_conclusive()}
     # Locked before the search for similar payments, so that none is recorded in between.
     accounts = lock_accounts(account_ids.values())
-    line_accounts = {line: accounts[account_id] for line, account_id in account_ids.items() if account_id in accounts}
+    line_accounts = {
+        line: accounts[account_id] for line, account_id in account_ids.items() if account_id in accounts
+    }
     if line_accounts:
         _set_review_reasons(bank_import, line_accounts)
-    if postable_accounts := {line: account for line, account in line_accounts.items() if not line.review_reason}:
+    if postable_accounts := {
+        line: account for line, account in line_accounts.items() if not line.review_reason
+    }:
         _post_lines(bank_import, postable_accounts)
     for line, match in matches.items():
         if line in postable_accounts:
@@ -73,11 +79,21 @@ def _match_lines(bank_import: BankImport, lines: Sequence[BankLine], index: Acco
 
 
 def _set_review_reasons(bank_import: BankImport, accounts: Mapping[BankLine, BillingAccount]) -> None:
-    payments = _group_transfers(list_unmatched_payments(list(accounts)).filter(billing_account__in=accounts.values()).only("billing_account_id", "amount", "date"))
+    payments = _group_transfers(
+        list_unmatched_payments(list(accounts))
+        .filter(billing_account__in=accounts.values())
+        .only("billing_account_id", "amount", "date")
+    )
     # Another format words the same transaction differently, so it is not recognised as a duplicate.
-    other_imports = BankImport.objects.filter(portfolio_id=bank_import.portfolio_id).exclude(format=bank_import.format, layout_digest=bank_import.layout_digest, text_columns=bank_import.text_columns)
+    other_imports = BankImport.objects.filter(portfolio_id=bank_import.portfolio_id).exclude(
+        format=bank_import.format,
+        layout_digest=bank_import.layout_digest,
+        text_columns=bank_import.text_columns,
+    )
     other_format_keys = set(
-        BankMatch.objects.filter(line__portfolio_id=bank_import.portfolio_id, line__date__in={line.date for line in accounts})
+        BankMatch.objects.filter(
+            line__portfolio_id=bank_import.portfolio_id, line__date__in={line.date for line in accounts}
+        )
         .filter(line__bank_import__in=list(other_imports.values_list("id", flat=True)))
         .values_list("payment__billing_account_id", "line__amount", "line__date")
     )
@@ -88,7 +104,10 @@ def _set_review_reasons(bank_import: BankImport, accounts: Mapping[BankLine, Bil
             line.review_reason = ReviewReason.FUTURE_DATE
         elif line.is_reversal:
             line.review_reason = ReviewReason.BANK_REVERSAL
-        elif any(abs(payment.date - line.date) <= SIMILARITY_WINDOW for payment in payments[account.id, line.amount]):
+        elif any(
+            abs(payment.date - line.date) <= SIMILARITY_WINDOW
+            for payment in payments[account.id, line.amount]
+        ):
             line.review_reason = ReviewReason.SIMILAR_PAYMENT
         elif (account.id, line.amount, line.date) in other_format_keys:
             line.review_reason = ReviewReason.SIMILAR_LINE
@@ -99,7 +118,9 @@ def _post_lines(bank_import: BankImport, accounts: Mapping[BankLine, BillingAcco
     matches, drafts = [], {}
     for line, account in accounts.items():
         account_reports = reports[account.id, line.amount]
-        report = next((report for report in account_reports if abs(report.date - line.date) <= MATCH_WINDOW), None)
+        report = next(
+            (report for report in account_reports if abs(report.date - line.date) <= MATCH_WINDOW), None
+        )
         if report:
             account_reports.remove(report)
             confirm_payment_report(bank_import.created_by, report)

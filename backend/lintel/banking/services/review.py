@@ -28,7 +28,12 @@ from lintel.portfolios.models import Membership
 
 @transaction.atomic
 def match_line(
-    actor: Membership, line: BankLine, *, parts: Sequence[dict[str, Any]] = (), payment: Payment | None = None, payment_report: PaymentReport | None = None
+    actor: Membership,
+    line: BankLine,
+    *,
+    parts: Sequence[dict[str, Any]] = (),
+    payment: Payment | None = None,
+    payment_report: PaymentReport | None = None,
 ) -> None:
     """Link `line` to `payment`, confirm `payment_report` with it, or record a payment for each of `parts`."""
     _lock_unmatched_line(line)
@@ -47,7 +52,9 @@ def match_line(
 
 
 @transaction.atomic
-def book_line(actor: Membership, line: BankLine, *, category: str, description: str = "", **fields: Any) -> None:
+def book_line(
+    actor: Membership, line: BankLine, *, category: str, description: str = "", **fields: Any
+) -> None:
     """Record a debit as an expense, or a credit as income without an invoice."""
     _lock_unmatched_line(line)
     if (category in INCOME_CATEGORIES) != (line.amount > 0):
@@ -74,7 +81,9 @@ def ignore_line(actor: Membership, line: BankLine) -> None:
 @transaction.atomic
 def ignore_debits(actor: Membership, bank_import: BankImport) -> None:
     lock_bank_import(bank_import.id)
-    bank_import.lines.filter(status=BankLineStatus.UNMATCHED, amount__lt=0).update(status=BankLineStatus.IGNORED)
+    bank_import.lines.filter(status=BankLineStatus.UNMATCHED, amount__lt=0).update(
+        status=BankLineStatus.IGNORED
+    )
     text = texts.DEBITS_IGNORED.bind_parameters(file_name=bank_import.file_name)
     record_activity(actor, text, bank_import.get_reference(), bank_import.get_audience())
 
@@ -97,7 +106,13 @@ def reopen_line(actor: Membership, line: BankLine) -> None:
 
 def _link_payment(line: BankLine, payment: Payment) -> None:
     lock_account(payment.billing_account_id)
-    payments = Payment.objects.filter(kind=PaymentKind.MONEY, amount=line.amount, currency=line.currency, reversal_date=None, bank_match=None)
+    payments = Payment.objects.filter(
+        kind=PaymentKind.MONEY,
+        amount=line.amount,
+        currency=line.currency,
+        reversal_date=None,
+        bank_match=None,
+    )
     if not payments.contains(payment):
         message = _("Choose a payment of the same amount that has no bank line yet.")
         raise InvalidInputError("payment", "other_payment", message)
@@ -106,10 +121,14 @@ def _link_payment(line: BankLine, payment: Payment) -> None:
 
 def _record_parts(actor: Membership, line: BankLine, parts: Sequence[dict[str, Any]]) -> None:
     if sum(part["amount"] for part in parts) != line.amount:
-        message = _("The parts need to add up to {amount}.").format(amount=format_money(line.amount, line.currency))
+        message = _("The parts need to add up to {amount}.").format(
+            amount=format_money(line.amount, line.currency)
+        )
         raise InvalidInputError("parts", "wrong_total", message)
     drafts = [build_payment_draft(line, part["billing_account"], part["amount"]) for part in parts]
-    BankMatch.objects.bulk_create(BankMatch(line=line, payment=payment) for payment in record_payments(actor, drafts))
+    BankMatch.objects.bulk_create(
+        BankMatch(line=line, payment=payment) for payment in record_payments(actor, drafts)
+    )
 
 
 def _lock_line(line: BankLine) -> None:
@@ -124,7 +143,9 @@ def _lock_unmatched_line(line: BankLine) -> None:
         raise InvalidInputError(None, "already_matched", _("This line has already been dealt with."))
 
 
-def _change_status(actor: Membership, line: BankLine, status: BankLineStatus, template: TextTemplate, **values: Any) -> None:
+def _change_status(
+    actor: Membership, line: BankLine, status: BankLineStatus, template: TextTemplate, **values: Any
+) -> None:
     line.update_fields(status=status, **values)
     sync_unmatched_alert(line.bank_import)
     text = template.bind_parameters(amount=Money(line.amount, line.currency), date=line.date)

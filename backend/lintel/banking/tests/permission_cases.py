@@ -8,11 +8,13 @@ from tests.permission_matrix import MANAGERS, Call, Scope, register_case
 
 
 def create_line(scenario, amount=1000):
-    return import_line(scenario.owner, amount=amount, date=scenario.property.get_today(), identifier=uuid4().hex)
+    return import_line(
+        scenario.owner, amount=amount, date=scenario.property.get_today(), identifier=uuid4().hex
+    )
 
 
-@register_case("POST /bank-imports", MANAGERS, Scope.ACTIVE_PORTFOLIO)
-@register_case("POST /bank-imports/preview", MANAGERS, Scope.ACTIVE_PORTFOLIO)
+@register_case("POST /bank-imports", MANAGERS, Scope.NONE_UNLIMITED)
+@register_case("POST /bank-imports/preview", MANAGERS, Scope.NONE_UNLIMITED)
 def upload_statement(scenario):
     return Call(body={"file": build_upload(build_statement(build_row("Rent")))}, format="multipart")
 

@@ -41,10 +41,13 @@ FILES = {
     "mt940": MT940,
     "ofx": OFX,
     "clean": "Date,Description,Amount\n2027-06-28,Rent,1200.50\n2027-06-29,Total Energies,-20",
-    "title and total rows": "Account,123\n\nDATE,MEMO,AMOUNT\n28/06/2027,Rent,1200.5\n\n29/06/2027,Fee,-20\nTotal,,1180.5",
-    "french": "Date;Libellé;Débit euros;Crédit euros\n28/06/2027;Loyer;;1 200,50\n29/06/2027;Frais;20,00;".encode("cp1252"),
+    "title and total rows": "Account,123\n\nDATE,MEMO,AMOUNT\n"
+    "28/06/2027,Rent,1200.5\n\n29/06/2027,Fee,-20\nTotal,,1180.5",
+    "french": "Date;Libellé;Débit euros;Crédit euros\n"
+    "28/06/2027;Loyer;;1 200,50\n29/06/2027;Frais;20,00;".encode("cp1252"),
     "direction column": "Buchungstag;Text;Umsatz;\n28.06.27;Miete;1.200,50;H\n29.06.27;Entgelt;20,00;S",
-    "japanese": "取引日\t摘要\tお支払金額\tお預り金額\n20270628\t家賃\t\t1200.5\n20270629\t手数料\t20\t".encode("utf-16"),
+    "japanese": "取引日\t摘要\tお支払金額\tお預り金額\n"
+    "20270628\t家賃\t\t1200.5\n20270629\t手数料\t20\t".encode("utf-16"),
     "arabic": "التاريخ,البيان,مدين,دائن\n2027-06-28,إيجار,,1200.50\n2027-06-29,رسوم,-20,",
     "workbook": build_workbook(Notes=[["Read me"]], June=[["Date", "Amount"], [46566, 1200.5], [46567, -20]]),
 }
@@ -66,7 +69,10 @@ def test_every_format_gives_same_totals_and_dates(owner_client, name):
 def test_camt_batch_is_split_into_its_transactions(owner_client):
     lines = preview_file(owner_client, CAMT)["sample_lines"]
 
-    assert [(line["description"], line["amount"]) for line in lines[:2]] == [("Rent 1A", "1000.00"), ("Rent 1B", "200.50")]
+    assert [(line["description"], line["amount"]) for line in lines[:2]] == [
+        ("Rent 1A", "1000.00"),
+        ("Rent 1B", "200.50"),
+    ]
 
 
 def test_mt940_subfields_are_joined_across_line_breaks(owner_client):
@@ -89,7 +95,9 @@ def test_ofx_text_survives_escaping(text, uses_cdata):
     assert parse_ofx(OFX.format(memo=memo)).transactions[0].description == text
 
 
-@pytest.mark.parametrize("content", [CAMT[:-40], OFX[:-40], CAMT.replace(">20<", ">NaN<")], ids=["camt", "ofx", "nan"])
+@pytest.mark.parametrize(
+    "content", [CAMT[:-40], OFX[:-40], CAMT.replace(">20<", ">NaN<")], ids=["camt", "ofx", "nan"]
+)
 def test_damaged_statement_is_refused(owner_client, content):
     assert get_errors(post_file(owner_client, "/bank-imports", content)) == [("file", "damaged_file")]
 
@@ -98,7 +106,9 @@ def test_ambiguous_date_gives_totals_but_blocks_import(owner_client):
     content = "Date,Amount\n03/04/2027,50"
 
     assert preview_file(owner_client, content)["totals"][0]["credit_total"] == "50.00"
-    assert get_errors(post_file(owner_client, "/bank-imports", content)) == [("date_order", "ambiguous_value")]
+    assert get_errors(post_file(owner_client, "/bank-imports", content)) == [
+        ("date_order", "ambiguous_value")
+    ]
 
 
 def test_ambiguous_amount_gives_question_and_no_totals(owner_client):
@@ -115,6 +125,12 @@ def test_unrecognised_debit_column_gives_no_partial_totals(owner_client):
 
 def test_mapping_and_answers_are_remembered_for_layout(owner_client):
     mapping = json.dumps({"date": "Päivä", "amount": "Määrä"})
-    post_file(owner_client, "/bank-imports", "Päivä,Määrä\n03/04/2026,5", column_mapping=mapping, date_order="month_first")
+    post_file(
+        owner_client,
+        "/bank-imports",
+        "Päivä,Määrä\n03/04/2026,5",
+        column_mapping=mapping,
+        date_order="month_first",
+    )
 
     assert preview_file(owner_client, "Päivä,Määrä\n05/06/2026,7")["first_date"] == "2026-05-06"

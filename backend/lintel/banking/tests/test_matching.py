@@ -87,7 +87,9 @@ def test_future_line_is_not_posted(owner, account):
 
 def test_line_confirms_reported_payment_on_reported_date(owner, unit, tenant, account):
     day = parse_date("2027-06-29", unit)
-    report = report_payment(tenant, billing_account=account, amount=account.balance_due, date=day, method="bank")
+    report = report_payment(
+        tenant, billing_account=account, amount=account.balance_due, date=day, method="bank"
+    )
 
     import_line(owner, account.payment_reference)
 
@@ -112,7 +114,9 @@ def test_overlapping_file_adds_real_second_payment(owner, account):
     assert Payment.objects.count() == 2
 
 
-@pytest.mark.parametrize(("description", "identifier", "expected_count"), [("3B rent", "T1", 1), ("3B", "T2", 2)])
+@pytest.mark.parametrize(
+    ("description", "identifier", "expected_count"), [("3B rent", "T1", 1), ("3B", "T2", 2)]
+)
 def test_bank_identifier_outweighs_text(owner, account, description, identifier, expected_count):
     import_rows(owner, build_row("3B", identifier="T1"))
     import_rows(owner, build_row(description, identifier=identifier))
@@ -136,16 +140,29 @@ def test_noisy_month_posts_every_intact_reference_and_nothing_wrongly(owner, uni
     rows, intact_ids = [], set()
     for account in accounts:
         reference, index = account.payment_reference, random.randrange(4, 12)
-        intact_texts = [reference, reference.lower(), f"{reference[:index]}\n{reference[index:]}", " ".join(reference)]
-        damaged_texts = [f"{reference[:index]}0{reference[index + 1 :]}", f"unit {account.unit.label}", "thanks"]
+        intact_texts = [
+            reference,
+            reference.lower(),
+            f"{reference[:index]}\n{reference[index:]}",
+            " ".join(reference),
+        ]
+        damaged_texts = [
+            f"{reference[:index]}0{reference[index + 1 :]}",
+            f"unit {account.unit.label}",
+            "thanks",
+        ]
         text = random.choice(intact_texts + damaged_texts)
-        noise = random.choice(["Rent 07/2027", f"Invoice {random.randrange(800)}", "a 3 month advance", "12 High St"])
+        noise = random.choice(
+            ["Rent 07/2027", f"Invoice {random.randrange(800)}", "a 3 month advance", "12 High St"]
+        )
         rows.append(build_row(f"{noise} {text}", random.choice([750, 900]), identifier=str(account.id)))
         if text in intact_texts:
             intact_ids.add(str(account.id))
 
     match_bank_import(str(import_rows(owner, *rows).id))
 
-    posted = dict(BankMatch.objects.values_list("line__transaction_identifier", "payment__billing_account_id"))
+    posted = dict(
+        BankMatch.objects.values_list("line__transaction_identifier", "payment__billing_account_id")
+    )
     assert [key for key, account_id in posted.items() if key != str(account_id)] == []
     assert intact_ids <= posted.keys()

@@ -25,7 +25,9 @@ def test_split_records_payment_for_each_part(owner, owner_client, unit, account)
 
 
 def test_parts_must_sum_to_line(owner, owner_client, account):
-    assert get_errors(match_parts(owner_client, import_line(owner), (account, "999"))) == [("parts", "wrong_total")]
+    assert get_errors(match_parts(owner_client, import_line(owner), (account, "999"))) == [
+        ("parts", "wrong_total")
+    ]
 
 
 def test_line_cannot_be_matched_twice(owner, owner_client, account):
@@ -60,7 +62,9 @@ def test_payment_reversed_in_billing_returns_line_to_review(owner, owner_client,
 def test_debit_is_booked_as_expense(owner, owner_client, unit):
     line = import_line(owner, "Account fee", amount=-20)
 
-    owner_client.post(f"/bank-lines/{line.id}/expense", {"property": unit.property_id, "category": "bank_fees"})
+    owner_client.post(
+        f"/bank-lines/{line.id}/expense", {"property": unit.property_id, "category": "bank_fees"}
+    )
 
     assert Expense.objects.values_list("amount", "description").get() == (20, "Account fee")
 

@@ -56,7 +56,9 @@ class Payment(AccountRecord):
             models.Index(
                 name="payment_without_receipt", fields=["portfolio", "number"], condition=LACKS_STORED_RECEIPT
             ),
-            models.Index(name="payment_reversed", fields=["portfolio"], condition=Q(reversal_date__isnull=False)),
+            models.Index(
+                name="payment_reversed", fields=["portfolio"], condition=Q(reversal_date__isnull=False)
+            ),
             build_search_index("payment_search"),
         ]
 

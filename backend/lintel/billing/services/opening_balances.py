@@ -27,7 +27,9 @@ def enter_opening_balances(actor: Membership | None, balances: Iterable[OpeningB
         if arrears:
             invoices.append(InvoiceDraft(account, InvoiceKind.OPENING_ARREARS, arrears, day))
         if credit:
-            payments.append(PaymentDraft(account=account, amount=credit, date=day, kind=PaymentKind.OPENING_CREDIT))
+            payments.append(
+                PaymentDraft(account=account, amount=credit, date=day, kind=PaymentKind.OPENING_CREDIT)
+            )
         if deposit:
             deposits.append(OpeningDeposit(account, account.opening_deposit_amount + deposit, day))
     create_invoices(actor, invoices)

@@ -11,13 +11,12 @@ from typing import NamedTuple
 from zipfile import ZipFile
 
 import chardet
-from clevercsv import Detector
+import clevercsv
 from django.utils.translation import gettext as _
 
 from lintel.core.errors import InvalidInputError
 from lintel.core.tabular.choices import TextEncoding
 
-MAX_FILE_MEGABYTES = 25
 MAX_UNPACKED_BYTES = 60 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
@@ -44,7 +43,9 @@ def build_file_error(code: str, message: str) -> InvalidInputError:
 
 
 def build_damaged_file_error() -> InvalidInputError:
-    return build_file_error("damaged_file", _("This file is damaged or incomplete. Save or download it again."))
+    return build_file_error(
+        "damaged_file", _("This file is damaged or incomplete. Save or download it again.")
+    )
 
 
 def build_file_type_error() -> InvalidInputError:
@@ -63,7 +64,12 @@ def is_workbook(data: bytes) -> bool:
 
 
 def decode_text(data: bytes, encoding: str | None = None) -> str:
-    encoding = encoding or chardet.detect(data, max_bytes=len(data), include_encodings=[*TextEncoding.values, "utf-8-sig"])["encoding"]
+    encoding = (
+        encoding
+        or chardet.detect(data, max_bytes=len(data), include_encodings=[*TextEncoding.values, "utf-8-sig"])[
+            "encoding"
+        ]
+    )
     if encoding is None or data.startswith(UNSUPPORTED_SIGNATURES):
         raise build_file_type_error()
     return data.decode(encoding, errors="replace")
@@ -86,10 +92,16 @@ def read_csv(text: str) -> dict[str, list[Row]]:
     if text.lstrip().startswith(("<", "{")):
         raise build_file_type_error()
     try:
-        dialect = Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=list(",;\t|"))
+        dialect = clevercsv.Detector().detect(
+            INVISIBLE_PATTERN.sub("", text[:DIALECT_SAMPLE_LENGTH]), delimiters=list(",;\t|")
+        )
         delimiter = (dialect and dialect.delimiter) or ","
-        return {"": _build_rows(csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True))}
-    except csv.Error as error:
+        return {
+            "": _build_rows(
+                csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+            )
+        }
+    except (csv.Error, clevercsv.Error) as error:
         raise build_damaged_file_error() from error
 
 
@@ -108,7 +120,7 @@ def _read_workbook(data: bytes) -> dict[str, list[Row]]:
             for sheet in workbook.worksheets:
                 if sheet.sheet_state == "visible":
                     # Some writers declare a smaller range than they fill.
-                    sheet.reset_dimensions()  # type: ignore[attr-defined]
+                    sheet.reset_dimensions()
                     sheets[sheet.title] = _build_rows(sheet.iter_rows(values_only=True))
                     validate_row_count(sum(map(len, sheets.values())))
         return sheets

@@ -53,11 +53,16 @@ class Schema:
 
     @cached_property
     def phrases(self) -> list[tuple[list[str], Field]]:
-        return [(_split_heading(heading), field) for field in self.fields for heading in field.headings.split(",")]
+        return [
+            (_split_heading(heading), field) for field in self.fields for heading in field.headings.split(",")
+        ]
 
     @cached_property
     def exact_matches(self) -> dict[str, HeadingMatch]:
-        return {"".join(words): HeadingMatch((0, index), field) for index, (words, field) in enumerate(self.phrases)}
+        return {
+            "".join(words): HeadingMatch((0, index), field)
+            for index, (words, field) in enumerate(self.phrases)
+        }
 
     @cached_property
     def partial_matches(self) -> dict[str, HeadingMatch]:
@@ -94,11 +99,17 @@ class Schema:
         }
         mapped_indexes = {index for indexes in columns.values() for index in indexes}
         # The template's headings are the labels, in the active language.
-        labels = {str(field.label): HeadingMatch((0, -1), field) for field in self.fields if not field.matches_partially}
+        labels = {
+            str(field.label): HeadingMatch((0, -1), field)
+            for field in self.fields
+            if not field.matches_partially
+        }
         matches = {
             index: match
             for index, heading in enumerate(headings)
-            if heading and index not in mapped_indexes and (match := self.match_heading(heading) or labels.get(heading))
+            if heading
+            and index not in mapped_indexes
+            and (match := self.match_heading(heading) or labels.get(heading))
         }
         for index, (_rank, field) in sorted(matches.items(), key=lambda item: item[1].rank):
             if field.name not in mapping and (field.is_repeatable or field.name not in columns):
@@ -135,7 +146,11 @@ def find_header(rows: Sequence[Row], schema: Schema, mapping: ColumnMapping) -> 
 
 def _generate_candidates(rows: Sequence[Row], schema: Schema, mapping: ColumnMapping) -> Iterator[Header]:
     # An index fits any row, so only mapped headings help to find the header.
-    named_mapping = {name: references for name, references in mapping.items() if any(isinstance(item, str) for item in references)}
+    named_mapping = {
+        name: references
+        for name, references in mapping.items()
+        if any(isinstance(item, str) for item in references)
+    }
 
     def build_header(cells: Sequence[Cell], first_data_index: int) -> Header:
         headings = [format_cell(cell)[:MAX_HEADING_LENGTH] for cell in cells]

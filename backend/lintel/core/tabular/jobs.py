@@ -39,11 +39,15 @@ def load_saved_layouts(imports: models.QuerySet[Any]) -> SavedLayouts:
 def lock_imports(model: type[ImportJob], portfolio_id: UUID) -> None:
     """Serialise a portfolio's imports of one kind until commit, without blocking its other writes."""
     with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"{model.__name__}:{portfolio_id}"])
+        cursor.execute(
+            "SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"{model.__name__}:{portfolio_id}"]
+        )
 
 
 def enqueue_stalled_imports(task: "Task[Any, Any]", imports: models.QuerySet[Any]) -> None:
     """Queue `task(import_id)` again for each of `imports` whose first task was lost or interrupted."""
-    stalled_imports = imports.filter(status=ImportStatus.RUNNING, created_at__lt=timezone.now() - STALL_TIMEOUT)
+    stalled_imports = imports.filter(
+        status=ImportStatus.RUNNING, created_at__lt=timezone.now() - STALL_TIMEOUT
+    )
     for import_id in stalled_imports.values_list("id", flat=True):
         task.delay(str(import_id))

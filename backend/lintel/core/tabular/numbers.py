@@ -13,10 +13,13 @@ CHARACTER_REPLACEMENTS = str.maketrans("−–—‐▲△’٬", "------''")
 ARABIC_DECIMAL_SEPARATOR = "٫"
 CURRENCY_CODE_PATTERN = re.compile(r"(?<![A-Za-z])[A-Z]{3}(?![A-Za-z])")
 UNIT_PATTERN = re.compile(
-    r"[A-Z]{0,2}\$|[£¥฿\u20a0-\u20c0円元%‰]|ZŁ|KČ|SQ\.? ?(?:FT|M)|M2|QM|S?FR\.?|KR\.?|RS\.?|RMB|LEI|FT|SF|EUROS?"
-    r"|[\u0621-\u064a][\u0621-\u064a.]*|PCM|/ ?MO(?:NTH)?|/10{2,}$"
+    r"[A-Z]{0,2}\$|[£¥฿\u20a0-\u20c0円元%‰]|ZŁ|KČ|SQ\.? ?(?:FT|M)|M2|QM|S?FR\.?|KR\.?|RS\.?|RMB"
+    r"|LEI|FT|SF|EUROS?|[\u0621-\u064a][\u0621-\u064a.]*|PCM|/ ?MO(?:NTH)?|/10{2,}$"
 )
-SIGNED_PATTERN = re.compile(r"(?P<prefix>[-+(]?) *(?P<digits>[\d.,][\d.,' ]*?)(?P<exponent>E[-+]?\d\d?)? *(?P<suffix>[-+)CDHS]|CR|DR|DB|)")
+SIGNED_PATTERN = re.compile(
+    r"(?P<prefix>[-+(]?) *(?P<digits>[\d.,][\d.,' ]*?)(?P<exponent>E[-+]?\d\d?)?"
+    r" *(?P<suffix>[-+)CDHS]|CR|DR|DB|)"
+)
 NEGATIVE_MARKS = frozenset({"-", "(", "D", "DR", "DB", "S"})
 SEPARATOR_CHARACTERS = {DecimalSeparator.POINT.value: (".", ","), DecimalSeparator.COMMA.value: (",", ".")}
 # Groups of two digits before the last group are the Indian convention.

@@ -6,11 +6,11 @@ from dataclasses import fields
 from itertools import islice
 from typing import Any
 
-from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from lintel.core.fields import UploadField
 from lintel.core.tabular.choices import DateOrder, DecimalSeparator, FormatOption, ImportStatus, TextEncoding
-from lintel.core.tabular.files import MAX_FILE_MEGABYTES, format_cell
+from lintel.core.tabular.files import format_cell
 from lintel.core.tabular.table import ReadOptions, RowIssue, Table
 
 SAMPLE_COUNT = 3
@@ -24,7 +24,10 @@ class ColumnMappingField(serializers.CharField):
             items = json.loads(super().to_internal_value(data)).items()
         except (ValueError, AttributeError, RecursionError) as error:
             raise serializers.ValidationError(message) from error
-        mapping = {name: value if isinstance(value, list) else [] if value in (None, "") else [value] for name, value in items}
+        mapping = {
+            name: value if isinstance(value, list) else [] if value in (None, "") else [value]
+            for name, value in items
+        }
         if not all(isinstance(item, str | int) for references in mapping.values() for item in references):
             raise serializers.ValidationError(message)
         return mapping
@@ -33,11 +36,11 @@ class ColumnMappingField(serializers.CharField):
 class ImportFileSerializer(serializers.Serializer[Any]):
     """Validates to `file_name`, `content` and `options`, plus the fields of a subclass."""
 
-    file = serializers.FileField()
+    file = UploadField()
     column_mapping = ColumnMappingField(
         required=False,
         allow_blank=True,
-        help_text='A JSON object from field name to heading, such as {"date": "Datum", "amount": "Bedrag"} or '
+        help_text='A JSON object from field to heading, such as {"date": "Datum", "amount": "Bedrag"} or '
         '{"unit": "Woning"}. A value can also be a zero-based index, a list, or null for no column. '
         "The preview lists the field names in `table.available_fields`.",
     )
@@ -46,14 +49,11 @@ class ImportFileSerializer(serializers.Serializer[Any]):
     encoding = serializers.ChoiceField(TextEncoding.choices, required=False)
     sheet = serializers.CharField(required=False, trim_whitespace=False)
 
-    def validate_file(self, file: Any) -> Any:
-        if file.size > MAX_FILE_MEGABYTES * 1024 * 1024:
-            raise serializers.ValidationError(_("Files can be up to {limit} MB.").format(limit=MAX_FILE_MEGABYTES), "file_too_large")
-        return file
-
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         file = attrs.pop("file")
-        options = {field.name: value for field in fields(ReadOptions) if (value := attrs.pop(field.name, None))}
+        options = {
+            field.name: value for field in fields(ReadOptions) if (value := attrs.pop(field.name, None))
+        }
         return {**attrs, "file_name": file.name, "content": file.read(), "options": ReadOptions(**options)}
 
 
@@ -74,7 +74,9 @@ class FormatChoiceSerializer(serializers.Serializer[Any]):
 
 
 class FormatQuestionSerializer(serializers.Serializer[Any]):
-    option = serializers.ChoiceField(FormatOption.choices, help_text="The request field that takes the answer.")
+    option = serializers.ChoiceField(
+        FormatOption.choices, help_text="The request field that takes the answer."
+    )
     message = serializers.CharField()
     choices = FormatChoiceSerializer(many=True)
     answer = serializers.CharField(help_text="Blank while the question is open.")
@@ -97,7 +99,9 @@ class RowIssueSerializer(serializers.Serializer[Any]):
 
 class ImportPreviewSerializer(serializers.Serializer[Any]):
     table = TableLayoutSerializer(allow_null=True, help_text="Null for a format that has no columns.")
-    blocking_message = serializers.CharField(allow_null=True, help_text="Why the file cannot be imported yet.")
+    blocking_message = serializers.CharField(
+        allow_null=True, help_text="Why the file cannot be imported yet."
+    )
     error_count = serializers.IntegerField()
     row_errors = RowIssueSerializer(many=True, help_text=f"The first {MAX_LISTED_ISSUE_COUNT}.")
     notices = serializers.ListField(child=serializers.CharField())
@@ -142,7 +146,10 @@ def _describe_layout(table: Table) -> dict[str, Any]:
         "questions": [
             {
                 **question._asdict(),
-                "choices": [{"answer": answer, "reading": format_cell(value)} for answer, value in question.readings.items()],
+                "choices": [
+                    {"answer": answer, "reading": format_cell(value)}
+                    for answer, value in question.readings.items()
+                ],
             }
             for question in table.questions
         ],

@@ -18,7 +18,7 @@ from lintel.core.tabular.numbers import parse_number
 ValueT = TypeVar("ValueT", Decimal, date)
 # What `Table.get_layout` returned for earlier imports, by layout digest.
 SavedLayouts = Mapping[str, Mapping[str, Any]]
-PLACEHOLDERS = frozenset({"-", "--", "---", "–", "—", "n/a", "n.a.", "null", "none", "nan"})
+PLACEHOLDERS = frozenset({"-", "--", "---", "–", "—", "n/a", "n.a.", "null", "none"})
 
 
 @dataclass(frozen=True)
@@ -52,14 +52,24 @@ class Question(NamedTuple):
 class Table:
     """The data rows of one sheet. Reading values collects `errors` and `questions`."""
 
-    def __init__(self, sheets: Mapping[str, list[Row]], schema: Schema, options: ReadOptions, saved_layouts: SavedLayouts) -> None:
-        headers = {name: find_header(rows, schema, options.column_mapping) for name, rows in sheets.items() if rows}
+    def __init__(
+        self,
+        sheets: Mapping[str, list[Row]],
+        schema: Schema,
+        options: ReadOptions,
+        saved_layouts: SavedLayouts,
+    ) -> None:
+        headers = {
+            name: find_header(rows, schema, options.column_mapping) for name, rows in sheets.items() if rows
+        }
         if not headers:
             raise build_file_error("empty_file", _("This file is empty."))
         self.schema = schema
         self.options = options
         self.sheet_names = list(headers)
-        self.sheet = options.sheet if options.sheet in headers else max(headers, key=lambda name: headers[name].score)
+        self.sheet = (
+            options.sheet if options.sheet in headers else max(headers, key=lambda name: headers[name].score)
+        )
         header, rows = headers[self.sheet], sheets[self.sheet]
         self.headings = header.headings
         self.title_rows = rows[: max(header.first_data_index - 1, 0)]
@@ -67,7 +77,9 @@ class Table:
         self.rows = [row for row in rows[header.first_data_index :] if row.cells != self.headings]
         self.layout_digest = header.calculate_digest()
         self.saved_layout = saved_layouts.get(self.layout_digest, {})
-        self.column_mapping: ColumnMapping = options.column_mapping or self.saved_layout.get("column_mapping", {})
+        self.column_mapping: ColumnMapping = options.column_mapping or self.saved_layout.get(
+            "column_mapping", {}
+        )
         self.columns = schema.map_columns(self.headings, self.column_mapping)
         self.formats: dict[str, str] = {}
         self.missing_fields: list[str] = []
@@ -87,13 +99,17 @@ class Table:
 
     def list_cells(self, row: Row, field_name: str) -> list[Cell]:
         cells = (row.cells[index] for index in self.columns.get(field_name, ()) if index < len(row.cells))
-        return [cell for cell in cells if not isinstance(cell, str) or (cell and cell.lower() not in PLACEHOLDERS)]
+        return [
+            cell for cell in cells if not isinstance(cell, str) or (cell and cell.lower() not in PLACEHOLDERS)
+        ]
 
     def get_cell(self, row: Row, field_name: str) -> Cell:
         return next(iter(self.list_cells(row, field_name)), "") if field_name in self.columns else ""
 
     def get_text(self, row: Row, field_name: str) -> str:
-        return " ".join(map(format_cell, self.list_cells(row, field_name))) if field_name in self.columns else ""
+        return (
+            " ".join(map(format_cell, self.list_cells(row, field_name))) if field_name in self.columns else ""
+        )
 
     def build_issue(self, row: Row, field_name: str, message: str) -> RowIssue:
         return RowIssue(row.number, self.get_heading(field_name), message)
@@ -104,23 +120,36 @@ class Table:
     def read_numbers(self, rows: Sequence[Row], *field_names: str) -> dict[Cell, Decimal]:
         """Return the value of each readable cell of `field_names`, which share one decimal separator."""
         messages = _("“{value}” is not a number."), _("Which number is “{value}” in row {row_number}?")
-        return self._read_values(rows, field_names, FormatOption.DECIMAL_SEPARATOR, DecimalSeparator.values, parse_number, *messages)
+        return self._read_values(
+            rows,
+            field_names,
+            FormatOption.DECIMAL_SEPARATOR,
+            DecimalSeparator.values,
+            parse_number,
+            *messages,
+        )
 
     def read_dates(self, rows: Sequence[Row], *field_names: str) -> dict[Cell, date]:
         """Return the value of each readable cell of `field_names`, which share one date order."""
         messages = _("“{value}” is not a date."), _("Which date is “{value}” in row {row_number}?")
-        return self._read_values(rows, field_names, FormatOption.DATE_ORDER, DateOrder.values, parse_date, *messages)
+        return self._read_values(
+            rows, field_names, FormatOption.DATE_ORDER, DateOrder.values, parse_date, *messages
+        )
 
     def list_notices(self) -> list[str]:
         if not self.skipped_row_numbers:
             return []
-        numbers = ", ".join(map(str, self.skipped_row_numbers[:20])) + ("…" if self.skipped_row_numbers[20:] else "")
+        numbers = ", ".join(map(str, self.skipped_row_numbers[:20])) + (
+            "…" if self.skipped_row_numbers[20:] else ""
+        )
         return [_("Rows left out as totals or notes: {row_numbers}").format(row_numbers=numbers)]
 
     def find_blocking_error(self) -> InvalidInputError | None:
         """Return the first reason why the table cannot be imported yet."""
         if self.missing_fields:
-            message = _("Choose the column that holds “{field}”.").format(field=self.get_heading(self.missing_fields[0]))
+            message = _("Choose the column that holds “{field}”.").format(
+                field=self.get_heading(self.missing_fields[0])
+            )
             return InvalidInputError("column_mapping", "missing_column", message)
         for question in self.questions:
             if not question.answer:
@@ -153,7 +182,9 @@ class Table:
                     self.add_error(row, field_name, error_message.format(value=format_cell(cell)[:60]))
 
         # When no format fits every cell, the file mixes them, and each cell is judged by itself.
-        candidates = [name for name in formats if all(name in values for values in readings.values())] or formats
+        candidates = [
+            name for name in formats if all(name in values for values in readings.values())
+        ] or formats
         answer = getattr(self.options, option) or self.saved_layout.get(option, "")
         if len(candidates) == 1:
             answer = candidates[0]
@@ -168,7 +199,9 @@ class Table:
                 results[cell] = choices[answer] if is_answered else next(iter(choices.values()))
             if is_ambiguous and is_answered not in questions:
                 message = question_message.format(value=cell, row_number=row_numbers[cell])
-                questions[is_answered] = Question(option.value, message, choices, answer if is_answered else "")
+                questions[is_answered] = Question(
+                    option.value, message, choices, answer if is_answered else ""
+                )
         if questions:
             self.questions.append(questions.get(False) or questions[True])
         return results
@@ -188,6 +221,10 @@ class Table:
         """Report a CSV row in which an unquoted separator has split a number, as in 1,200.00."""
         width = len(self.headings)
         for row in self.rows:
-            if not self.sheet and len(row.cells) > width and all(map(parse_number, row.cells[width - 1 : width + 1])):
+            if (
+                not self.sheet
+                and len(row.cells) > width
+                and all(map(parse_number, row.cells[width - 1 : width + 1]))
+            ):
                 message = _("This row has more values than there are headings.")
                 self.errors.append(RowIssue(row.number, self.headings[-1], message))

@@ -10,12 +10,27 @@ from lintel.core.tabular.numbers import parse_number
 from lintel.core.tests.files import build_workbook
 
 
-@pytest.mark.parametrize("text", ["1200.50", "1,200.50", "1.200,50 €", "1\u202f200,50", "CHF 1'200.50", "R$ 1.200,50", "١٬٢٠٠٫٥٠", "１，２００．５", "1200.5 CR"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "1200.50",
+        "1,200.50",
+        "1.200,50 €",
+        "1\u202f200,50",
+        "CHF 1'200.50",
+        "R$ 1.200,50",
+        "١٬٢٠٠٫٥٠",
+        "１，２００．５",
+        "1200.5 CR",
+    ],
+)
 def test_number_spelling_has_one_reading(text):
     assert set(parse_number(text).values()) == {Decimal("1200.5")}
 
 
-@pytest.mark.parametrize("text", ["-75", "−75.00", "(75.00)", "75,00-", "-$75", "$-75", "75.00 DR", "▲75", "-75,-"])
+@pytest.mark.parametrize(
+    "text", ["-75", "−75.00", "(75.00)", "75,00-", "-$75", "$-75", "75.00 DR", "▲75", "-75,-"]
+)
 def test_negative_spelling_keeps_its_sign(text):
     assert set(parse_number(text).values()) == {-75}
 
@@ -31,7 +46,21 @@ def test_malformed_number_has_no_reading(text):
 
 @pytest.mark.parametrize(
     "text",
-    ["2027-04-03", "2027-04-03T23:30:00-05:00", "03.04.2027", "3.4.27", "20270403", "3 Apr 2027", "Sat, April 3rd, 2027", "03-APR-27", "3 de abril de 2027", "2027年4月3日", "令和9年4月3日", "٢٠٢٧/٠٤/٠٣", "46480"],
+    [
+        "2027-04-03",
+        "2027-04-03T23:30:00-05:00",
+        "03.04.2027",
+        "3.4.27",
+        "20270403",
+        "3 Apr 2027",
+        "Sat, April 3rd, 2027",
+        "03-APR-27",
+        "3 de abril de 2027",
+        "2027年4月3日",
+        "令和9年4月3日",
+        "٢٠٢٧/٠٤/٠٣",
+        "46480",
+    ],
 )
 def test_date_spelling_has_one_reading(text):
     assert set(parse_date(text).values()) == {date(2027, 4, 3)}

@@ -36,7 +36,10 @@ def count_rows():
 
 
 def test_two_hundred_units_become_balances_on_home(owner_client):
-    rows = [f"House {index // 50},{index},Tenant {index},,2026-01-01,,1000,0,{index % 2 * 300}" for index in range(200)]
+    rows = [
+        f"House {index // 50},{index},Tenant {index},,2026-01-01,,1000,0,{index % 2 * 300}"
+        for index in range(200)
+    ]
 
     import_file(owner_client, HEADER + "\n".join(rows), bills_current_month=True)
 
@@ -75,7 +78,9 @@ def test_error_is_reported_by_row_and_column(owner_client):
     preview = preview_file(owner_client, RENT_ROLL + "\nMill Court,3,Ben,,2027-02-30,,900,,")
 
     assert preview["unit_count"] == 3
-    assert preview["row_errors"] == [{"row_number": 5, "column": "Lease start", "message": "“2027-02-30” is not a date."}]
+    assert preview["row_errors"] == [
+        {"row_number": 5, "column": "Lease start", "message": "“2027-02-30” is not a date."}
+    ]
 
 
 def test_one_invalid_row_imports_nothing(owner_client):
@@ -123,7 +128,9 @@ def test_workbook_report_gives_plain_labels(owner_client):
 def test_template_headings_are_recognised(owner_client):
     preview = preview_file(owner_client, owner_client.get("/unit-imports/template.xlsx").content)
 
-    assert [column["field"] for column in preview["table"]["columns"]] == [field.name for field in TEMPLATE_FIELDS]
+    assert [column["field"] for column in preview["table"]["columns"]] == [
+        field.name for field in TEMPLATE_FIELDS
+    ]
 
 
 def test_only_occupied_unit_is_billed(owner_client):
@@ -141,11 +148,17 @@ def test_tenant_past_lease_end_keeps_being_billed(owner_client):
 def test_owner_list_gives_balance_and_address_to_owner(owner_client):
     import_file(owner_client, "Unit,Owner,Email,Balance\n1,Ana Costa,ana@example.com,50.00 CR")
 
-    assert BillingAccount.objects.values_list("payer_role", "payer_member__email", "credit_amount").get() == ("owner", "ana@example.com", 50)
+    assert BillingAccount.objects.values_list("payer_role", "payer_member__email", "credit_amount").get() == (
+        "owner",
+        "ana@example.com",
+        50,
+    )
 
 
 def test_rents_need_lease_permission(portfolio):
-    member = MembershipFactory(portfolio=portfolio, role="staff", permissions=["view_properties", "manage_properties"])
+    member = MembershipFactory(
+        portfolio=portfolio, role="staff", permissions=["view_properties", "manage_properties"]
+    )
 
     assert import_file(create_api_client(member), RENT_ROLL).status_code == 403
 
@@ -171,4 +184,7 @@ def test_failure_in_worker_leaves_nothing(owner_client, monkeypatch):
 
     run_unit_import(import_id)
 
-    assert (owner_client.get(f"/unit-imports/{import_id}").json()["status"], Property.objects.count()) == ("failed", 0)
+    assert (owner_client.get(f"/unit-imports/{import_id}").json()["status"], Property.objects.count()) == (
+        "failed",
+        0,
+    )

@@ -11,12 +11,11 @@ from uuid import UUID
 
 from django.db import transaction
 
-from lintel.billing.choices import ChargeKind, InvoiceKind, PayerRole, PaymentKind
+from lintel.billing.choices import ChargeKind, InvoiceKind, PayerRole
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.services.invoices import InvoiceDraft, create_invoices
 from lintel.billing.services.locks import LockedUnits, lock_accounts, lock_units_and_accounts
 from lintel.billing.services.opening_balances import OpeningBalance, enter_opening_balances
-from lintel.billing.services.refunds import OpeningDeposit, record_opening_deposits
 from lintel.billing.services.schedules import ScheduleDraft, create_schedules
 from lintel.core.bulk import insert_instances, split_batches, update_instances
 from lintel.core.money import ZERO
@@ -185,5 +184,7 @@ def _enter_opening_balances(actor: Membership | None, accounts: dict[Lease, Bill
     balances = []
     for lease, account in accounts.items():
         day = min(lease.property.get_today(), lease.get_schedule().start_date)
-        balances.append(OpeningBalance(account, day, lease.opening_arrears, lease.opening_credit, lease.opening_deposit))
+        balances.append(
+            OpeningBalance(account, day, lease.opening_arrears, lease.opening_credit, lease.opening_deposit)
+        )
     enter_opening_balances(actor, balances)
