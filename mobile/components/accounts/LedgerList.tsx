@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react'
+
+import LedgerRow from '@/components/accounts/LedgerRow'
+import PagedList from '@/components/common/PagedList'
+import SearchBar from '@/components/common/SearchBar'
+import { useLedgerEntries } from '@/hooks/api/accounts'
+import { useSearch } from '@/hooks/useSearch'
+import { t } from '@/lang/i18n'
+import type { ListLedgerEntriesParams } from '@/services/generated/api.schemas'
+import { formatDate } from '@/utils/dates'
+
+interface LedgerListProps {
+  filter: ListLedgerEntriesParams
+  header?: ReactNode
+}
+
+const LedgerList = ({ filter, header }: LedgerListProps) => {
+  const search = useSearch()
+  return (
+    <PagedList
+      query={useLedgerEntries({ ...filter, search: search.query })}
+      header={
+        <>
+          {header}
+          <SearchBar search={search} placeholder={t('accounts.ledgerSearch')} />
+        </>
+      }
+      isFiltered={search.query !== undefined}
+      getSection={(entry) => ({ title: formatDate(entry.date) })}
+      renderRow={(entry) => <LedgerRow entry={entry} />}
+      emptyState={{ icon: 'book-open-outline', title: t('accounts.emptyTitle'), message: t('accounts.empty') }}
+    />
+  )
+}
+
+export default LedgerList

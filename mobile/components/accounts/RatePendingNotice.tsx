@@ -1,0 +1,21 @@
+import Notice from '@/components/common/Notice'
+import { useCanManageRates } from '@/components/accounts/useCanManageRates'
+import { usePermission } from '@/context/MembershipContext'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+
+const RatePendingNotice = ({ message }: { message: string }) => {
+  const navigation = useAppNavigation()
+  const canView = usePermission('view_finances')
+  const label = t(useCanManageRates() ? 'accounts.rates.add' : 'home.view')
+  return (
+    <Notice
+      tone="warning"
+      icon="swap-horizontal"
+      message={message}
+      action={canView && { label, onPress: () => navigation.navigate('ExchangeRates') }}
+    />
+  )
+}
+
+export default RatePendingNotice
