@@ -7,12 +7,14 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Case, Func, Q, QuerySet, When
+from django.db.models.functions import Abs, Round
 from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
 
 from lintel.billing.models import BillingAccount
 from lintel.core.csv_export import CsvRow, build_csv_response, generate_batches
+from lintel.core.currencies import DECIMAL_PLACES
 from lintel.core.money import round_money
 from lintel.ledger.models import LedgerAccount
 from lintel.portfolios.models import Membership
@@ -20,6 +22,8 @@ from lintel.reports.labels import ACCOUNT_LABELS, get_category_label
 from lintel.reports.selectors.arrears import list_payer_arrears
 from lintel.reports.selectors.rent_roll import RentRollRow, build_rent_roll_rows, list_rent_roll_units
 from lintel.reports.selectors.statements import build_account_statement
+
+LEDGER_BATCH_SIZE = 5000
 
 
 def export_ledger(entries: QuerySet[Any], base_currency: str) -> StreamingHttpResponse:
@@ -98,34 +102,50 @@ def export_rent_roll(membership: Membership, **scope: UUID) -> StreamingHttpResp
     return build_csv_response(f"{_('Rent roll')}.csv", header, batches)
 
 
-def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iterator[Iterator[CsvRow]]:
+def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iterator[list[CsvRow]]:
     @cache
     def get_labels(account: str, category: str) -> tuple[str, str]:
         return str(ACCOUNT_LABELS[account]), get_category_label(account, category)
 
-    def build_row(entry: Any) -> CsvRow:
-        return (
-            entry.date,
-            entry.property_name,
-            entry.unit_label,
-            *get_labels(entry.account, entry.category),
-            entry.description,
-            round_money(entry.amount, entry.currency),
-            entry.currency,
-            *_build_conversion_cells(entry, base_currency),
-        )
-
+    pending_label = _("Rate pending")
     columns = ("id", "date", "property_name", "unit_label", "account", "category", "description")
     rows = entries.order_by("date", "id").values_list(
-        *columns, "amount", "currency", "fx_rate", "base_amount", named=True
+        *columns, *_build_amount_columns(base_currency), named=True
     )
-    for batch in generate_batches(rows):
-        yield map(build_row, batch)
+    for batch in generate_batches(rows, LEDGER_BATCH_SIZE):
+        yield [
+            (
+                day,
+                name,
+                label,
+                *get_labels(account, category),
+                text,
+                amount,
+                currency,
+                rate or pending_label,
+                money_in,
+                money_out,
+            )
+            for _id, day, name, label, account, category, text, amount, currency, rate, money_in, money_out in batch
+        ]
 
 
-def _build_conversion_cells(entry: Any, base_currency: str) -> CsvRow:
-    if entry.base_amount is None:
-        return _("Rate pending"), None, None
-    rate, amount = entry.fx_rate.normalize(), round_money(abs(entry.base_amount), base_currency)
-    is_money_out = (entry.base_amount > 0) == (entry.account == LedgerAccount.EXPENSE)
-    return (rate, None, amount) if is_money_out else (rate, amount, None)
+def _build_amount_columns(base_currency: str) -> list[Any]:
+    """Return the last five columns as SQL, since rounding each row in Python would dominate the export."""
+    decimal_places = Case(
+        *(
+            When(currency__in=[code for code in DECIMAL_PLACES if DECIMAL_PLACES[code] == count], then=count)
+            for count in set(DECIMAL_PLACES.values()) - {2}
+        ),
+        default=2,
+    )
+    is_expense = Q(account=LedgerAccount.EXPENSE)
+    is_money_out = Q(is_expense, amount__gt=0) | Q(~is_expense, amount__lt=0)
+    base_amount = Round(Abs("base_amount"), DECIMAL_PLACES[base_currency])
+    return [
+        Round("amount", decimal_places),
+        "currency",
+        Func("fx_rate", function="trim_scale"),
+        Case(When(~is_money_out, then=base_amount)),
+        Case(When(is_money_out, then=base_amount)),
+    ]
