@@ -1,6 +1,12 @@
 import { waitFor } from '@testing-library/react-native'
 
-import { chooseOption, expectText, fillField, pressButton, pressSegment } from '@/__tests__/support/interactions'
+import {
+  chooseOption,
+  expectText,
+  fillField,
+  pressButton,
+  pressSegment,
+} from '@/__tests__/support/interactions'
 import { openLink, renderApp } from '@/__tests__/support/renderApp'
 import type { Session } from '@/context/SessionContext'
 import { addExchangeRate } from '@/services/generated/exchange-rates'
@@ -98,7 +104,10 @@ it.each([
 
   await waitFor(() =>
     expect(phone.sharedFiles).toEqual([
-      { fileName: expect.stringMatching(expectedFileName), content: expect.stringContaining('Closing balance') },
+      {
+        fileName: expect.stringMatching(expectedFileName),
+        content: expect.stringContaining('Closing balance'),
+      },
     ]),
   )
 })

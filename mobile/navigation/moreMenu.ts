@@ -19,7 +19,15 @@ interface MenuSection {
 const SECTIONS: MenuSection[] = [
   {
     title: 'navigation.sections.money',
-    items: [],
+    items: [
+      {
+        route: 'Accounts',
+        title: 'accounts.title',
+        description: 'accounts.description',
+        icon: 'chart-bar',
+        permission: 'view_finances',
+      },
+    ],
   },
   {
     title: 'navigation.sections.buildings',

@@ -1,4 +1,5 @@
 import { useMembership } from '@/context/MembershipContext'
+import { usePrefetchProperties } from '@/hooks/api/properties'
 import { usePrefetchAccounts } from '@/offline/prefetchedAccounts'
 import { useLiveUpdates } from '@/offline/useLiveUpdates'
 
@@ -6,6 +7,7 @@ import { useLiveUpdates } from '@/offline/useLiveUpdates'
 const MembershipSync = () => {
   useLiveUpdates(useMembership().id)
   usePrefetchAccounts()
+  usePrefetchProperties()
   return null
 }
 

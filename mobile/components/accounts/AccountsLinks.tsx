@@ -26,7 +26,8 @@ const AccountsLinks = ({ property }: { property: Property | null }) => {
   const [isClosing, setIsClosing] = useState(false)
   const canClose = permissions.includes('manage_portfolio') && !is_property_limited
   const closedThroughDate = status?.closed_through_date ?? null
-  const closingText = closedThroughDate && t('accounts.closing.closedThrough', { date: formatDate(closedThroughDate) })
+  const closingText =
+    closedThroughDate && t('accounts.closing.closedThrough', { date: formatDate(closedThroughDate) })
 
   return (
     <>
@@ -46,7 +47,9 @@ const AccountsLinks = ({ property }: { property: Property | null }) => {
           title={t('accounts.rates.title')}
           subtitle={t('accounts.rates.description')}
           leading={<Tile icon="swap-horizontal" />}
-          badge={status?.missing_rates.length ? { label: t('accounts.rates.pending'), tone: 'warning' } : undefined}
+          badge={
+            status?.missing_rates.length ? { label: t('accounts.rates.pending'), tone: 'warning' } : undefined
+          }
           onPress={() => navigation.navigate('ExchangeRates')}
         />
         {status && canClose && (
@@ -57,9 +60,13 @@ const AccountsLinks = ({ property }: { property: Property | null }) => {
             onPress={() => setIsClosing(true)}
           />
         )}
-        {!canClose && closingText && <ListRow title={closingText} leading={<Tile icon="book-lock-outline" />} />}
+        {!canClose && closingText && (
+          <ListRow title={closingText} leading={<Tile icon="book-lock-outline" />} />
+        )}
       </RowCard>
-      {isClosing && <CloseBooksSheet closedThroughDate={closedThroughDate} onClose={() => setIsClosing(false)} />}
+      {isClosing && (
+        <CloseBooksSheet closedThroughDate={closedThroughDate} onClose={() => setIsClosing(false)} />
+      )}
     </>
   )
 }

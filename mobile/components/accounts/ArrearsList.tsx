@@ -31,7 +31,9 @@ const renderSummary = (summary: ArrearsSummary) => {
           <ProgressSummary
             currency={money.currency}
             parts={summary.buckets.map(({ min_days: first, max_days: last, amount }, index) => ({
-              label: last ? t('accounts.arrears.days', { first, last }) : t('accounts.arrears.olderDays', { first }),
+              label: last
+                ? t('accounts.arrears.days', { first, last })
+                : t('accounts.arrears.olderDays', { first }),
               amount: money.convertAmount(amount),
               color: BUCKET_COLORS[index] ?? 'neutral',
             }))}
@@ -62,7 +64,10 @@ const ArrearsList = ({ scope, header }: { scope: ReportScope; header: ReactNode 
           subtitle={getUnitName(row)}
           leading={<Tile label={row.unit_label} />}
           value={formatMoney(row.amount, row.currency)}
-          badge={{ label: t('billing.daysLate', { count: countDays(row.oldest_due_date, today) }), tone: 'danger' }}
+          badge={{
+            label: t('billing.daysLate', { count: countDays(row.oldest_due_date, today) }),
+            tone: 'danger',
+          }}
           onPress={openRecord('billing_account', row.id)}
         />
       )}

@@ -18,7 +18,9 @@ const CloseBooksSheet = ({ closedThroughDate, onClose }: CloseBooksSheetProps) =
   const closeBooks = useCloseBooks()
   const form = useAppForm({
     draftKey: null,
-    defaultValues: { closed_through_date: closedThroughDate ?? getPresetRange('lastYear', time_zone).end_date },
+    defaultValues: {
+      closed_through_date: closedThroughDate ?? getPresetRange('lastYear', time_zone).end_date,
+    },
   })
 
   const saveDate = async (values: { closed_through_date: string }) => {

@@ -19,7 +19,13 @@ const CsvButton = ({ reportName, fetchFile }: CsvButtonProps) => {
       shareDownload({ fetchFile, fileName: `${reportName} ${getToday(time_zone)}.csv`, mimeType: 'text/csv' })
     }
   }
-  return <AppBarButton icon={isPending ? 'timer-sand' : 'tray-arrow-up'} label={t('accounts.shareCsv')} onPress={shareReport} />
+  return (
+    <AppBarButton
+      icon={isPending ? 'timer-sand' : 'tray-arrow-up'}
+      label={t('accounts.shareCsv')}
+      onPress={shareReport}
+    />
+  )
 }
 
 export default CsvButton

@@ -17,9 +17,17 @@ const ExpenseActions = ({ expense }: { expense: ExpenseDetail }) => {
   return (
     <>
       <Columns>
-        {expense.recurrence && <Button isCompact variant="outlined" label={stopLabel} onPress={() => setAction('stop')} />}
+        {expense.recurrence && (
+          <Button isCompact variant="outlined" label={stopLabel} onPress={() => setAction('stop')} />
+        )}
         {!expense.reversal_date && (
-          <Button isCompact isDestructive variant="outlined" label={reverseLabel} onPress={() => setAction('reverse')} />
+          <Button
+            isCompact
+            isDestructive
+            variant="outlined"
+            label={reverseLabel}
+            onPress={() => setAction('reverse')}
+          />
         )}
       </Columns>
       {action === 'reverse' && (
@@ -27,7 +35,9 @@ const ExpenseActions = ({ expense }: { expense: ExpenseDetail }) => {
           isDestructive
           draftKey={`reverseExpense:${expense.id}`}
           title={reverseLabel}
-          message={t(startsSeries ? 'accounts.expense.reverseSeriesMessage' : 'accounts.expense.reverseMessage')}
+          message={t(
+            startsSeries ? 'accounts.expense.reverseSeriesMessage' : 'accounts.expense.reverseMessage',
+          )}
           submitLabel={reverseLabel}
           onSubmit={reverseExpense.mutateAsync}
           onClose={() => setAction(null)}

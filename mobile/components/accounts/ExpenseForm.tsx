@@ -2,7 +2,12 @@ import { useWatch } from 'react-hook-form'
 
 import { buildCategoryOptions, CATEGORIES, type EntryKind } from '@/components/accounts/categories'
 import ExpenseOptions from '@/components/accounts/ExpenseOptions'
-import { buildExpenseRequest, EMPTY_EXPENSE, EXPENSES_RECORD_ID, type ExpenseValues } from '@/components/accounts/expenseValues'
+import {
+  buildExpenseRequest,
+  EMPTY_EXPENSE,
+  EXPENSES_RECORD_ID,
+  type ExpenseValues,
+} from '@/components/accounts/expenseValues'
 import Columns from '@/components/common/Columns'
 import SegmentedControl from '@/components/common/SegmentedControl'
 import ProofField from '@/components/dues/ProofField'
@@ -36,7 +41,15 @@ const ExpenseForm = ({ draftKey, initialProperty, usesFund }: ExpenseFormProps) 
   const navigation = useAppNavigation()
   const { base_currency, time_zone } = useMembership()
   const recordExpense = useRecordExpense()
-  const form = useAppForm<ExpenseValues>({ draftKey, defaultValues: { ...EMPTY_EXPENSE, property: initialProperty ?? null, date: getToday(initialProperty?.time_zone ?? time_zone), uses_fund: usesFund } })
+  const form = useAppForm<ExpenseValues>({
+    draftKey,
+    defaultValues: {
+      ...EMPTY_EXPENSE,
+      property: initialProperty ?? null,
+      date: getToday(initialProperty?.time_zone ?? time_zone),
+      uses_fund: usesFund,
+    },
+  })
   const { control, setValue } = form
   const [kind, property, frequency, date, chosenCurrency] = useWatch({
     control,
@@ -79,7 +92,12 @@ const ExpenseForm = ({ draftKey, initialProperty, usesFund }: ExpenseFormProps) 
         onChange={selectKind}
       />
       <MoneyField isLarge control={control} name="amount" label={t('billing.amount')} currency={currency} />
-      <SelectField control={control} name="category" label={t('accounts.expense.category')} options={buildCategoryOptions(kind)} />
+      <SelectField
+        control={control}
+        name="category"
+        label={t('accounts.expense.category')}
+        options={buildCategoryOptions(kind)}
+      />
       <Columns>
         <RecordField
           control={control}
@@ -100,9 +118,20 @@ const ExpenseForm = ({ draftKey, initialProperty, usesFund }: ExpenseFormProps) 
           params={{ property: property?.id }}
         />
       </Columns>
-      <TextField isOptional control={control} name="description" label={t('accounts.expense.description')} maxLength={200} />
+      <TextField
+        isOptional
+        control={control}
+        name="description"
+        label={t('accounts.expense.description')}
+        maxLength={200}
+      />
       <Columns>
-        <DateField control={control} name="date" label={t('billing.date')} maximumDate={getToday(property?.time_zone ?? time_zone)} />
+        <DateField
+          control={control}
+          name="date"
+          label={t('billing.date')}
+          maximumDate={getToday(property?.time_zone ?? time_zone)}
+        />
         <SelectField
           isOptional
           control={control}

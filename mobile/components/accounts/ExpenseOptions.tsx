@@ -20,7 +20,14 @@ const ExpenseOptions = ({ control, currency }: ExpenseOptionsProps) => {
   const values = useWatch({ control, name: ['currency', 'fx_rate', 'uses_fund'] })
   const [isOpen, setIsOpen] = useState(portfolio_type === 'association' || values.some(Boolean))
   if (!isOpen) {
-    return <Button variant="text" icon="chevron-down" label={t('accounts.expense.moreOptions')} onPress={() => setIsOpen(true)} />
+    return (
+      <Button
+        variant="text"
+        icon="chevron-down"
+        label={t('accounts.expense.moreOptions')}
+        onPress={() => setIsOpen(true)}
+      />
+    )
   }
   return (
     <>

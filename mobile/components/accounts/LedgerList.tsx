@@ -28,7 +28,11 @@ const LedgerList = ({ filter, header }: LedgerListProps) => {
       isFiltered={search.query !== undefined}
       getSection={(entry) => ({ title: formatDate(entry.date) })}
       renderRow={(entry) => <LedgerRow entry={entry} />}
-      emptyState={{ icon: 'book-open-outline', title: t('accounts.emptyTitle'), message: t('accounts.empty') }}
+      emptyState={{
+        icon: 'book-open-outline',
+        title: t('accounts.emptyTitle'),
+        message: t('accounts.empty'),
+      }}
     />
   )
 }

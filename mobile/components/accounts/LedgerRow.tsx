@@ -24,7 +24,8 @@ const LedgerRow = ({ entry }: { entry: LedgerEntry }) => {
   const { base_currency } = useMembership()
   const openRecord = useOpenRecord()
   const { icon, tone } = ACCOUNT_TILES[entry.account]
-  const toCashAmount = (amount: string) => (entry.account === 'expense' ? Big(amount).neg().toFixed() : amount)
+  const toCashAmount = (amount: string) =>
+    entry.account === 'expense' ? Big(amount).neg().toFixed() : amount
   const isConverted = entry.currency !== base_currency
   return (
     <ListRow
@@ -36,7 +37,11 @@ const LedgerRow = ({ entry }: { entry: LedgerEntry }) => {
       leading={<Tile icon={findCategoryIcon(entry.category) ?? icon} tone={tone} />}
       value={formatMoney(toCashAmount(entry.amount), entry.currency)}
       valueColor={isPositive(toCashAmount(entry.amount)) ? 'success' : undefined}
-      valueCaption={isConverted && entry.base_amount ? formatMoney(toCashAmount(entry.base_amount), base_currency) : undefined}
+      valueCaption={
+        isConverted && entry.base_amount
+          ? formatMoney(toCashAmount(entry.base_amount), base_currency)
+          : undefined
+      }
       badge={entry.base_amount === null ? { label: t('accounts.rates.pending'), tone: 'warning' } : undefined}
       onPress={openRecord(entry.source_type, entry.source_id)}
     />

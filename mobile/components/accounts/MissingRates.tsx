@@ -14,12 +14,18 @@ interface MissingRatesProps {
 
 const MissingRates = ({ rates, onSelect }: MissingRatesProps) => {
   const navigation = useAppNavigation()
-  const openEntries = () => navigation.push('Ledger', { is_rate_pending: true, subject: t('accounts.rates.missing') })
+  const openEntries = () =>
+    navigation.push('Ledger', { is_rate_pending: true, subject: t('accounts.rates.missing') })
   return (
     <>
       <SectionHeader
         title={t('accounts.rates.missing')}
-        action={rates.some(({ entry_count }) => entry_count > 0) && { label: t('common.seeAll'), onPress: openEntries }}
+        action={
+          rates.some(({ entry_count }) => entry_count > 0) && {
+            label: t('common.seeAll'),
+            onPress: openEntries,
+          }
+        }
       />
       <RowCard>
         {rates.map((rate) => (

@@ -28,10 +28,14 @@ const ProfitByLocation = (props: ProfitProps) => {
         rows={report.properties.map((property) => ({
           id: property.id,
           title: property.name,
-          subtitle: joinDetails(t('accounts.unitCount', { count: property.unit_count }), describeMargin(property)),
+          subtitle: joinDetails(
+            t('accounts.unitCount', { count: property.unit_count }),
+            describeMargin(property),
+          ),
           leading: <Tile icon={PROPERTY_ICONS[property.kind]} />,
           ...getProfitValue(property, money),
-          onPress: () => navigation.push('ProfitAndLoss', { ...params, property: property.id, subject: property.name }),
+          onPress: () =>
+            navigation.push('ProfitAndLoss', { ...params, property: property.id, subject: property.name }),
         }))}
       />
       <RowSection

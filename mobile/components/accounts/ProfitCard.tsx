@@ -39,8 +39,16 @@ const ProfitCard = (props: ProfitProps) => {
       )}
       <StatRow
         stats={[
-          { label: t('accounts.names.income'), value: money.formatHeadline(report.income), legendColor: 'primary' },
-          { label: t('accounts.names.expense'), value: money.formatHeadline(report.expense), legendColor: 'chartDue' },
+          {
+            label: t('accounts.names.income'),
+            value: money.formatHeadline(report.income),
+            legendColor: 'primary',
+          },
+          {
+            label: t('accounts.names.expense'),
+            value: money.formatHeadline(report.expense),
+            legendColor: 'chartDue',
+          },
         ]}
       />
     </Card>

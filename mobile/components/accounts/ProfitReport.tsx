@@ -24,7 +24,9 @@ const ProfitReport = (props: Omit<ProfitProps, 'report'>) => (
           <CurrencyNotices report={report} />
           <ProfitByLocation report={report} {...props} />
           <ProfitBreakdown report={report} {...props} />
-          <AppText variant="caption">{t('accounts.basis', { period: formatDateRange(report.previous) })}</AppText>
+          <AppText variant="caption">
+            {t('accounts.basis', { period: formatDateRange(report.previous) })}
+          </AppText>
         </>
       )
     }

@@ -38,7 +38,12 @@ const ProfitSection = ({ scope, subject, initialRange }: ProfitSectionProps) => 
       </ChipRow>
       <ProfitReport params={{ ...scope, ...range }} subject={subject} />
       {isExporting && (
-        <LedgerExportSheet scope={scope} subject={subject} initialRange={range} onClose={() => setIsExporting(false)} />
+        <LedgerExportSheet
+          scope={scope}
+          subject={subject}
+          initialRange={range}
+          onClose={() => setIsExporting(false)}
+        />
       )}
     </>
   )

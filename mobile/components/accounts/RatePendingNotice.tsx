@@ -1,5 +1,5 @@
-import Notice from '@/components/common/Notice'
 import { useCanManageRates } from '@/components/accounts/useCanManageRates'
+import Notice from '@/components/common/Notice'
 import { usePermission } from '@/context/MembershipContext'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'

@@ -19,7 +19,10 @@ const UnitProfitSection = ({ unit }: { unit: Unit }) => {
     <>
       <SectionHeader
         title={t('accounts.segments.profit')}
-        action={{ label: t('common.seeAll'), onPress: () => navigation.push('ProfitAndLoss', { ...params, subject }) }}
+        action={{
+          label: t('common.seeAll'),
+          onPress: () => navigation.push('ProfitAndLoss', { ...params, subject }),
+        }}
       />
       <ProfitCard report={report} params={params} subject={subject} />
       <CurrencyNotices report={report} />

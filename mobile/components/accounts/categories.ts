@@ -22,7 +22,8 @@ export const CATEGORIES: Record<ExpenseCategory, { kind: EntryKind; icon: IconNa
   other_income: { kind: 'income', icon: 'cash-plus' },
 }
 
-export const getCategoryName = (category: ExpenseCategory): string => t(`accounts.expense.categories.${category}`)
+export const getCategoryName = (category: ExpenseCategory): string =>
+  t(`accounts.expense.categories.${category}`)
 
 export const findCategoryIcon = (category: string): IconName | undefined =>
   category in CATEGORIES ? CATEGORIES[category as ExpenseCategory].icon : undefined

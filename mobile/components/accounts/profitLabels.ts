@@ -10,7 +10,10 @@ type Totals = Pick<PeriodProfit, 'income' | 'expense' | 'profit'>
 
 export const isLoss = ({ profit }: Totals): boolean => Number(profit) < 0
 
-export const getProfitValue = (totals: Totals, money: ReportMoney): { value: string; valueColor?: ColorName } => ({
+export const getProfitValue = (
+  totals: Totals,
+  money: ReportMoney,
+): { value: string; valueColor?: ColorName } => ({
   value: money.formatAmount(totals.profit),
   valueColor: isLoss(totals) ? 'danger' : undefined,
 })
@@ -19,7 +22,8 @@ export const describeInAndOut = ({ income, expense }: Totals, money: ReportMoney
   t('accounts.inAndOut', { income: money.formatHeadline(income), expense: money.formatHeadline(expense) })
 
 export const describeMargin = ({ income, profit }: Totals): string | false =>
-  isPositive(income) && t('accounts.margin', { percent: formatPercent((100 * Number(profit)) / Number(income)) })
+  isPositive(income) &&
+  t('accounts.margin', { percent: formatPercent((100 * Number(profit)) / Number(income)) })
 
 /** A percentage has no meaning unless the previous period made a profit. */
 export const findChangeBadge = ({ profit, previous }: ProfitAndLoss): BadgeProps | undefined => {

@@ -16,7 +16,10 @@ export interface ReportMoney {
 export const getReportMoney = (report: ConvertedReport): ReportMoney => {
   const display = report.display_currency
   const currency = display?.rate ? display.currency : report.currency
-  const convertAmount = (baseAmount: string) => Big(baseAmount).div(display?.rate ?? 1).toFixed()
+  const convertAmount = (baseAmount: string) =>
+    Big(baseAmount)
+      .div(display?.rate ?? 1)
+      .toFixed()
   return {
     currency,
     convertAmount,

@@ -14,5 +14,10 @@ export interface ProfitProps {
 export const useOpenLedger = ({ params, subject }: ProfitProps) => {
   const navigation = useAppNavigation()
   return (filter: ListLedgerEntriesParams, figureName?: string): void =>
-    navigation.push('Ledger', { ...params, account: 'profit', ...filter, subject: joinDetails(figureName, subject) })
+    navigation.push('Ledger', {
+      ...params,
+      account: 'profit',
+      ...filter,
+      subject: joinDetails(figureName, subject),
+    })
 }

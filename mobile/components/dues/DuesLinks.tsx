@@ -1,3 +1,4 @@
+import AccountStatementRow from '@/components/accounts/AccountStatementRow'
 import { getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
@@ -24,6 +25,9 @@ const DuesLinks = ({ accounts }: { accounts: BillingAccount[] }) => {
             leading={<Tile icon="format-list-bulleted" />}
             onPress={openRecord('billing_account', account.id)}
           />
+        ))}
+        {accounts.map((account) => (
+          <AccountStatementRow key={account.id} account={account} />
         ))}
         <ListRow
           title={t('documents.yours')}

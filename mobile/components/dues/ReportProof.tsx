@@ -8,7 +8,7 @@ import { t } from '@/lang/i18n'
 import type { Media } from '@/services/generated/api.schemas'
 import { downloadMedia } from '@/services/generated/media'
 
-const ReportProof = ({ proof }: { proof: Media }) => {
+const ReportProof = ({ proof, title = t('dues.report.proof') }: { proof: Media; title?: string }) => {
   const shareDownload = useShareDownload()
   const openFile = () =>
     shareDownload.mutate({
@@ -18,7 +18,7 @@ const ReportProof = ({ proof }: { proof: Media }) => {
     })
   return (
     <>
-      <SectionHeader title={t('dues.report.proof')} />
+      <SectionHeader title={title} />
       {proof.content_type.startsWith('image/') ? (
         <PhotoGrid photos={[proof.id]} />
       ) : (

@@ -1,14 +1,15 @@
 import Big from 'big.js'
 
+import CollectionsProgress from '@/components/accounts/CollectionsProgress'
+import { getReportMoney } from '@/components/accounts/reportMoney'
 import Card from '@/components/common/Card'
 import Headline from '@/components/common/Headline'
 import Notice from '@/components/common/Notice'
-import ProgressSummary from '@/components/common/ProgressSummary'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { Dashboard } from '@/services/generated/api.schemas'
 import { formatMonthName } from '@/utils/dates'
-import { formatShortMoney, isPositive } from '@/utils/money'
+import { isPositive } from '@/utils/money'
 import { formatPercent } from '@/utils/numbers'
 
 interface MonthCardProps {
@@ -17,7 +18,8 @@ interface MonthCardProps {
 
 const MonthCard = ({ dashboard }: MonthCardProps) => {
   const navigation = useAppNavigation()
-  const { currency, paid_amount, due_amount, forecast_amount, total_amount, arrears_amount } = dashboard
+  const money = getReportMoney(dashboard)
+  const { paid_amount, due_amount, forecast_amount, total_amount, arrears_amount } = dashboard
   if (!paid_amount || !due_amount || !forecast_amount || !total_amount || !arrears_amount) {
     return null
   }
@@ -26,29 +28,22 @@ const MonthCard = ({ dashboard }: MonthCardProps) => {
   const describeShare = () =>
     t('home.shareOfTotal', {
       percent: formatPercent(Big(paid_amount).times(100).div(total_amount).toFixed(0, Big.roundDown)),
-      total: formatShortMoney(total_amount, currency),
+      total: money.formatHeadline(total_amount),
     })
 
   return (
     <Card>
       <Headline
         label={t('home.collectedIn', { month: formatMonthName(dashboard.month) })}
-        value={formatShortMoney(paid_amount, currency)}
+        value={money.formatHeadline(paid_amount)}
         badge={isPositive(total_amount) ? { label: describeShare(), tone: 'success' } : undefined}
       />
-      <ProgressSummary
-        currency={currency}
-        parts={[
-          { label: t('home.paid'), amount: paid_amount, color: 'chartPaid' },
-          { label: t('home.due'), amount: due_amount, color: 'chartDue' },
-          { label: t('home.forecast'), amount: forecast_amount, color: 'chartForecast' },
-        ]}
-      />
+      <CollectionsProgress totals={{ paid_amount, due_amount, forecast_amount }} money={money} />
       {isPositive(arrears_amount) && (
         <Notice
           tone="warning"
           icon="history"
-          message={t('home.arrears', { amount: formatShortMoney(arrears_amount, currency) })}
+          message={t('home.arrears', { amount: money.formatHeadline(arrears_amount) })}
           action={{ label: t('home.view'), onPress: () => navigation.push('Billing') }}
         />
       )}

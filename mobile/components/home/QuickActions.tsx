@@ -26,6 +26,12 @@ const ACTIONS: QuickAction[] = [
     icon: 'cash-plus',
     permission: 'record_payments',
   },
+  {
+    route: 'NewExpense',
+    label: 'accounts.expense.add',
+    icon: 'receipt-text-plus-outline',
+    permission: 'manage_finances',
+  },
 ]
 
 const QuickActions = () => {

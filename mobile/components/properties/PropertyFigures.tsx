@@ -1,5 +1,5 @@
+import RatePendingNotice from '@/components/accounts/RatePendingNotice'
 import Card from '@/components/common/Card'
-import Notice from '@/components/common/Notice'
 import StatRow, { type Stat } from '@/components/common/StatRow'
 import { t } from '@/lang/i18n'
 import type { PropertyOverview } from '@/services/generated/api.schemas'
@@ -37,11 +37,7 @@ const PropertyFigures = ({ figures, currency }: PropertyFiguresProps) => {
     <Card>
       <StatRow isLarge stats={stats} />
       {rate_pending_count > 0 && (
-        <Notice
-          tone="warning"
-          icon="swap-horizontal"
-          message={t('home.ratePending', { count: rate_pending_count })}
-        />
+        <RatePendingNotice message={t('home.ratePending', { count: rate_pending_count })} />
       )}
     </Card>
   )

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import PropertyFinances from '@/components/accounts/PropertyFinances'
 import PropertyDevices from '@/components/devices/PropertyDevices'
 import PropertyDocuments from '@/components/documents/PropertyDocuments'
 import PropertyUnits from '@/components/properties/PropertyUnits'
@@ -15,6 +16,7 @@ export interface PropertySegment {
 
 export const PROPERTY_SEGMENTS: PropertySegment[] = [
   { title: 'properties.units', permission: 'view_properties', Content: PropertyUnits },
+  { title: 'accounts.finances', permission: 'view_finances', Content: PropertyFinances },
   { title: 'documents.title', permission: 'view_leases', Content: PropertyDocuments },
   { title: 'devices.title', permission: 'view_devices', Content: PropertyDevices },
 ]

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import UnitProfitSection from '@/components/accounts/UnitProfitSection'
 import UnitBalance from '@/components/billing/UnitBalance'
 import UnitCharges from '@/components/billing/UnitCharges'
 import UnitLedger from '@/components/billing/UnitLedger'
@@ -26,4 +27,5 @@ export const UNIT_SECTIONS: UnitSection[] = [
   { permissions: ['view_maintenance'], Content: UnitRepairs },
   { permissions: ['view_leases', 'view_own_account'], Content: UnitDocuments },
   { permissions: ['view_billing', 'view_own_account'], Content: UnitLedger },
+  { permissions: ['view_finances'], Content: UnitProfitSection },
 ]

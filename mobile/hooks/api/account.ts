@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { use, useEffect, useEffectEvent } from 'react'
 
 import { useAdapters } from '@/context/AdaptersContext'
@@ -31,9 +31,13 @@ import { showErrorToast } from '@/utils/toast'
 /** Returns a function that stores the user in the session, which is where screens read it. */
 const useSaveUser = () => {
   const { session, saveSession } = useSessionControls()
+  const queryClient = useQueryClient()
   return (user: User) => {
     if (session?.user.id === user.id) {
       saveSession({ ...session, user })
+      if (user.display_currency !== session.user.display_currency) {
+        void queryClient.invalidateQueries()
+      }
     }
   }
 }

@@ -52,12 +52,15 @@ export const useProfitAndLoss = (params: ReportParams) =>
   useApiQuery(['profitAndLoss', params], (options) => getProfitAndLoss(params, options))
 
 export const useLedgerEntries = (params: ListLedgerEntriesParams) =>
-  usePagedQuery(['ledgerEntries', params], (cursor, options) => listLedgerEntries({ ...params, cursor }, options))
+  usePagedQuery(['ledgerEntries', params], (cursor, options) =>
+    listLedgerEntries({ ...params, cursor }, options),
+  )
 
 export const useCollectionsReport = (params: ReportParams) =>
   useApiQuery(['collectionsReport', params], (options) => getCollections(params, options))
 
-export const useArrears = (scope: ReportScope) => useApiQuery(['arrears', scope], (options) => getArrears(scope, options))
+export const useArrears = (scope: ReportScope) =>
+  useApiQuery(['arrears', scope], (options) => getArrears(scope, options))
 
 export const usePayerArrears = (scope: ReportScope) =>
   usePagedQuery(['payerArrears', scope], (cursor, options) => listPayerArrears({ ...scope, cursor }, options))
@@ -66,13 +69,17 @@ export const useRentRoll = (scope: ReportScope) =>
   useApiQuery(['rentRoll', scope], (options) => getRentRoll(scope, options))
 
 export const useRentRollUnits = (scope: ReportScope) =>
-  usePagedQuery(['rentRollUnits', scope], (cursor, options) => listRentRollUnits({ ...scope, cursor }, options))
+  usePagedQuery(['rentRollUnits', scope], (cursor, options) =>
+    listRentRollUnits({ ...scope, cursor }, options),
+  )
 
 export const useDepositsHeld = (scope: ReportScope) =>
   useApiQuery(['depositsHeld', scope], (options) => getDepositsHeld(scope, options))
 
 export const usePayerDeposits = (scope: ReportScope) =>
-  usePagedQuery(['payerDeposits', scope], (cursor, options) => listPayerDeposits({ ...scope, cursor }, options))
+  usePagedQuery(['payerDeposits', scope], (cursor, options) =>
+    listPayerDeposits({ ...scope, cursor }, options),
+  )
 
 export const useExpenses = (params: ListExpensesParams) =>
   usePagedQuery(['expenses', params], (cursor, options) => listExpenses({ ...params, cursor }, options))
@@ -91,7 +98,9 @@ export const useLedgerStatus = () => useApiQuery(['ledgerStatus'], getLedgerStat
 export const useCloseBooks = () => useApiMutation(closeBooks)
 
 export const useExchangeRates = (params: ListExchangeRatesParams) =>
-  usePagedQuery(['exchangeRates', params], (cursor, options) => listExchangeRates({ ...params, cursor }, options))
+  usePagedQuery(['exchangeRates', params], (cursor, options) =>
+    listExchangeRates({ ...params, cursor }, options),
+  )
 
 export const useAddExchangeRate = () => useApiMutation(addExchangeRate)
 
@@ -105,7 +114,11 @@ export const useImportExchangeRates = () => {
 }
 
 export const useSearchResults = (query: string | undefined, type: SearchResultType | undefined) =>
-  useApiQuery(['search', { search: query, type }], (options) => searchRecords({ query: query ?? '', type }, options), {
-    enabled: query !== undefined,
-    placeholderData: keepPreviousData,
-  })
+  useApiQuery(
+    ['search', { search: query, type }],
+    (options) => searchRecords({ query: query ?? '', type }, options),
+    {
+      enabled: query !== undefined,
+      placeholderData: keepPreviousData,
+    },
+  )

@@ -1,3 +1,8 @@
+import { noop, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+
+import { useMembership } from '@/context/MembershipContext'
+import { useSession } from '@/context/SessionContext'
 import { useApiMutation } from '@/hooks/useApiMutation'
 import { useApiQuery } from '@/hooks/useApiQuery'
 import { usePagedQuery } from '@/hooks/usePagedQuery'
@@ -13,9 +18,33 @@ import {
   restoreProperty,
   updateProperty,
 } from '@/services/generated/properties'
+import { buildAuthHeaders } from '@/services/httpClient'
 
 export const useProperties = (params: ListPropertiesParams) =>
   usePagedQuery(['properties', params], (cursor, options) => listProperties({ ...params, cursor }, options))
+
+/** Caches the first page of `useProperties`, so that an expense can be recorded offline. */
+export const usePrefetchProperties = (): void => {
+  const queryClient = useQueryClient()
+  const { user, token } = useSession()
+  const { id: membershipId, permissions } = useMembership()
+  const isNeeded = permissions.includes('manage_finances') && permissions.includes('view_properties')
+  useEffect(() => {
+    if (isNeeded) {
+      // The picker reports its own failure to load, so a failure here needs no message.
+      queryClient
+        .infiniteQuery({
+          queryKey: [user.id, membershipId, 'properties', {}],
+          queryFn: () => listProperties({}, { headers: buildAuthHeaders(token, membershipId) }),
+          initialPageParam: '',
+          getNextPageParam: () => undefined,
+          pages: 1,
+          meta: { isPinned: true },
+        })
+        .catch(noop)
+    }
+  }, [isNeeded, queryClient, user.id, membershipId, token])
+}
 
 export const useProperty = (id: string) =>
   useApiQuery(['property', id], (options) => getProperty(id, options))

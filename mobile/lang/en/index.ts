@@ -1,3 +1,4 @@
+import { accounts } from '@/lang/en/accounts'
 import { auth } from '@/lang/en/auth'
 import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
@@ -17,10 +18,12 @@ import { photos } from '@/lang/en/photos'
 import { portfolios } from '@/lang/en/portfolios'
 import { properties } from '@/lang/en/properties'
 import { reports } from '@/lang/en/reports'
+import { search } from '@/lang/en/search'
 import { settings } from '@/lang/en/settings'
 import { units } from '@/lang/en/units'
 
 export const en = {
+  accounts,
   auth,
   billing,
   charges,
@@ -40,6 +43,7 @@ export const en = {
   portfolios,
   properties,
   reports,
+  search,
   settings,
   units,
 }

@@ -1,3 +1,4 @@
+import { type AccountsParams, accountsRoutes } from '@/navigation/routes/accounts'
 import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
 import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
 import { type DeviceParams, deviceRoutes } from '@/navigation/routes/devices'
@@ -13,7 +14,8 @@ import { type PropertyParams, propertyRoutes } from '@/navigation/routes/propert
 import { type SettingsParams, settingsRoutes } from '@/navigation/routes/settings'
 import type { RouteTable } from '@/navigation/types'
 
-export type RouteParams = AuthParams &
+export type RouteParams = AccountsParams &
+  AuthParams &
   BillingParams &
   DuesParams &
   DeviceParams &
@@ -28,6 +30,7 @@ export type RouteParams = AuthParams &
   SettingsParams
 
 export const routes: RouteTable<RouteParams> = {
+  ...accountsRoutes,
   ...authRoutes,
   ...billingRoutes,
   ...duesRoutes,

@@ -72,9 +72,16 @@ const AccountsScreen = ({ navigation }: RouteProps<'Accounts'>) => {
         <>
           <PropertyFilterButton value={property} onChange={setProperty} />
           {segment === 'arrears' ? (
-            <CsvButton reportName={t('accounts.segments.arrears')} fetchFile={(options) => downloadArrearsCsv(scope, options)} />
+            <CsvButton
+              reportName={t('accounts.segments.arrears')}
+              fetchFile={(options) => downloadArrearsCsv(scope, options)}
+            />
           ) : (
-            <AppBarButton icon="tray-arrow-up" label={t('reports.statement')} onPress={() => setIsExporting(true)} />
+            <AppBarButton
+              icon="tray-arrow-up"
+              label={t('reports.statement')}
+              onPress={() => setIsExporting(true)}
+            />
           )}
         </>
       }
@@ -100,7 +107,12 @@ const AccountsScreen = ({ navigation }: RouteProps<'Accounts'>) => {
         />
       )}
       {isExporting && (
-        <LedgerExportSheet scope={scope} subject={subject} initialRange={range} onClose={() => setIsExporting(false)} />
+        <LedgerExportSheet
+          scope={scope}
+          subject={subject}
+          initialRange={range}
+          onClose={() => setIsExporting(false)}
+        />
       )}
     </Screen>
   )

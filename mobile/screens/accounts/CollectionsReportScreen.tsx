@@ -28,7 +28,9 @@ const renderReport = (report: CollectionsReport) => {
   const money = getReportMoney(report)
   const describeMonth = (month: MonthCollections) =>
     joinDetails(
-      ...COLLECTION_PARTS.map(({ field, label }) => isPositive(month[field]) && `${t(label)} ${money.formatHeadline(month[field])}`),
+      ...COLLECTION_PARTS.map(
+        ({ field, label }) => isPositive(month[field]) && `${t(label)} ${money.formatHeadline(month[field])}`,
+      ),
     )
   return (
     <>
@@ -80,7 +82,9 @@ const CollectionsReportScreen = ({ route }: RouteProps<'CollectionsReport'>) => 
           value={direction}
           onChange={setDirection}
         />
-        <QueryView query={useCollectionsReport({ ...range, property: route.params?.property })}>{renderReport}</QueryView>
+        <QueryView query={useCollectionsReport({ ...range, property: route.params?.property })}>
+          {renderReport}
+        </QueryView>
       </ScrollBody>
     </Screen>
   )

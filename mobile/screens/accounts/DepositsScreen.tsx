@@ -45,7 +45,11 @@ const DepositsScreen = ({ route }: RouteProps<'DepositsHeld'>) => {
             onPress={openRecord('billing_account', row.id)}
           />
         )}
-        emptyState={{ icon: 'lock-outline', title: t('accounts.deposits.emptyTitle'), message: t('accounts.deposits.empty') }}
+        emptyState={{
+          icon: 'lock-outline',
+          title: t('accounts.deposits.emptyTitle'),
+          message: t('accounts.deposits.empty'),
+        }}
       />
     </Screen>
   )

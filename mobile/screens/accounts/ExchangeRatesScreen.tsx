@@ -22,7 +22,8 @@ import { formatDate, getToday } from '@/utils/dates'
 import { getNumberFormat } from '@/utils/numbers'
 import { buildOptions } from '@/utils/options'
 
-const formatRate = (rate: string): string => getNumberFormat({ maximumSignificantDigits: 6 }).format(Number(rate))
+const formatRate = (rate: string): string =>
+  getNumberFormat({ maximumSignificantDigits: 6 }).format(Number(rate))
 
 const ExchangeRatesScreen = () => {
   const { base_currency, portfolio_name, time_zone } = useMembership()
@@ -40,7 +41,15 @@ const ExchangeRatesScreen = () => {
       title={`1 ${rate.currency} = ${formatRate(rate.rate)} ${base_currency}`}
       subtitle={formatDate(rate.date)}
       leading={<Tile label={rate.currency} />}
-      trailing={canManage && <IconButton icon="delete-outline" label={t('common.delete')} onPress={() => setDeletedRateId(rate.id)} />}
+      trailing={
+        canManage && (
+          <IconButton
+            icon="delete-outline"
+            label={t('common.delete')}
+            onPress={() => setDeletedRateId(rate.id)}
+          />
+        )
+      }
     />
   )
 
@@ -54,7 +63,9 @@ const ExchangeRatesScreen = () => {
         query={useExchangeRates({ currency: currency || undefined })}
         header={
           <>
-            {missingRates.length > 0 && <MissingRates rates={missingRates} onSelect={canManage ? setNewRate : undefined} />}
+            {missingRates.length > 0 && (
+              <MissingRates rates={missingRates} onSelect={canManage ? setNewRate : undefined} />
+            )}
             {(currencies.length > 0 || currency !== '') && (
               <FilterChips
                 options={buildOptions(['', ...currencies], (code) => code || t('common.all'))}
@@ -75,10 +86,16 @@ const ExchangeRatesScreen = () => {
       {canManage && (
         <FloatingButton
           label={t('accounts.rates.add')}
-          onPress={() => setNewRate(missingRates[0] ?? { currency: currency || (currencies[0] ?? ''), date: getToday(time_zone) })}
+          onPress={() =>
+            setNewRate(
+              missingRates[0] ?? { currency: currency || (currencies[0] ?? ''), date: getToday(time_zone) },
+            )
+          }
         />
       )}
-      {newRate && <RateSheet currency={newRate.currency} date={newRate.date} onClose={() => setNewRate(null)} />}
+      {newRate && (
+        <RateSheet currency={newRate.currency} date={newRate.date} onClose={() => setNewRate(null)} />
+      )}
       {isImporting && <ImportRatesSheet onClose={() => setIsImporting(false)} />}
       {deletedRateId && (
         <ConfirmDialog

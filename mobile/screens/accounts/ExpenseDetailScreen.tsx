@@ -23,7 +23,10 @@ const ExpenseDetailScreen = ({ route }: RouteProps<'ExpenseDetail'>) => {
   return (
     <QueryScreen title={t('accounts.expense.kinds.expense')} query={useExpense(route.params.id)}>
       {(expense) => (
-        <Screen title={t(`accounts.expense.kinds.${expense.is_income ? 'income' : 'expense'}`)} subtitle={expense.property_name}>
+        <Screen
+          title={t(`accounts.expense.kinds.${expense.is_income ? 'income' : 'expense'}`)}
+          subtitle={expense.property_name}
+        >
           <ScrollBody>
             <Card>
               <Headline
@@ -45,8 +48,13 @@ const ExpenseDetailScreen = ({ route }: RouteProps<'ExpenseDetail'>) => {
             <RowCard>
               <DetailRow label={t('accounts.expense.category')} value={getCategoryName(expense.category)} />
               <DetailRow label={t('properties.property')} value={expense.property_name} />
-              <DetailRow label={t('properties.unit')} value={expense.unit_label ?? t('accounts.wholeBuilding')} />
-              {expense.recorded_by_name && <DetailRow label={t('billing.payment.recordedBy')} value={expense.recorded_by_name} />}
+              <DetailRow
+                label={t('properties.unit')}
+                value={expense.unit_label ?? t('accounts.wholeBuilding')}
+              />
+              {expense.recorded_by_name && (
+                <DetailRow label={t('billing.payment.recordedBy')} value={expense.recorded_by_name} />
+              )}
             </RowCard>
             {expense.recurrence && (
               <RowCard>
@@ -56,7 +64,10 @@ const ExpenseDetailScreen = ({ route }: RouteProps<'ExpenseDetail'>) => {
                   leading={<Tile icon="repeat" />}
                 />
                 {expense.recurrence.end_date && (
-                  <DetailRow label={t('accounts.recurrence.endDate')} value={formatDate(expense.recurrence.end_date)} />
+                  <DetailRow
+                    label={t('accounts.recurrence.endDate')}
+                    value={formatDate(expense.recurrence.end_date)}
+                  />
                 )}
               </RowCard>
             )}

@@ -7,7 +7,11 @@ import type { RouteProps } from '@/navigation/types'
 const PropertyExpenseForm = ({ propertyId, usesFund }: { propertyId: string; usesFund: boolean }) => (
   <QueryScreen title={t('accounts.expense.add')} query={useProperty(propertyId)}>
     {(property) => (
-      <ExpenseForm draftKey={`expense:${propertyId}:${usesFund}`} initialProperty={property} usesFund={usesFund} />
+      <ExpenseForm
+        draftKey={`expense:${propertyId}:${usesFund}`}
+        initialProperty={property}
+        usesFund={usesFund}
+      />
     )}
   </QueryScreen>
 )

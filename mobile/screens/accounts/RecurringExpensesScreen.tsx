@@ -24,9 +24,16 @@ const RecurringExpensesScreen = ({ navigation, route }: RouteProps<'RecurringExp
               expense.property_name,
               recurrence && t('accounts.recurrence.next', { date: formatShortDate(recurrence.next_date) }),
             )}
-            leading={<Tile icon={CATEGORIES[expense.category].icon} tone={expense.is_income ? 'success' : 'warning'} />}
+            leading={
+              <Tile
+                icon={CATEGORIES[expense.category].icon}
+                tone={expense.is_income ? 'success' : 'warning'}
+              />
+            }
             value={formatMoney(expense.amount, expense.currency)}
-            valueCaption={recurrence ? t(`accounts.recurrence.frequencies.${recurrence.frequency}`) : undefined}
+            valueCaption={
+              recurrence ? t(`accounts.recurrence.frequencies.${recurrence.frequency}`) : undefined
+            }
             onPress={() => navigation.push('ExpenseDetail', { id: expense.id })}
           />
         )}
@@ -34,7 +41,12 @@ const RecurringExpensesScreen = ({ navigation, route }: RouteProps<'RecurringExp
           icon: 'repeat',
           title: t('accounts.recurrence.emptyTitle'),
           message: t('accounts.recurrence.empty'),
-          actions: [canManage && { label: t('accounts.expense.add'), onPress: () => navigation.navigate('NewExpense') }],
+          actions: [
+            canManage && {
+              label: t('accounts.expense.add'),
+              onPress: () => navigation.navigate('NewExpense'),
+            },
+          ],
         }}
       />
     </Screen>

@@ -23,13 +23,19 @@ const renderSummary = (summary: RentRollSummary) => {
   return (
     <>
       <Card>
-        <Headline label={t('accounts.rentRoll.total')} value={getReportMoney(summary).formatHeadline(summary.monthly_rent)} />
+        <Headline
+          label={t('accounts.rentRoll.total')}
+          value={getReportMoney(summary).formatHeadline(summary.monthly_rent)}
+        />
         <StatRow
           isLarge
           stats={[
             { label: t('units.occupancy'), value: formatPercent((100 * occupied_unit_count) / unit_count) },
             { label: t('properties.unitStatuses.occupied'), value: formatNumber(occupied_unit_count) },
-            { label: t('properties.unitStatuses.vacant'), value: formatNumber(unit_count - occupied_unit_count) },
+            {
+              label: t('properties.unitStatuses.vacant'),
+              value: formatNumber(unit_count - occupied_unit_count),
+            },
           ]}
         />
       </Card>
@@ -58,7 +64,11 @@ const RentRollScreen = ({ route }: RouteProps<'RentRoll'>) => {
             title={row.tenant_name ?? t(`properties.unitStatuses.${row.status}`)}
             leading={<Tile label={row.unit_label} />}
             value={row.monthly_rent ? formatMoney(row.monthly_rent, row.currency) : undefined}
-            badge={row.tenant_name && !row.monthly_rent ? { label: t('accounts.rentRoll.noRent'), tone: 'warning' } : undefined}
+            badge={
+              row.tenant_name && !row.monthly_rent
+                ? { label: t('accounts.rentRoll.noRent'), tone: 'warning' }
+                : undefined
+            }
             onPress={openRecord('unit', row.id)}
           />
         )}

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import AccountStatementRow from '@/components/accounts/AccountStatementRow'
 import AccountHeadline from '@/components/billing/AccountHeadline'
 import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
 import MovementList from '@/components/billing/MovementList'
@@ -61,6 +62,7 @@ const BillingAccountScreen = ({ navigation, route }: RouteProps<'BillingAccount'
               value={formatMoney(account.deposit_amount, account.currency)}
             />
           )}
+          <AccountStatementRow account={account} />
         </RowCard>
       </>
     )

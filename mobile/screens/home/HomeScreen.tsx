@@ -1,4 +1,5 @@
-import Notice from '@/components/common/Notice'
+import CurrencyNotices from '@/components/accounts/CurrencyNotices'
+import AppBarButton from '@/components/common/AppBarButton'
 import QueryView from '@/components/common/QueryView'
 import ScrollBody from '@/components/common/ScrollBody'
 import StateView from '@/components/common/StateView'
@@ -11,10 +12,11 @@ import { usePropertyEmptyState } from '@/components/properties/usePropertyEmptyS
 import { useMembership } from '@/context/MembershipContext'
 import { useDashboard } from '@/hooks/api/dashboard'
 import { t } from '@/lang/i18n'
+import type { RouteProps } from '@/navigation/types'
 import { isNetworkError } from '@/services/apiErrors'
 import { joinDetails } from '@/utils/text'
 
-const HomeScreen = () => {
+const HomeScreen = ({ navigation }: RouteProps<'Home'>) => {
   const membership = useMembership()
   const dashboardQuery = useDashboard()
   const emptyState = usePropertyEmptyState()
@@ -22,7 +24,16 @@ const HomeScreen = () => {
 
   return (
     <PortfolioScreen
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <AppBarButton
+            icon="magnify"
+            label={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <NotificationBell />
+        </>
+      }
       subtitle={joinDetails(
         t(`portfolios.roles.${membership.role}`),
         propertyCount ? t('home.propertyCount', { count: propertyCount }) : membership.base_currency,
@@ -37,13 +48,7 @@ const HomeScreen = () => {
             ) : (
               <>
                 <MonthCard dashboard={dashboard} />
-                {dashboard.rate_pending_count > 0 && (
-                  <Notice
-                    tone="warning"
-                    icon="swap-horizontal"
-                    message={t('home.ratePending', { count: dashboard.rate_pending_count })}
-                  />
-                )}
+                <CurrencyNotices report={dashboard} />
                 <QuickActions />
                 <AlertGroups groups={dashboard.alert_groups} />
               </>

@@ -44,7 +44,12 @@ const SearchScreen = () => {
             <SearchBar autoFocus search={search} placeholder={t('search.placeholder')} />
             {type && (
               <ChipRow>
-                <Chip isSelected icon="close" label={t(`search.types.${type}`)} onPress={() => setType(undefined)} />
+                <Chip
+                  isSelected
+                  icon="close"
+                  label={t(`search.types.${type}`)}
+                  onPress={() => setType(undefined)}
+                />
               </ChipRow>
             )}
           </>
@@ -52,7 +57,8 @@ const SearchScreen = () => {
         isFiltered={search.query !== undefined}
         getSection={({ group }) => ({
           title: t(`search.types.${group.type}`),
-          action: group.has_more && !type && { label: t('common.seeAll'), onPress: () => setType(group.type) },
+          action: group.has_more &&
+            !type && { label: t('common.seeAll'), onPress: () => setType(group.type) },
         })}
         renderRow={({ id, title, subtitle, amount, currency, group }) => (
           <ListRow

@@ -7,8 +7,8 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, Func, Q, QuerySet, When
-from django.db.models.functions import Abs, Round
+from django.db.models import Case, CharField, Func, Q, QuerySet, Value, When
+from django.db.models.functions import Abs, Cast, Coalesce, Round
 from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
 
@@ -107,26 +107,14 @@ def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iter
     def get_labels(account: str, category: str) -> tuple[str, str]:
         return str(ACCOUNT_LABELS[account]), get_category_label(account, category)
 
-    pending_label = _("Rate pending")
     columns = ("id", "date", "property_name", "unit_label", "account", "category", "description")
     rows = entries.order_by("date", "id").values_list(
         *columns, *_build_amount_columns(base_currency), named=True
     )
     for batch in generate_batches(rows, LEDGER_BATCH_SIZE):
         yield [
-            (
-                day,
-                name,
-                label,
-                *get_labels(account, category),
-                text,
-                amount,
-                currency,
-                rate or pending_label,
-                money_in,
-                money_out,
-            )
-            for _id, day, name, label, account, category, text, amount, currency, rate, money_in, money_out in batch
+            (day, property_name, unit_label, *get_labels(account, category), *cells)
+            for _id, day, property_name, unit_label, account, category, *cells in batch
         ]
 
 
@@ -145,7 +133,7 @@ def _build_amount_columns(base_currency: str) -> list[Any]:
     return [
         Round("amount", decimal_places),
         "currency",
-        Func("fx_rate", function="trim_scale"),
+        Coalesce(Cast(Func("fx_rate", function="trim_scale"), CharField()), Value(_("Rate pending"))),
         Case(When(~is_money_out, then=base_amount)),
         Case(When(is_money_out, then=base_amount)),
     ]
