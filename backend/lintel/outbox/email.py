@@ -68,4 +68,6 @@ def _build_email(message: OutgoingMessage) -> EmailMultiAlternatives:
 
 
 def _sanitize_header(text: str) -> str:
+    # "=?" starts an RFC 2047 encoded word, which a mail client would decode.
+    text = text.replace("=?", "= ?")
     return collapse_whitespace("".join(character if character >= " " else " " for character in text))

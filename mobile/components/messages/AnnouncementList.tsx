@@ -7,7 +7,7 @@ import { describeAudience, getAnnouncementBadge, getMessageIcon } from '@/compon
 import { useAnnouncements } from '@/hooks/api/messages'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
-import { formatMonthAndYear, formatShortDate } from '@/utils/dates'
+import { formatShortDate } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
 
 interface AnnouncementListProps {
@@ -20,7 +20,7 @@ const AnnouncementList = ({ header }: AnnouncementListProps) => {
     <PagedList
       query={useAnnouncements()}
       header={header}
-      getSection={({ created_at }) => ({ title: formatMonthAndYear(created_at) })}
+      getSection={({ created_at }) => ({ title: formatShortDate(created_at) })}
       emptyState={{
         icon: 'bullhorn-outline',
         title: t('messages.sent.emptyTitle'),
@@ -32,7 +32,6 @@ const AnnouncementList = ({ header }: AnnouncementListProps) => {
           subtitle={joinDetails(
             describeAudience(announcement),
             t('messages.recipientCount', { count: announcement.recipient_count }),
-            formatShortDate(announcement.created_at),
           )}
           leading={
             <Tile icon={getMessageIcon(announcement)} tone={announcement.is_reminder ? 'warning' : 'info'} />

@@ -1,3 +1,4 @@
+import AppText from '@/components/common/AppText'
 import Button from '@/components/common/Button'
 import Card from '@/components/common/Card'
 import StackedBar from '@/components/common/StackedBar'
@@ -36,6 +37,9 @@ const DeliverySummary = ({ announcement }: DeliverySummaryProps) => {
         summary={stats.map(({ label, value }) => `${label} ${value}`).join(', ')}
       />
       <StatRow isLarge stats={stats} />
+      {announcement.channels.length > 1 && (
+        <AppText variant="caption">{t('messages.sent.countHint')}</AppText>
+      )}
       {announcement.failed_count + announcement.skipped_count > 0 && (
         <Button
           isCompact

@@ -34,7 +34,7 @@ const TemplateTextField = <Values extends FieldValues>(props: FieldProps<Values>
         multiline
         ref={registerInput}
         label={props.label}
-        hint={props.hint}
+        hint={props.hint ?? t('messages.variableHint')}
         errorMessage={errorMessage}
         value={value}
         selection={forcedSelection}

@@ -8,6 +8,7 @@ export const messages = {
   recipientCount: { one: '%{count} recipient', other: '%{count} recipients' },
   segmentCount: { one: '%{count} SMS part', other: '%{count} SMS parts' },
   smsCost: 'Your provider may charge for each SMS part. Delivery depends on the country and the carrier.',
+  variableHint: 'Tap a detail to fill it in for each person.',
   variables: { name: 'Name', unit: 'Unit', due_amount: 'Amount due', due_date: 'Due date' },
   statuses: { sent: 'Sent', pending: 'Sending', failed: 'Failed', skipped: 'Skipped' },
   audiences: {
@@ -38,6 +39,7 @@ export const messages = {
     reminder: 'Payment reminder',
     automatic: 'Automatic',
     failedCount: { one: '%{count} failed', other: '%{count} failed' },
+    countHint: 'Each person counts once for each way of sending.',
     retry: 'Retry unsent messages',
     preparing: 'The recipients will appear here in a moment.',
   },

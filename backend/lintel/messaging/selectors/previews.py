@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from django.utils import translation
 from django.utils.translation import gettext as _
 
+from lintel.billing.models.payment_reports import PaymentReport, PaymentReportStatus
 from lintel.core.formatting import get_active_language
-from lintel.messaging.choices import MessageChannel, SkipReason
+from lintel.messaging.choices import AudienceType, MessageChannel, SkipReason
 from lintel.messaging.models import Announcement
 from lintel.messaging.rendering import MessageText, TemplateValues
-from lintel.messaging.selectors.audiences import find_audience_members, load_unit_values
+from lintel.messaging.selectors.audiences import PAYER_PATH, find_audience_members, load_unit_values
 from lintel.messaging.selectors.recipients import Recipient, build_message_text, load_recipients
 from lintel.outbox.sms import count_sms_segments
 from lintel.portfolios.models import Membership
@@ -83,6 +84,10 @@ def preview_announcement(viewer: Membership, announcement: Announcement) -> Anno
     warnings = []
     if unreachable_names:
         warnings.append(_build_warning("unreachable", _("Will not get this message"), unreachable_names))
+    if announcement.audience == AudienceType.ARREARS and (names := _list_reporter_names(viewer, recipients)):
+        warnings.append(
+            _build_warning("payment_reported", _("Reported a payment that is not confirmed yet"), names)
+        )
     for variable, names in names_by_variable.items():
         description = _("{variable} will be blank").format(variable="{{" + variable + "}}")
         warnings.append(_build_warning("blank_variable", description, names))
@@ -106,6 +111,12 @@ def _build_warning(
     code: str, description: str, names: list[str], channel: str | None = None
 ) -> RecipientWarning:
     return RecipientWarning(code, description, channel, len(names), names[:MAX_WARNING_NAME_COUNT])
+
+
+def _list_reporter_names(viewer: Membership, recipients: list[Recipient]) -> list[str]:
+    reports = PaymentReport.objects.filter_by_membership(viewer).filter(status=PaymentReportStatus.PENDING)
+    payer_ids = set(reports.values_list(PAYER_PATH, flat=True))
+    return [recipient.values.name for recipient in recipients if recipient.member.id in payer_ids]
 
 
 def _count_segments(text: MessageText, recipient: Recipient) -> int:

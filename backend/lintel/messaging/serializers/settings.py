@@ -55,8 +55,7 @@ class ReminderRuleSerializer(serializers.Serializer[Any]):
     kind = serializers.ChoiceField(ReminderKind.choices)
     name = serializers.CharField(source="get_kind_display", read_only=True)
     is_enabled = serializers.BooleanField()
-    # Invoices exist only 30 days ahead of their due date.
-    day_count = serializers.IntegerField(min_value=0, max_value=30)
+    day_count = serializers.IntegerField(min_value=0, max_value=365)
     channels = serializers.ListField(child=serializers.ChoiceField(MessageChannel.choices))
 
 

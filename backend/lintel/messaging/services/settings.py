@@ -5,6 +5,7 @@ from typing import Any
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from lintel.billing.calculations.periods import GENERATION_HORIZON
 from lintel.core.errors import AccessDeniedError, InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
@@ -56,6 +57,9 @@ def set_reminder_rule(actor: Membership, *, kind: str, day_count: int, **fields:
         day_count = 0
     elif day_count == 0:
         raise InvalidInputError("day_count", "min_value", _("Enter at least one day."))
+    elif kind == ReminderKind.BEFORE_DUE and day_count > GENERATION_HORIZON.days:
+        message = _("Enter at most {count} days.").format(count=GENERATION_HORIZON.days)
+        raise InvalidInputError("day_count", "max_value", message)
     rule, _is_created = ReminderRule.objects.update_or_create(
         portfolio_id=actor.portfolio_id, kind=kind, defaults={"day_count": day_count, **fields}
     )

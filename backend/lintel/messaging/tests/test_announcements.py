@@ -1,5 +1,6 @@
 import pytest
 
+from lintel.billing.services.payment_reports import report_payment
 from lintel.billing.tests.factories import create_invoice
 from lintel.core.bulk import insert_instances
 from lintel.messaging.models import Delivery
@@ -124,6 +125,21 @@ def test_preview_names_the_recipients_of_each_warning(owner_client, unit, sms_ou
         "region_unsupported": ["Mei"],
         "no_phone": ["Nadia Karim"],
     }
+
+
+def test_preview_warns_of_a_reported_payment_in_the_arrears_audience(owner_client, unit, tenant):
+    invoice = create_invoice(unit, due_date="2027-06-01")
+    report_payment(
+        tenant,
+        billing_account=invoice.billing_account,
+        amount=invoice.amount,
+        date=invoice.due_date,
+        method="bank",
+    )
+
+    preview = owner_client.post("/announcements/preview", {**ANNOUNCEMENT, "audience": "arrears"}).json()
+
+    assert [warning["code"] for warning in preview["warnings"]] == ["payment_reported"]
 
 
 def test_preview_totals_the_segments_of_each_rendered_sms(owner_client, unit, sms_outbox):

@@ -134,3 +134,11 @@ def test_name_stays_text_in_bodies_and_headers(
     assert (message["Subject"], message["Bcc"]) == (expected_text, None)
     assert message.get_body(["plain"]).get_content().strip() == expected_text
     assert f"<p>{expected_html}</p>" in message.get_body(["html"]).get_content()
+
+
+def test_encoded_word_in_a_name_is_not_decoded(owner_client, unit, tenant, smtp_server):
+    tenant.update_fields(display_name="=?utf-8?q?a=0Ab?=")
+
+    post_announcement(owner_client, subject="{{name}}")
+
+    assert smtp_server.messages[0]["Subject"] == "= ?utf-8?q?a=0Ab?="
