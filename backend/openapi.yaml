@@ -17120,7 +17120,7 @@ components:
           type: boolean
         day_count:
           type: integer
-          maximum: 30
+          maximum: 365
           minimum: 0
         channels:
           type: array
@@ -17580,7 +17580,7 @@ components:
           type: boolean
         day_count:
           type: integer
-          maximum: 30
+          maximum: 365
           minimum: 0
         channels:
           type: array

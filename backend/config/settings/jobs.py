@@ -16,6 +16,8 @@ JOB_INTERVAL_SECONDS = {
     "lintel.leases.tasks.review_due_leases": 300,
     "lintel.banking.tasks.resume_bank_imports": 120,
     "lintel.imports.tasks.resume_unit_imports": 120,
+    "lintel.messaging.tasks.send_due_reminders": 900,
+    "lintel.messaging.tasks.review_pending_announcements": 30,
     "lintel.maintenance.tasks.review_work_orders": 60,
     "lintel.devices.tasks.review_due_devices": 10,
     "lintel.devices.tasks.delete_expired_samples": 3600,
