@@ -52,6 +52,29 @@ it('builds a lease, shares it and activates it with a prorated first month', asy
   ])
 })
 
+it('edits a draft and returns to it', async () => {
+  const owner = await createOwner()
+  const unit = await createRentedUnit(owner)
+  const { id } = await createLease(
+    { unit: unit.id, tenant_member: unit.tenant_member!, start_date: `${LAST_YEAR}-01-01`, rent: '1000' },
+    authorizeAs(owner),
+  )
+  await launchApp(owner, `leases/${id}`)
+
+  await pressButton('Edit draft')
+  for (const stepNumber of [1, 2, 3, 4, 5]) {
+    await expectText(`Step ${stepNumber} of 6`)
+    if (stepNumber === 3) {
+      await fillField('Rent', '1050')
+    }
+    await pressButton('Next')
+  }
+  await pressButton('Save draft')
+
+  await expectText('Draft')
+  await expectText('€1,050.00')
+})
+
 it('records a move-out and refunds the deposit less arrears and damage', async () => {
   const owner = await createOwner()
   const unit = await createRentedUnit(owner)

@@ -136,5 +136,6 @@ class ShareLink(PortfolioModel):
     def is_withdrawn(self) -> bool:
         """Return whether the link was revoked, or its creator has lost access to the document."""
         creator = self.created_by
-        has_access = creator.removed_at is None and self.document.get_audience().includes_member(creator)
+        is_member = creator.removed_at is None and creator.user_id is not None
+        has_access = is_member and self.document.get_audience().includes_member(creator)
         return self.revoked_at is not None or not has_access

@@ -83,7 +83,7 @@ const DocumentForm = ({ document, property = null, unit = null }: DocumentFormPr
         control={control}
         name="title"
         label={t('documents.name')}
-        placeholder={defaultTitle}
+        placeholder={document ? undefined : defaultTitle || t('common.optional')}
         maxLength={200}
       />
       <TextField

@@ -5,8 +5,10 @@ import Button from '@/components/common/Button'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import IconButton from '@/components/common/IconButton'
 import ListRow from '@/components/common/ListRow'
+import QueryView from '@/components/common/QueryView'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
+import Skeleton from '@/components/common/Skeleton'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useCreateShareLink, useRevokeShareLink, useShareLinks } from '@/hooks/api/documents'
 import { useCopyText } from '@/hooks/useSharing'
@@ -17,7 +19,7 @@ import { showErrorToast } from '@/utils/toast'
 const ShareLinks = ({ documentId }: { documentId: string }) => {
   const { sharing } = useAdapters()
   const copyText = useCopyText()
-  const links = useShareLinks(documentId).data ?? []
+  const linksQuery = useShareLinks(documentId)
   const createLink = useCreateShareLink()
   const revokeLink = useRevokeShareLink()
   const [revokedId, setRevokedId] = useState<string | null>(null)
@@ -34,33 +36,37 @@ const ShareLinks = ({ documentId }: { documentId: string }) => {
     <>
       <SectionHeader title={t('documents.links.title')} />
       <AppText variant="secondary">{t('documents.links.hint')}</AppText>
-      <RowCard>
-        {links.map(({ id, url, expires_at, created_by_name }) => (
-          <ListRow
-            key={id}
-            title={t('documents.links.expiry', { date: formatDateTime(expires_at) })}
-            subtitle={created_by_name}
-            trailing={
-              <>
-                {!!url && (
-                  <IconButton
-                    icon="content-copy"
-                    color="primary"
-                    label={t('documents.links.copy')}
-                    onPress={() => copyText(url)}
-                  />
-                )}
-                <IconButton
-                  icon="link-variant-off"
-                  color="danger"
-                  label={t('documents.links.revoke')}
-                  onPress={() => setRevokedId(id)}
-                />
-              </>
-            }
-          />
-        ))}
-      </RowCard>
+      <QueryView query={linksQuery} skeleton={<Skeleton rowCount={1} />}>
+        {(links) => (
+          <RowCard>
+            {links.map(({ id, url, expires_at, created_by_name }) => (
+              <ListRow
+                key={id}
+                title={t('documents.links.expiry', { date: formatDateTime(expires_at) })}
+                subtitle={created_by_name}
+                trailing={
+                  <>
+                    {!!url && (
+                      <IconButton
+                        icon="content-copy"
+                        color="primary"
+                        label={t('documents.links.copy')}
+                        onPress={() => copyText(url)}
+                      />
+                    )}
+                    <IconButton
+                      icon="link-variant-off"
+                      color="danger"
+                      label={t('documents.links.revoke')}
+                      onPress={() => setRevokedId(id)}
+                    />
+                  </>
+                }
+              />
+            ))}
+          </RowCard>
+        )}
+      </QueryView>
       <Button
         isCompact
         variant="outlined"

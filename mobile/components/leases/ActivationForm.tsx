@@ -105,7 +105,7 @@ const ActivationForm = ({ lease }: { lease: LeaseDetail }) => {
                 <PreviewedInvoiceRow key={index} invoice={invoice} currency={currency} />
               ))}
             </RowCard>
-            {invoices.length === 0 && <Notice message={t('leases.activate.noInvoices')} />}
+            <Notice icon="calendar-clock-outline" message={t('leases.activate.laterInvoices')} />
             {!!replaced_tenant_name && (
               <Notice
                 tone="warning"

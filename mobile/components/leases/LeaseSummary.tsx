@@ -50,7 +50,7 @@ const LeaseSummary = ({ lease, actions }: LeaseSummaryProps) => {
           ]}
         />
       )}
-      <Columns minColumnWidth={130}>
+      <Columns minColumnWidth={110}>
         {actions.map(({ label, onPress, isLoading }, index) => (
           <Button
             key={label}

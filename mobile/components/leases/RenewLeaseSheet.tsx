@@ -5,13 +5,15 @@ import { useWatch } from 'react-hook-form'
 import DateField from '@/components/forms/DateField'
 import FormSheet from '@/components/forms/FormSheet'
 import MoneyField from '@/components/forms/MoneyField'
-import { DEFAULT_TERM_MONTHS, calculateTermEnd } from '@/components/leases/leaseValues'
+import { calculateTermEnd } from '@/components/leases/leaseValues'
 import TermChips from '@/components/leases/TermChips'
 import { useRenewLease } from '@/hooks/api/leases'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { LeaseDetail } from '@/services/generated/api.schemas'
 import { toIsoDate } from '@/utils/dates'
+
+const DEFAULT_TERM_MONTHS = 12
 
 interface RenewLeaseSheetProps {
   lease: LeaseDetail

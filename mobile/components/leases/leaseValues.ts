@@ -14,8 +14,6 @@ import {
 import { getToday, toIsoDate } from '@/utils/dates'
 import { requireValue } from '@/utils/requireValue'
 
-export const DEFAULT_TERM_MONTHS = 12
-
 export interface LeaseValues extends LateFeeValues {
   unit: Unit | null
   tenant_member: MemberChoice | null

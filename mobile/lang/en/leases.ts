@@ -83,7 +83,7 @@ export const leases = {
     arrears: 'Already owed',
     credit: 'Paid in advance',
     balancesHint: 'Enter only what Lintel does not have yet. These amounts cause no late fee.',
-    noInvoices: 'No invoice yet. Rent is invoiced 30 days before it is due.',
+    laterInvoices: 'Each rent is invoiced 30 days before it is due.',
     replacesTenant: '%{name} is the tenant now. Their charges end, and what they owe stays with them.',
     inheritsBalance: '%{amount} billed to the unit without a tenant passes to %{name}.',
   },

@@ -20,7 +20,7 @@ const LeasesScreen = ({ navigation }: RouteProps<'Leases'>) => {
   const List = segment === 'leases' ? LeaseList : DocumentList
   return (
     <Screen
-      title={t('leases.menuTitle')}
+      title={t(`${segment}.title`)}
       subtitle={property?.name ?? portfolio_name}
       actions={
         <>

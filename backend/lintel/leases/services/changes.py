@@ -21,10 +21,12 @@ from lintel.leases.models import Lease
 from lintel.leases.selectors import find_rent_start_date
 from lintel.leases.services.common import lock_lease, log_leases, require_no_overlap
 from lintel.leases.services.documents import RENEWAL, store_lease_document
-from lintel.leases.services.occupancy import cancel_planned_move_outs, end_tenant_schedules
+from lintel.leases.services.occupancy import cancel_planned_move_outs, end_tenant_schedules, move_tenants
 from lintel.leases.services.review import review_leases
 from lintel.leases.services.settlement import cancel_unpaid_deposit
 from lintel.portfolios.models import Membership
+
+EndDates = dict[ChargeSchedule, date | None]
 
 
 @transaction.atomic
@@ -68,9 +70,12 @@ def end_lease(actor: Membership, lease: Lease, *, end_date: date) -> None:
     lease = lock_lease(lease, LeaseAction.END)
     validate_end_date(lease.start_date, end_date)
     _move_end_date(actor, lease, end_date, is_terminated=True)
-    next_leases = lease.unit.leases.filter(tenant_member=lease.tenant_member, start_date__gt=end_date)
-    if not next_leases.filter(status=LeaseStatus.ACTIVE).exists():
+    later_leases = lease.unit.leases.filter(tenant_member=lease.tenant_member, start_date__gt=end_date)
+    if all(later_lease.is_cancelled() for later_lease in later_leases.exclude(status=LeaseStatus.DRAFT)):
         end_tenant_schedules(actor, [lease])
+        # A lease that was entered after its expiry was never current, so the review leaves its tenant.
+        if end_date <= lease.property.get_today() and lease.unit.tenant_member == lease.tenant_member:
+            move_tenants(actor, departures=[lease], arrivals=[])
     log_leases(actor, [lease], texts.LEASE_ENDED, date=end_date)
 
 
@@ -107,23 +112,33 @@ def _move_end_date(actor: Membership, lease: Lease, end_date: date | None, *, is
     if is_extended:
         cancel_planned_move_outs(actor, [lease])
 
-    schedules = [lease.get_schedule()]
+    end_dates = {lease.get_schedule(): end_date}
     if has_ended_charges:
-        schedules += ChargeSchedule.objects.exclude(kind=ChargeKind.RENT).filter(
-            billing_account=lease.billing_account, payer_role=PayerRole.TENANT, end_date=previous_end_date
-        )
-    _set_schedule_end_dates(actor, schedules, end_date)
+        end_dates |= _find_extended_charges(lease, previous_end_date)
+    _set_schedule_end_dates(actor, end_dates)
     review_leases(actor, {lease.unit_id: lease.unit})
 
 
-def _set_schedule_end_dates(
-    actor: Membership, schedules: list[ChargeSchedule], end_date: date | None
-) -> None:
-    schedules, accounts = lock_schedules(schedules)
+def _find_extended_charges(lease: Lease, previous_end_date: date | None) -> EndDates:
+    """Return the new end date of each other charge that ended with `lease` on `previous_end_date`."""
+    rent_schedule = lease.get_schedule()
+    end_dates: EndDates = {}
+    for schedule in rent_schedule.billing_account.charge_schedules.filter(
+        payer_role=PayerRole.TENANT, is_lease_controlled=False, end_date=previous_end_date
+    ):
+        end_dates[schedule] = lease.end_date
+        # A rent that the lease replaced still stops before the lease bills.
+        if schedule.kind == ChargeKind.RENT and schedule.id < rent_schedule.id:
+            end_dates[schedule] = min(lease.end_date or date.max, rent_schedule.start_date - ONE_DAY)
+    return end_dates
+
+
+def _set_schedule_end_dates(actor: Membership, end_dates: EndDates) -> None:
+    schedules, accounts = lock_schedules(end_dates)
     invoices = Invoice.objects.filter_live().filter(schedule__in=schedules)
     billed_periods = set(invoices.values_list("schedule_id", "period_start_date"))
     for schedule in schedules:
-        schedule.end_date = end_date
+        schedule.end_date = end_dates[schedule]
     save_end_dates(schedules, accounts)
     # The tenant could not have paid an invoice that a late extension creates already overdue.
     for invoice in invoices.filter(late_fee_amount__gt=0):

@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 
 from lintel.alerts.models import Alert, AlertSeverity, AlertType
 from lintel.alerts.services import build_alert, sync_alerts
+from lintel.billing.calculations.periods import ONE_DAY
 from lintel.billing.services.jobs import build_date_condition, process_batches
 from lintel.billing.services.locks import LockedUnits, lock_units_and_accounts
 from lintel.billing.texts import UNIT_AND_PAYER_DETAIL
@@ -47,6 +48,8 @@ def review_leases(actor: Membership | None, units: LockedUnits) -> list[Lease]:
     active_leases = Lease.objects.filter(unit_id__in=units, status=LeaseStatus.ACTIVE)
     leases = list(active_leases.select_related("tenant_member").defer("clauses").order_by("start_date"))
     last_leases = {lease.unit_id: lease for lease in leases if not lease.is_cancelled()}
+    # A tenant whose next lease starts on the following day does not move out.
+    continuations = {(lease.unit_id, lease.tenant_member_id, lease.start_date - ONE_DAY) for lease in leases}
     departures, arrivals, leases_at_new_threshold = [], [], []
     for lease in leases:
         set_unit(lease, units[lease.unit_id])
@@ -57,7 +60,8 @@ def review_leases(actor: Membership | None, units: LockedUnits) -> list[Lease]:
         has_successor = last_leases.get(lease.unit_id) != lease
         lease.alert_threshold_days = None if has_successor else find_expiry_threshold(lease, today)
         lease.review_date = calculate_review_date(lease, today)
-        if was_current and not lease.is_current:
+        is_continued = (lease.unit_id, lease.tenant_member_id, lease.end_date) in continuations
+        if was_current and not lease.is_current and not is_continued:
             departures.append(lease)
         if lease.is_current and not was_current:
             arrivals.append(lease)

@@ -194,3 +194,34 @@ def test_list_query_count_is_constant(owner_client, unit, tenant, django_assert_
 
     with django_assert_max_num_queries(5):
         assert len(owner_client.get("/leases").json()["results"]) == 10
+
+
+def test_tenant_stays_when_lease_is_ended_for_their_next_one(owner_client, unit, tenant, clock):
+    lease = create_active_lease(unit, tenant, end_date="2027-08-31")
+    create_active_lease(unit, tenant, "2027-09-01")
+    owner_client.post(f"/leases/{lease.id}/end", {"end_date": "2027-08-31"})
+
+    advance_to_date(clock, "2027-08-31")
+
+    assert get_state(lease) == ("ended", "Nadia Karim")
+
+
+def test_move_out_vacates_unit_of_lease_entered_after_expiry(owner_client, unit, tenant):
+    unit.update_fields(tenant_member=tenant)
+    lease = create_active_lease(unit, tenant, "2026-01-01", end_date="2026-12-31")
+
+    owner_client.post(f"/leases/{lease.id}/end", {"end_date": "2027-06-30"})
+
+    assert get_state(lease) == ("ended", None)
+
+
+def test_withdrawn_move_out_restores_replaced_rent_until_lease_bills(owner_client, unit, tenant):
+    unit.update_fields(tenant_member=tenant)
+    create_schedule(unit, "900", is_prorated=True)
+    lease = create_active_lease(unit, tenant, billing_start_date="2027-08-01")
+    owner_client.post(f"/leases/{lease.id}/end", {"end_date": "2027-07-10"})
+
+    owner_client.post(f"/leases/{lease.id}/renew", {"end_date": None})
+
+    assert unit.charge_schedules.get(is_lease_controlled=False).end_date == date(2027, 7, 31)
+    assert list_invoice_values("amount") == [900]

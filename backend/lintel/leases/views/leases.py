@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import F, Q, prefetch_related_objects
@@ -57,7 +58,7 @@ class LeaseViewSet(BaseLeaseViewSet):
     @read_operation("listLeases", *READ_PERMISSIONS, responses=LeaseSerializer(many=True))
     def list(self, request: MemberRequest) -> Response:
         """Lists leases by tenant name. A unit's leases come latest first, and expiring ones soonest first."""
-        leases = self.paginate_queryset(self.filter_queryset(self.get_queryset().only(*ROW_COLUMNS))) or []
+        leases: Any = self.paginate_queryset(self.filter_queryset(self.get_queryset().only(*ROW_COLUMNS)))
         changed_leases = [lease for lease in leases if lease.has_changed_terms]
         prefetch_related_objects(changed_leases, "schedule__earlier_terms")
         return self.get_paginated_response(LeaseSerializer(leases, many=True).data)
