@@ -61,7 +61,7 @@ class CancelSaleSerializer(BillingReasonSerializer):
     reference = serializers.CharField(max_length=200, required=False, allow_blank=True)
 
 
-class CollectionsSerializer(serializers.Serializer[Any]):
+class SaleCollectionsSerializer(serializers.Serializer[Any]):
     currency = serializers.CharField()
     collected_amount = MoneyOutputField()
     due_amount = MoneyOutputField()
@@ -78,7 +78,7 @@ class SalesSummarySerializer(serializers.Serializer[Any]):
     available_count = serializers.IntegerField()
     reserved_count = serializers.IntegerField()
     sold_count = serializers.IntegerField()
-    collections = CollectionsSerializer(many=True)
+    collections = SaleCollectionsSerializer(many=True)
 
 
 class StageSerializer(serializers.Serializer[Stage]):
@@ -113,7 +113,7 @@ class StageSerializer(serializers.Serializer[Stage]):
 class PaymentPlanSerializer(AccountRecordSerializer):
     total_price = MoneyOutputField()
     status = serializers.ChoiceField(SaleStatus.choices)
-    collections = CollectionsSerializer()
+    collections = SaleCollectionsSerializer()
 
 
 class PaymentPlanDetailSerializer(PaymentPlanSerializer):

@@ -1,7 +1,6 @@
 from decimal import Decimal
 from typing import Any
 
-from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from lintel.associations.choices import SplitMethod
@@ -23,11 +22,7 @@ class MeterReadingSerializer(serializers.Serializer[MeterReading]):
     current_reading = QuantityField()
 
     def validate(self, attrs: dict[str, Any]) -> MeterReading:
-        reading = MeterReading(**attrs)
-        if reading.current_reading < reading.previous_reading:
-            message = _("A new reading cannot be lower than the last one.")
-            raise serializers.ValidationError({"current_reading": message}, "below_previous")
-        return reading
+        return MeterReading(**attrs)
 
 
 class PreviewCostAllocationSerializer(serializers.Serializer[Any]):

@@ -139,6 +139,9 @@ def _assign_readings(shares: Sequence[CostShare], readings: Sequence[MeterReadin
         )
     for share in shares:
         reading = readings_by_unit[share.unit_id]
+        if reading.current_reading < reading.previous_reading:
+            message = _("The new reading of {unit} is lower than the last one.").format(unit=share.unit.label)
+            raise InvalidInputError("readings", "below_previous", message)
         share.previous_reading, share.current_reading = reading.previous_reading, reading.current_reading
 
 

@@ -57,7 +57,7 @@ def test_meters_cannot_exceed_the_bill(post_bill, unit):
 
 def test_reading_cannot_decrease(post_bill, unit):
     response = post_bill(method="meter", readings=[build_reading(unit, -1)])
-    assert get_errors(response) == [("readings.0.current_reading", "below_previous")]
+    assert get_errors(response) == [("readings", "below_previous")]
 
 
 def test_only_the_chosen_units_are_billed(post_bill, property, unit):
