@@ -1,0 +1,67 @@
+import BudgetSection from '@/components/associations/BudgetSection'
+import FundSection from '@/components/associations/FundSection'
+import SetupSection from '@/components/associations/SetupSection'
+import { describeDueDate, getStatusBadge } from '@/components/billing/billingLabels'
+import FloatingButton from '@/components/common/FloatingButton'
+import ListRow from '@/components/common/ListRow'
+import PagedList from '@/components/common/PagedList'
+import Screen from '@/components/common/Screen'
+import SectionHeader from '@/components/common/SectionHeader'
+import Tile from '@/components/common/Tile'
+import { useMembership } from '@/context/MembershipContext'
+import { useCostAllocations } from '@/hooks/api/associations'
+import { t } from '@/lang/i18n'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import type { CostAllocation, Property } from '@/services/generated/api.schemas'
+import { formatShortMoney } from '@/utils/money'
+import { joinDetails } from '@/utils/text'
+
+const AssociationOverview = ({ property }: { property: Property }) => {
+  const navigation = useAppNavigation()
+  const { permissions } = useMembership()
+  const propertyId = property.id
+
+  const renderAllocation = (allocation: CostAllocation) => (
+    <ListRow
+      title={allocation.description}
+      subtitle={joinDetails(
+        describeDueDate(allocation.due_date),
+        t(`associations.methods.${allocation.method}`),
+      )}
+      leading={<Tile icon={allocation.kind === 'utility' ? 'gauge' : 'cash-multiple'} />}
+      value={formatShortMoney(allocation.amount, allocation.currency)}
+      badge={allocation.cancellation_reason ? getStatusBadge('void') : undefined}
+      onPress={() => navigation.push('CostAllocation', { id: allocation.id })}
+    />
+  )
+
+  return (
+    <Screen title={t('associations.title')} subtitle={property.name}>
+      <PagedList
+        query={useCostAllocations(propertyId)}
+        header={
+          <>
+            {permissions.includes('view_finances') && <FundSection propertyId={propertyId} />}
+            <BudgetSection propertyId={propertyId} />
+            {permissions.includes('view_properties') && <SetupSection propertyId={propertyId} />}
+            <SectionHeader title={t('associations.bills.title')} />
+          </>
+        }
+        renderRow={renderAllocation}
+        emptyState={{
+          icon: 'gauge',
+          title: t('associations.bills.emptyTitle'),
+          message: t('associations.bills.empty'),
+        }}
+      />
+      {permissions.includes('manage_billing') && (
+        <FloatingButton
+          label={t('associations.bills.add')}
+          onPress={() => navigation.navigate('NewCostAllocation', { propertyId })}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export default AssociationOverview

@@ -1,0 +1,41 @@
+import { describeWeight, formatQuantity } from '@/components/associations/associationLabels'
+import { getStatusBadge } from '@/components/billing/billingLabels'
+import ListRow from '@/components/common/ListRow'
+import RowCard from '@/components/common/RowCard'
+import SectionHeader from '@/components/common/SectionHeader'
+import { t } from '@/lang/i18n'
+import { useOpenRecord } from '@/navigation/useOpenRecord'
+import type { CostShare, SplitMethod } from '@/services/generated/api.schemas'
+import { formatMoney } from '@/utils/money'
+
+interface CostSharesProps {
+  shares: CostShare[]
+  method: SplitMethod
+  currency: string
+  consumptionUnit: string
+}
+
+const CostShares = ({ shares, method, currency, consumptionUnit }: CostSharesProps) => {
+  const openRecord = useOpenRecord()
+  return (
+    <>
+      <SectionHeader title={t('associations.unitParts')} />
+      <RowCard>
+        {shares.map(({ unit, unit_label, weight, consumption, amount, invoice, status }) => (
+          <ListRow
+            key={unit}
+            title={unit_label}
+            subtitle={
+              consumption ? formatQuantity(consumption, consumptionUnit) : describeWeight(weight, method)
+            }
+            value={formatMoney(amount, currency)}
+            badge={status ? getStatusBadge(status) : undefined}
+            onPress={invoice ? openRecord('invoice', invoice) : undefined}
+          />
+        ))}
+      </RowCard>
+    </>
+  )
+}
+
+export default CostShares

@@ -1,0 +1,56 @@
+import type { Control } from 'react-hook-form'
+import type { AllocationValues } from '@/components/associations/allocationValues'
+import Columns from '@/components/common/Columns'
+import Notice from '@/components/common/Notice'
+import SectionHeader from '@/components/common/SectionHeader'
+import NumberField from '@/components/forms/NumberField'
+import TextField from '@/components/forms/TextField'
+import { t } from '@/lang/i18n'
+import type { Unit } from '@/services/generated/api.schemas'
+
+interface MeterFieldsProps {
+  control: Control<AllocationValues>
+  units: Unit[]
+}
+
+const READING_PROPS = { decimalPlaces: 3, range: 'nonNegative' } as const
+
+const MeterFields = ({ control, units }: MeterFieldsProps) => (
+  <>
+    <Columns>
+      <NumberField
+        control={control}
+        name="total_consumption"
+        label={t('associations.bills.totalConsumption')}
+        decimalPlaces={3}
+      />
+      <TextField
+        control={control}
+        name="consumption_unit"
+        label={t('associations.bills.consumptionUnit')}
+        autoCapitalize="none"
+        maxLength={12}
+      />
+    </Columns>
+    <Notice message={t('associations.bills.remainderHint')} />
+    <SectionHeader title={t('associations.bills.readings')} />
+    {units.map(({ id, label }) => (
+      <Columns key={id} minColumnWidth={130}>
+        <NumberField
+          {...READING_PROPS}
+          control={control}
+          name={`meters.${id}.previous`}
+          label={t('associations.bills.previousReading', { unit: label })}
+        />
+        <NumberField
+          {...READING_PROPS}
+          control={control}
+          name={`meters.${id}.current`}
+          label={t('associations.bills.currentReading', { unit: label })}
+        />
+      </Columns>
+    ))}
+  </>
+)
+
+export default MeterFields

@@ -1,0 +1,31 @@
+import { addDays, parseISO } from 'date-fns'
+import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
+import type {
+  Budget,
+  CreateBudgetRequest,
+  PreviewBudgetRequest,
+  Property,
+} from '@/services/generated/api.schemas'
+import { getMonthRange } from '@/utils/dateRanges'
+import { getToday, toIsoDate } from '@/utils/dates'
+
+export type BudgetValues = PreviewBudgetRequest & LateFeeValues
+
+/** Continues `latestBudget` from the day after its end, or else starts next month. */
+export const buildBudgetValues = (property: Property, latestBudget?: Budget): BudgetValues => ({
+  property: property.id,
+  operating_amount: latestBudget?.operating_amount ?? '',
+  sinking_amount: latestBudget?.sinking_amount ?? '',
+  method: latestBudget?.method ?? 'area',
+  frequency: latestBudget?.frequency ?? 'monthly',
+  start_date: latestBudget
+    ? toIsoDate(addDays(parseISO(latestBudget.end_date), 1))
+    : getMonthRange(getToday(property.time_zone), 1).start_date,
+  ...toLateFeeValues(null),
+})
+
+export const buildBudgetRequest = (values: BudgetValues): CreateBudgetRequest => ({
+  ...values,
+  sinking_amount: values.sinking_amount || '0',
+  late_fee_rule: toLateFeeRule(values),
+})
