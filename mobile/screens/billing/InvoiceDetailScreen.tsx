@@ -1,3 +1,4 @@
+import ShareCalculation from '@/components/associations/ShareCalculation'
 import { describeDueDate, getStatusBadge, METHOD_ICONS } from '@/components/billing/billingLabels'
 import InvoiceActions from '@/components/billing/InvoiceActions'
 import InvoiceBreakdown from '@/components/billing/InvoiceBreakdown'
@@ -92,6 +93,7 @@ const InvoiceDetailScreen = ({ navigation, route }: RouteProps<'InvoiceDetail'>)
           <PayerCard record={invoice} />
           <SectionHeader title={t('billing.detail.breakdown')} />
           <InvoiceBreakdown invoice={invoice} />
+          {!invoice.schedule && <ShareCalculation invoiceId={id} />}
           {invoice.payments.length > 0 && (
             <SectionHeader title={t('billing.payments')} value={formatMoney(invoice.paid_amount, currency)} />
           )}

@@ -8,6 +8,7 @@ import InvoiceSection from '@/components/dues/InvoiceSection'
 import RecentReceipts from '@/components/dues/RecentReceipts'
 import ReportedPayments from '@/components/dues/ReportedPayments'
 import SelfServiceScreen from '@/components/members/SelfServiceScreen'
+import PlanSection from '@/components/sales/PlanSection'
 import { useDueInvoices, useOwnAccounts } from '@/hooks/api/dues'
 import { useInvoices } from '@/hooks/api/invoices'
 import { t } from '@/lang/i18n'
@@ -42,6 +43,7 @@ const DuesScreen = () => {
                 />
               ))}
               <ReportedPayments hasBalance={accounts.some((account) => isPositive(account.balance_due))} />
+              {accounts.some((account) => account.is_sale) && <PlanSection />}
               <InvoiceSection title={t('dues.dueNow')} query={dueInvoices} hasUnitName={hasSeveralUnits} />
               <InvoiceSection
                 title={t('dues.comingUp')}
