@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, Max, Q, Sum
@@ -69,7 +70,7 @@ def calculate_collections(plans: Iterable[PaymentPlan]) -> dict[UUID, Collection
     invoices = Invoice.objects.filter(
         billing_account_id__in=[plan.billing_account_id for plan in plans], kind=InvoiceKind.STAGE
     )
-    rows = invoices.values_list("billing_account_id", "currency").annotate(**COLLECTION_SUMS)
+    rows: Iterable[Any] = invoices.values_list("billing_account_id", "currency").annotate(**COLLECTION_SUMS)
     return {account_id: Collections(*values) for account_id, *values in rows}
 
 

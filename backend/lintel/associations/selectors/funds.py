@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
-from django.db.models import Count, Max, Q, Sum
+from django.db.models import Count, Max, Q, QuerySet, Sum
 from django.db.models.functions import TruncMonth
 from django.utils.translation import gettext as _
 
@@ -103,7 +104,8 @@ def list_fund_movements(
 ) -> tuple[Decimal, list[FundMovement]]:
     """Return the balance before `start_date`, and the movements since, with contributions summed by month."""
     entries = property.ledger_entries.filter(account=LedgerAccount.FUND)
-    converted_entries = entries.annotate(local_amount=build_local_amount(property)).exclude(local_amount=None)
+    annotated_entries: QuerySet[Any] = entries.annotate(local_amount=build_local_amount(property))
+    converted_entries = annotated_entries.exclude(local_amount=None)
     total = Sum("local_amount", default=ZERO)
     start_balance = converted_entries.filter(date__lt=start_date).aggregate(total=total)["total"]
 

@@ -1,16 +1,16 @@
 """A year of service charges, shared bills and fund spending in the association portfolio."""
 
+from collections import defaultdict
 from datetime import date, timedelta
 from decimal import Decimal
 from functools import partial
 from itertools import islice
 from random import Random
 
-from django.db.models import Q, Sum
-
 from lintel.associations.services.budgets import create_budget
 from lintel.associations.services.cost_allocations import MeterReading, allocate_cost
 from lintel.associations.services.setup import update_fund
+from lintel.billing.models import BillingAccount
 from lintel.billing.services.payments import PaymentDraft, record_payments
 from lintel.core.dates import add_months
 from lintel.ledger.services.expenses import record_expense
@@ -128,12 +128,15 @@ class AssociationHistory:
 
     def _collect_dues(self, late_labels: tuple[str, ...] = ()) -> None:
         today = self.property.get_today()
-        accounts = self.property.billing_accounts.exclude(unit__label__in=late_labels).annotate(
-            due_amount=Sum("invoices__outstanding_amount", filter=Q(invoices__due_date__lte=today))
-        )
+        invoices = self.property.invoices.filter(due_date__lte=today, outstanding_amount__gt=0)
+        amounts: dict[BillingAccount, Decimal] = defaultdict(Decimal)
+        for invoice in (
+            invoices.exclude(unit__label__in=late_labels).select_related("billing_account").order_by("number")
+        ):
+            amounts[invoice.billing_account] += invoice.outstanding_amount
         drafts = [
-            PaymentDraft(account=account, amount=account.due_amount, date=today, method="bank")
-            for account in accounts.filter(due_amount__gt=0).order_by("id")
+            PaymentDraft(account=account, amount=amount, date=today, method="bank")
+            for account, amount in amounts.items()
         ]
         record_payments(self.owner, drafts)
 
