@@ -1,6 +1,8 @@
 from decimal import Decimal
+from typing import Self
 
 from django.db import models
+from django.db.models import F
 
 from lintel.associations.choices import BudgetSplitMethod, SplitMethod
 from lintel.billing.choices import ChargeKind
@@ -77,7 +79,13 @@ class CostAllocation(PortfolioModel):
 
 
 class CostShareQuerySet(PayerQuerySet["CostShare"]):
-    pass
+    def annotate_row_values(self) -> Self:
+        return self.annotate(
+            unit_label=F("unit__label"),
+            status=F("invoice__status"),
+            paid_amount=F("invoice__paid_amount"),
+            outstanding_amount=F("invoice__outstanding_amount"),
+        )
 
 
 class CostShare(AccountRecord):

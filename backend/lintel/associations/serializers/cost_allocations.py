@@ -46,19 +46,23 @@ class CreateCostAllocationSerializer(PreviewCostAllocationSerializer):
 
 class CostShareSerializer(serializers.Serializer[Any]):
     unit = serializers.UUIDField(source="unit_id")
-    unit_label = serializers.CharField(source="unit.label")
+    unit_label = serializers.CharField()
     weight = serializers.DecimalField(14, 6, normalize_output=True)
     previous_reading = QuantityField(allow_null=True)
     current_reading = QuantityField(allow_null=True)
     consumption = QuantityField(source="get_consumption", allow_null=True)
     amount = MoneyOutputField(source="get_amount")
     invoice = serializers.UUIDField(source="invoice_id", allow_null=True)
-    status = serializers.ChoiceField(InvoiceStatus.choices, source="invoice.status", allow_null=True)
+    status = serializers.ChoiceField(InvoiceStatus.choices, allow_null=True)
+
+
+class CostSharePreviewSerializer(CostShareSerializer):
+    unit_label = serializers.CharField(source="unit.label")
 
 
 class CostAllocationPreviewSerializer(serializers.Serializer[Any]):
     method = serializers.ChoiceField(SplitMethod.choices)
-    shares = CostShareSerializer(many=True)
+    shares = CostSharePreviewSerializer(many=True)
 
 
 class CostAllocationSerializer(serializers.Serializer[Any]):

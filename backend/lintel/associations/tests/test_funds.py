@@ -1,6 +1,7 @@
 import pytest
 
 from lintel.alerts.models import Alert
+from lintel.associations.tasks import review_portfolio_funds
 from lintel.billing.tests.factories import create_invoice, create_payment
 from lintel.ledger.tests.factories import create_expense
 
@@ -66,6 +67,12 @@ def test_removing_the_threshold_resolves_the_alert(put_fund):
     put_fund(alert_threshold="50000")
     put_fund()
     assert not has_low_balance_alert()
+
+
+def test_job_raises_a_missing_alert(property):
+    property.update_fields(fund_alert_threshold=100)
+    review_portfolio_funds(str(property.portfolio_id))
+    assert has_low_balance_alert()
 
 
 @pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume")

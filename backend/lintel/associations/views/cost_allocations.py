@@ -22,10 +22,8 @@ SHARE_COLUMNS = (
     "current_reading",
     "metered_amount",
     "shared_amount",
-    "unit__label",
-    "invoice__status",
-    "invoice__paid_amount",
-    "invoice__outstanding_amount",
+    "unit_id",
+    "invoice_id",
 )
 
 
@@ -35,12 +33,10 @@ class CostAllocationViewSet(PortfolioViewSet[CostAllocation]):
     filterset_class = PropertyRecordFilter
 
     def build_response(self, record: Any, status: int = 200) -> Response:
-        record.share_list = (
-            record.shares.select_related("unit", "invoice").only(*SHARE_COLUMNS).order_by("unit__sort_text")
-        )
-        invoices = [share.invoice for share in record.share_list if share.invoice]
-        record.paid_amount = sum(invoice.paid_amount for invoice in invoices)
-        record.outstanding_amount = sum(invoice.outstanding_amount for invoice in invoices)
+        shares = record.shares.annotate_row_values().only(*SHARE_COLUMNS).order_by("unit__sort_text")
+        record.share_list = shares
+        record.paid_amount = sum(share.paid_amount or 0 for share in shares)
+        record.outstanding_amount = sum(share.outstanding_amount or 0 for share in shares)
         return super().build_response(record, status)
 
     @read_operation(
@@ -87,7 +83,7 @@ class CostAllocationViewSet(PortfolioViewSet[CostAllocation]):
 
 
 class CostShareViewSet(PortfolioViewSet[CostShare]):
-    queryset = CostShare.objects.select_related("unit", "invoice", "allocation__property").order_by("-id")
+    queryset = CostShare.objects.annotate_row_values().select_related("allocation__property").order_by("-id")
     serializer_class = serializers.CostShareDetailSerializer
     filterset_class = CostShareFilter
 
