@@ -27,6 +27,20 @@ const SECTIONS: MenuSection[] = [
         icon: 'chart-bar',
         permission: 'view_finances',
       },
+      {
+        route: 'PaymentPlans',
+        title: 'sales.title',
+        description: 'sales.description',
+        icon: 'stairs-up',
+        permission: 'view_billing',
+      },
+      {
+        route: 'Association',
+        title: 'associations.title',
+        description: 'associations.description',
+        icon: 'home-group',
+        permission: 'view_billing',
+      },
     ],
   },
   {

@@ -9,6 +9,7 @@ import UnitLeases from '@/components/leases/UnitLeases'
 import UnitRepairs from '@/components/maintenance/UnitRepairs'
 import UnitPeople from '@/components/properties/UnitPeople'
 import UnitPlannedChanges from '@/components/properties/UnitPlannedChanges'
+import PlanSection from '@/components/sales/PlanSection'
 import type { Permission, Unit } from '@/services/generated/api.schemas'
 
 interface UnitSection {
@@ -20,6 +21,7 @@ interface UnitSection {
 
 export const UNIT_SECTIONS: UnitSection[] = [
   { permissions: ['view_billing', 'view_own_account'], Content: UnitBalance },
+  { permissions: ['view_billing', 'view_own_account'], Content: PlanSection },
   { permissions: ['view_properties', 'view_own_account'], Content: UnitPeople },
   { permissions: ['view_properties'], Content: UnitPlannedChanges },
   { permissions: ['view_leases', 'view_own_account'], Content: UnitLeases },

@@ -1,4 +1,5 @@
 import { accounts } from '@/lang/en/accounts'
+import { associations } from '@/lang/en/associations'
 import { auth } from '@/lang/en/auth'
 import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
@@ -18,12 +19,14 @@ import { photos } from '@/lang/en/photos'
 import { portfolios } from '@/lang/en/portfolios'
 import { properties } from '@/lang/en/properties'
 import { reports } from '@/lang/en/reports'
+import { sales } from '@/lang/en/sales'
 import { search } from '@/lang/en/search'
 import { settings } from '@/lang/en/settings'
 import { units } from '@/lang/en/units'
 
 export const en = {
   accounts,
+  associations,
   auth,
   billing,
   charges,
@@ -44,6 +47,7 @@ export const en = {
   properties,
   reports,
   search,
+  sales,
   settings,
   units,
 }

@@ -1,4 +1,5 @@
 import { type AccountsParams, accountsRoutes } from '@/navigation/routes/accounts'
+import { type AssociationParams, associationRoutes } from '@/navigation/routes/associations'
 import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
 import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
 import { type DeviceParams, deviceRoutes } from '@/navigation/routes/devices'
@@ -11,10 +12,12 @@ import { type MessageParams, messageRoutes } from '@/navigation/routes/messages'
 import { type OfflineParams, offlineRoutes } from '@/navigation/routes/offline'
 import { type PortfolioParams, portfolioRoutes } from '@/navigation/routes/portfolios'
 import { type PropertyParams, propertyRoutes } from '@/navigation/routes/properties'
+import { type SalesParams, salesRoutes } from '@/navigation/routes/sales'
 import { type SettingsParams, settingsRoutes } from '@/navigation/routes/settings'
 import type { RouteTable } from '@/navigation/types'
 
 export type RouteParams = AccountsParams &
+  AssociationParams &
   AuthParams &
   BillingParams &
   DuesParams &
@@ -27,10 +30,12 @@ export type RouteParams = AccountsParams &
   OfflineParams &
   PortfolioParams &
   PropertyParams &
+  SalesParams &
   SettingsParams
 
 export const routes: RouteTable<RouteParams> = {
   ...accountsRoutes,
+  ...associationRoutes,
   ...authRoutes,
   ...billingRoutes,
   ...duesRoutes,
@@ -43,5 +48,6 @@ export const routes: RouteTable<RouteParams> = {
   ...offlineRoutes,
   ...portfolioRoutes,
   ...propertyRoutes,
+  ...salesRoutes,
   ...settingsRoutes,
 }
