@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form'
+
 import AllocationFormPreview from '@/components/associations/AllocationFormPreview'
 import {
   ALLOCATION_KINDS,

@@ -1,4 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form'
+
 import { type AllocationValues, buildAllocationRequest } from '@/components/associations/allocationValues'
 import CostShares from '@/components/associations/CostShares'
 import Notice from '@/components/common/Notice'

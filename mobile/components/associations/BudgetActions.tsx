@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import ActionMenu from '@/components/common/ActionMenu'
 import DateField from '@/components/forms/DateField'
 import FormSheet from '@/components/forms/FormSheet'
@@ -8,6 +9,7 @@ import { useAppForm } from '@/hooks/useAppForm'
 import { useShareDownload, useSharePdf } from '@/hooks/useSharing'
 import { t } from '@/lang/i18n'
 import type { Budget } from '@/services/generated/api.schemas'
+import { downloadBudgetStatementCsv, getBudgetStatement } from '@/services/generated/budgets'
 
 const EndBudgetSheet = ({ budget, onClose }: { budget: Budget; onClose: () => void }) => {
   const ending = useEndBudget(budget.id)

@@ -1,4 +1,5 @@
 import Big from 'big.js'
+
 import Card from '@/components/common/Card'
 import DetailRow from '@/components/common/DetailRow'
 import Headline from '@/components/common/Headline'

@@ -1,4 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form'
+
 import BudgetShares from '@/components/associations/BudgetShares'
 import { type BudgetValues, buildBudgetRequest } from '@/components/associations/budgetValues'
 import Notice from '@/components/common/Notice'

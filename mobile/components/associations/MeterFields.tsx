@@ -1,4 +1,5 @@
 import type { Control } from 'react-hook-form'
+
 import type { AllocationValues } from '@/components/associations/allocationValues'
 import Columns from '@/components/common/Columns'
 import Notice from '@/components/common/Notice'

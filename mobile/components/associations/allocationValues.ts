@@ -1,5 +1,7 @@
 import Big from 'big.js'
-import { addDays, parseISO } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { parseISO } from 'date-fns/parseISO'
+
 import type {
   CostAllocationDetail,
   CreateCostAllocationRequest,

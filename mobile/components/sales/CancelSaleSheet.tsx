@@ -1,5 +1,6 @@
 import Big from 'big.js'
 import { useWatch } from 'react-hook-form'
+
 import TransferFields from '@/components/billing/TransferFields'
 import DetailRow from '@/components/common/DetailRow'
 import RowCard from '@/components/common/RowCard'

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import ListRow from '@/components/common/ListRow'
 import Sheet from '@/components/common/Sheet'

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import FloatingButton from '@/components/common/FloatingButton'
 import ListRow, { type ListRowProps } from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'

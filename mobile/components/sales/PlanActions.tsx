@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import { getUnitName } from '@/components/billing/billingLabels'
 import ActionMenu from '@/components/common/ActionMenu'
 import AppBarButton from '@/components/common/AppBarButton'

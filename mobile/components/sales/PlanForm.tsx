@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form'
+
 import LateFeeFields, { toLateFeeRule } from '@/components/billing/LateFeeFields'
 import Notice from '@/components/common/Notice'
 import FormScreen from '@/components/forms/FormScreen'

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
 import Button from '@/components/common/Button'
 import ConfirmDialog from '@/components/common/ConfirmDialog'

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import IconButton from '@/components/common/IconButton'
 import ListRow from '@/components/common/ListRow'

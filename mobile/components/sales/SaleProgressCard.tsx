@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react'
+
 import type { BadgeProps } from '@/components/common/Badge'
 import Card from '@/components/common/Card'
 import Headline from '@/components/common/Headline'

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react'
+
 import FilterChips from '@/components/common/FilterChips'
 import FloatingButton from '@/components/common/FloatingButton'
 import ListRow from '@/components/common/ListRow'

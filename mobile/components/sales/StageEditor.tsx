@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { type Control, useFieldArray } from 'react-hook-form'
+
 import Button from '@/components/common/Button'
 import Chip from '@/components/common/Chip'
 import ChipRow from '@/components/common/ChipRow'

@@ -1,4 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form'
+
 import Card from '@/components/common/Card'
 import Columns from '@/components/common/Columns'
 import IconButton from '@/components/common/IconButton'

@@ -1,4 +1,6 @@
-import { addDays, parseISO } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { parseISO } from 'date-fns/parseISO'
+
 import { type LateFeeValues, toLateFeeValues } from '@/components/billing/LateFeeFields'
 import type { MemberChoice } from '@/components/properties/MemberField'
 import { t } from '@/lang/i18n'

@@ -10,11 +10,25 @@ import type {
   UpdateFundRequest,
   UpdateUnitSharesRequest,
 } from '@/services/generated/api.schemas'
-import { previewBudget } from '@/services/generated/budgets'
-import { previewCostAllocation } from '@/services/generated/cost-allocations'
+import {
+  createBudget,
+  endBudget,
+  getBudget,
+  getBudgetActuals,
+  listBudgets,
+  previewBudget,
+} from '@/services/generated/budgets'
+import {
+  cancelCostAllocation,
+  createCostAllocation,
+  getCostAllocation,
+  listCostAllocations,
+  previewCostAllocation,
+} from '@/services/generated/cost-allocations'
 import { listCostShares } from '@/services/generated/cost-shares'
-import { getRecentFundMovements } from '@/services/generated/funds'
+import { getFund, getRecentFundMovements, updateFund } from '@/services/generated/funds'
 import { updateUnitShares } from '@/services/generated/properties'
+import { listUnits } from '@/services/generated/units'
 import { fetchAllPages } from '@/services/pages'
 
 export const useAllUnits = (property: string) =>

@@ -8,8 +8,28 @@ import type {
   CreatePaymentPlanRequest,
   ListPaymentPlansParams,
 } from '@/services/generated/api.schemas'
-import { completeMilestone } from '@/services/generated/milestones'
-import { confirmSale, updatePaymentPlan } from '@/services/generated/payment-plans'
+import {
+  completeMilestone,
+  createMilestone,
+  deleteMilestone,
+  listMilestones,
+  updateMilestone,
+} from '@/services/generated/milestones'
+import {
+  cancelSale,
+  confirmSale,
+  createPaymentPlan,
+  getPaymentPlan,
+  getSalesSummary,
+  handOverUnit,
+  listPaymentPlans,
+  updatePaymentPlan,
+} from '@/services/generated/payment-plans'
+import {
+  createPlanTemplate,
+  deletePlanTemplate,
+  listPlanTemplates,
+} from '@/services/generated/plan-templates'
 
 export const usePaymentPlans = (params: ListPaymentPlansParams) =>
   usePagedQuery(['paymentPlans', params], (cursor, options) =>

@@ -7,7 +7,6 @@ import FundScreen from '@/screens/associations/FundScreen'
 import NewBudgetScreen from '@/screens/associations/NewBudgetScreen'
 import NewCostAllocationScreen from '@/screens/associations/NewCostAllocationScreen'
 import UnitSharesScreen from '@/screens/associations/UnitSharesScreen'
-import type { Budget, CostAllocation, Fund } from '@/services/generated/api.schemas'
 
 export type AssociationParams = {
   Association: { propertyId?: string } | undefined

@@ -3,7 +3,6 @@ import EditPaymentPlanScreen from '@/screens/sales/EditPaymentPlanScreen'
 import NewPaymentPlanScreen from '@/screens/sales/NewPaymentPlanScreen'
 import PaymentPlanScreen from '@/screens/sales/PaymentPlanScreen'
 import SalesScreen from '@/screens/sales/SalesScreen'
-import type { PaymentPlan } from '@/services/generated/api.schemas'
 
 export type SalesParams = {
   PaymentPlans: undefined

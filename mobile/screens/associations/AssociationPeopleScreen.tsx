@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import UnitPeopleSheet from '@/components/associations/UnitPeopleSheet'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import { formatQuantity } from '@/components/associations/associationLabels'
 import CostShares from '@/components/associations/CostShares'
 import { describeDueDate, getStatusBadge } from '@/components/billing/billingLabels'

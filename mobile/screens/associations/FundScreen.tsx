@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import FundCard from '@/components/associations/FundCard'
 import FundHistory from '@/components/associations/FundHistory'
 import FundSettingsSheet from '@/components/associations/FundSettingsSheet'
@@ -15,6 +16,7 @@ import { useFund, useFundMovements } from '@/hooks/api/associations'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import type { Fund } from '@/services/generated/api.schemas'
+import { downloadFundStatementCsv, getFundStatement } from '@/services/generated/funds'
 import { joinDetails } from '@/utils/text'
 
 const FundScreen = ({ navigation, route }: RouteProps<'Fund'>) => {

@@ -1,5 +1,6 @@
 import Big from 'big.js'
 import { type Control, useFieldArray, useWatch } from 'react-hook-form'
+
 import { describeWeight } from '@/components/associations/associationLabels'
 import Columns from '@/components/common/Columns'
 import DetailRow from '@/components/common/DetailRow'

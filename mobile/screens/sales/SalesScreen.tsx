@@ -1,4 +1,5 @@
 import { useState } from 'react'
+
 import Screen from '@/components/common/Screen'
 import SegmentedControl from '@/components/common/SegmentedControl'
 import PropertyFilterButton from '@/components/properties/PropertyFilterButton'
