@@ -10811,38 +10811,6 @@ components:
           maxLength: 1000
       required:
       - cost
-    Collections:
-      type: object
-      properties:
-        currency:
-          type: string
-        collected_amount:
-          type: string
-          format: decimal
-          readOnly: true
-        due_amount:
-          type: string
-          format: decimal
-          readOnly: true
-        overdue_amount:
-          type: string
-          format: decimal
-          readOnly: true
-        upcoming_amount:
-          type: string
-          format: decimal
-          readOnly: true
-        total_amount:
-          type: string
-          format: decimal
-          readOnly: true
-      required:
-      - collected_amount
-      - currency
-      - due_amount
-      - overdue_amount
-      - total_amount
-      - upcoming_amount
     CollectionsReport:
       type: object
       properties:
@@ -11075,7 +11043,7 @@ components:
         shares:
           type: array
           items:
-            $ref: '#/components/schemas/CostShare'
+            $ref: '#/components/schemas/CostSharePreview'
       required:
       - method
       - shares
@@ -11186,6 +11154,55 @@ components:
       - metered_amount
       - previous_reading
       - shared_amount
+      - status
+      - unit
+      - unit_label
+      - weight
+    CostSharePreview:
+      type: object
+      properties:
+        unit:
+          type: string
+          format: uuid
+        unit_label:
+          type: string
+        weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,6})?$
+        previous_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        current_reading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        consumption:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        invoice:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceStatus'
+          nullable: true
+      required:
+      - amount
+      - consumption
+      - current_reading
+      - invoice
+      - previous_reading
       - status
       - unit
       - unit_label
@@ -15673,7 +15690,7 @@ components:
         status:
           $ref: '#/components/schemas/SaleStatus'
         collections:
-          $ref: '#/components/schemas/Collections'
+          $ref: '#/components/schemas/SaleCollections'
       required:
       - billing_account
       - collections
@@ -15718,7 +15735,7 @@ components:
         status:
           $ref: '#/components/schemas/SaleStatus'
         collections:
-          $ref: '#/components/schemas/Collections'
+          $ref: '#/components/schemas/SaleCollections'
         buyer_member:
           type: string
           format: uuid
@@ -17374,6 +17391,38 @@ components:
       - column
       - message
       - row_number
+    SaleCollections:
+      type: object
+      properties:
+        currency:
+          type: string
+        collected_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        due_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        upcoming_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        total_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - collected_amount
+      - currency
+      - due_amount
+      - overdue_amount
+      - total_amount
+      - upcoming_amount
     SaleStatus:
       enum:
       - reserved
@@ -17393,7 +17442,7 @@ components:
         collections:
           type: array
           items:
-            $ref: '#/components/schemas/Collections'
+            $ref: '#/components/schemas/SaleCollections'
       required:
       - available_count
       - collections

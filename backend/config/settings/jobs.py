@@ -18,6 +18,7 @@ JOB_INTERVAL_SECONDS = {
     "lintel.imports.tasks.resume_unit_imports": 120,
     "lintel.messaging.tasks.send_due_reminders": 900,
     "lintel.messaging.tasks.review_pending_announcements": 30,
+    "lintel.associations.tasks.review_funds": 300,
     "lintel.maintenance.tasks.review_work_orders": 60,
     "lintel.devices.tasks.review_due_devices": 10,
     "lintel.devices.tasks.delete_expired_samples": 3600,
