@@ -2,7 +2,7 @@ from typing import Self
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import Case, Q, Value, When
+from django.db.models import Case, OuterRef, Q, Subquery, Value, When
 from django.db.models.functions import Coalesce
 
 from lintel.billing.models import Invoice
@@ -117,12 +117,23 @@ class Announcement(PortfolioModel):
         return Audience(self.portfolio_id, Permission.SEND_MESSAGES, property_id)
 
 
+def _select_outbox_column(column: str) -> Subquery:
+    # A new announcement has no planner statistics, so a join would read all its rows to return one page.
+    return Subquery(OutgoingMessage.objects.filter(id=OuterRef("outgoing_message")).values(column))
+
+
 class DeliveryQuerySet(models.QuerySet["Delivery"]):
     def annotate_status(self) -> Self:
         status_without_outbox = Case(
             When(skip_reason="", then=Value(RecipientStatus.SENT)), default=Value(RecipientStatus.SKIPPED)
         )
-        return self.annotate(status=Coalesce("outgoing_message__status", status_without_outbox))
+        return self.annotate(status=Coalesce(_select_outbox_column("status"), status_without_outbox))
+
+    def annotate_details(self) -> Self:
+        return self.annotate(
+            member_name=Subquery(Membership.objects.filter(id=OuterRef("member")).values("display_name")),
+            failure_reason=_select_outbox_column("failure_reason"),
+        )
 
     def filter_by_status(self, *statuses: str) -> Self:
         return self.annotate_status().filter(Q(status__in=statuses))

@@ -2,7 +2,7 @@ from collections import Counter
 from collections.abc import Iterable
 from typing import Any
 
-from django.db.models import Count, F, QuerySet
+from django.db.models import Count, QuerySet
 
 from lintel.messaging.choices import RecipientStatus
 from lintel.messaging.models import Announcement, Delivery
@@ -33,6 +33,4 @@ def refresh_counts(announcements: Iterable[Announcement]) -> None:
 def list_deliveries(announcement: Announcement, status: str | None = None) -> QuerySet[Delivery]:
     deliveries = Delivery.objects.filter(announcement=announcement)
     deliveries = deliveries.filter_by_status(status) if status else deliveries.annotate_status()
-    return deliveries.annotate(
-        member_name=F("member__display_name"), failure_reason=F("outgoing_message__failure_reason")
-    ).order_by("id")
+    return deliveries.annotate_details().order_by("id")

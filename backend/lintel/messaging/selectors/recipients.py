@@ -12,6 +12,18 @@ from lintel.notifications.selectors import APP_CHANNELS, get_enabled_channels
 from lintel.outbox.sms import is_sms_region_supported
 from lintel.portfolios.models import Membership
 
+MEMBER_COLUMNS = (
+    "portfolio",
+    "display_name",
+    "email",
+    "phone",
+    "removed_at",
+    "user__email",
+    "user__is_email_verified",
+    "user__phone",
+    "user__language",
+)
+
 
 @dataclass(frozen=True)
 class Recipient:
@@ -51,7 +63,12 @@ def build_message_text(announcement: Announcement) -> MessageText:
 
 def load_recipients(announcement: Announcement, member_ids: Collection[UUID]) -> list[Recipient]:
     """Return a recipient for each of `member_ids`, by name, with a constant number of queries."""
-    members = Membership.objects.filter(id__in=member_ids).select_related("user").order_by("search_text")
+    members = (
+        Membership.objects.filter(id__in=member_ids)
+        .select_related("user")
+        .only(*MEMBER_COLUMNS)
+        .order_by("search_text")
+    )
     values_by_member = load_audience_values(
         announcement, member_ids, build_message_text(announcement).variables
     )
