@@ -45,7 +45,7 @@ it('sends a prefilled message to those in arrears', async () => {
 
   await expectText('1 recipient')
   await pressButton('Review and send')
-  await expectText(/No e-mail address\s+Nadia Karim/)
+  await expectText(/€1,000.00 still to pay for Mill Court 3B/)
   await pressButton('Send to 1 person')
 
   expect(await screen.findByLabelText('Nadia Karim, In the app, Sent')).toBeOnTheScreen()
