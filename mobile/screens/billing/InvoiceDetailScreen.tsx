@@ -16,6 +16,7 @@ import Screen from '@/components/common/Screen'
 import ScrollBody from '@/components/common/ScrollBody'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
+import RemindButton from '@/components/messages/RemindButton'
 import PendingWrites from '@/components/offline/PendingWrites'
 import { usePermission } from '@/context/MembershipContext'
 import { useInvoice } from '@/hooks/api/invoices'
@@ -31,6 +32,7 @@ import { joinDetails } from '@/utils/text'
 const InvoiceDetailScreen = ({ navigation, route }: RouteProps<'InvoiceDetail'>) => {
   const { id } = route.params
   const canRecord = usePermission('record_payments')
+  const canRemind = usePermission('send_messages')
   const sharePdf = useSharePdf()
 
   const renderInvoice = (invoice: InvoiceDetail) => {
@@ -76,6 +78,9 @@ const InvoiceDetailScreen = ({ navigation, route }: RouteProps<'InvoiceDetail'>)
               )}
               badge={getStatusBadge(invoice.status)}
             />
+            {canRemind && invoice.status === 'overdue' && !!invoice.payer_name && (
+              <RemindButton invoiceId={id} payerName={invoice.payer_name} />
+            )}
             {invoice.status === 'void' && (
               <Notice
                 tone="neutral"
