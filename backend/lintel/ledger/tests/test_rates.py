@@ -43,6 +43,7 @@ def dollar_payment(portfolio):
     [
         pytest.param(HISTORY_CSV, id="history"),
         pytest.param(DAILY_CSV, id="daily"),
+        pytest.param(b"Date;USD;GBP\r\n31.12.2025;1,175;0,8726\r\n", id="spreadsheet"),
         pytest.param(DAILY_XML, id="xml"),
         pytest.param(build_archive(HISTORY_CSV), id="zip"),
     ],
@@ -82,7 +83,7 @@ def test_import_without_the_base_currency_is_refused(owner_client, portfolio):
     ("content", "expected_code"),
     [
         (b"Unit,Rent\n3B,1000\n", "unknown_format"),
-        (DAILY_XML[:-20], "unknown_format"),
+        (DAILY_XML[:-20], "damaged_file"),
         (b"Date,USD\n2025-12-31,1.17\n2025-12-30,high\n", "invalid_value"),
         (b"Date,USD\n01/02/2026,1.17\n", "ambiguous_value"),
         (b"Date,USD\n2025-12-31,1.17\n2025-12-30,0\n", "invalid_rate"),
