@@ -14,6 +14,7 @@ const openFirstRecord = async (preview: Preview, resource: string, query: string
 }
 
 const PATHS = {
+  home: 'home',
   profit: 'accounts',
   collections: 'accounts/collections',
   'rent-roll': 'accounts/rent-roll',
@@ -76,7 +77,9 @@ captureScreen('accounts-unit', async (preview) => {
 })
 
 captureScreen('accounts-search', async (preview) => {
-  await openAccounts(preview, 'search')
+  await openAccounts(preview, 'home')
+  await preview.pressControl(t('common.search'))
+  await preview.showText(t('search.startTitle'))
   await preview.fillField(t('common.search'), 'nadia')
   await preview.showText(t('search.types.member'))
 })

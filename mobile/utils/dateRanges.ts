@@ -37,7 +37,7 @@ export const getPresetRange = (preset: RangePreset, timeZone: string): DateRange
     lastMonth: [-1, -1],
     last6Months: [-5, 0],
     last12Months: [-11, 0],
-    thisYear: [januaryOffset, januaryOffset + 11],
+    thisYear: [januaryOffset, 0],
     lastYear: [januaryOffset - 12, januaryOffset - 1],
   }
   return getMonthRange(today, ...offsets[preset])

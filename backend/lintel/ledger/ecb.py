@@ -2,7 +2,7 @@
 
 import zlib
 from collections import Counter
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Collection, Iterable, Iterator
 from datetime import date
 from decimal import Decimal
 from io import BytesIO
@@ -35,20 +35,29 @@ EuroQuotes = dict[date, dict[str, Decimal]]
 RawQuote = tuple[Cell, str, Cell]
 
 MAX_UNZIPPED_BYTES = 10 * 1024 * 1024
+# The whole history has about 200,000 quotes, too many to store within one request.
+RECENT_DATE_COUNT = 260
 MISSING_QUOTES = ("", "N/A", "#N/A", "-")
 
 
-def parse_ecb_file(content: bytes) -> EuroQuotes:
+def parse_ecb_file(content: bytes, used_currencies: Collection[str]) -> EuroQuotes:
+    """Return every quote of `used_currencies`, and the others on the file's last RECENT_DATE_COUNT dates."""
     # The history file also has columns for currencies that no longer exist.
     raw_quotes = [
         (day, currency, quote)
         for day, currency, quote in _read_quotes(content)
-        if currency in DECIMAL_PLACES and format_cell(quote).upper() not in MISSING_QUOTES
+        if day and currency in DECIMAL_PLACES and format_cell(quote).upper() not in MISSING_QUOTES
     ]
     if not raw_quotes:
         message = _("This is not a European Central Bank rate file. Choose its CSV, XML or ZIP download.")
         raise build_file_error("unknown_format", message)
     dates = _parse_cells((day for day, _currency, _quote in raw_quotes), parse_date)
+    recent_dates = set(sorted(dates.values())[-RECENT_DATE_COUNT:])
+    raw_quotes = [
+        (day, currency, quote)
+        for day, currency, quote in raw_quotes
+        if currency in used_currencies or dates[day] in recent_dates
+    ]
     numbers = _parse_cells((quote for _day, _currency, quote in raw_quotes), parse_number)
     quotes: EuroQuotes = {}
     for day, currency, quote in raw_quotes:
@@ -70,7 +79,7 @@ def _extract_csv(content: bytes) -> bytes:
     try:
         with ZipFile(BytesIO(content)) as archive:
             for member in archive.infolist():
-                if member.filename.lower().endswith(".csv") and member.file_size <= MAX_UNZIPPED_BYTES:
+                if member.filename.lower().endswith(".csv") and 0 < member.file_size <= MAX_UNZIPPED_BYTES:
                     with archive.open(member) as file:
                         return file.read(MAX_UNZIPPED_BYTES)
     except (BadZipFile, zlib.error, EOFError, OSError, RuntimeError, ValueError) as error:

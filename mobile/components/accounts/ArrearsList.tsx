@@ -23,6 +23,11 @@ const BUCKET_COLORS: ColorName[] = ['chartDue', 'chartOverdue', 'primary']
 
 const renderSummary = (summary: ArrearsSummary) => {
   const money = getReportMoney(summary)
+  const buckets = summary.buckets.map(({ min_days: first, max_days: last, amount }, index) => ({
+    label: last ? t('accounts.arrears.days', { first, last }) : t('accounts.arrears.olderDays', { first }),
+    amount: money.convertAmount(amount),
+    color: BUCKET_COLORS[index] ?? 'neutral',
+  }))
   return (
     <>
       {isPositive(summary.amount) && (
@@ -30,13 +35,7 @@ const renderSummary = (summary: ArrearsSummary) => {
           <Headline label={t('accounts.arrears.total')} value={money.formatHeadline(summary.amount)} />
           <ProgressSummary
             currency={money.currency}
-            parts={summary.buckets.map(({ min_days: first, max_days: last, amount }, index) => ({
-              label: last
-                ? t('accounts.arrears.days', { first, last })
-                : t('accounts.arrears.olderDays', { first }),
-              amount: money.convertAmount(amount),
-              color: BUCKET_COLORS[index] ?? 'neutral',
-            }))}
+            parts={buckets.filter(({ amount }) => isPositive(amount))}
           />
         </Card>
       )}

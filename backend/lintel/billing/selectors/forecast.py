@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import cache, partial
 from uuid import UUID
 
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
@@ -17,7 +18,8 @@ from lintel.billing.selectors.conversion import ConvertedTotal, CurrencyConverte
 from lintel.core.dates import generate_months
 from lintel.core.money import ZERO, calculate_percentage, round_money
 from lintel.ledger.models import LedgerEntry
-from lintel.portfolios.models import Membership
+from lintel.ledger.selectors import find_exchange_rate
+from lintel.portfolios.models import Membership, Portfolio
 
 
 @dataclass
@@ -59,7 +61,7 @@ def summarize_months(
         elif paid_amount:
             has_foreign_payments = True
     if has_foreign_payments:
-        _add_foreign_payments(summaries, invoices.exclude(currency=base_currency), base_currency)
+        _add_foreign_payments(summaries, invoices.exclude(currency=base_currency), membership.portfolio)
 
     schedules = ChargeSchedule.objects.filter_by_membership(membership).filter_billable().filter(**scope)
     for day, subtotal in _project_schedules(schedules.filter(next_due_date__lte=end_date), end_date):
@@ -93,17 +95,23 @@ def _filter_invoices(membership: Membership, scope: dict[str, UUID]) -> QuerySet
 
 
 def _add_foreign_payments(
-    summaries: dict[date, MonthSummary], invoices: QuerySet[Invoice], base_currency: str
+    summaries: dict[date, MonthSummary], invoices: QuerySet[Invoice], portfolio: Portfolio
 ) -> None:
-    # A write-off or opening credit has no ledger entry, so it takes the rate typed on it or stays pending.
+    # A write-off or opening credit has no ledger entry, so it takes its typed rate or the table's.
+    find_rate = cache(partial(find_exchange_rate, portfolio))
     entries = LedgerEntry.objects.filter(source_id=OuterRef("payment_id"))
     rows = Allocation.objects.filter(invoice__in=invoices).values_list(
-        "invoice__expected_date", "amount", "payment__fx_rate", Subquery(entries.values("fx_rate")[:1])
+        "invoice__expected_date",
+        "amount",
+        "payment__currency",
+        "payment__date",
+        "payment__fx_rate",
+        Subquery(entries.values("fx_rate")[:1]),
     )
-    for day, amount, typed_rate, ledger_rate in rows:
+    for day, amount, currency, payment_date, typed_rate, ledger_rate in rows:
         summary = summaries[day.replace(day=1)]
-        if fx_rate := ledger_rate or typed_rate:
-            summary.paid_amount += round_money(amount * fx_rate, base_currency)
+        if fx_rate := ledger_rate or typed_rate or find_rate(currency, payment_date):
+            summary.paid_amount += round_money(amount * fx_rate, portfolio.base_currency)
         else:
             summary.rate_pending_count += 1
 

@@ -22,7 +22,7 @@ from lintel.core.stored_text import StoredText
 from lintel.ledger import texts
 from lintel.ledger.ecb import EuroQuotes, parse_ecb_file
 from lintel.ledger.models import ExchangeRate, LedgerEntry
-from lintel.ledger.selectors import find_exchange_rate
+from lintel.ledger.selectors import find_exchange_rate, get_ledger_status
 from lintel.ledger.services.books import lock_books
 from lintel.ledger.services.postings import convert_entries
 from lintel.portfolios.activity import publish_changes, record_activity
@@ -74,7 +74,7 @@ def delete_exchange_rate(actor: Membership, rate: ExchangeRate) -> None:
 @transaction.atomic
 def import_exchange_rates(actor: Membership, content: bytes) -> RateImport:
     """Add the rates of a European Central Bank file, except where the table already has one."""
-    quotes = parse_ecb_file(content)
+    quotes = parse_ecb_file(content, {actor.portfolio.base_currency, *get_ledger_status(actor).currencies})
     portfolio = lock_books(actor)
     rates = _generate_cross_rates(portfolio, quotes)
     added_count = skipped_count = 0

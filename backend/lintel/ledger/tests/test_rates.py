@@ -1,9 +1,10 @@
+from datetime import date, timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
 
-from lintel.billing.tests.factories import create_payment
+from lintel.billing.tests.factories import create_invoice, create_payment
 from lintel.ledger.services.expenses import reverse_expense
 from lintel.ledger.tests.factories import build_rate_file, create_expense, create_rate
 from lintel.properties.tests.factories import UnitFactory
@@ -73,6 +74,14 @@ def test_import_crosses_rates_for_another_base_currency(owner_client, portfolio)
     assert rates == {"EUR": "0.8726", "USD": "0.7426382978723404"}
 
 
+def test_long_history_is_imported_whole_only_for_currencies_in_use(owner_client, dollar_payment):
+    rows = [f"{date(2026, 1, 1) - timedelta(days=index)},1.1751,0.8726" for index in range(300)]
+
+    response = import_rates(owner_client, "\n".join(["Date,USD,GBP", *rows]).encode())
+
+    assert response.json()["added_count"] == 300 + 260
+
+
 def test_import_without_the_base_currency_is_refused(owner_client, portfolio):
     portfolio.update_fields(base_currency="AED")
 
@@ -124,6 +133,17 @@ def test_conflicting_rate_is_refused(owner, owner_client, currency, expected_err
     )
 
     assert get_errors(response) == [expected_error]
+
+
+def test_write_off_on_home_takes_the_rate_of_its_date(owner, owner_client, portfolio, property):
+    unit = UnitFactory(property__portfolio=portfolio, property__currency="USD")
+    create_invoice(unit, "100")
+    create_payment(unit, "100", kind="write_off")
+
+    create_rate(owner, "USD", "2027-07-01", "0.85")
+
+    dashboard = owner_client.get("/dashboard").json()
+    assert (dashboard["paid_amount"], dashboard["rate_pending_count"]) == ("85.00", 0)
 
 
 def test_deleting_a_rate_changes_no_entry(owner, owner_client, dollar_payment):

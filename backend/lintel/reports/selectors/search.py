@@ -8,7 +8,9 @@ from uuid import UUID
 
 from django.db import models
 from django.db.models import QuerySet
+from django.utils.translation import gettext as _
 
+from lintel.billing.choices import InvoiceStatus
 from lintel.billing.filters import InvoiceFilter
 from lintel.billing.models import Invoice
 from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
@@ -99,12 +101,15 @@ def _find_invoices(search: Search) -> Iterator[SearchResult]:
         search.query
     )
     invoices = Invoice.objects.filter_by_membership(search.request.membership).filter(condition)
-    invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount", "currency")
+    invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "status", "amount", "currency")
     for invoice in invoices.order_by("-expected_date", "-id")[: search.row_limit]:
         parties = invoice.parties
         unit_name = f"{parties['property_name']} {parties['unit_label']}"
         subtitle = _join_details(invoice.get_formatted_number(), parties["payer_name"], unit_name)
-        yield SearchResult(invoice.id, invoice.get_title(), subtitle, invoice.amount, invoice.currency)
+        title = _join_details(
+            invoice.get_title(), _("Void") if invoice.status == InvoiceStatus.VOID else None
+        )
+        yield SearchResult(invoice.id, title, subtitle, invoice.amount, invoice.currency)
 
 
 def _find_titled_records(search: Search, records: PortfolioQuerySet[Any]) -> Iterator[SearchResult]:
