@@ -7,7 +7,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, CharField, Func, Q, QuerySet, Value, When
+from django.db.models import Case, CharField, DecimalField, Func, Q, QuerySet, Value, When
 from django.db.models.functions import Abs, Cast, Coalesce, Round
 from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
@@ -131,7 +131,7 @@ def _build_amount_columns(base_currency: str) -> list[Any]:
     is_money_out = Q(is_expense, amount__gt=0) | Q(~is_expense, amount__lt=0)
     base_amount = Round(Abs("base_amount"), DECIMAL_PLACES[base_currency])
     return [
-        Round("amount", decimal_places),
+        Func("amount", decimal_places, function="round", output_field=DecimalField()),
         "currency",
         Coalesce(Cast(Func("fx_rate", function="trim_scale"), CharField()), Value(_("Rate pending"))),
         Case(When(~is_money_out, then=base_amount)),

@@ -26,9 +26,8 @@ from django.db.models.functions import Coalesce, Greatest
 from lintel.billing.choices import ChargeFrequency, ChargeKind
 from lintel.billing.models import ChargeSchedule, EarlierTerms
 from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
-from lintel.billing.selectors.properties import IS_VACANT
 from lintel.portfolios.models import Membership
-from lintel.properties.models import Unit
+from lintel.properties.models import IS_VACANT, Unit
 
 UNIT_COLUMNS = {"property_id": "property_id", "unit_id": "id"}
 
