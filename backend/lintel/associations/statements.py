@@ -103,7 +103,8 @@ def build_budget_statement(budget: Budget) -> Statement:
             fund.budget_amount,
             fund.collected_amount,
             fund.get_spent_amount(),
-            fund.get_remaining_amount(),
+            # The sinking budget is a sum to collect, not a limit on spending.
+            fund.get_remaining_amount() if fund is actuals.operating else None,
         ]
         rows.append(StatementRow([name, _("Total")], totals, is_total=True))
     return Statement(

@@ -6,10 +6,12 @@ import FloatingButton from '@/components/common/FloatingButton'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
+import ScrollBody from '@/components/common/ScrollBody'
 import SectionHeader from '@/components/common/SectionHeader'
+import StateView from '@/components/common/StateView'
 import Tile from '@/components/common/Tile'
 import { useMembership } from '@/context/MembershipContext'
-import { useCostAllocations } from '@/hooks/api/associations'
+import { useAllUnits, useCostAllocations } from '@/hooks/api/associations'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { CostAllocation, Property } from '@/services/generated/api.schemas'
@@ -20,6 +22,18 @@ const AssociationOverview = ({ property }: { property: Property }) => {
   const navigation = useAppNavigation()
   const { permissions } = useMembership()
   const propertyId = property.id
+  const allocations = useCostAllocations(propertyId)
+  const units = useAllUnits(propertyId).data
+
+  if (units?.length === 0) {
+    return (
+      <Screen title={t('associations.title')} subtitle={property.name}>
+        <ScrollBody>
+          <StateView title={t('properties.noUnitsTitle')} message={t('units.empty')} actions={[permissions.includes('manage_properties') && { label: t('units.add'), icon: 'plus', onPress: () => navigation.navigate('AddUnits', { propertyId }) }]} />
+        </ScrollBody>
+      </Screen>
+    )
+  }
 
   const renderAllocation = (allocation: CostAllocation) => (
     <ListRow
@@ -38,7 +52,7 @@ const AssociationOverview = ({ property }: { property: Property }) => {
   return (
     <Screen title={t('associations.title')} subtitle={property.name}>
       <PagedList
-        query={useCostAllocations(propertyId)}
+        query={allocations}
         header={
           <>
             {permissions.includes('view_finances') && <FundSection propertyId={propertyId} />}

@@ -10,10 +10,10 @@ import StackedBar from '@/components/common/StackedBar'
 import StatRow from '@/components/common/StatRow'
 import { useBudgetActuals } from '@/hooks/api/associations'
 import { t } from '@/lang/i18n'
-import type { FundActuals } from '@/services/generated/api.schemas'
+import type { FundActuals, OperatingActuals } from '@/services/generated/api.schemas'
 import { formatMoney, formatShortMoney, isPositive } from '@/utils/money'
 
-const ActualsCard = ({ label, actuals }: { label: string; actuals: FundActuals }) => {
+const OperatingCard = ({ actuals }: { actuals: OperatingActuals }) => {
   const formatAmount = (amount: string) => formatShortMoney(amount, actuals.currency)
   const overspentAmount = Big(actuals.remaining_amount).neg().toFixed()
   const isOverspent = isPositive(overspentAmount)
@@ -23,7 +23,7 @@ const ActualsCard = ({ label, actuals }: { label: string; actuals: FundActuals }
   return (
     <Card>
       <Headline
-        label={label}
+        label={t('associations.budget.operatingAmount')}
         value={budgetText}
         badge={
           isOverspent
@@ -56,6 +56,17 @@ const ActualsCard = ({ label, actuals }: { label: string; actuals: FundActuals }
   )
 }
 
+/** The sinking budget is a sum to collect. Spending draws on earlier years too, so it has no limit here. */
+const SinkingCard = ({ actuals }: { actuals: FundActuals }) => (
+  <Card>
+    <Headline label={t('associations.budget.sinkingAmount')} value={formatShortMoney(actuals.budget_amount, actuals.currency)} />
+    <StatRow stats={[
+      { label: t('associations.budget.collected'), value: formatShortMoney(actuals.collected_amount, actuals.currency) },
+      { label: t('associations.budget.spent'), value: formatShortMoney(actuals.spent_amount, actuals.currency) },
+    ]} />
+  </Card>
+)
+
 const BudgetActualsSection = ({ budgetId }: { budgetId: string }) => (
   <QueryView query={useBudgetActuals(budgetId)}>
     {({ operating, sinking, rate_pending_count }) => (
@@ -63,13 +74,13 @@ const BudgetActualsSection = ({ budgetId }: { budgetId: string }) => (
         {rate_pending_count > 0 && (
           <Notice tone="warning" message={t('home.ratePending', { count: rate_pending_count })} />
         )}
-        <ActualsCard label={t('associations.budget.operatingAmount')} actuals={operating} />
+        <OperatingCard actuals={operating} />
         <RowCard>
           {operating.categories.map(({ name, amount }) => (
             <DetailRow key={name} label={name} value={formatMoney(amount, operating.currency)} />
           ))}
         </RowCard>
-        <ActualsCard label={t('associations.budget.sinkingAmount')} actuals={sinking} />
+        <SinkingCard actuals={sinking} />
       </>
     )}
   </QueryView>

@@ -17,18 +17,6 @@ const SetupSection = ({ propertyId }: { propertyId: string }) => {
   const renderRows = (units: Unit[]) => {
     const unweightedCount = units.filter((unit) => !unit.area_sqm && !unit.ownership_share).length
     const unownedCount = units.filter((unit) => !unit.owner_member).length
-    if (units.length === 0) {
-      return (
-        <RowCard>
-          <ListRow
-            title={t(canManage ? 'units.add' : 'properties.noUnitsTitle')}
-            subtitle={t('units.empty')}
-            leading={<Tile icon="door" tone="warning" />}
-            onPress={canManage ? () => navigation.navigate('AddUnits', { propertyId }) : undefined}
-          />
-        </RowCard>
-      )
-    }
     return (
       <RowCard>
         {canManage && (

@@ -21,9 +21,10 @@ const describeMilestone = (milestone: Milestone): ListRowProps => {
     title: milestone.name,
     subtitle: joinDetails(
       completed_date
-        ? formatDate(completed_date)
+        ? t('sales.milestones.completed', { date: formatDate(completed_date) })
         : expected_date && t('sales.milestones.expected', { date: formatDate(expected_date) }),
       t('sales.milestones.buyerCount', { count: milestone.buyer_count }),
+ formatShortMoney(milestone.total_amount, milestone.currency),
     ),
     leading: (
       <Tile
@@ -31,8 +32,6 @@ const describeMilestone = (milestone: Milestone): ListRowProps => {
         tone={completed_date ? 'success' : 'neutral'}
       />
     ),
-    value: formatShortMoney(milestone.total_amount, milestone.currency),
-    badge: completed_date ? { label: t('sales.milestones.completed'), tone: 'success' } : undefined,
   }
 }
 

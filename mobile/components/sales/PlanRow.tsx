@@ -1,3 +1,5 @@
+import Big from 'big.js'
+
 import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
@@ -7,6 +9,7 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { PaymentPlan } from '@/services/generated/api.schemas'
 import { formatShortMoney } from '@/utils/money'
+import { formatPercent } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 
 interface PlanRowProps {
@@ -16,13 +19,14 @@ interface PlanRowProps {
 const PlanRow = ({ plan }: PlanRowProps) => {
   const navigation = useAppNavigation()
   const isSeller = usePermission('view_billing')
-  const paidAmount = formatShortMoney(plan.collections.collected_amount, plan.currency)
+  // Rounded down, so that 100% means that the price is paid.
+  const percent = formatPercent(Big(plan.collections.collected_amount).times(100).div(plan.total_price).toFixed(0, Big.roundDown))
   return (
     <ListRow
       title={isSeller ? getPayerName(plan) : getUnitName(plan)}
       subtitle={joinDetails(
         isSeller && plan.property_name,
-        plan.status !== 'cancelled' && t('sales.stages.paidAmount', { amount: paidAmount }),
+        plan.status !== 'cancelled' && t('sales.paidPercent', { percent }),
       )}
       leading={<Tile label={plan.unit_label} />}
       value={formatShortMoney(plan.total_price, plan.currency)}

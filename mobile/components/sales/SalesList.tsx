@@ -53,6 +53,7 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
   const scope = { property: propertyId, search: search.query }
   const plans = usePaymentPlans({ ...scope, ...PLAN_PARAMS[filter] })
   const availableUnits = useUnits({ ...scope, is_vacant: true })
+  const hasSales = filter !== 'all' || !!search.query || plans.data?.length !== 0
 
   const renderUnit = (unit: Unit) => (
     <ListRow
@@ -74,12 +75,12 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
           <>
             {header}
             <SalesTotals propertyId={propertyId} />
-            <SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
+{hasSales && (<><SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
             <FilterChips
               options={buildOptions(FILTERS, (value) => t(FILTER_LABELS[value]))}
               value={filter}
               onChange={setFilter}
-            />
+            /></>)}
           </>
         }
         renderRow={(row) => ('total_price' in row ? <PlanRow plan={row} /> : renderUnit(row))}

@@ -17,6 +17,7 @@ export const sales = {
   toCome: 'To come',
   dueAmount: '%{amount} due',
   overdueAmount: '%{amount} overdue',
+  paidPercent: '%{percent} paid',
   onTrack: 'On track',
   paidInFull: 'Paid in full',
   buyer: 'Buyer',
@@ -68,7 +69,7 @@ export const sales = {
     expectedDate: 'Expected on',
     expectedHint: 'Moving this date moves the forecast.',
     expected: 'Expected %{date}',
-    completed: 'Completed',
+    completed: 'Completed %{date}',
     completedDate: 'Completed on',
     complete: 'Mark as completed',
     completeMessage: {

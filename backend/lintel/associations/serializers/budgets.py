@@ -78,11 +78,14 @@ class FundActualsSerializer(serializers.Serializer[Any]):
     budget_amount = MoneyOutputField()
     collected_amount = MoneyOutputField()
     spent_amount = MoneyOutputField(source="get_spent_amount")
-    remaining_amount = MoneyOutputField(source="get_remaining_amount")
     categories = CategorySpendingSerializer(many=True)
 
 
+class OperatingActualsSerializer(FundActualsSerializer):
+    remaining_amount = MoneyOutputField(source="get_remaining_amount")
+
+
 class BudgetActualsSerializer(serializers.Serializer[Any]):
-    operating = FundActualsSerializer()
+    operating = OperatingActualsSerializer()
     sinking = FundActualsSerializer()
     rate_pending_count = serializers.IntegerField()
