@@ -10333,7 +10333,7 @@ components:
       type: object
       properties:
         operating:
-          $ref: '#/components/schemas/FundActuals'
+          $ref: '#/components/schemas/OperatingActuals'
         sinking:
           $ref: '#/components/schemas/FundActuals'
         rate_pending_count:
@@ -12906,10 +12906,6 @@ components:
           type: string
           format: decimal
           readOnly: true
-        remaining_amount:
-          type: string
-          format: decimal
-          readOnly: true
         categories:
           type: array
           items:
@@ -12919,7 +12915,6 @@ components:
       - categories
       - collected_amount
       - currency
-      - remaining_amount
       - spent_amount
     FundMovement:
       type: object
@@ -14570,6 +14565,38 @@ components:
           maxLength: 2000
       required:
       - code
+    OperatingActuals:
+      type: object
+      properties:
+        currency:
+          type: string
+        budget_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        collected_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        spent_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategorySpending'
+        remaining_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - budget_amount
+      - categories
+      - collected_amount
+      - currency
+      - remaining_amount
+      - spent_amount
     PaginatedActivityEntryList:
       type: object
       properties:

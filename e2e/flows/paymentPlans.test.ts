@@ -73,7 +73,7 @@ it('sells a unit, and shows the buyer the plan under Dues', async () => {
   await screen.unmount()
 
   await launchApp(await joinAsMember(owner, buyer.id))
-  await pressButton('Tower B 1204')
+  await pressButton('Tower B 1204, 0% paid')
 
   await expectText('Structure · 40%')
 })

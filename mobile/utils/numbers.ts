@@ -1,3 +1,5 @@
+import Big from 'big.js'
+
 import { getFormatLocale } from '@/lang/i18n'
 
 // Constructing a format is slow on Hermes, and a list formats several values per row.
@@ -16,6 +18,10 @@ export const formatNumber = (value: number | string, maximumFractionDigits = 2):
 /** Formats 72.5 as "72.5%". */
 export const formatPercent = (percent: number | string, maximumFractionDigits = 0): string =>
   getNumberFormat({ style: 'percent', maximumFractionDigits }).format(Number(percent) / 100)
+
+/** Formats `part` as a percentage of `total`, rounded down so that 100% means all of it. */
+export const formatProgress = (part: string, total: string): string =>
+  formatPercent(Big(part).times(100).div(total).toFixed(0, Big.roundDown))
 
 export const isDecimal = (text: string): boolean => /^-?\d+(\.\d+)?$/.test(text)
 

@@ -14,11 +14,9 @@ from lintel.associations.selectors.budgets import calculate_actuals
 from lintel.associations.selectors.funds import list_fund_movements, summarize_fund
 from lintel.core.csv_export import build_csv_response
 from lintel.core.money import round_money
-from lintel.core.pdf import render_pdf
+from lintel.core.pdf import MAX_PDF_ROW_COUNT, render_pdf
 from lintel.documents.responses import build_pdf_response
 from lintel.properties.models import Property
-
-MAX_PDF_ROW_COUNT = 2000
 
 
 @dataclass(frozen=True)

@@ -1,3 +1,7 @@
+# A longer statement prints its totals and refers to the CSV.
+MAX_PDF_ROW_COUNT = 2000
+
+
 def render_pdf(html: str) -> bytes:
     """Render `html` to a PDF without fetching any URL or local file."""
     # WeasyPrint is imported on first use because of its load time and memory.

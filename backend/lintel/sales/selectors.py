@@ -61,7 +61,7 @@ def summarize_sales(membership: Membership, property_id: UUID | None = None) -> 
     )
     plans = PaymentPlan.objects.filter_by_membership(membership).filter_live().filter(scope)
     invoices = Invoice.objects.filter(billing_account__in=plans.values("billing_account_id"))
-    rows = invoices.values("currency").annotate(**COLLECTION_SUMS).order_by("currency")
+    rows: Iterable[Any] = invoices.values("currency").annotate(**COLLECTION_SUMS).order_by("currency")
     return SalesSummary(**counts, collections=[Collections(**row) for row in rows])
 
 
@@ -70,7 +70,7 @@ def calculate_collections(plans: Iterable[PaymentPlan]) -> dict[UUID, Collection
     invoices = Invoice.objects.filter(
         billing_account_id__in=[plan.billing_account_id for plan in plans], kind=InvoiceKind.STAGE
     )
-    rows: Iterable[Any] = invoices.values_list("billing_account_id", "currency").annotate(**COLLECTION_SUMS)
+    rows = invoices.values_list("billing_account_id", "currency").annotate(**COLLECTION_SUMS)
     return {account_id: Collections(*values) for account_id, *values in rows}
 
 

@@ -29,7 +29,17 @@ const AssociationOverview = ({ property }: { property: Property }) => {
     return (
       <Screen title={t('associations.title')} subtitle={property.name}>
         <ScrollBody>
-          <StateView title={t('properties.noUnitsTitle')} message={t('units.empty')} actions={[permissions.includes('manage_properties') && { label: t('units.add'), icon: 'plus', onPress: () => navigation.navigate('AddUnits', { propertyId }) }]} />
+          <StateView
+            title={t('properties.noUnitsTitle')}
+            message={t('units.empty')}
+            actions={[
+              permissions.includes('manage_properties') && {
+                label: t('units.add'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('AddUnits', { propertyId }),
+              },
+            ]}
+          />
         </ScrollBody>
       </Screen>
     )

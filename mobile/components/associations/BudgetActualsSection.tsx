@@ -59,11 +59,22 @@ const OperatingCard = ({ actuals }: { actuals: OperatingActuals }) => {
 /** The sinking budget is a sum to collect. Spending draws on earlier years too, so it has no limit here. */
 const SinkingCard = ({ actuals }: { actuals: FundActuals }) => (
   <Card>
-    <Headline label={t('associations.budget.sinkingAmount')} value={formatShortMoney(actuals.budget_amount, actuals.currency)} />
-    <StatRow stats={[
-      { label: t('associations.budget.collected'), value: formatShortMoney(actuals.collected_amount, actuals.currency) },
-      { label: t('associations.budget.spent'), value: formatShortMoney(actuals.spent_amount, actuals.currency) },
-    ]} />
+    <Headline
+      label={t('associations.budget.sinkingAmount')}
+      value={formatShortMoney(actuals.budget_amount, actuals.currency)}
+    />
+    <StatRow
+      stats={[
+        {
+          label: t('associations.budget.collected'),
+          value: formatShortMoney(actuals.collected_amount, actuals.currency),
+        },
+        {
+          label: t('associations.budget.spent'),
+          value: formatShortMoney(actuals.spent_amount, actuals.currency),
+        },
+      ]}
+    />
   </Card>
 )
 

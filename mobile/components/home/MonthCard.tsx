@@ -1,5 +1,3 @@
-import Big from 'big.js'
-
 import CollectionsProgress from '@/components/accounts/CollectionsProgress'
 import { getReportMoney } from '@/components/accounts/reportMoney'
 import Card from '@/components/common/Card'
@@ -10,7 +8,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { Dashboard } from '@/services/generated/api.schemas'
 import { formatMonthName } from '@/utils/dates'
 import { isPositive } from '@/utils/money'
-import { formatPercent } from '@/utils/numbers'
+import { formatProgress } from '@/utils/numbers'
 
 interface MonthCardProps {
   dashboard: Dashboard
@@ -24,10 +22,9 @@ const MonthCard = ({ dashboard }: MonthCardProps) => {
     return null
   }
 
-  // Rounded down, so that 100% means that everything is paid.
   const describeShare = () =>
     t('home.shareOfTotal', {
-      percent: formatPercent(Big(paid_amount).times(100).div(total_amount).toFixed(0, Big.roundDown)),
+      percent: formatProgress(paid_amount, total_amount),
       total: money.formatHeadline(total_amount),
     })
 

@@ -24,7 +24,7 @@ const describeMilestone = (milestone: Milestone): ListRowProps => {
         ? t('sales.milestones.completed', { date: formatDate(completed_date) })
         : expected_date && t('sales.milestones.expected', { date: formatDate(expected_date) }),
       t('sales.milestones.buyerCount', { count: milestone.buyer_count }),
- formatShortMoney(milestone.total_amount, milestone.currency),
+      formatShortMoney(milestone.total_amount, milestone.currency),
     ),
     leading: (
       <Tile

@@ -1,5 +1,3 @@
-import Big from 'big.js'
-
 import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
@@ -9,7 +7,7 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { PaymentPlan } from '@/services/generated/api.schemas'
 import { formatShortMoney } from '@/utils/money'
-import { formatPercent } from '@/utils/numbers'
+import { formatProgress } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 
 interface PlanRowProps {
@@ -19,8 +17,7 @@ interface PlanRowProps {
 const PlanRow = ({ plan }: PlanRowProps) => {
   const navigation = useAppNavigation()
   const isSeller = usePermission('view_billing')
-  // Rounded down, so that 100% means that the price is paid.
-  const percent = formatPercent(Big(plan.collections.collected_amount).times(100).div(plan.total_price).toFixed(0, Big.roundDown))
+  const percent = formatProgress(plan.collections.collected_amount, plan.total_price)
   return (
     <ListRow
       title={isSeller ? getPayerName(plan) : getUnitName(plan)}

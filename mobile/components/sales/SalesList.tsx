@@ -75,12 +75,16 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
           <>
             {header}
             <SalesTotals propertyId={propertyId} />
-{hasSales && (<><SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
-            <FilterChips
-              options={buildOptions(FILTERS, (value) => t(FILTER_LABELS[value]))}
-              value={filter}
-              onChange={setFilter}
-            /></>)}
+            {hasSales && (
+              <>
+                <SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
+                <FilterChips
+                  options={buildOptions(FILTERS, (value) => t(FILTER_LABELS[value]))}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </>
+            )}
           </>
         }
         renderRow={(row) => ('total_price' in row ? <PlanRow plan={row} /> : renderUnit(row))}

@@ -2,7 +2,6 @@ from typing import Any
 
 from rest_framework import serializers
 
-from lintel.billing.services.validation import validate_end_date
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
 from lintel.core.models import RecordType
 
@@ -11,15 +10,6 @@ class UpdateFundSerializer(serializers.Serializer[Any]):
     opening_amount = MoneyInputField(allow_zero=True)
     opening_date = DateInputField()
     alert_threshold = MoneyInputField(allow_zero=True, required=False, allow_null=True)
-
-
-class FundPeriodSerializer(serializers.Serializer[Any]):
-    start_date = DateInputField()
-    end_date = DateInputField()
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        validate_end_date(**attrs)
-        return attrs
 
 
 class MonthBalanceSerializer(serializers.Serializer[Any]):

@@ -7,12 +7,12 @@ from rest_framework.response import Response
 from lintel.associations.selectors.funds import list_fund_movements, summarize_fund
 from lintel.associations.serializers.funds import (
     FundMovementsSerializer,
-    FundPeriodSerializer,
     FundSerializer,
     UpdateFundSerializer,
 )
 from lintel.associations.services.setup import update_fund
 from lintel.associations.statements import Statement, build_fund_statement
+from lintel.billing.serializers.common import PeriodQuerySerializer
 from lintel.core.dates import MAX_DATE, MIN_DATE
 from lintel.documents.responses import FILE_RESPONSE, PDF_RESPONSE
 from lintel.documents.serializers import PrintableDocumentSerializer
@@ -50,7 +50,7 @@ class FundViewSet(PortfolioViewSet[Property]):
     @read_operation(
         "getFundStatement",
         Permission.VIEW_FINANCES,
-        parameters=[FundPeriodSerializer],
+        parameters=[PeriodQuerySerializer],
         responses=PrintableDocumentSerializer,
     )
     @action(["get"], detail=True, url_path="statement")
@@ -60,7 +60,7 @@ class FundViewSet(PortfolioViewSet[Property]):
     @read_operation(
         "downloadFundStatementPdf",
         Permission.VIEW_FINANCES,
-        parameters=[FundPeriodSerializer],
+        parameters=[PeriodQuerySerializer],
         responses=PDF_RESPONSE,
     )
     @action(["get"], detail=True, url_path="statement.pdf")
@@ -70,7 +70,7 @@ class FundViewSet(PortfolioViewSet[Property]):
     @read_operation(
         "downloadFundStatementCsv",
         Permission.VIEW_FINANCES,
-        parameters=[FundPeriodSerializer],
+        parameters=[PeriodQuerySerializer],
         responses=FILE_RESPONSE,
     )
     @action(["get"], detail=True, url_path="statement.csv")
@@ -78,4 +78,4 @@ class FundViewSet(PortfolioViewSet[Property]):
         return self._build_statement().build_csv_response()
 
     def _build_statement(self) -> Statement:
-        return build_fund_statement(self.get_object(), **self.validate_query(FundPeriodSerializer))
+        return build_fund_statement(self.get_object(), **self.validate_query(PeriodQuerySerializer))

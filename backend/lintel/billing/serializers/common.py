@@ -7,7 +7,8 @@ from rest_framework import serializers
 from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, LateFeeType
 from lintel.billing.labels import format_document_number
-from lintel.core.fields import EmailAddressField, MoneyInputField, MoneyOutputField
+from lintel.billing.services.validation import validate_end_date
+from lintel.core.fields import DateInputField, EmailAddressField, MoneyInputField, MoneyOutputField
 
 MAX_GRACE_DAYS = 365
 
@@ -67,3 +68,12 @@ class BillingReasonSerializer(serializers.Serializer[Any]):
 
 class EmailBillingDocumentSerializer(serializers.Serializer[Any]):
     email = EmailAddressField(required=False, allow_blank=True, help_text="Defaults to the payer's address.")
+
+
+class PeriodQuerySerializer(serializers.Serializer[Any]):
+    start_date = DateInputField()
+    end_date = DateInputField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        validate_end_date(attrs["start_date"], attrs["end_date"])
+        return attrs

@@ -10,6 +10,7 @@ from stdnum import iso11649
 
 from lintel.billing.models import BillingAccount
 from lintel.core.errors import AccessDeniedError
+from lintel.core.pdf import MAX_PDF_ROW_COUNT
 from lintel.documents.models import build_pdf_name
 from lintel.ledger.models import LedgerEntry
 from lintel.portfolios.models import Membership
@@ -17,8 +18,6 @@ from lintel.properties.models import Property, Unit
 from lintel.reports.labels import get_category_label
 from lintel.reports.selectors.profit_and_loss import calculate_profit_and_loss, list_scope_profits
 from lintel.reports.selectors.statements import build_account_statement, list_ledger_balances
-
-MAX_ROW_COUNT = 2000
 
 
 class StatementDocument(NamedTuple):
@@ -34,15 +33,15 @@ def render_ledger_statement(
     entries = LedgerEntry.objects.filter_by_membership(membership).filter(
         date__range=(start_date, end_date), **scope
     )
-    is_too_long = entries[MAX_ROW_COUNT:].exists()
+    is_too_long = entries[MAX_PDF_ROW_COUNT:].exists()
     listed_entries = [] if is_too_long else entries.annotate_names().order_by("date", "id")
     properties, units = list_scope_profits(membership, start_date, end_date, **scope)
     context = {
         "issuer_name": membership.portfolio.name,
         "currency": membership.portfolio.base_currency,
         "report": calculate_profit_and_loss(membership, start_date, end_date, **scope),
-        "properties": properties if len(properties) <= MAX_ROW_COUNT else [],
-        "units": units if len(units) <= MAX_ROW_COUNT else [],
+        "properties": properties if len(properties) <= MAX_PDF_ROW_COUNT else [],
+        "units": units if len(units) <= MAX_PDF_ROW_COUNT else [],
         "balances": list_ledger_balances(membership, start_date, end_date, **scope),
         "entries": [(entry, get_category_label(entry.account, entry.category)) for entry in listed_entries],
         "is_too_long": is_too_long,
@@ -59,7 +58,7 @@ def render_account_statement(account: BillingAccount, start_date: date, end_date
         "statement": statement,
         "closing_amount": abs(statement.closing_balance),
         "balance_date": min(end_date, account.property.get_today()),
-        "is_too_long": len(statement.movements) > MAX_ROW_COUNT,
+        "is_too_long": len(statement.movements) > MAX_PDF_ROW_COUNT,
     }
     return _render_statement("account_statement", account.get_unit_name(), start_date, end_date, context)
 

@@ -5,9 +5,9 @@ from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from lintel.billing.services.validation import validate_end_date
+from lintel.billing.serializers.common import PeriodQuerySerializer
 from lintel.core.dates import add_months
-from lintel.core.fields import DateInputField, ExchangeRateField
+from lintel.core.fields import ExchangeRateField
 from lintel.reports.selectors.display_currency import DisplayCurrency, find_display_currency
 
 MAX_FORECAST_YEARS = 5
@@ -16,15 +16,6 @@ MAX_FORECAST_YEARS = 5
 class ScopeQuerySerializer(serializers.Serializer[Any]):
     property = serializers.UUIDField(source="property_id", required=False)
     unit = serializers.UUIDField(source="unit_id", required=False)
-
-
-class PeriodQuerySerializer(serializers.Serializer[Any]):
-    start_date = DateInputField()
-    end_date = DateInputField()
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        validate_end_date(attrs["start_date"], attrs["end_date"])
-        return attrs
 
 
 class ReportQuerySerializer(PeriodQuerySerializer, ScopeQuerySerializer):

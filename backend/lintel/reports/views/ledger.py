@@ -5,6 +5,7 @@ from rest_framework.decorators import action
 from rest_framework.response import Response
 
 from lintel.billing.models import BillingAccount
+from lintel.billing.serializers.common import PeriodQuerySerializer
 from lintel.billing.views.base import READ_PERMISSIONS
 from lintel.documents.responses import FILE_RESPONSE
 from lintel.documents.serializers import PrintableDocumentSerializer
@@ -16,7 +17,7 @@ from lintel.reports.exports.documents import render_account_statement, render_le
 from lintel.reports.exports.spreadsheets import export_account_statement, export_ledger
 from lintel.reports.filters import LedgerEntryFilter
 from lintel.reports.selectors.profit_and_loss import calculate_profit_and_loss, list_scope_profits
-from lintel.reports.serializers.common import PeriodQuerySerializer, ReportQuerySerializer
+from lintel.reports.serializers.common import ReportQuerySerializer
 from lintel.reports.serializers.ledger import LedgerEntrySerializer, ProfitAndLossSerializer
 
 VIEW = Permission.VIEW_FINANCES

@@ -4,6 +4,7 @@ from lintel.billing.models import Invoice, Refund
 from lintel.billing.tests.factories import create_invoice
 from lintel.ledger.models import LedgerEntry
 from lintel.portfolios.tests.factories import MembershipFactory
+from lintel.properties.tests.factories import UnitFactory
 from lintel.sales.tests.factories import create_sale, pay_plan
 from tests.api_client import create_api_client, get_errors, get_result_values
 
@@ -197,3 +198,10 @@ def test_template_stores_relative_dates(owner_client, plan):
     response = owner_client.post("/plan-templates", {"name": "Standard", "payment_plan": plan.id})
     assert get_stage_values(response, "days_after_booking") == [0, None, None]
     assert get_stage_values(response, "milestone_name") == [None, "Roof", None]
+
+
+def test_list_needs_no_query_per_plan(owner, owner_client, unit, buyer, django_assert_max_num_queries):
+    for other_unit in UnitFactory.create_batch(6, property=unit.property):
+        create_sale(owner, other_unit, buyer)
+    with django_assert_max_num_queries(5):
+        assert len(owner_client.get("/payment-plans").json()["results"]) == 6
