@@ -1,0 +1,14 @@
+import type { LocalFile } from '@/adapters/files'
+import { useAdapters } from '@/context/AdaptersContext'
+import type { RequestOptions } from '@/services/httpClient'
+
+export type WithLocalFile<Body> = Omit<Body, 'file'> & { file: LocalFile }
+
+/** Adapts a generated upload function to take a LocalFile, which can be part of a query key. */
+export const useFileSender = <Body extends { file: Blob }, Result>(
+  sendFile: (body: Body, options: RequestOptions) => Promise<Result>,
+) => {
+  const { files } = useAdapters()
+  return async (body: WithLocalFile<Body>, options: RequestOptions): Promise<Result> =>
+    sendFile({ ...body, file: await files.createUploadPart(body.file) } as unknown as Body, options)
+}
