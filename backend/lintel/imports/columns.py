@@ -80,7 +80,7 @@ AREA = (
     "面積, 専有面積, المساحة"
 )
 SQUARE_METRES = "m2, sqm, qm, mq, square metres, square meters"
-SQUARE_FEET = "sq ft, sf, rsf, ft2, square feet, square footage"
+SQUARE_FEET = "sq ft, sf, rsf, nrsf, ft2, square feet, square footage"
 
 
 def _combine_headings(subjects: str, qualifiers: str) -> str:
@@ -159,7 +159,7 @@ OTHER_FIELDS = [
     Field(
         "status",
         _("Occupancy"),
-        "status, occupancy, occupancy status, unit status, lease status, statut, état, estado, situação, "
+        "status, occupancy, occupied, occ, occupancy status, unit status, lease status, statut, état, estado, situação, "
         "stato, 状态, 状況, 現況, الحالة",
     ),
     Field(
@@ -183,6 +183,9 @@ VACANT_WORDS = build_vocabulary(
     "vacant, empty, void, available, unoccupied, unlet, model, down, libre, vide, leer, leerstand, vacante",
     "vacío, desocupado, disponible, vago, devoluto, livre, sfitto, libero, 空置, 空房, 空室, 空き, شاغر, "
     "شاغرة",
+)
+OCCUPIED_WORDS = build_vocabulary(
+    "occupied, occ, let, leased, rented, current, notice, ntv, mtm, yes, y, occupé, loué, vermietet, ocupado, alquilado, arrendado, alugado, occupato, affittato, locato, 已出租, 在租, 入居中, 賃貸中, مؤجر, مؤجرة"
 )
 OPEN_ENDED_WORDS = build_vocabulary(
     "mtm, m2m, month to month, monthly, open, open-ended, ongoing, periodic, rolling, indefinite, "

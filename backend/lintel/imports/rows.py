@@ -164,7 +164,7 @@ class RowReader:
                 _("{name} is neither a tenant nor an owner, and is left out.").format(name=tenant.name),
             )
             tenant = None
-        is_let = tenant is not None or bool(status and not is_vacant and values["rent"])
+        is_let = tenant is not None or not columns.OCCUPIED_WORDS.isdisjoint(split_words(status)[:1])
         if values["rent"] and not is_let and not is_vacant:
             self.add_warning(row, "rent", _("The unit has no tenant, so this rent is not billed."))
         area_sqm = values["area_sqm"] or values["area_sqft"] * SQUARE_METRES_PER_SQUARE_FOOT

@@ -12,7 +12,7 @@ FIELDS = [
         _("Date"),
         "booking date, posting date, posted date, post date, date posted, completed date, entry date, "
         "date de comptabilisation, date comptable, buchungstag, buchungsdatum, buchung, fecha contable, "
-        "data contabile, data de lançamento, 记账日期, 入账日期, date, transaction date, date d'opération, "
+        "data contabile, data de lançamento, 记账日期, 入账日期, date, transaction date, created, date d'opération, "
         "date op, datum, fecha, fecha de operación, f. operación, data, data do movimento, data mov, "
         "data operazione, 交易日期, 交易时间, 交易日, 日期, 取引日, 日付, 年月日, 取扱日, 勘定日, التاريخ, "
         "تاريخ العملية, تاريخ المعاملة, تاريخ, value date, date de valeur, wertstellung, valutadatum, "
@@ -68,7 +68,7 @@ FIELDS = [
     Field(
         "counterparty",
         _("Payer or payee"),
-        "payer, payer name, counterparty, counterparty name, partner name, payee, name, sender, merchant, "
+        "payer, payer name, counterparty, counterparty name, partner name, payee, name, sender, merchant, merchant name, "
         "tiers, contrepartie, émetteur, bénéficiaire, nom, auftraggeber/empfänger, auftraggeber, "
         "auftraggeber/begünstigter, begünstigter/auftraggeber, begünstigter/zahlungspflichtiger, "
         "name zahlungsbeteiligter, zahlungspflichtiger, zahlungsempfänger, empfänger, ordenante, remitente, "
@@ -78,7 +78,7 @@ FIELDS = [
     Field(
         "description",
         _("Description"),
-        "description, reference, ref, details, memo, narrative, narration, particulars, remarks, notes, "
+        "description, desc, reason, note, comments, reference, ref, details, memo, narrative, narration, particulars, remarks, notes, "
         "text, message, purpose, remittance, libellé, motif, communication, détail, verwendungszweck, vwz, "
         "buchungstext, beschreibung, referenz, zahlungsreferenz, mitteilung, avisierungstext, concepto, "
         "descripción, referencia, detalle, observaciones, descrição, descritivo, histórico, lançamento, "

@@ -21,7 +21,7 @@ SIGNATURE_SAMPLE_LENGTH = 8192
 PARSERS: list[tuple[str, str, Callable[[str], Statement]]] = [
     (r"<(\w+:)?BkToCstmr", r"<(?:\w+:)?Ntry>", parse_camt),
     (r"(?i)<OFX[\s>]|^OFXHEADER", r"(?i)<STMTTRN>", parse_ofx),
-    (r"[\r\n] *:(60[FM]|61|28C):", r":61:", parse_mt940),
+    (r"(^|[\r\n]) *:(60[FM]|61|28C):", r":61:", parse_mt940),
 ]
 
 

@@ -19,10 +19,21 @@ NAMED_SUBFIELD_PATTERN = re.compile(
 SEPA_KEYWORD_PATTERN = re.compile(r"(?:EREF|KREF|MREF|CRED|DEBT|SVWZ|ABWA|ABWE)\+(?:NOTPROVIDED)?")
 
 
+class StatementMT940(mt940.tags.Statement):
+    """Tag 61 without the 16-character limit on the customer's reference, which some banks exceed.
+
+    mt940 selects a tag's processors by the capitalised words of its class name, so only one may appear.
+    """
+
+    pattern = mt940.tags.Statement.pattern.replace("{0,16}", "*")
+
+
 def parse_mt940(text: str) -> Statement:
     sections = mt940.parse_statements(
         StringIO(text, newline=None), options=mt940.Options.all(), processors={"post_transaction_details": []}
     )
+    if not sections:
+        raise ValueError("text must contain a statement that starts with tag 20")
     statement = Statement(StatementFormat.MT940)
     for section in sections:
         account_identifier = join_texts([section.data.get("account_identification")])

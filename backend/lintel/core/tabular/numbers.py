@@ -20,6 +20,8 @@ SIGNED_PATTERN = re.compile(
     r"(?P<prefix>[-+(]?) *(?P<digits>[\d.,][\d.,' ]*?)(?P<exponent>E[-+]?\d\d?)?"
     r" *(?P<suffix>[-+)CDHS]|CR|DR|DB|)"
 )
+# No currency with one of these symbols has three decimal places, so "$1,560" has one reading.
+TWO_PLACE_SYMBOLS = frozenset("$£€¥円元")
 NEGATIVE_MARKS = frozenset({"-", "(", "D", "DR", "DB", "S"})
 SEPARATOR_CHARACTERS = {DecimalSeparator.POINT.value: (".", ","), DecimalSeparator.COMMA.value: (",", ".")}
 # Groups of two digits before the last group are the Indian convention.
@@ -58,4 +60,6 @@ def _parse_text(cell: str) -> dict[str, Decimal]:
         if (parts := pattern.fullmatch(match["digits"])) and any(parts.groups()):
             integer_digits = re.sub(r"\D", "", parts[1])
             values[separator] = Decimal(f"{sign}0{integer_digits}.{parts[2] or ''}{match['exponent'] or ''}")
+    if len(set(values.values())) > 1 and not TWO_PLACE_SYMBOLS.isdisjoint(cell):
+        return dict([max(values.items(), key=lambda item: abs(item[1]))])
     return values

@@ -60,6 +60,7 @@ class ImportFileSerializer(serializers.Serializer[Any]):
 class TableFieldSerializer(serializers.Serializer[Any]):
     name = serializers.CharField()
     title = serializers.CharField(source="label")
+    is_repeatable = serializers.BooleanField(help_text="Whether it can take several columns.")
 
 
 class TableColumnSerializer(serializers.Serializer[Any]):

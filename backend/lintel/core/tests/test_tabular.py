@@ -39,6 +39,14 @@ def test_three_digits_after_separator_have_two_readings():
     assert parse_number("1,234") == {"point": 1234, "comma": Decimal("1.234")}
 
 
+def test_currency_symbol_rules_out_three_decimal_places():
+    assert parse_number("$1,234") == {"point": 1234}
+
+
+def test_null_character_is_dropped():
+    assert read_sheets(b'a,"b,\x00c"\nd,e')[""][0].cells == ["a", "b,c"]
+
+
 @pytest.mark.parametrize("text", ["", "12O0", "1.2.3", "NaN", "1e99", ".", "5k"])
 def test_malformed_number_has_no_reading(text):
     assert parse_number(text) == {}
