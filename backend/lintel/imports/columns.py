@@ -159,8 +159,8 @@ OTHER_FIELDS = [
     Field(
         "status",
         _("Occupancy"),
-        "status, occupancy, occupied, occ, occupancy status, unit status, lease status, statut, état, estado, situação, "
-        "stato, 状态, 状況, 現況, الحالة",
+        "status, occupancy, occupied, occ, occupancy status, unit status, lease status, statut, état, "
+        "estado, situação, stato, 状态, 状況, 現況, الحالة",
     ),
     Field(
         "currency",
@@ -185,7 +185,9 @@ VACANT_WORDS = build_vocabulary(
     "شاغرة",
 )
 OCCUPIED_WORDS = build_vocabulary(
-    "occupied, occ, let, leased, rented, current, notice, ntv, mtm, yes, y, occupé, loué, vermietet, ocupado, alquilado, arrendado, alugado, occupato, affittato, locato, 已出租, 在租, 入居中, 賃貸中, مؤجر, مؤجرة"
+    "occupied, occ, let, leased, rented, current, notice, ntv, mtm, yes, y, occupé, loué, vermietet, "
+    "ocupado, alquilado, arrendado, alugado, occupato, affittato, locato, 已出租, 在租, 入居中, 賃貸中, "
+    "مؤجر, مؤجرة"
 )
 OPEN_ENDED_WORDS = build_vocabulary(
     "mtm, m2m, month to month, monthly, open, open-ended, ongoing, periodic, rolling, indefinite, "

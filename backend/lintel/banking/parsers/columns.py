@@ -12,11 +12,11 @@ FIELDS = [
         _("Date"),
         "booking date, posting date, posted date, post date, date posted, completed date, entry date, "
         "date de comptabilisation, date comptable, buchungstag, buchungsdatum, buchung, fecha contable, "
-        "data contabile, data de lançamento, 记账日期, 入账日期, date, transaction date, created, date d'opération, "
-        "date op, datum, fecha, fecha de operación, f. operación, data, data do movimento, data mov, "
-        "data operazione, 交易日期, 交易时间, 交易日, 日期, 取引日, 日付, 年月日, 取扱日, 勘定日, التاريخ, "
-        "تاريخ العملية, تاريخ المعاملة, تاريخ, value date, date de valeur, wertstellung, valutadatum, "
-        "fecha valor, f. valor, data valor, data valuta",
+        "data contabile, data de lançamento, 记账日期, 入账日期, date, transaction date, created, "
+        "date d'opération, date op, datum, fecha, fecha de operación, f. operación, data, "
+        "data do movimento, data mov, data operazione, 交易日期, 交易时间, 交易日, 日期, 取引日, 日付, "
+        "年月日, 取扱日, 勘定日, التاريخ, تاريخ العملية, تاريخ المعاملة, تاريخ, value date, "
+        "date de valeur, wertstellung, valutadatum, fecha valor, f. valor, data valor, data valuta",
         matches_partially=True,
     ),
     Field(
@@ -68,22 +68,23 @@ FIELDS = [
     Field(
         "counterparty",
         _("Payer or payee"),
-        "payer, payer name, counterparty, counterparty name, partner name, payee, name, sender, merchant, merchant name, "
-        "tiers, contrepartie, émetteur, bénéficiaire, nom, auftraggeber/empfänger, auftraggeber, "
-        "auftraggeber/begünstigter, begünstigter/auftraggeber, begünstigter/zahlungspflichtiger, "
-        "name zahlungsbeteiligter, zahlungspflichtiger, zahlungsempfänger, empfänger, ordenante, remitente, "
-        "beneficiario, nombre, pagador, favorecido, nome, ordinante, controparte, "
-        "对方户名, 对方名称, 交易对方, 付款人, 振込依頼人名, 依頼人名, 取引先, الاسم, المستفيد, اسم المحول",
+        "payer, payer name, counterparty, counterparty name, partner name, payee, name, sender, merchant, "
+        "merchant name, tiers, contrepartie, émetteur, bénéficiaire, nom, auftraggeber/empfänger, "
+        "auftraggeber, auftraggeber/begünstigter, begünstigter/auftraggeber, "
+        "begünstigter/zahlungspflichtiger, name zahlungsbeteiligter, zahlungspflichtiger, "
+        "zahlungsempfänger, empfänger, ordenante, remitente, beneficiario, nombre, pagador, favorecido, "
+        "nome, ordinante, controparte, 对方户名, 对方名称, 交易对方, 付款人, 振込依頼人名, 依頼人名, "
+        "取引先, الاسم, المستفيد, اسم المحول",
     ),
     Field(
         "description",
         _("Description"),
-        "description, desc, reason, note, comments, reference, ref, details, memo, narrative, narration, particulars, remarks, notes, "
-        "text, message, purpose, remittance, libellé, motif, communication, détail, verwendungszweck, vwz, "
-        "buchungstext, beschreibung, referenz, zahlungsreferenz, mitteilung, avisierungstext, concepto, "
-        "descripción, referencia, detalle, observaciones, descrição, descritivo, histórico, lançamento, "
-        "descrizione, causale, dettagli, 摘要, 附言, 备注, 用途, 内容, 入出金内容, 入出金先内容, メモ, "
-        "備考, الوصف, البيان, التفاصيل, المرجع",
+        "description, desc, reason, note, comments, reference, ref, details, memo, narrative, narration, "
+        "particulars, remarks, notes, text, message, purpose, remittance, libellé, motif, communication, "
+        "détail, verwendungszweck, vwz, buchungstext, beschreibung, referenz, zahlungsreferenz, "
+        "mitteilung, avisierungstext, concepto, descripción, referencia, detalle, observaciones, "
+        "descrição, descritivo, histórico, lançamento, descrizione, causale, dettagli, 摘要, 附言, 备注, "
+        "用途, 内容, 入出金内容, 入出金先内容, メモ, 備考, الوصف, البيان, التفاصيل, المرجع",
         matches_partially=True,
         is_repeatable=True,
     ),

@@ -30,7 +30,10 @@ class StatementMT940(mt940.tags.Statement):
 
 def parse_mt940(text: str) -> Statement:
     sections = mt940.parse_statements(
-        StringIO(text, newline=None), options=mt940.Options.all(), processors={"post_transaction_details": []}
+        StringIO(text, newline=None),
+        tags={61: StatementMT940()},
+        options=mt940.Options.all(),
+        processors={"post_transaction_details": []},
     )
     if not sections:
         raise ValueError("text must contain a statement that starts with tag 20")

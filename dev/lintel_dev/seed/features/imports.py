@@ -20,15 +20,28 @@ RECORDED_PAYMENT_COUNT = 9
 
 def plan_events(portfolios: SeedPortfolios, timeline: Timeline) -> None:
     owner = portfolios.rental_owner
-    timeline.schedule_before_now(timedelta(), partial(import_bank_statement, owner, timeline.today - timedelta(days=1)))
+    timeline.schedule_before_now(
+        timedelta(), partial(import_bank_statement, owner, timeline.today - timedelta(days=1))
+    )
     timeline.schedule_before_now(timedelta(), partial(import_parking_spaces, owner))
 
 
 def import_bank_statement(owner: Membership, day: date) -> None:
-    accounts = {account.get_unit_name(): account for account in BillingAccount.objects.filter(portfolio=owner.portfolio).select_parties().order_by("id")}
-    prepaid, late, underpaid = (accounts[name] for name in (CREDIT_UNIT, TWO_MONTHS_LATE_UNIT, UNDERPAID_UNIT))
-    transfers = Payment.objects.filter(portfolio=owner.portfolio, method="bank", currency=late.currency, reversal_date=None)
-    payments = list(transfers.select_related("billing_account").order_by("-date", "-id")[:RECORDED_PAYMENT_COUNT])
+    accounts = {
+        account.get_unit_name(): account
+        for account in BillingAccount.objects.filter(portfolio=owner.portfolio)
+        .select_parties()
+        .order_by("id")
+    }
+    prepaid, late, underpaid = (
+        accounts[name] for name in (CREDIT_UNIT, TWO_MONTHS_LATE_UNIT, UNDERPAID_UNIT)
+    )
+    transfers = Payment.objects.filter(
+        portfolio=owner.portfolio, method="bank", currency=late.currency, reversal_date=None
+    )
+    payments = list(
+        transfers.select_related("billing_account").order_by("-date", "-id")[:RECORDED_PAYMENT_COUNT]
+    )
     rows: list[CsvRow] = [
         ("Transaction ID", "Date", "Name", "Description", "Amount"),
         ("T1", day, prepaid.get_payer_name(), f"Advance {prepaid.payment_reference}", 50),
@@ -41,8 +54,18 @@ def import_bank_statement(owner: Membership, day: date) -> None:
     ]
     for payment in payments:
         account = payment.billing_account
-        rows.append((payment.number, payment.date, account.get_payer_name(), f"Rent {account.payment_reference}", payment.amount))
-    lines = import_statement(owner, file_name="Current account.csv", content=format_csv_rows(rows).encode(), options=ReadOptions()).lines
+        rows.append(
+            (
+                payment.number,
+                payment.date,
+                account.get_payer_name(),
+                f"Rent {account.payment_reference}",
+                payment.amount,
+            )
+        )
+    lines = import_statement(
+        owner, file_name="Current account.csv", content=format_csv_rows(rows).encode(), options=ReadOptions()
+    ).lines
     for payment in payments[1:]:
         match_line(owner, lines.get(transaction_identifier=str(payment.number)), payment=payment)
     book_line(owner, lines.get(transaction_identifier="T6"), property=late.property, category="bank_fees")
@@ -51,4 +74,6 @@ def import_bank_statement(owner: Membership, day: date) -> None:
 
 def import_parking_spaces(owner: Membership) -> None:
     rows = [("Property", "Unit"), *(("Wharf Garages", f"G{number}") for number in range(1, 5))]
-    create_unit_import(owner, file_name="Garages.csv", content=format_csv_rows(rows).encode(), options=ReadOptions())
+    create_unit_import(
+        owner, file_name="Garages.csv", content=format_csv_rows(rows).encode(), options=ReadOptions()
+    )
