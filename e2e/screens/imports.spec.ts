@@ -51,8 +51,12 @@ captureScreen('imports-bank-statement', async (preview) => {
 })
 
 captureScreen('imports-bank-preview', (preview) => chooseFile(preview, 'bank', STATEMENT))
-captureScreen('imports-bank-questions', (preview) => chooseFile(preview, 'bank', 'Date;Amount\n03/04/2026;1,234'))
-captureScreen('imports-bank-columns', (preview) => chooseFile(preview, 'bank', STATEMENT.replace(/.*/, 'Päivä,Maksaja,Viesti,Määrä,Valuutta')))
+captureScreen('imports-bank-questions', (preview) =>
+  chooseFile(preview, 'bank', 'Date;Amount\n03/04/2026;1,234'),
+)
+captureScreen('imports-bank-columns', (preview) =>
+  chooseFile(preview, 'bank', STATEMENT.replace(/.*/, 'Päivä,Maksaja,Viesti,Määrä,Valuutta')),
+)
 captureScreen('imports-bank-refused', (preview) => chooseFile(preview, 'bank', '%PDF-1.7'))
 
 captureScreen('imports-line-suggestion', (preview) => openLine(preview, 'search=sorry'))
@@ -70,7 +74,9 @@ captureScreen('imports-units-start', async (preview) => {
 })
 
 captureScreen('imports-units-preview', (preview) => chooseFile(preview, 'unit', RENT_ROLL))
-captureScreen('imports-units-errors', (preview) => chooseFile(preview, 'unit', 'Unit,Tenant,Rent\n1A,Mei Lin,95O\n1A,Ana Costa,900'))
+captureScreen('imports-units-errors', (preview) =>
+  chooseFile(preview, 'unit', 'Unit,Tenant,Rent\n1A,Mei Lin,95O\n1A,Ana Costa,900'),
+)
 
 captureScreen('imports-units-completed', async (preview) => {
   await chooseFile(preview, 'unit', RENT_ROLL)
@@ -80,9 +86,17 @@ captureScreen('imports-units-completed', async (preview) => {
 
 for (const status of ['running', 'failed']) {
   captureScreen(`imports-units-${status}`, async (preview) => {
-    const json = { status, file_name: 'Units.xlsx', total_count: 2400, processed_count: 1500, error_message: t('common.states.error') }
+    const json = {
+      status,
+      file_name: 'Units.xlsx',
+      total_count: 2400,
+      processed_count: 1500,
+      error_message: t('common.states.error'),
+    }
     await preview.signIn('owner')
-    await preview.page.route('**/api/v1/unit-imports/*', (route) => route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }))
+    await preview.page.route('**/api/v1/unit-imports/*', (route) =>
+      route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    )
     await preview.openPath(`unit-imports/${crypto.randomUUID()}`)
   })
 }

@@ -80,6 +80,13 @@ const SECTIONS: MenuSection[] = [
         permission: 'manage_members',
       },
       {
+        route: 'NewUnitImport',
+        title: 'imports.units.title',
+        description: 'imports.units.description',
+        icon: 'file-table-outline',
+        permission: 'manage_properties',
+      },
+      {
         route: 'Activity',
         title: 'members.activity.title',
         description: 'members.activity.description',

@@ -24,16 +24,32 @@ const BankImportHeader = ({ bankImport }: BankImportHeaderProps) => {
   const [isConfirming, setIsConfirming] = useState(false)
   const { duplicate_count, unmatched_debit_count } = bankImport
   const segments = [
-    { label: t('banking.groups.reconciled'), weight: bankImport.reconciled_count, color: 'chartPaid' as const },
+    {
+      label: t('banking.groups.reconciled'),
+      weight: bankImport.reconciled_count,
+      color: 'chartPaid' as const,
+    },
     { label: t('banking.groups.to_review'), weight: bankImport.review_count, color: 'chartDue' as const },
     { label: t('banking.groups.ignored'), weight: bankImport.ignored_count, color: 'outline' as const },
   ]
   return (
     <>
       <Card>
-        <Headline label={formatDateTime(bankImport.created_at)} value={t('banking.lineCount', { count: bankImport.total_count })} />
-        <StackedBar segments={segments} summary={joinDetails(...segments.map(({ label, weight }) => `${label} ${weight}`))} />
-        <StatRow stats={segments.map(({ label, weight, color }) => ({ label, value: formatNumber(weight), legendColor: color }))} />
+        <Headline
+          label={formatDateTime(bankImport.created_at)}
+          value={t('banking.lineCount', { count: bankImport.total_count })}
+        />
+        <StackedBar
+          segments={segments}
+          summary={joinDetails(...segments.map(({ label, weight }) => `${label} ${weight}`))}
+        />
+        <StatRow
+          stats={segments.map(({ label, weight, color }) => ({
+            label,
+            value: formatNumber(weight),
+            legendColor: color,
+          }))}
+        />
       </Card>
       {bankImport.has_balance_mismatch && <Notice tone="warning" message={t('banking.balanceMismatch')} />}
       {duplicate_count > 0 && <Notice message={t('banking.duplicates', { count: duplicate_count })} />}

@@ -12,7 +12,12 @@ interface BankLineCardProps {
 
 const BankLineCard = ({ line }: BankLineCardProps) => (
   <Card>
-    <Headline label={formatDate(line.date)} value={formatMoney(line.amount, line.currency)} caption={line.counterparty_name || undefined} badge={getLineBadge(line.status)} />
+    <Headline
+      label={formatDate(line.date)}
+      value={formatMoney(line.amount, line.currency)}
+      caption={line.counterparty_name || undefined}
+      badge={getLineBadge(line.status)}
+    />
     {!!line.description && <AppText selectable>{line.description}</AppText>}
   </Card>
 )

@@ -42,7 +42,11 @@ const BankLineList = ({ header, filter }: BankLineListProps) => {
       header={
         <>
           {header}
-          <FilterChips options={buildOptions(GROUPS, (value) => t(`banking.groups.${value}`))} value={group} onChange={setGroup} />
+          <FilterChips
+            options={buildOptions(GROUPS, (value) => t(`banking.groups.${value}`))}
+            value={group}
+            onChange={setGroup}
+          />
         </>
       }
       renderRow={renderLine}

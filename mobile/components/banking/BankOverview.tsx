@@ -33,7 +33,9 @@ const BankOverview = ({ header, filter }: BillingListProps) => {
           <RowCard>
             <ListRow
               title={t('banking.statements')}
-              subtitle={imports?.[0] && t('banking.lastImported', { date: formatShortDate(imports[0].created_at) })}
+              subtitle={
+                imports?.[0] && t('banking.lastImported', { date: formatShortDate(imports[0].created_at) })
+              }
               leading={<Tile icon="bank-outline" />}
               onPress={() => navigation.push('BankImports')}
             />

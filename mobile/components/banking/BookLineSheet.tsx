@@ -29,20 +29,51 @@ const BookLineSheet = ({ line, kind, onBook, onClose }: BookLineSheetProps) => {
   const bookLine = useBookBankLine(line.id)
   const form = useAppForm<BookingValues>({
     draftKey: `bankLineExpense:${line.id}`,
-    defaultValues: { property: null, category: '', description: (line.counterparty_name || line.description).slice(0, MAX_DESCRIPTION_LENGTH) },
+    defaultValues: {
+      property: null,
+      category: '',
+      description: (line.counterparty_name || line.description).slice(0, MAX_DESCRIPTION_LENGTH),
+    },
   })
   const { control } = form
 
   const submitBooking = async ({ property, category, description }: BookingValues) => {
-    await bookLine.mutateAsync({ property: requireValue(property, 'property').id, category: category as ExpenseCategory, description })
+    await bookLine.mutateAsync({
+      property: requireValue(property, 'property').id,
+      category: category as ExpenseCategory,
+      description,
+    })
     onBook()
   }
 
   return (
-    <FormSheet title={t(`banking.book.${kind}`)} form={form} submitLabel={t('common.save')} onSubmit={submitBooking} onClose={onClose}>
-      <RecordField control={control} name="property" label={t('properties.property')} source={propertySource} params={{}} />
-      <SelectField control={control} name="category" label={t('accounts.expense.category')} options={buildCategoryOptions(kind)} />
-      <TextField isOptional control={control} name="description" label={t('accounts.expense.description')} maxLength={MAX_DESCRIPTION_LENGTH} />
+    <FormSheet
+      title={t(`banking.book.${kind}`)}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={submitBooking}
+      onClose={onClose}
+    >
+      <RecordField
+        control={control}
+        name="property"
+        label={t('properties.property')}
+        source={propertySource}
+        params={{}}
+      />
+      <SelectField
+        control={control}
+        name="category"
+        label={t('accounts.expense.category')}
+        options={buildCategoryOptions(kind)}
+      />
+      <TextField
+        isOptional
+        control={control}
+        name="description"
+        label={t('accounts.expense.description')}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+      />
     </FormSheet>
   )
 }

@@ -25,12 +25,16 @@ const LineOutcome = ({ line }: LineOutcomeProps) => {
   const reopenLine = useReopenBankLine(line.id)
   const [isConfirming, setIsConfirming] = useState(false)
   const { expense, payments, match_reason } = line
-  const reversesMoney = !!expense || payments.some(({ is_linked, reversal_date }) => !is_linked && !reversal_date)
+  const reversesMoney =
+    !!expense || payments.some(({ is_linked, reversal_date }) => !is_linked && !reversal_date)
   return (
     <>
       {line.status === 'reversed' && <Notice tone="warning" message={t('banking.reversedElsewhere')} />}
       {line.status === 'matched' && match_reason && (
-        <Notice tone="success" message={t(match_reason === 'reference' ? 'banking.matchedByReference' : 'banking.matchedByLabel')} />
+        <Notice
+          tone="success"
+          message={t(match_reason === 'reference' ? 'banking.matchedByReference' : 'banking.matchedByLabel')}
+        />
       )}
       <RowCard>
         {payments.map((payment) => (
@@ -38,13 +42,29 @@ const LineOutcome = ({ line }: LineOutcomeProps) => {
             key={payment.id}
             {...describePayer(payment)}
             value={formatMoney(payment.amount, payment.currency)}
-            badge={payment.reversal_date ? { label: t('billing.payment.reversed'), tone: 'danger' } : undefined}
+            badge={
+              payment.reversal_date ? { label: t('billing.payment.reversed'), tone: 'danger' } : undefined
+            }
             onPress={openRecord('payment', payment.id)}
           />
         ))}
-        {expense && <ListRow title={expense.category_name} subtitle={expense.description} leading={<Tile icon="receipt-text-outline" />} onPress={openRecord('expense', expense.id)} />}
+        {expense && (
+          <ListRow
+            title={expense.category_name}
+            subtitle={expense.description}
+            leading={<Tile icon="receipt-text-outline" />}
+            onPress={openRecord('expense', expense.id)}
+          />
+        )}
       </RowCard>
-      {canUndo && <Button variant="outlined" icon="undo" label={t('banking.undo')} onPress={() => setIsConfirming(true)} />}
+      {canUndo && (
+        <Button
+          variant="outlined"
+          icon="undo"
+          label={t('banking.undo')}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       {isConfirming && (
         <ConfirmDialog
           title={t('banking.undoTitle')}

@@ -30,18 +30,34 @@ const LineReview = ({ line }: LineReviewProps) => {
 
   return (
     <>
-      {line.review_reason && <Notice tone="warning" message={t(`banking.reviewReasons.${line.review_reason}`)} />}
+      {line.review_reason && (
+        <Notice tone="warning" message={t(`banking.reviewReasons.${line.review_reason}`)} />
+      )}
       {kind === 'income' && <MatchChoices line={line} onMatch={() => finishReview('matched')} />}
       <RowCard>
-        <ListRow title={t(`banking.book.${kind}`)} leading={<Tile icon="receipt-text-outline" />} onPress={() => setIsBooking(true)} />
+        <ListRow
+          title={t(`banking.book.${kind}`)}
+          leading={<Tile icon="receipt-text-outline" />}
+          onPress={() => setIsBooking(true)}
+        />
         <ListRow
           title={t('banking.ignore')}
           subtitle={t('banking.ignoreHint')}
           leading={<Tile icon="eye-off-outline" tone="neutral" />}
-          onPress={() => ignoreLine.isPending || ignoreLine.mutateAsync().then(() => finishReview('ignored'), showErrorToast)}
+          onPress={() =>
+            ignoreLine.isPending ||
+            ignoreLine.mutateAsync().then(() => finishReview('ignored'), showErrorToast)
+          }
         />
       </RowCard>
-      {isBooking && <BookLineSheet line={line} kind={kind} onBook={() => finishReview('booked')} onClose={() => setIsBooking(false)} />}
+      {isBooking && (
+        <BookLineSheet
+          line={line}
+          kind={kind}
+          onBook={() => finishReview('booked')}
+          onClose={() => setIsBooking(false)}
+        />
+      )}
     </>
   )
 }

@@ -34,11 +34,19 @@ const MatchChoices = ({ line, onMatch }: MatchChoicesProps) => {
   const amount = formatMoney(line.amount, line.currency)
 
   const submitChoice = async ({ kind, record }: Choice) => {
-    await matchLine.mutateAsync(kind === 'account' ? { parts: [{ billing_account: record.id, amount: line.amount }] } : { [kind]: record.id })
+    await matchLine.mutateAsync(
+      kind === 'account'
+        ? { parts: [{ billing_account: record.id, amount: line.amount }] }
+        : { [kind]: record.id },
+    )
     onMatch()
   }
   const renderTransfer = (kind: 'payment' | 'payment_report', record: SimilarTransfer) => (
-    <ListRow key={record.id} {...describePayer(record, t(`banking.transfers.${kind}`, { date: formatShortDate(record.date) }))} onPress={() => setChoice({ kind, record })} />
+    <ListRow
+      key={record.id}
+      {...describePayer(record, t(`banking.transfers.${kind}`, { date: formatShortDate(record.date) }))}
+      onPress={() => setChoice({ kind, record })}
+    />
   )
   const transferRows = [
     ...line.similar_payments.map((payment) => renderTransfer('payment', payment)),
@@ -54,13 +62,25 @@ const MatchChoices = ({ line, onMatch }: MatchChoicesProps) => {
         {line.suggestions.map((record) => (
           <ListRow
             key={record.id}
-            {...describePayer(record, isPositive(record.balance_due) && t('billing.account.owes', { amount: formatMoney(record.balance_due, record.currency) }))}
+            {...describePayer(
+              record,
+              isPositive(record.balance_due) &&
+                t('billing.account.owes', { amount: formatMoney(record.balance_due, record.currency) }),
+            )}
             badge={{ label: t(`banking.reasons.${record.reason}`), tone: 'info' }}
             onPress={() => setChoice({ kind: 'account', record })}
           />
         ))}
-        <ListRow title={t('banking.choosePayer')} leading={<Tile icon="account-search-outline" />} onPress={() => setIsPicking(true)} />
-        <ListRow title={t('banking.split.title')} leading={<Tile icon="call-split" />} onPress={() => navigation.push('SplitBankLine', { id: line.id })} />
+        <ListRow
+          title={t('banking.choosePayer')}
+          leading={<Tile icon="account-search-outline" />}
+          onPress={() => setIsPicking(true)}
+        />
+        <ListRow
+          title={t('banking.split.title')}
+          leading={<Tile icon="call-split" />}
+          onPress={() => navigation.push('SplitBankLine', { id: line.id })}
+        />
       </RowCard>
       {isPicking && (
         <RecordSheet

@@ -35,7 +35,10 @@ const BLANK_PART = { billing_account: null, amount: '' }
 const SplitForm = ({ line }: SplitFormProps) => {
   const navigation = useAppNavigation()
   const matchLine = useMatchBankLine(line.id)
-  const form = useAppForm<SplitValues>({ draftKey: `bankLineSplit:${line.id}`, defaultValues: { parts: [BLANK_PART, BLANK_PART] } })
+  const form = useAppForm<SplitValues>({
+    draftKey: `bankLineSplit:${line.id}`,
+    defaultValues: { parts: [BLANK_PART, BLANK_PART] },
+  })
   const { control } = form
   const { fields, append, remove } = useFieldArray({ control, name: 'parts' })
   const amounts = useWatch({ control, name: 'parts' }).map(({ amount }) => amount)
@@ -50,26 +53,59 @@ const SplitForm = ({ line }: SplitFormProps) => {
   }
   const submitParts = async ({ parts }: SplitValues) => {
     await matchLine.mutateAsync({
-      parts: parts.map(({ billing_account, amount }) => ({ billing_account: requireValue(billing_account, 'billing_account').id, amount })),
+      parts: parts.map(({ billing_account, amount }) => ({
+        billing_account: requireValue(billing_account, 'billing_account').id,
+        amount,
+      })),
     })
     navigation.goBack()
   }
 
   return (
-    <FormScreen title={t('banking.split.title')} form={form} submitLabel={t('banking.split.submit')} onSubmit={submitParts}>
+    <FormScreen
+      title={t('banking.split.title')}
+      form={form}
+      submitLabel={t('banking.split.submit')}
+      onSubmit={submitParts}
+    >
       <BankLineCard line={line} />
       {fields.map(({ id }, index) => (
         <Fragment key={id}>
-          <SectionHeader title={t('banking.split.part', { number: index + 1 })} action={fields.length > 2 && { label: t('common.delete'), onPress: () => remove(index) }} />
+          <SectionHeader
+            title={t('banking.split.part', { number: index + 1 })}
+            action={fields.length > 2 && { label: t('common.delete'), onPress: () => remove(index) }}
+          />
           <Columns>
-            <RecordField control={control} name={`parts.${index}.billing_account`} label={t('banking.split.payer')} source={payerSource} params={{}} onChange={(account) => suggestAmount(index, account)} />
-            <MoneyField control={control} name={`parts.${index}.amount`} label={t('billing.amount')} currency={line.currency} />
+            <RecordField
+              control={control}
+              name={`parts.${index}.billing_account`}
+              label={t('banking.split.payer')}
+              source={payerSource}
+              params={{}}
+              onChange={(account) => suggestAmount(index, account)}
+            />
+            <MoneyField
+              control={control}
+              name={`parts.${index}.amount`}
+              label={t('billing.amount')}
+              currency={line.currency}
+            />
           </Columns>
         </Fragment>
       ))}
-      <Button variant="text" icon="plus" label={t('banking.split.addPart')} onPress={() => append(BLANK_PART)} />
+      <Button
+        variant="text"
+        icon="plus"
+        label={t('banking.split.addPart')}
+        onPress={() => append(BLANK_PART)}
+      />
       <RowCard>
-        <DetailRow isTotal label={t('banking.split.remainder')} value={formatMoney(remainder.toFixed(), line.currency)} valueColor={remainder.eq(0) ? 'success' : 'warning'} />
+        <DetailRow
+          isTotal
+          label={t('banking.split.remainder')}
+          value={formatMoney(remainder.toFixed(), line.currency)}
+          valueColor={remainder.eq(0) ? 'success' : 'warning'}
+        />
       </RowCard>
     </FormScreen>
   )

@@ -27,7 +27,9 @@ const StatementSummary = ({ preview }: StatementSummaryProps) => {
         <AppText variant="secondary" color="textSecondary">
           {joinDetails(
             t('banking.lineCount', { count: preview.line_count }),
-            first_date && last_date && t('banking.dateRange', { first: formatDate(first_date), last: formatDate(last_date) }),
+            first_date &&
+              last_date &&
+              t('banking.dateRange', { first: formatDate(first_date), last: formatDate(last_date) }),
           )}
         </AppText>
         {preview.totals.map(({ currency, credit_total, debit_total }) => (
@@ -35,7 +37,11 @@ const StatementSummary = ({ preview }: StatementSummaryProps) => {
             key={currency}
             isLarge
             stats={[
-              { label: t('banking.moneyIn'), value: formatMoney(credit_total, currency), valueColor: 'success' },
+              {
+                label: t('banking.moneyIn'),
+                value: formatMoney(credit_total, currency),
+                valueColor: 'success',
+              },
               { label: t('banking.moneyOut'), value: formatMoney(debit_total, currency) },
             ]}
           />
@@ -46,7 +52,11 @@ const StatementSummary = ({ preview }: StatementSummaryProps) => {
       <SectionHeader title={t('imports.firstRows')} />
       <RowCard>
         {preview.sample_lines.map((line, index) => (
-          <ListRow key={index} {...describeTransaction(line)} valueCaption={line.date ? formatShortDate(line.date) : undefined} />
+          <ListRow
+            key={index}
+            {...describeTransaction(line)}
+            valueCaption={line.date ? formatShortDate(line.date) : undefined}
+          />
         ))}
       </RowCard>
     </>

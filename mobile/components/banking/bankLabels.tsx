@@ -17,15 +17,29 @@ const STATUS_TONES: Record<BankLineStatus, Tone> = {
   reversed: 'danger',
 }
 
-const shortenText = (text: string): string => (text.length > MAX_ROW_TEXT_LENGTH ? `${text.slice(0, MAX_ROW_TEXT_LENGTH)}…` : text)
+const shortenText = (text: string): string =>
+  text.length > MAX_ROW_TEXT_LENGTH ? `${text.slice(0, MAX_ROW_TEXT_LENGTH)}…` : text
 
-export const getLineBadge = (status: BankLineStatus): BadgeProps => ({ label: t(`banking.statuses.${status}`), tone: STATUS_TONES[status] })
+export const getLineBadge = (status: BankLineStatus): BadgeProps => ({
+  label: t(`banking.statuses.${status}`),
+  tone: STATUS_TONES[status],
+})
 
-export const getDirectionLabel = (amount: string): string => t(isPositive(amount) ? 'banking.moneyIn' : 'banking.moneyOut')
+export const getDirectionLabel = (amount: string): string =>
+  t(isPositive(amount) ? 'banking.moneyIn' : 'banking.moneyOut')
 
-export const describeTransaction = ({ amount, currency, counterparty_name, description }: BankTransaction): ListRowProps => ({
+export const describeTransaction = ({
+  amount,
+  currency,
+  counterparty_name,
+  description,
+}: BankTransaction): ListRowProps => ({
   title: shortenText(counterparty_name || description) || getDirectionLabel(amount),
   subtitle: counterparty_name && counterparty_name !== description ? shortenText(description) : null,
-  leading: isPositive(amount) ? <Tile icon="bank-transfer-in" tone="success" /> : <Tile icon="bank-transfer-out" tone="neutral" />,
+  leading: isPositive(amount) ? (
+    <Tile icon="bank-transfer-in" tone="success" />
+  ) : (
+    <Tile icon="bank-transfer-out" tone="neutral" />
+  ),
   value: formatMoney(amount, currency),
 })

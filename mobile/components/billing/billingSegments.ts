@@ -1,11 +1,13 @@
 import type { ComponentType, ReactNode } from 'react'
 
+import BankOverview from '@/components/banking/BankOverview'
 import ChargeList from '@/components/billing/ChargeList'
 import InvoiceList from '@/components/billing/InvoiceList'
 import PaymentList from '@/components/billing/PaymentList'
 import type { TranslationKey } from '@/lang/i18n'
 import type { PlainRouteName } from '@/navigation/types'
 import type { Permission } from '@/services/generated/api.schemas'
+import type { AccessRule } from '@/utils/roles'
 
 export interface BillingListProps {
   /** The segmented control and the search bar, for the top of the list. */
@@ -13,9 +15,8 @@ export interface BillingListProps {
   filter: { search?: string; property?: string }
 }
 
-interface BillingSegment {
+interface BillingSegment extends AccessRule {
   title: TranslationKey
-  permission: Permission
   List: ComponentType<BillingListProps>
   action: { label: TranslationKey; route: PlainRouteName; permission: Permission }
 }
@@ -34,5 +35,12 @@ export const BILLING_SEGMENTS: [BillingSegment, ...BillingSegment[]] = [
     permission: 'view_billing',
     List: ChargeList,
     action: { label: 'charges.add', route: 'NewCharge', permission: 'manage_billing' },
+  },
+  {
+    title: 'banking.title',
+    permission: 'manage_finances',
+    needsAllProperties: true,
+    List: BankOverview,
+    action: { label: 'banking.importStatement', route: 'NewBankImport', permission: 'record_payments' },
   },
 ]

@@ -8,15 +8,14 @@ import { useMembership } from '@/context/MembershipContext'
 import { t, type TranslationKey } from '@/lang/i18n'
 import type { PlainRouteName } from '@/navigation/types'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
-import type { Permission } from '@/services/generated/api.schemas'
+import { type AccessRule, hasAccess } from '@/utils/roles'
 
 const MIN_ACTION_WIDTH = 64
 
-interface QuickAction {
+interface QuickAction extends AccessRule {
   route: PlainRouteName
   label: TranslationKey
   icon: IconName
-  permission: Permission
 }
 
 const ACTIONS: QuickAction[] = [
@@ -25,6 +24,13 @@ const ACTIONS: QuickAction[] = [
     label: 'billing.payment.record',
     icon: 'cash-plus',
     permission: 'record_payments',
+  },
+  {
+    route: 'Bank',
+    label: 'banking.matchLines',
+    icon: 'bank-transfer-in',
+    permission: 'manage_finances',
+    needsAllProperties: true,
   },
   {
     route: 'NewExpense',
@@ -36,9 +42,9 @@ const ACTIONS: QuickAction[] = [
 
 const QuickActions = () => {
   const navigation = useAppNavigation()
-  const { permissions } = useMembership()
+  const membership = useMembership()
   const { fontScale } = useWindowDimensions()
-  const actions = ACTIONS.filter(({ permission }) => permissions.includes(permission))
+  const actions = ACTIONS.filter((action) => hasAccess(membership, action))
   if (actions.length === 0) {
     return null
   }

@@ -17,7 +17,12 @@ interface ColumnListProps extends ReadOptionsState {
 type ColumnMapping = Record<string, number[]>
 
 const readMapping = ({ columns, available_fields }: TableLayout): ColumnMapping =>
-  Object.fromEntries(available_fields.map(({ name }) => [name, columns.flatMap(({ field }, index) => (field === name ? [index] : []))]))
+  Object.fromEntries(
+    available_fields.map(({ name }) => [
+      name,
+      columns.flatMap(({ field }, index) => (field === name ? [index] : [])),
+    ]),
+  )
 
 /** Shows what each column is read as, and lets the user correct it. */
 const ColumnList = ({ table, options, updateOptions }: ColumnListProps) => {
@@ -25,7 +30,9 @@ const ColumnList = ({ table, options, updateOptions }: ColumnListProps) => {
   const [editedIndex, setEditedIndex] = useState<number | null>(null)
   const isOpen = isExpanded || table.missing_fields.length > 0
   // The preview lags behind the latest correction.
-  const mapping: ColumnMapping = options.column_mapping ? JSON.parse(options.column_mapping) : readMapping(table)
+  const mapping: ColumnMapping = options.column_mapping
+    ? JSON.parse(options.column_mapping)
+    : readMapping(table)
   const columns = table.columns
     .map(({ heading, samples }, index) => ({
       index,
@@ -51,7 +58,10 @@ const ColumnList = ({ table, options, updateOptions }: ColumnListProps) => {
       <RowCard>
         <ListRow
           title={t('imports.columns')}
-          subtitle={t('imports.columnsUsed', { used: columns.filter(({ field }) => field).length, total: columns.length })}
+          subtitle={t('imports.columnsUsed', {
+            used: columns.filter(({ field }) => field).length,
+            total: columns.length,
+          })}
           leading={<Tile icon="table-column" />}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="outline" />}
           onPress={() => setIsExpanded(!isOpen)}
@@ -62,7 +72,11 @@ const ColumnList = ({ table, options, updateOptions }: ColumnListProps) => {
               key={index}
               title={title}
               subtitle={joinDetails(...samples)}
-              badge={field ? { label: field.title, tone: 'info' } : { label: t('imports.notUsed'), tone: 'neutral' }}
+              badge={
+                field
+                  ? { label: field.title, tone: 'info' }
+                  : { label: t('imports.notUsed'), tone: 'neutral' }
+              }
               onPress={() => setEditedIndex(index)}
             />
           ))}
@@ -70,7 +84,10 @@ const ColumnList = ({ table, options, updateOptions }: ColumnListProps) => {
       {editedColumn && (
         <OptionSheet
           title={t('imports.columnQuestion', { column: editedColumn.title })}
-          options={[{ value: '', label: t('imports.notUsed') }, ...table.available_fields.map(({ name, title }) => ({ value: name, label: title }))]}
+          options={[
+            { value: '', label: t('imports.notUsed') },
+            ...table.available_fields.map(({ name, title }) => ({ value: name, label: title })),
+          ]}
           value={editedColumn.field?.name ?? ''}
           onSelect={(fieldName) => assignColumn(editedColumn.index, fieldName)}
           onClose={() => setEditedIndex(null)}

@@ -10,7 +10,11 @@ import OptionRow from '@/components/imports/OptionRow'
 import type { ReadOptionsState } from '@/components/imports/useReadOptions'
 import { t } from '@/lang/i18n'
 import { getErrorMessage, isTransientError } from '@/services/apiErrors'
-import { type BankImportPreview, TextEncoding, type UnitImportPreview } from '@/services/generated/api.schemas'
+import {
+  type BankImportPreview,
+  TextEncoding,
+  type UnitImportPreview,
+} from '@/services/generated/api.schemas'
 import { buildOptions } from '@/utils/options'
 
 const ENCODINGS = ['automatic', ...Object.values(TextEncoding)] as const
@@ -22,7 +26,11 @@ interface FilePreviewProps<Preview> extends ReadOptionsState {
 }
 
 /** Shows a file's questions, errors and columns around what its importer found in it. */
-const FilePreview = <Preview extends BankImportPreview | UnitImportPreview>({ query, children, ...state }: FilePreviewProps<Preview>) => {
+const FilePreview = <Preview extends BankImportPreview | UnitImportPreview>({
+  query,
+  children,
+  ...state
+}: FilePreviewProps<Preview>) => {
   if (query.error) {
     const action = isTransientError(query.error) && { label: t('common.retry'), onPress: query.refetch }
     return <Notice tone="danger" message={getErrorMessage(query.error)} action={action} />
@@ -47,18 +55,24 @@ const FilePreview = <Preview extends BankImportPreview | UnitImportPreview>({ qu
       )}
       {lacksColumn && blocking_message && <Notice tone="warning" message={blocking_message} />}
       {table && <ColumnList table={table} {...state} />}
-      {table?.questions.map((question) => <FormatQuestionCard key={question.option} question={question} {...state} />)}
+      {table?.questions.map((question) => (
+        <FormatQuestionCard key={question.option} question={question} {...state} />
+      ))}
       {error_count > 0 && <Notice tone="danger" message={t('imports.fixErrors')} />}
       <IssueList title={t('imports.errorCount', { count: error_count })} issues={row_errors} tone="danger" />
       {!lacksColumn && !hasOpenQuestion && children(query.data)}
-      {notices.map((notice) => <Notice key={notice} tone="neutral" message={notice} />)}
+      {notices.map((notice) => (
+        <Notice key={notice} tone="neutral" message={notice} />
+      ))}
       {!table?.sheet && (
         <OptionRow
           title={t('imports.encoding')}
           icon="translate"
           options={buildOptions(ENCODINGS, (encoding) => t(`imports.encodings.${encoding}`))}
           value={state.options.encoding ?? 'automatic'}
-          onChange={(encoding) => state.updateOptions({ encoding: encoding === 'automatic' ? undefined : encoding })}
+          onChange={(encoding) =>
+            state.updateOptions({ encoding: encoding === 'automatic' ? undefined : encoding })
+          }
         />
       )}
     </>

@@ -11,14 +11,24 @@ interface ImportProgressProps {
 }
 
 const ImportProgress = ({ job: { processed_count, total_count } }: ImportProgressProps) => {
-  const summary = t('imports.progress', { done: formatNumber(processed_count), total: formatNumber(total_count) })
+  const summary = t('imports.progress', {
+    done: formatNumber(processed_count),
+    total: formatNumber(total_count),
+  })
   return (
     <ScrollBody>
       <Card>
-        <Headline label={t('imports.running')} value={formatPercent((100 * processed_count) / Math.max(total_count, 1))} caption={summary} />
+        <Headline
+          label={t('imports.running')}
+          value={formatPercent((100 * processed_count) / Math.max(total_count, 1))}
+          caption={summary}
+        />
         <StackedBar
           summary={summary}
-          segments={[{ weight: processed_count, color: 'primary' }, { weight: total_count - processed_count, color: 'neutralFill' }]}
+          segments={[
+            { weight: processed_count, color: 'primary' },
+            { weight: total_count - processed_count, color: 'neutralFill' },
+          ]}
         />
       </Card>
       <Notice message={t('imports.canLeave')} />

@@ -22,11 +22,21 @@ const IssueList = ({ title, issues, tone }: IssueListProps) => {
   }
   return (
     <>
-      <SectionHeader title={title} action={issues.length > visibleCount && { label: t('common.seeAll'), onPress: () => setVisibleCount(Infinity) }} />
+      <SectionHeader
+        title={title}
+        action={
+          issues.length > visibleCount && {
+            label: t('common.seeAll'),
+            onPress: () => setVisibleCount(Infinity),
+          }
+        }
+      />
       <Card>
         {issues.slice(0, visibleCount).map(({ row_number, column, message }, index) => (
           <View key={index} accessible>
-            <AppText variant="control" color={tone}>{t('imports.cell', { row: row_number, column })}</AppText>
+            <AppText variant="control" color={tone}>
+              {t('imports.cell', { row: row_number, column })}
+            </AppText>
             <AppText>{message}</AppText>
           </View>
         ))}

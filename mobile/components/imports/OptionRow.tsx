@@ -12,14 +12,33 @@ interface OptionRowProps<Value extends string> extends ChoiceProps<Value> {
   icon: IconName
 }
 
-const OptionRow = <Value extends string>({ title, icon, options, value, onChange }: OptionRowProps<Value>) => {
+const OptionRow = <Value extends string>({
+  title,
+  icon,
+  options,
+  value,
+  onChange,
+}: OptionRowProps<Value>) => {
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
       <RowCard>
-        <ListRow title={title} subtitle={options.find((option) => option.value === value)?.label} leading={<Tile icon={icon} />} onPress={() => setIsOpen(true)} />
+        <ListRow
+          title={title}
+          subtitle={options.find((option) => option.value === value)?.label}
+          leading={<Tile icon={icon} />}
+          onPress={() => setIsOpen(true)}
+        />
       </RowCard>
-      {isOpen && <OptionSheet title={title} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={options}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   )
 }

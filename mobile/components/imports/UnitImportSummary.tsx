@@ -19,17 +19,31 @@ interface UnitImportSummaryProps {
 
 const UnitImportSummary = ({ preview }: UnitImportSummaryProps) => (
   <>
-    {preview.changed_unit_count > 0 ? <SectionHeader title={t('imports.units.willAdd')} /> : <Notice message={t('imports.nothingNew')} />}
+    {preview.changed_unit_count > 0 ? (
+      <SectionHeader title={t('imports.units.willAdd')} />
+    ) : (
+      <Notice message={t('imports.nothingNew')} />
+    )}
     <RecordCounts counts={preview.new_records} />
     <RowCard>
       {preview.totals.flatMap((totals) =>
         TOTAL_NAMES.filter((name) => isPositive(totals[name])).map((name) => (
-          <DetailRow key={totals.currency + name} label={t(`imports.units.totals.${name}`)} value={formatMoney(totals[name], totals.currency)} />
+          <DetailRow
+            key={totals.currency + name}
+            label={t(`imports.units.totals.${name}`)}
+            value={formatMoney(totals[name], totals.currency)}
+          />
         )),
       )}
-      {preview.first_billing_date && <DetailRow label={t('imports.units.firstBilling')} value={formatDate(preview.first_billing_date)} />}
+      {preview.first_billing_date && (
+        <DetailRow label={t('imports.units.firstBilling')} value={formatDate(preview.first_billing_date)} />
+      )}
     </RowCard>
-    <IssueList title={t('imports.warningCount', { count: preview.warning_count })} issues={preview.row_warnings} tone="warning" />
+    <IssueList
+      title={t('imports.warningCount', { count: preview.warning_count })}
+      issues={preview.row_warnings}
+      tone="warning"
+    />
     {preview.sample_units.length > 0 && <SectionHeader title={t('imports.firstRows')} />}
     <RowCard>
       {preview.sample_units.map((unit, index) => (

@@ -14,6 +14,11 @@ export const usePropertyEmptyState = (): StateViewProps => {
     message: t('properties.empty'),
     actions: [
       { label: t('properties.add'), icon: 'plus', onPress: () => navigation.navigate('NewProperty') },
+      {
+        label: t('imports.units.title'),
+        icon: 'file-table-outline',
+        onPress: () => navigation.navigate('NewUnitImport'),
+      },
     ],
   }
 }

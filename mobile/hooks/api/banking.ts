@@ -4,11 +4,30 @@ import { useApiQuery } from '@/hooks/useApiQuery'
 import { useFileSender, type WithLocalFile } from '@/hooks/useFileSender'
 import { usePagedQuery } from '@/hooks/usePagedQuery'
 import { usePreviewQuery } from '@/hooks/usePreviewQuery'
-import type { BankFileRequest, BookBankLineRequest, ListBankLinesParams, MatchBankLineRequest } from '@/services/generated/api.schemas'
-import { createBankImport, getBankImport, ignoreBankDebits, listBankImports, previewBankImport } from '@/services/generated/bank-imports'
-import { bookBankLine, getBankLine, ignoreBankLine, listBankLines, matchBankLine, reopenBankLine } from '@/services/generated/bank-lines'
+import type {
+  BankFileRequest,
+  BookBankLineRequest,
+  ListBankLinesParams,
+  MatchBankLineRequest,
+} from '@/services/generated/api.schemas'
+import {
+  createBankImport,
+  getBankImport,
+  ignoreBankDebits,
+  listBankImports,
+  previewBankImport,
+} from '@/services/generated/bank-imports'
+import {
+  bookBankLine,
+  getBankLine,
+  ignoreBankLine,
+  listBankLines,
+  matchBankLine,
+  reopenBankLine,
+} from '@/services/generated/bank-lines'
 
-export const useBankImports = () => usePagedQuery(['bankImports'], (cursor, options) => listBankImports({ cursor }, options))
+export const useBankImports = () =>
+  usePagedQuery(['bankImports'], (cursor, options) => listBankImports({ cursor }, options))
 
 export const useBankImport = (id: string) => useImportJob(id, getBankImport)
 
@@ -17,17 +36,23 @@ export const useBankImportPreview = (body: WithLocalFile<BankFileRequest> | null
 
 export const useCreateBankImport = () => useApiMutation(useFileSender(createBankImport))
 
-export const useIgnoreBankDebits = (id: string) => useApiMutation((_: void, options) => ignoreBankDebits(id, options))
+export const useIgnoreBankDebits = (id: string) =>
+  useApiMutation((_: void, options) => ignoreBankDebits(id, options))
 
 export const useBankLines = (params: ListBankLinesParams) =>
   usePagedQuery(['bankLines', params], (cursor, options) => listBankLines({ ...params, cursor }, options))
 
-export const useBankLine = (id: string) => useApiQuery(['bankLine', id], (options) => getBankLine(id, options))
+export const useBankLine = (id: string) =>
+  useApiQuery(['bankLine', id], (options) => getBankLine(id, options))
 
-export const useMatchBankLine = (id: string) => useApiMutation((body: MatchBankLineRequest, options) => matchBankLine(id, body, options))
+export const useMatchBankLine = (id: string) =>
+  useApiMutation((body: MatchBankLineRequest, options) => matchBankLine(id, body, options))
 
-export const useBookBankLine = (id: string) => useApiMutation((body: BookBankLineRequest, options) => bookBankLine(id, body, options))
+export const useBookBankLine = (id: string) =>
+  useApiMutation((body: BookBankLineRequest, options) => bookBankLine(id, body, options))
 
-export const useIgnoreBankLine = (id: string) => useApiMutation((_: void, options) => ignoreBankLine(id, options))
+export const useIgnoreBankLine = (id: string) =>
+  useApiMutation((_: void, options) => ignoreBankLine(id, options))
 
-export const useReopenBankLine = (id: string) => useApiMutation((_: void, options) => reopenBankLine(id, options))
+export const useReopenBankLine = (id: string) =>
+  useApiMutation((_: void, options) => reopenBankLine(id, options))

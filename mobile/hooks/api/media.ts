@@ -1,11 +1,9 @@
 import type { LocalFile } from '@/adapters/files'
-import { useAdapters } from '@/context/AdaptersContext'
 import { useApiMutation } from '@/hooks/useApiMutation'
+import { useFileSender } from '@/hooks/useFileSender'
 import { uploadMedia } from '@/services/generated/media'
 
 export const useUploadMedia = () => {
-  const { files } = useAdapters()
-  return useApiMutation(async (file: LocalFile, options) =>
-    uploadMedia({ file: await files.createUploadPart(file) }, options),
-  )
+  const sendFile = useFileSender(uploadMedia)
+  return useApiMutation((file: LocalFile, options) => sendFile({ file }, options))
 }

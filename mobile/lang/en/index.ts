@@ -1,6 +1,7 @@
 import { accounts } from '@/lang/en/accounts'
 import { associations } from '@/lang/en/associations'
 import { auth } from '@/lang/en/auth'
+import { banking } from '@/lang/en/banking'
 import { billing } from '@/lang/en/billing'
 import { charges } from '@/lang/en/charges'
 import { common } from '@/lang/en/common'
@@ -8,6 +9,7 @@ import { devices } from '@/lang/en/devices'
 import { documents } from '@/lang/en/documents'
 import { dues } from '@/lang/en/dues'
 import { home } from '@/lang/en/home'
+import { imports } from '@/lang/en/imports'
 import { leases } from '@/lang/en/leases'
 import { maintenance } from '@/lang/en/maintenance'
 import { members } from '@/lang/en/members'
@@ -28,6 +30,7 @@ export const en = {
   accounts,
   associations,
   auth,
+  banking,
   billing,
   charges,
   common,
@@ -35,6 +38,7 @@ export const en = {
   dues,
   devices,
   home,
+  imports,
   leases,
   maintenance,
   members,

@@ -5,6 +5,7 @@ import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
 import { type DeviceParams, deviceRoutes } from '@/navigation/routes/devices'
 import { type DuesParams, duesRoutes } from '@/navigation/routes/dues'
 import { type HomeParams, homeRoutes } from '@/navigation/routes/home'
+import { type ImportParams, importRoutes } from '@/navigation/routes/imports'
 import { type LeaseParams, leaseRoutes } from '@/navigation/routes/leases'
 import { type MaintenanceParams, maintenanceRoutes } from '@/navigation/routes/maintenance'
 import { type MemberParams, memberRoutes } from '@/navigation/routes/members'
@@ -23,6 +24,7 @@ export type RouteParams = AccountsParams &
   DuesParams &
   DeviceParams &
   HomeParams &
+  ImportParams &
   LeaseParams &
   MaintenanceParams &
   MemberParams &
@@ -41,6 +43,7 @@ export const routes: RouteTable<RouteParams> = {
   ...duesRoutes,
   ...deviceRoutes,
   ...homeRoutes,
+  ...importRoutes,
   ...leaseRoutes,
   ...maintenanceRoutes,
   ...memberRoutes,

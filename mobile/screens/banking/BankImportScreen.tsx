@@ -14,7 +14,10 @@ const BankImportScreen = ({ route }: RouteProps<'BankImport'>) => (
         {bankImport.status === 'running' ? (
           <ImportProgress job={bankImport} />
         ) : (
-          <BankLineList filter={{ bank_import: bankImport.id }} header={<BankImportHeader bankImport={bankImport} />} />
+          <BankLineList
+            filter={{ bank_import: bankImport.id }}
+            header={<BankImportHeader bankImport={bankImport} />}
+          />
         )}
       </Screen>
     )}

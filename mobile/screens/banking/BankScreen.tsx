@@ -12,8 +12,16 @@ const BankScreen = ({ navigation }: RouteProps<'Bank'>) => {
   const search = useSearch()
   return (
     <Screen title={t('banking.matchLines')} subtitle={portfolio_name}>
-      <BankOverview filter={{ search: search.query }} header={<SearchBar search={search} placeholder={t('banking.searchPlaceholder')} />} />
-      {permissions.includes('record_payments') && <FloatingButton label={t('banking.importStatement')} onPress={() => navigation.navigate('NewBankImport')} />}
+      <BankOverview
+        filter={{ search: search.query }}
+        header={<SearchBar search={search} placeholder={t('banking.searchPlaceholder')} />}
+      />
+      {permissions.includes('record_payments') && (
+        <FloatingButton
+          label={t('banking.importStatement')}
+          onPress={() => navigation.navigate('NewBankImport')}
+        />
+      )}
     </Screen>
   )
 }

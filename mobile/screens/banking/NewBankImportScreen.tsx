@@ -38,13 +38,20 @@ const NewBankImportScreen = ({ navigation }: RouteProps<'NewBankImport'>) => {
   }
 
   return (
-    <FormScreen title={t('banking.importStatement')} form={form} submitLabel={count ? t('banking.submit', { count }) : t('imports.submit')} onSubmit={importFile}>
+    <FormScreen
+      title={t('banking.importStatement')}
+      form={form}
+      submitLabel={count ? t('banking.submit', { count }) : t('imports.submit')}
+      onSubmit={importFile}
+    >
       <FileField control={control} name="file" label={t('banking.statement')} hint={t('banking.fileHint')} />
       {file ? (
         <FilePreview query={previewQuery} {...readOptions}>
           {(preview) => (
             <>
-              {preview.uses_default_currency && <CurrencyField control={control} name="currency" label={t('banking.currency')} />}
+              {preview.uses_default_currency && (
+                <CurrencyField control={control} name="currency" label={t('banking.currency')} />
+              )}
               <StatementSummary preview={preview} />
             </>
           )}

@@ -12,14 +12,16 @@ import { useSearch } from '@/hooks/useSearch'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import type { Property } from '@/services/generated/api.schemas'
+import { hasAccess } from '@/utils/roles'
 
 const BillingScreen = ({ navigation }: RouteProps<'Billing'>) => {
-  const { permissions, portfolio_name } = useMembership()
+  const membership = useMembership()
+  const { permissions, portfolio_name } = membership
   const search = useSearch()
   const [isSearching, setIsSearching] = useState(false)
   const [property, setProperty] = useState<Property | null>(null)
   const [segmentTitle, setSegmentTitle] = useState(BILLING_SEGMENTS[0].title)
-  const segments = BILLING_SEGMENTS.filter(({ permission }) => permissions.includes(permission))
+  const segments = BILLING_SEGMENTS.filter((segment) => hasAccess(membership, segment))
   const { List, action } = segments.find(({ title }) => title === segmentTitle) ?? BILLING_SEGMENTS[0]
 
   const toggleSearch = () => {

@@ -32,7 +32,10 @@ const NewUnitImportScreen = ({ navigation }: RouteProps<'NewUnitImport'>) => {
     defaultValues: { file: null, property: null, property_name: '', bills_current_month: false },
   })
   const { control } = form
-  const [file, property, propertyName, billsCurrentMonth] = useWatch({ control, name: ['file', 'property', 'property_name', 'bills_current_month'] })
+  const [file, property, propertyName, billsCurrentMonth] = useWatch({
+    control,
+    name: ['file', 'property', 'property_name', 'bills_current_month'],
+  })
   const readOptions = useReadOptions(file)
   const body = file && {
     ...readOptions.options,
@@ -54,22 +57,51 @@ const NewUnitImportScreen = ({ navigation }: RouteProps<'NewUnitImport'>) => {
   }
 
   return (
-    <FormScreen title={t('imports.units.title')} form={form} submitLabel={count ? t('imports.units.submit', { count }) : t('imports.submit')} onSubmit={importFile}>
-      <FileField control={control} name="file" label={t('imports.units.file')} hint={t('imports.units.fileHint')} />
+    <FormScreen
+      title={t('imports.units.title')}
+      form={form}
+      submitLabel={count ? t('imports.units.submit', { count }) : t('imports.submit')}
+      onSubmit={importFile}
+    >
+      <FileField
+        control={control}
+        name="file"
+        label={t('imports.units.file')}
+        hint={t('imports.units.fileHint')}
+      />
       {file ? (
         <FilePreview query={previewQuery} {...readOptions}>
           {(preview) => (
             <>
               {!preview.table?.columns.some(({ field }) => field === 'property') && (
                 <>
-                  <RecordField isOptional control={control} name="property" label={t('imports.units.existingProperty')} source={propertySource} params={{}} />
+                  <RecordField
+                    isOptional
+                    control={control}
+                    name="property"
+                    label={t('imports.units.existingProperty')}
+                    source={propertySource}
+                    params={{}}
+                  />
                   {!property && (
-                    <TextField isOptional control={control} name="property_name" label={t('imports.units.newProperty')} placeholder={preview.sample_units[0]?.property_name} maxLength={120} />
+                    <TextField
+                      isOptional
+                      control={control}
+                      name="property_name"
+                      label={t('imports.units.newProperty')}
+                      placeholder={preview.sample_units[0]?.property_name}
+                      maxLength={120}
+                    />
                   )}
                 </>
               )}
               {preview.first_billing_date && (
-                <SwitchField control={control} name="bills_current_month" label={t('imports.units.billCurrentMonth')} hint={t('imports.units.billCurrentMonthHint')} />
+                <SwitchField
+                  control={control}
+                  name="bills_current_month"
+                  label={t('imports.units.billCurrentMonth')}
+                  hint={t('imports.units.billCurrentMonthHint')}
+                />
               )}
               <UnitImportSummary preview={preview} />
             </>

@@ -30,7 +30,14 @@ const UnitImportScreen = ({ navigation, route }: RouteProps<'UnitImport'>) => (
         )}
         {job.status === 'completed' && (
           <ScrollBody>
-            <Notice tone="success" message={job.total_count > 0 ? t('imports.units.completed', { count: job.total_count }) : t('imports.nothingNew')} />
+            <Notice
+              tone="success"
+              message={
+                job.total_count > 0
+                  ? t('imports.units.completed', { count: job.total_count })
+                  : t('imports.nothingNew')
+              }
+            />
             <RecordCounts counts={job.new_records} />
             <Notice icon="email-off-outline" message={t('imports.units.nobodyInvited')} />
           </ScrollBody>

@@ -22,7 +22,7 @@ FIELDS = [
     Field(
         "direction",
         _("In or out"),
-        "debit/credit, credit/debit, dr/cr, cr/dr, debit or credit, credit debit indicator, "
+        "debit/credit, credit/debit, dr/cr, in/out, cr/dr, debit or credit, credit debit indicator, "
         "debit credit indicator, direction, sens, soll/haben, soll/haben-kennzeichen, cargo/abono, "
         "débito/crédito, dare/avere, segno, 收/支, 收支类型, 借贷标志, 借贷, 入出金区分, 入払区分, مدين/دائن",
     ),
@@ -35,20 +35,21 @@ FIELDS = [
     Field(
         "credit",
         _("Money in"),
-        "credit, credits, credit amount, money in, paid in, deposit, deposits, inflow, receipts, "
-        "amount received, recette, recettes, haben, gutschrift, eingang, einnahme, einnahmen, abono, "
-        "abonos, haber, ingreso, ingresos, depósito, depósitos, crédito, créditos, entrada, entradas, "
-        "entrate, accrediti, accredito, avere, 收入, 贷方, 存入, 转入金额, 入金, 預入, 預り, 預かり, "
-        "預け入れ, دائن, الدائن, إيداع, الإيداعات",
+        "credit, credits, credit amount, money in, amount in, in, incoming, paid in, deposit, deposits, "
+        "inflow, receipts, amount received, recette, recettes, haben, gutschrift, eingang, einnahme, "
+        "einnahmen, abono, abonos, haber, ingreso, ingresos, depósito, depósitos, crédito, créditos, "
+        "entrada, entradas, entrate, accrediti, accredito, avere, 收入, 贷方, 存入, 转入金额, 入金, 預入, "
+        "預り, 預かり, 預け入れ, دائن, الدائن, إيداع, الإيداعات",
         matches_partially=True,
     ),
     Field(
         "debit",
         _("Money out"),
-        "debit, debits, debit amount, money out, paid out, withdrawal, withdrawals, outflow, dépense, "
-        "dépenses, soll, belastung, ausgang, ausgabe, ausgaben, cargo, cargos, debe, gastos, retiro, "
-        "retiros, débito, débitos, saída, saídas, uscite, addebiti, addebito, dare, 支出, 借方, 支取, "
-        "转出金额, 出金, 引出, 引き出し, 支払金額, 支払い金額, お支払, مدين, المدين, سحب, السحوبات",
+        "debit, debits, debit amount, money out, amount out, out, outgoing, payments, paid out, "
+        "withdrawal, withdrawals, outflow, dépense, dépenses, soll, belastung, ausgang, ausgabe, ausgaben, "
+        "cargo, cargos, debe, gastos, retiro, retiros, débito, débitos, saída, saídas, uscite, addebiti, "
+        "addebito, dare, 支出, 借方, 支取, 转出金额, 出金, 引出, 引き出し, 支払金額, 支払い金額, お支払, "
+        "مدين, المدين, سحب, السحوبات",
         matches_partially=True,
     ),
     Field(

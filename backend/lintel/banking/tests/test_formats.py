@@ -49,6 +49,8 @@ FILES = {
     "direction column": "Buchungstag;Text;Umsatz;\n28.06.27;Miete;1.200,50;H\n29.06.27;Entgelt;20,00;S",
     "japanese": "取引日\t摘要\tお支払金額\tお預り金額\n"
     "20270628\t家賃\t\t1200.5\n20270629\t手数料\t20\t".encode("utf-16"),
+    "short headings": "Date,In,Out\n2027-06-28,1200.50,\n2027-06-29,,20",
+    "currency heading": "Datum;Betrag in EUR\n28.06.2027;1200,50\n29.06.2027;-20",
     "arabic": "التاريخ,البيان,مدين,دائن\n2027-06-28,إيجار,,1200.50\n2027-06-29,رسوم,-20,",
     "workbook": build_workbook(Notes=[["Read me"]], June=[["Date", "Amount"], [46566, 1200.5], [46567, -20]]),
 }

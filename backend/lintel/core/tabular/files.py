@@ -2,7 +2,7 @@
 
 import csv
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
 from datetime import date, datetime
 from decimal import Decimal
@@ -96,13 +96,20 @@ def read_csv(text: str) -> dict[str, list[Row]]:
             INVISIBLE_PATTERN.sub("", text[:DIALECT_SAMPLE_LENGTH]), delimiters=list(",;\t|")
         )
         delimiter = (dialect and dialect.delimiter) or ","
-        return {
-            "": _build_rows(
-                csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
-            )
-        }
+        return {"": _build_rows(_generate_records(text, delimiter))}
     except (csv.Error, clevercsv.Error) as error:
         raise build_damaged_file_error() from error
+
+
+def _generate_records(text: str, delimiter: str) -> Iterator[list[str]]:
+    has_unpaired_quote = text.count('"') % 2 == 1
+    reader = csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    for number, record in enumerate(reader, start=1):
+        # An unclosed quotation mark would turn the following rows into the text of one cell.
+        if has_unpaired_quote and reader.line_num > number:
+            message = _("A quotation mark in row {row_number} is not closed.")
+            raise build_file_error("damaged_file", message.format(row_number=number))
+        yield record
 
 
 def _read_workbook(data: bytes) -> dict[str, list[Row]]:

@@ -17,7 +17,7 @@ from lintel.core.tabular.vocabulary import CJK_CHARACTERS, build_vocabulary, com
 
 MAX_TITLE_ROW_COUNT = 40
 MAX_HEADING_LENGTH = 80
-PARTICLES = build_vocabulary("of, the, in, s, de, du, d, l, la, le, en, del, da, do, em, di, dell, della")
+PARTICLES = build_vocabulary("of, the, s, de, du, d, l, la, le, en, del, da, do, em, di, dell, della")
 BRACKETS_PATTERN = re.compile(r"[(\[（].*?[)\]）]")
 CJK_PATTERN = re.compile(f"[{CJK_CHARACTERS}]")
 
@@ -69,7 +69,7 @@ class Schema:
         return {
             _build_search_term(words): HeadingMatch((1, index), field)
             for index, (words, field) in enumerate(self.phrases)
-            if field.matches_partially
+            if field.matches_partially and words not in (["in"], ["out"])
         }
 
     @cached_property
@@ -78,7 +78,8 @@ class Schema:
 
     def match_heading(self, heading: str) -> HeadingMatch | None:
         bare_heading = BRACKETS_PATTERN.sub(" ", heading).upper()
-        bare_key = "".join(_split_heading(bare_heading.replace(find_currency_code(bare_heading), "")))
+        unit_pattern = rf"(\bIN )?({find_currency_code(bare_heading) or '[€$£]'})|\bIN (?=M²|M2|QM)"
+        bare_key = "".join(_split_heading(re.sub(unit_pattern, "", bare_heading)))
         words = _split_heading(heading)
         if match := self.exact_matches.get("".join(words)) or self.exact_matches.get(bare_key):
             return match

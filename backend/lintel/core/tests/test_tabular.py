@@ -84,6 +84,7 @@ def test_slashed_date_has_two_readings():
         pytest.param(b"%PDF-1.7\n", "unsupported_file", id="pdf"),
         pytest.param(b"<html><table></table></html>", "unsupported_file", id="html"),
         pytest.param(build_workbook(Units=[["Unit"]])[:900], "damaged_file", id="truncated workbook"),
+        pytest.param(b'a,b\n1,"x\n2,y\n', "damaged_file", id="unclosed quote"),
         pytest.param(b"a,1\n" * (MAX_ROW_COUNT + 1), "too_many_rows", id="too long"),
     ],
 )
