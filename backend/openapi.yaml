@@ -18012,7 +18012,11 @@ components:
           type: string
         title:
           type: string
+        is_repeatable:
+          type: boolean
+          description: Whether it can take several columns.
       required:
+      - is_repeatable
       - name
       - title
     TableLayout:

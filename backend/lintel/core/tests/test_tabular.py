@@ -44,7 +44,7 @@ def test_currency_symbol_rules_out_three_decimal_places():
 
 
 def test_null_character_is_dropped():
-    assert read_sheets(b'a,"b,\x00c"\nd,e')[""][0].cells == ["a", "b,c"]
+    assert read_sheets(b'a,"b,\x00c"\nd,e', "utf-8")[""][0].cells == ["a", "b,c"]
 
 
 @pytest.mark.parametrize("text", ["", "12O0", "1.2.3", "NaN", "1e99", ".", "5k"])
