@@ -38,6 +38,7 @@ const ACTIONS: QuickAction[] = [
     icon: 'receipt-text-plus-outline',
     permission: 'manage_finances',
   },
+  { route: 'NewMessage', label: 'messages.send', icon: 'bullhorn-outline', permission: 'send_messages' },
 ]
 
 const QuickActions = () => {
