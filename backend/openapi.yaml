@@ -3512,6 +3512,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/exports:
+    post:
+      operationId: createExportLink
+      description: Gives an owner a short-lived link to a ZIP archive of the portfolio's
+        records and files.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/funds/{id}:
     get:
       operationId: getFund
@@ -12782,6 +12810,19 @@ components:
       - first_expense
       - frequency
       - next_date
+    ExportLink:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+          description: Null when the response is a replay.
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - url
     ForgottenPasswordRequest:
       type: object
       properties:

@@ -8,7 +8,10 @@ os.environ["IS_API_PROCESS"] = "true"
 
 http_application = get_asgi_application()
 
-# The consumer imports models, which needs the app registry that the call above has loaded.
+# These modules need the app registry that the call above has loaded.
+from lintel.core.limits import RequestLimitMiddleware  # noqa: E402
 from lintel.notifications.routing import websocket_urlpatterns  # noqa: E402
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_urlpatterns)})
+application = ProtocolTypeRouter(
+    {"http": RequestLimitMiddleware(http_application), "websocket": URLRouter(websocket_urlpatterns)}
+)

@@ -39,3 +39,9 @@ captureScreen('portfolios-sign-out', async (preview) => {
   await preview.openPath('')
   await preview.pressControl(t('auth.signOut'))
 })
+
+captureScreen('portfolios-export', async (preview) => {
+  await preview.signIn('owner')
+  await preview.openPath('settings')
+  await preview.pressControl(t('settings.export.title'))
+})

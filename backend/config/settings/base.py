@@ -33,6 +33,7 @@ LINTEL_APPS = [
     "lintel.maintenance",
     "lintel.devices",
     "lintel.reports",
+    "lintel.exports",
     "lintel.imports",
     "lintel.banking",
     "lintel.messaging",
@@ -58,6 +59,10 @@ ROOT_URLCONF = "config.urls"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 PUBLIC_URL = env.str("PUBLIC_URL", "http://localhost:8000").rstrip("/")
+
+# Per client address and API process. The default is more than one process can serve from the database.
+MAX_REQUESTS_PER_MINUTE = env.int("MAX_REQUESTS_PER_MINUTE", 60_000)
+DATA_UPLOAD_MAX_MEMORY_SIZE = int(2.5 * 1024 * 1024)
 
 DATABASES = {"default": env.db("DATABASE_URL", "postgres:///lintel")}
 DATABASES["default"].setdefault("OPTIONS", {}).update(connect_timeout=5, options="-c jit=off")

@@ -1,21 +1,17 @@
 """CSV downloads that stream in constant memory and open safely in a spreadsheet."""
 
 import csv
-from collections.abc import AsyncIterator, Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import date
 from decimal import Decimal
 from io import StringIO
 from typing import Any
 
-from asgiref.sync import sync_to_async
-from django.db import connection
 from django.db.models import QuerySet
 from django.http import StreamingHttpResponse
-from django.utils import translation
-from django.utils.http import content_disposition_header
 
-from lintel.core.formatting import collapse_whitespace, get_active_language
 from lintel.core.pagination import filter_after_key, get_sort_columns, get_sort_key
+from lintel.core.streaming import build_download_response
 
 BATCH_SIZE = 2000
 # Excel reads a file without it in the system's legacy code page.
@@ -30,12 +26,7 @@ def build_csv_response(
     file_name: str, header: Sequence[str], batches: Iterable[Iterable[CsvRow]]
 ) -> StreamingHttpResponse:
     """Stream `header` and each batch of rows. `batches` is read lazily, and may query the database."""
-    headers = {
-        "Content-Disposition": content_disposition_header(True, collapse_whitespace(file_name)),
-        "Cache-Control": "private, no-store",
-    }
-    chunks = _generate_chunks(header, iter(batches), get_active_language())
-    return StreamingHttpResponse(chunks, content_type="text/csv; charset=utf-8", headers=headers)
+    return build_download_response(generate_csv(header, batches), file_name, "text/csv; charset=utf-8")
 
 
 def generate_batches(queryset: QuerySet[Any, Any], batch_size: int = BATCH_SIZE) -> Iterator[list[Any]]:
@@ -62,21 +53,7 @@ def format_csv_rows(rows: Iterable[CsvRow]) -> str:
     return output.getvalue()
 
 
-async def _generate_chunks(
-    header: Sequence[str], batches: Iterator[Iterable[CsvRow]], language: str
-) -> AsyncIterator[str]:
-    # The iterator is asynchronous because Django buffers a synchronous one whole under ASGI.
-    yield BYTE_ORDER_MARK + format_csv_rows([header])
-    while (chunk := await sync_to_async(_format_next_batch)(batches, language)) is not None:
-        yield chunk
-
-
-def _format_next_batch(batches: Iterator[Iterable[CsvRow]], language: str) -> str | None:
-    try:
-        with translation.override(language):
-            batch = next(batches, None)
-            return None if batch is None else format_csv_rows(batch)
-    finally:
-        # A slow download must not hold a pooled connection between batches.
-        if not connection.in_atomic_block:
-            connection.close()
+def generate_csv(header: Sequence[str], batches: Iterable[Iterable[CsvRow]]) -> Iterator[bytes]:
+    yield (BYTE_ORDER_MARK + format_csv_rows([header])).encode()
+    for batch in batches:
+        yield format_csv_rows(batch).encode()

@@ -30,6 +30,12 @@ class RequestTooLargeError(exceptions.APIException):
     default_detail = _("This is too large to send.")
 
 
+class TooManyRequestsError(exceptions.APIException):
+    status_code = 429
+    default_code = "throttled"
+    default_detail = _("Too many requests. Try again in a minute.")
+
+
 class ServiceUnavailableError(exceptions.APIException):
     status_code = 503
     default_code = "service_unavailable"

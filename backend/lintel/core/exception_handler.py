@@ -23,15 +23,15 @@ class ApiExceptionHandler(ExceptionHandler):
         return super().convert_known_exceptions(exc)
 
 
-def build_error_response(error: type[exceptions.APIException]) -> JsonResponse:
+def build_error_response(error: exceptions.APIException) -> JsonResponse:
     """Build the API's error body for a request that never reaches a view."""
-    detail = {"code": error.default_code, "detail": str(error.default_detail), "attr": None}
+    detail = {"code": error.default_code, "detail": str(error.detail), "attr": None}
     return JsonResponse({"type": "client_error", "errors": [detail]}, status=error.status_code)
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return build_error_response(exceptions.ParseError)
+    return build_error_response(exceptions.ParseError())
 
 
 def handle_unknown_path(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return build_error_response(exceptions.NotFound)
+    return build_error_response(exceptions.NotFound())

@@ -26,6 +26,13 @@ const PortfolioRows = () => {
             onPress={() => navigation.navigate('PortfolioSettings', { id: membership.portfolio })}
           />
         )}
+        {membership.role === 'owner' && (
+          <ListRow
+            title={t('settings.export.title')}
+            leading={<Tile icon="archive-arrow-down-outline" />}
+            onPress={() => navigation.navigate('PortfolioExport')}
+          />
+        )}
         <SettingRow icon="exit-run" tone="neutral" title={t('settings.portfolio.leave')}>
           {(onClose) => (
             <ConfirmDialog

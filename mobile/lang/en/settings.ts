@@ -49,6 +49,17 @@ export const settings = {
     restore: 'Restore purchases',
     updated: 'Your plan is up to date.',
   },
+  export: {
+    title: 'Export all data',
+    intro: 'Download everything in %{name} as one ZIP file, to keep or to take elsewhere.',
+    records: 'Every record',
+    recordsHint: 'As spreadsheets',
+    files: 'Every file',
+    filesHint: 'Documents and photos',
+    linkWarning: 'The download link works for 15 minutes. Anyone who has it can read all of this data.',
+    download: 'Download in the browser',
+    copyLink: 'Copy the download link',
+  },
   portfolio: {
     title: 'Portfolio settings',
     currencyLocked: 'It cannot change, because the books already use it.',

@@ -3,6 +3,7 @@ import NotificationListScreen from '@/screens/notifications/NotificationListScre
 import NotificationPreferencesScreen from '@/screens/notifications/NotificationPreferencesScreen'
 import EmailSettingsScreen from '@/screens/settings/EmailSettingsScreen'
 import PhoneSettingsScreen from '@/screens/settings/PhoneSettingsScreen'
+import PortfolioExportScreen from '@/screens/settings/PortfolioExportScreen'
 import PortfolioSettingsScreen from '@/screens/settings/PortfolioSettingsScreen'
 import SessionListScreen from '@/screens/settings/SessionListScreen'
 import SettingsScreen from '@/screens/settings/SettingsScreen'
@@ -15,6 +16,7 @@ export type SettingsParams = {
   Sessions: undefined
   Subscription: undefined
   PortfolioSettings: { id: string }
+  PortfolioExport: undefined
   Notifications: undefined
   NotificationPreferences: undefined
 }
@@ -42,6 +44,7 @@ export const settingsRoutes: RouteTable<SettingsParams> = {
     path: 'portfolios/:id/settings',
     presentation: 'form',
   },
+  PortfolioExport: { component: PortfolioExportScreen },
   Notifications: { component: NotificationListScreen, path: 'notifications' },
   NotificationPreferences: {
     component: NotificationPreferencesScreen,
