@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F, Q
+from django.db.models import Exists, F, OuterRef, Q
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
@@ -15,7 +15,7 @@ from lintel.banking.choices import MatchReason
 from lintel.banking.matching.labels import LabelKey, find_labels, parse_label
 from lintel.banking.matching.references import find_reference_candidates, find_references
 from lintel.banking.models import BankLine
-from lintel.billing.models import BillingAccount
+from lintel.billing.models import BillingAccount, Invoice
 from lintel.core.tabular.vocabulary import split_words
 from lintel.properties.models import Unit
 
@@ -58,11 +58,12 @@ class AccountIndex:
         self.units_by_label: dict[LabelKey, dict[UUID, str]] = defaultdict(dict)
         self.property_names: set[str] = set()
         self._add_units(portfolio_id)
+        unpaid_invoices = Invoice.objects.filter(billing_account=OuterRef("id"), outstanding_amount__gt=0)
         is_active = (
             Q(payer_member=None)
             | Q(payer_member=F("unit__tenant_member"))
             | Q(payer_member=F("unit__owner_member"))
-            | Q(is_sale=True)
+            | Q(Exists(unpaid_invoices), is_sale=True)
             | Q(balance_due__gt=0)
         )
         accounts = BillingAccount.objects.filter(portfolio_id=portfolio_id)

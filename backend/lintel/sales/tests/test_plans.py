@@ -1,5 +1,6 @@
 import pytest
 
+from lintel.banking.matching.accounts import AccountIndex
 from lintel.billing.models import Invoice, Refund
 from lintel.billing.tests.factories import create_invoice
 from lintel.ledger.models import LedgerEntry
@@ -162,6 +163,15 @@ def test_payment_on_a_resold_unit_reaches_only_the_new_plan(owner, owner_client,
     pay_unit(owner_client, unit, "500")
     response = owner_client.get(f"/payment-plans/{new_plan.id}")
     assert get_stage_values(response, "paid_amount") == ["500.00", "0.00", "0.00"]
+
+
+def test_bank_matching_treats_only_the_new_buyer_as_active(owner, owner_client, plan, unit, buyer):
+    cancel_plan(owner_client, plan, "0")
+    create_sale(owner, unit, buyer)
+    assert [account.is_active for account in AccountIndex(unit.portfolio_id).by_unit[unit.id]] == [
+        False,
+        True,
+    ]
 
 
 def test_handover_needs_the_whole_price(owner_client, plan):
