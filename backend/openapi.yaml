@@ -3772,6 +3772,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/health/ready:
+    get:
+      operationId: getReadiness
+      description: Requires a migrated database. The status is `degraded` without
+        Redis, since requests still work.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Readiness'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/invitations/accept:
     post:
       operationId: acceptInvitation
@@ -16611,6 +16639,13 @@ components:
       - added_count
       - converted_entry_count
       - skipped_count
+    Readiness:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
     ReceiptSummary:
       type: object
       properties:

@@ -10,8 +10,12 @@ http_application = get_asgi_application()
 
 # These modules need the app registry that the call above has loaded.
 from lintel.core.limits import RequestLimitMiddleware  # noqa: E402
+from lintel.core.request_logging import RequestLogMiddleware  # noqa: E402
 from lintel.notifications.routing import websocket_urlpatterns  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": RequestLimitMiddleware(http_application), "websocket": URLRouter(websocket_urlpatterns)}
+    {
+        "http": RequestLogMiddleware(RequestLimitMiddleware(http_application)),
+        "websocket": URLRouter(websocket_urlpatterns),
+    }
 )

@@ -141,11 +141,17 @@ MQTT_URL = env.str("MQTT_URL", "")
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "plain": {
+            "class": "lintel.core.request_logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(request_id)s %(name)s %(message)s",
+        }
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": [], "level": "ERROR"},
         "lintel": {"level": "INFO"},
+        "lintel.core.request_logging": {"level": "INFO" if env.bool("LOG_REQUESTS", False) else "WARNING"},
     },
 }

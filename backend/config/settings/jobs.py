@@ -34,3 +34,10 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+
+# A worker reads its queues in turn, so a backlog of PDFs cannot hold up billing, messages or device stops.
+CELERY_TASK_QUEUES: dict[str, Any] = {"celery": {}, "documents": {}}
+CELERY_TASK_ROUTES = {
+    "lintel.billing.tasks.store_portfolio_receipts": {"queue": "documents"},
+    "lintel.documents.tasks.render_document": {"queue": "documents"},
+}

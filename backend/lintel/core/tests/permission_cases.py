@@ -1,4 +1,4 @@
 from tests.permission_matrix import PUBLIC_ENDPOINTS, USER_ENDPOINTS
 
-PUBLIC_ENDPOINTS.add("GET /health")
+PUBLIC_ENDPOINTS.update({"GET /health", "GET /health/ready"})
 USER_ENDPOINTS.add("GET /reference-data")
