@@ -1,4 +1,5 @@
 from datetime import date
+from unittest.mock import ANY
 
 import pytest
 
@@ -101,7 +102,7 @@ def test_ambiguous_name_gets_choices(parse_question, text, expected_labels):
     ],
 )
 def test_unknown_name_is_reported(parse_question, text, expected_name):
-    assert parse_question(text) == UnknownName(expected_name)
+    assert parse_question(text) == UnknownName(expected_name, ANY)
 
 
 @pytest.mark.parametrize(

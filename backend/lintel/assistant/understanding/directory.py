@@ -7,8 +7,13 @@ from django.db.models import Q
 
 from lintel.core.search import build_sort_text, normalize_text
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import TEAM_ROLES
+from lintel.portfolios.roles import RESIDENT_ROLES, Permission, Role
 from lintel.properties.models import Property, Unit
+
+# Any one permission of a group shows names of that kind on some screen.
+RESIDENT_PERMISSIONS = (Permission.VIEW_PROPERTIES, Permission.VIEW_BILLING, Permission.VIEW_LEASES)
+UNIT_PERMISSIONS = (*RESIDENT_PERMISSIONS, Permission.VIEW_MAINTENANCE, Permission.VIEW_FINANCES)
+PROPERTY_PERMISSIONS = (*UNIT_PERMISSIONS, Permission.VIEW_DEVICES)
 
 
 class NamedRecord(NamedTuple):
@@ -27,6 +32,8 @@ class Directory:
 
     @cached_property
     def properties(self) -> list[NamedRecord]:
+        if not self._has_any_permission(PROPERTY_PERMISSIONS):
+            return []
         rows = Property.objects.filter_by_membership(self._membership).order_by("search_text")
         return [NamedRecord("property_id", *row) for row in rows.values_list("id", "name")]
 
@@ -36,6 +43,8 @@ class Directory:
         return people or self._filter_people([word[:2] for word in words if len(word) > 3])
 
     def find_units(self, labels: Collection[str]) -> list[NamedRecord]:
+        if not self._has_any_permission(UNIT_PERMISSIONS):
+            return []
         units = Unit.objects.filter_by_membership(self._membership).filter(
             sort_text__in=list(map(build_sort_text, labels))
         )
@@ -62,17 +71,19 @@ class Directory:
             for record in records
         ]
 
+    def _has_any_permission(self, permissions: Collection[Permission]) -> bool:
+        return any(map(self._membership.has_permission, permissions))
+
     def _filter_people(self, fragments: Collection[str]) -> list[NamedRecord]:
         if not fragments:
             return []
         condition = Q(
             *[("search_text__contains", normalize_text(fragment)) for fragment in fragments], _connector=Q.OR
         )
-        people = (
-            Membership.objects.filter_by_membership(self._membership)
-            .filter(condition)
-            .exclude(role__in=TEAM_ROLES)
-        )
+        roles = set(RESIDENT_ROLES) if self._has_any_permission(RESIDENT_PERMISSIONS) else set()
+        if self._membership.has_permission(Permission.VIEW_MAINTENANCE):
+            roles.add(Role.VENDOR)
+        people = Membership.objects.filter_by_membership(self._membership).filter(condition, role__in=roles)
         return [
             NamedRecord("member_id", *row) for row in people.order_by("id").values_list("id", "display_name")
         ]

@@ -13,6 +13,7 @@ from lintel.assistant.understanding.phrase_table import PhraseTable
 from lintel.assistant.understanding.tokens import Token, merge_tokens, split_words
 
 DATA_DIRECTORY = Path(__file__).parent / "languages"
+DEFAULT_LANGUAGE = "en"
 NEGATION = "NOT"
 # How many tokens a negation reaches.
 NEGATION_RANGE = 4
@@ -87,6 +88,11 @@ class Lexicon:
 
 def _read_table(language: str, name: str) -> dict[str, Any]:
     return tomllib.loads((DATA_DIRECTORY / language / f"{name}.toml").read_text(encoding="utf-8"))
+
+
+def choose_language(language: str) -> str:
+    """Return the Django language code `language` if it has a lexicon, or else DEFAULT_LANGUAGE."""
+    return language if (DATA_DIRECTORY / language).is_dir() else DEFAULT_LANGUAGE
 
 
 @cache

@@ -32,6 +32,10 @@ MIN_SCORE_MARGIN = 0.3
 MAX_INTENT_CHOICE_COUNT = 3
 MAX_NAME_CHOICE_COUNT = 8
 FUTURE_INTENTS = (Intent.UPCOMING_DUES, Intent.FORECAST, Intent.EXPIRING_LEASES)
+# The key, in a language's `jurisdictions` table, of the places that have no regulation records.
+UNRECORDED_PLACE = "unrecorded"
+# Concepts that a later "they" or "their" in the same question refers to.
+ANTECEDENTS = frozenset({"WHO", "TENANT", "OWNER", "UNIT", "PROPERTY", "SALE", "REPAIR", "VENDOR", "LEASE", "DEVICE"})
 NO_SUBJECT: dict[str, Any] = dict.fromkeys(PLACEHOLDERS)
 # What a name on its own asks for when no question came before it.
 DEFAULT_INTENTS = {
@@ -58,6 +62,10 @@ def understand_question(
     ]
     if queries[0].intent in (Intent.OFF_TOPIC, Intent.HELP):
         return Query(queries[0].intent)
+
+    for token in tokens:
+        if token.text == "{place}" and token.value == UNRECORDED_PLACE:
+            return UnknownName(token.source, queries[0].intent)
 
     mentions = _list_mentions(tokens)
     if (
@@ -125,13 +133,19 @@ def _start_query(
                 next((intent for word, intent in DEFAULT_INTENTS.items() if word in words), Intent.HELP)
             )
         return (
-            replace(previous_query, **NO_SUBJECT)
+            replace(previous_query, jurisdiction=None, **NO_SUBJECT)
             if has_own_subject or "OTHER_PROPERTY" in concepts
             else previous_query
         )
-    if previous_query and "PRONOUN" in concepts and not has_own_subject:
+    if previous_query and _refers_to_previous_subject(concepts) and not has_own_subject:
         return Query(label, **{field: getattr(previous_query, field) for field in NO_SUBJECT})
     return Query(label)
+
+
+def _refers_to_previous_subject(concepts: tuple[str, ...]) -> bool:
+    if "THEY" in concepts:
+        return ANTECEDENTS.isdisjoint(concepts[: concepts.index("THEY")])
+    return "PRONOUN" in concepts
 
 
 def _list_mentions(tokens: Sequence[Token]) -> dict[str, list[NamedRecord]]:
@@ -153,7 +167,7 @@ def _resolve_mentions(
 ) -> Understanding:
     for name, records in mentions.items():
         if not records:
-            return UnknownName(name)
+            return UnknownName(name, queries[0].intent)
 
     certain_records = [records[0] for records in mentions.values() if len(records) == 1]
     fields: dict[str, Any] = {record.field: record.id for record in certain_records}

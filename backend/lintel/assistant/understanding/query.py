@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from collections.abc import Callable
+from typing import Any
 from uuid import UUID
 
 from django.db import models
@@ -70,6 +72,26 @@ class Query:
     # The lexicon's concepts in the question, such as TANK or NOTICE, with which a handler narrows its answer.
     concepts: tuple[str, ...] = ()
 
+    def has_threshold(self) -> bool:
+        bounds = (self.amount_above, self.amount_below, self.days_above, self.days_below)
+        return any(bound is not None for bound in bounds)
+
+
+_FIELD_DECODERS: dict[str, Callable[[Any], Any]] = {
+    **dict.fromkeys(["property_id", "unit_id", "member_id"], UUID),
+    **dict.fromkeys(["start_date", "end_date"], date.fromisoformat),
+    **dict.fromkeys(["amount_above", "amount_below"], Decimal),
+    "concepts": tuple,
+}
+
+
+def decode_query(fields: Any) -> Query:
+    """Rebuild a Query from the JSON form of its fields."""
+    decoded_fields = {
+        name: decode_value(fields[name]) for name, decode_value in _FIELD_DECODERS.items() if fields[name] is not None
+    }
+    return Query(**(fields | decoded_fields))
+
 
 @dataclass(frozen=True)
 class Choice:
@@ -90,6 +112,7 @@ class UnknownName:
     """The question names something that is not among the member's records."""
 
     name: str
+    intent: str
 
 
 Understanding = Query | Clarification | UnknownName

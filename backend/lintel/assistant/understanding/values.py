@@ -13,6 +13,8 @@ _NUMBER_PATTERN = re.compile(
     r"(?P<whole>\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(?:[.,](?P<fraction>\d{1,2}))?(?P<thousands>k)?"
 )
 DAYS_PER_UNIT = {"days": 1, "weeks": 7, "months": 30}
+# Keeps date arithmetic within the range of `date`.
+MAX_DAY_COUNT = 36_500
 # Less than any currency's minor unit, so that subtracting it makes an exclusive bound inclusive.
 AMOUNT_EPSILON = Decimal("0.00001")
 
@@ -60,9 +62,9 @@ def _mark_threshold(key: str, phrase: Sequence[Token]) -> Token:
         return merge_tokens(
             phrase, "{threshold}", {f"amount_{bound}": number - AMOUNT_EPSILON if is_inclusive else number}
         )
-    day_count = int(number * DAYS_PER_UNIT[unit])
+    day_count = min(int(number * DAYS_PER_UNIT[unit]), MAX_DAY_COUNT)
     return merge_tokens(
-        phrase, "{threshold}", {f"days_{bound}": day_count - 1 if is_inclusive else day_count}
+        phrase, "{threshold}", {f"days_{bound}": max(day_count - 1, 0) if is_inclusive else day_count}
     )
 
 
