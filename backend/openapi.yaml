@@ -400,6 +400,148 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/assistant/messages:
+    get:
+      operationId: listAssistantMessages
+      description: Lists the user's own conversation, newest first. A reply holds
+        only its first records.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - assistant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssistantMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: askAssistant
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AskAssistantRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantMessage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: clearAssistantMessages
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - assistant
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/assistant/messages/{id}/records:
+    get:
+      operationId: listAssistantRecords
+      description: Lists every record that answers the reply's question now.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantRecordPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/assistant/suggestions:
+    get:
+      operationId: getAssistantSuggestions
+      tags:
+      - assistant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantSuggestions'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/auth/code:
     post:
       operationId: requestSignInCode
@@ -6998,6 +7140,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/market-rent:
+    get:
+      operationId: getMarketRent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketRent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: setMarketRent
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetMarketRentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketRent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/properties/{id}/overview:
     get:
       operationId: getPropertyOverview
@@ -7018,6 +7224,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PropertyOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/performance-report:
+    get:
+      operationId: getPerformanceReport
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - properties
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/performance-report.pdf:
+    get:
+      operationId: downloadPerformanceReportPdf
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - properties
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: The request was refused.
@@ -9724,6 +10009,15 @@ components:
       - currency
       - display_currency
       - rate_pending_count
+    AskAssistantRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - text
     AssignVendorRequest:
       type: object
       properties:
@@ -9732,6 +10026,252 @@ components:
           format: uuid
       required:
       - vendor_member
+    AssistantAction:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/AssistantActionType'
+        subject:
+          type: string
+        property:
+          type: string
+          format: uuid
+          nullable: true
+        unit:
+          type: string
+          format: uuid
+          nullable: true
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - end_date
+      - property
+      - start_date
+      - subject
+      - type
+      - unit
+    AssistantActionType:
+      enum:
+      - compose_reminder
+      - open_collections
+      - open_profit_and_loss
+      - share_report
+      - edit_market_rent
+      - edit_property
+      type: string
+    AssistantChart:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/AssistantChartType'
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantSeries'
+        months:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - months
+      - series
+      - type
+    AssistantChartColor:
+      enum:
+      - primary
+      - paid
+      - due
+      - overdue
+      - forecast
+      type: string
+    AssistantChartType:
+      enum:
+      - grouped_bars
+      - stacked_bars
+      - proportions
+      type: string
+    AssistantCitation:
+      type: object
+      properties:
+        title:
+          type: string
+        summary:
+          type: string
+        reference:
+          type: string
+        url:
+          type: string
+          format: uri
+      required:
+      - reference
+      - summary
+      - title
+      - url
+    AssistantFigure:
+      type: object
+      properties:
+        name:
+          type: string
+        value:
+          type: string
+      required:
+      - name
+      - value
+    AssistantMessage:
+      type: object
+      properties:
+        body:
+          type: string
+          description: The opening sentences of `text`.
+        highlight:
+          type: string
+          description: The main figure, as it appears in `body`.
+        scope:
+          type: string
+          description: The subject, filters and period that the answer covers.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantRecord'
+        record_count:
+          type: integer
+          description: How many records there are, listed or not.
+        figures:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantFigure'
+        chart:
+          allOf:
+          - $ref: '#/components/schemas/AssistantChart'
+          nullable: true
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantAction'
+        citations:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantCitation'
+        choices:
+          type: array
+          items:
+            type: string
+          description: Send one as the next `text`.
+        needs_clarification:
+          type: boolean
+        has_legal_notice:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/AssistantRole'
+        text:
+          type: string
+          description: Everything but the records and the chart, as plain text.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - actions
+      - body
+      - chart
+      - choices
+      - citations
+      - created_at
+      - figures
+      - has_legal_notice
+      - highlight
+      - id
+      - needs_clarification
+      - record_count
+      - records
+      - role
+      - scope
+      - text
+    AssistantRecord:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/RecordType'
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subtitle:
+          type: string
+        value:
+          type: string
+        unit_label:
+          type: string
+        alert_type:
+          allOf:
+          - $ref: '#/components/schemas/AlertType'
+          nullable: true
+          description: Set when the row stands for all alerts of this type.
+      required:
+      - alert_type
+      - id
+      - subtitle
+      - title
+      - type
+      - unit_label
+      - value
+    AssistantRecordPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantRecord'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    AssistantRole:
+      enum:
+      - user
+      - assistant
+      type: string
+    AssistantSeries:
+      type: object
+      properties:
+        name:
+          type: string
+        color:
+          $ref: '#/components/schemas/AssistantChartColor'
+        values:
+          type: array
+          items:
+            type: number
+            format: double
+          description: For drawing only.
+        total:
+          type: string
+      required:
+      - color
+      - name
+      - total
+      - values
+    AssistantSuggestions:
+      type: object
+      properties:
+        questions:
+          type: array
+          items:
+            type: string
+      required:
+      - questions
     AudienceRequest:
       type: object
       properties:
@@ -14004,6 +14544,23 @@ components:
       - closed_through_date
       - currencies
       - missing_rates
+    MarketRent:
+      type: object
+      properties:
+        property_name:
+          type: string
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+          description: Per square metre and month.
+      required:
+      - amount
+      - currency
+      - property_name
     MatchBankLineRequest:
       type: object
       properties:
@@ -14699,6 +15256,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Announcement'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedAssistantMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantMessage'
         next:
           type: string
           nullable: true
@@ -17723,6 +18293,17 @@ components:
       - meter
       - generic
       type: string
+    SetMarketRentRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
+          nullable: true
+          description: Per square metre and month. Null removes it.
+      required:
+      - amount
     SetReminderRuleRequest:
       type: object
       properties:

@@ -35,7 +35,8 @@ def render_performance_report(
             "report": report,
             "figures": list_report_figures(context),
             "months": [
-                (month, format_month(month.start_date), short_names[month.start_date.month]) for month in months
+                (month, format_month(month.start_date), short_names[month.start_date.month])
+                for month in months
             ],
             "max_amount": max((max(month.income, month.expense) for month in months), default=0),
         },

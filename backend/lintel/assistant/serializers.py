@@ -3,7 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.alerts.models import AlertType
-from lintel.assistant.choices import AssistantActionType, AssistantChartColor, AssistantChartType, AssistantRole
+from lintel.assistant.choices import (
+    AssistantActionType,
+    AssistantChartColor,
+    AssistantChartType,
+    AssistantRole,
+)
 from lintel.assistant.models import AssistantMessage
 from lintel.core.fields import MoneyInputField, MoneyOutputField
 from lintel.core.models import RecordType

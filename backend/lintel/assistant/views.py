@@ -85,11 +85,15 @@ class PropertyAnalysisViewSet(PortfolioViewSet[Property]):
     def get_market_rent(self, request: MemberRequest, pk: UUID) -> Response:
         return self._build_market_rent_response(self.get_object())
 
-    @write_operation("setMarketRent", Permission.MANAGE_PROPERTIES, request=serializers.SetMarketRentSerializer)
+    @write_operation(
+        "setMarketRent", Permission.MANAGE_PROPERTIES, request=serializers.SetMarketRentSerializer
+    )
     @get_market_rent.mapping.put
     def update_market_rent(self, request: MemberRequest, pk: UUID) -> Response:
         property = self.get_object()
-        set_market_rent(request.membership, property, **self.validate_body(serializers.SetMarketRentSerializer))
+        set_market_rent(
+            request.membership, property, **self.validate_body(serializers.SetMarketRentSerializer)
+        )
         return self._build_market_rent_response(property)
 
     @read_operation(

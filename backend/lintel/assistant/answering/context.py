@@ -6,13 +6,14 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db.models import Q
+from django.utils.translation import gettext as _
 
 from lintel.assistant.answering.answer import Action
 from lintel.assistant.answering.formatting import join_details
 from lintel.assistant.choices import AssistantActionType
+from lintel.assistant.understanding.parser import MAX_NAME_CHOICE_COUNT
 from lintel.assistant.understanding.periods import DateRange
 from lintel.assistant.understanding.query import Choice, Query
-from lintel.assistant.understanding.parser import MAX_NAME_CHOICE_COUNT
 from lintel.core.dates import add_months, get_month_range
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit

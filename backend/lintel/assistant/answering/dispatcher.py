@@ -29,7 +29,10 @@ def answer_understanding(membership: Membership, understanding: Understanding) -
         return _answer_unknown_name(membership, understanding)
     if isinstance(understanding, Clarification):
         return _answer_clarification(membership, understanding)
-    return answer_query(Context(membership, understanding))
+    context = Context(membership, understanding)
+    if _has_unresolved_pronoun(context):
+        return build_clarification(_("Which person, unit or property do you mean?"), [])
+    return answer_query(context)
 
 
 def answer_query(context: Context) -> Answer:
@@ -55,6 +58,12 @@ def answer_query(context: Context) -> Answer:
     return answer
 
 
+def _has_unresolved_pronoun(context: Context) -> bool:
+    has_subject = context.has_payer() or context.query.property_id
+    # In a question about rules, "he" is any tenant.
+    return context.has_concept("PRONOUN") and not has_subject and context.query.intent != Intent.REGULATION
+
+
 def _answer_unknown_name(membership: Membership, unknown_name: UnknownName) -> Answer:
     if not registry.is_intent_permitted(membership, unknown_name.intent):
         return build_refusal()
@@ -66,7 +75,9 @@ def _answer_unknown_name(membership: Membership, unknown_name: UnknownName) -> A
 
 def _answer_clarification(membership: Membership, clarification: Clarification) -> Answer:
     choices = [
-        choice for choice in clarification.choices if registry.is_intent_permitted(membership, choice.query.intent)
+        choice
+        for choice in clarification.choices
+        if registry.is_intent_permitted(membership, choice.query.intent)
     ]
     if not choices:
         return build_refusal()
@@ -100,7 +111,9 @@ def _offer_wider_subjects(context: Context, handler: registry.Handler) -> Answer
     if membership.has_permission(Permission.VIEW_PROPERTIES) and context.has_payer():
         condition = context.build_subject_condition("tenant_member", "owner_member", unit_path="id")
         units = list_active_units(membership).filter(condition).order_by("id")[:MAX_NAME_CHOICE_COUNT]
-        subjects = [{"unit_id": unit.id} for unit in units] + [{"property_id": unit.property_id} for unit in units]
+        subjects = [{"unit_id": unit.id} for unit in units] + [
+            {"property_id": unit.property_id} for unit in units
+        ]
     elif membership.has_permission(Permission.VIEW_PROPERTIES) and query.jurisdiction:
         properties = list_active_properties(membership).filter(jurisdiction=query.jurisdiction)
         subjects = [{"property_id": property.id} for property in properties[:MAX_NAME_CHOICE_COUNT]]
@@ -111,7 +124,11 @@ def _offer_wider_subjects(context: Context, handler: registry.Handler) -> Answer
         for subject in [*subjects, {}]
         if handler.slots.issuperset(subject)
     )
-    name = Jurisdiction(query.jurisdiction).label if query.jurisdiction and not place else context.get_subject_name()
+    name = (
+        Jurisdiction(query.jurisdiction).label
+        if query.jurisdiction and not place
+        else context.get_subject_name()
+    )
     return build_clarification(
         _("I cannot answer that for {name} alone. Shall I answer for one of these?").format(name=name),
         [Choice(Context(membership, item).get_subject_name(), item) for item in queries],

@@ -67,7 +67,9 @@ HANDLERS: dict[str, Handler] = {
     Intent.OPEN_REPAIRS: Handler(repairs.answer_open_repairs, MAINTENANCE, SUBJECT | DAYS),
     Intent.STALLED_REPAIRS: Handler(repairs.answer_stalled_repairs, MAINTENANCE, SUBJECT | DAYS),
     Intent.LATE_REPAIRS: Handler(repairs.answer_late_repairs, MAINTENANCE, SUBJECT | DAYS),
-    Intent.VENDOR_SPEND: Handler(repairs.answer_vendor_spend, FINANCES + MAINTENANCE, PROPERTY | {"member_id"}),
+    Intent.VENDOR_SPEND: Handler(
+        repairs.answer_vendor_spend, FINANCES + MAINTENANCE, PROPERTY | {"member_id"}
+    ),
     Intent.DEVICE_STATUS: Handler(devices.answer_device_status, (Permission.VIEW_DEVICES,), PROPERTY),
     Intent.PROPERTY_RANKING: Handler(ranking.answer_property_ranking, PROPERTIES),
     Intent.PORTFOLIO_HEALTH: Handler(summaries.answer_portfolio_health),
@@ -81,7 +83,9 @@ HANDLERS: dict[str, Handler] = {
 # The intent that answers the same question about a subject that the original handler cannot apply.
 PROPERTY_INTENTS: dict[str, str] = {Intent.PORTFOLIO_HEALTH: Intent.PROPERTY_REPORT}
 UNIT_INTENTS: dict[str, str] = dict.fromkeys([Intent.VACANCIES, Intent.OCCUPANCY], Intent.RESIDENTS)
-RESIDENT_INTENTS: dict[str, str] = dict.fromkeys([Intent.COLLECTIONS, Intent.VENDOR_SPEND], Intent.LAST_PAYMENT)
+RESIDENT_INTENTS: dict[str, str] = dict.fromkeys(
+    [Intent.COLLECTIONS, Intent.VENDOR_SPEND], Intent.LAST_PAYMENT
+)
 VENDOR_INTENTS: dict[str, str] = dict.fromkeys(
     [Intent.EXPENSES, Intent.LAST_PAYMENT, Intent.BALANCE, Intent.RENT_AMOUNT], Intent.VENDOR_SPEND
 )

@@ -19,7 +19,9 @@ def describe_scope(context: Context, handler: Handler, answer: Answer) -> str:
         context.get_subject_name(),
         *answer.filter_names,
         *(text for slot, text in bounds.items() if slot in handler.slots),
-        format_period(answer.period) if answer.period else _("As of {date}").format(date=format_date(context.today)),
+        format_period(answer.period)
+        if answer.period
+        else _("As of {date}").format(date=format_date(context.today)),
     )
 
 
@@ -30,7 +32,9 @@ def list_caveats(context: Context, handler: Handler, answer: Answer) -> list[str
         if slot not in handler.slots
     ]
     if not answer.period and (period := context.get_noncurrent_period()):
-        caveats.append(_("I can only answer this for today, not for {period}.").format(period=format_period(period)))
+        caveats.append(
+            _("I can only answer this for today, not for {period}.").format(period=format_period(period))
+        )
     if count := answer.rate_pending_count:
         caveat = ngettext(
             "{count} entry has no exchange rate yet and is left out.",
@@ -52,7 +56,11 @@ def _describe_bounds(query: Query) -> dict[str, str]:
     if query.amount_below is not None:
         bounds["amount_below"] = _("Less than {amount}").format(amount=format_number(query.amount_below))
     if (count := query.days_above) is not None:
-        bounds["days_above"] = ngettext("More than {count} day", "More than {count} days", count).format(count=count)
+        bounds["days_above"] = ngettext("More than {count} day", "More than {count} days", count).format(
+            count=count
+        )
     if (count := query.days_below) is not None:
-        bounds["days_below"] = ngettext("Less than {count} day", "Less than {count} days", count).format(count=count)
+        bounds["days_below"] = ngettext("Less than {count} day", "Less than {count} days", count).format(
+            count=count
+        )
     return bounds

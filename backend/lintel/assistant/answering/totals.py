@@ -52,7 +52,9 @@ def sum_by_unit(
     amount = _build_comparable_amount(context, records, column) if condition or query.ranking else F(column)
     groups = groups.annotate(unit_total=Sum(amount)).filter(condition)
     if query.ranking:
-        groups = groups.order_by("unit_total" if query.ranking == Ranking.LOWEST else "-unit_total", "unit_id")
+        groups = groups.order_by(
+            "unit_total" if query.ranking == Ranking.LOWEST else "-unit_total", "unit_id"
+        )
 
     details = {group["unit_id"]: describe_group(group) for group in groups[context.get_page()]}
     subtotals = sum_by_currency(records.filter(unit_id__in=groups.values("unit_id")), column)

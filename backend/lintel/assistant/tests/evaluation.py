@@ -4,11 +4,12 @@ import tomllib
 from collections import defaultdict
 from datetime import date
 
+from lintel.assistant.tests.factories import create_rented_unit
 from lintel.assistant.understanding.directory import Directory
 from lintel.assistant.understanding.parser import understand_question
 from lintel.assistant.understanding.query import Clarification, Intent, UnknownName
 from lintel.portfolios.tests.factories import MembershipFactory
-from lintel.properties.tests.factories import PropertyFactory, UnitFactory
+from lintel.properties.tests.factories import PropertyFactory
 
 TENANT_NAMES = {
     "Mill Court": {"3B": "Nadia Karim", "1A": "Tomás Ferreira"},
@@ -23,8 +24,7 @@ def create_named_records(portfolio):
     for property_name, tenant_names in TENANT_NAMES.items():
         property = PropertyFactory(portfolio=portfolio, name=property_name)
         for label, name in tenant_names.items():
-            tenant = MembershipFactory(portfolio=portfolio, display_name=name, user=None)
-            UnitFactory(property=property, label=label, tenant_member=tenant)
+            create_rented_unit(property, label, name)
     for name in VENDOR_NAMES:
         MembershipFactory(portfolio=portfolio, display_name=name, role="vendor", user=None)
 

@@ -35,7 +35,9 @@ FUTURE_INTENTS = (Intent.UPCOMING_DUES, Intent.FORECAST, Intent.EXPIRING_LEASES)
 # The key, in a language's `jurisdictions` table, of the places that have no regulation records.
 UNRECORDED_PLACE = "unrecorded"
 # Concepts that a later "they" or "their" in the same question refers to.
-ANTECEDENTS = frozenset({"WHO", "TENANT", "OWNER", "UNIT", "PROPERTY", "SALE", "REPAIR", "VENDOR", "LEASE", "DEVICE"})
+ANTECEDENTS = frozenset(
+    {"WHO", "TENANT", "OWNER", "UNIT", "PROPERTY", "SALE", "REPAIR", "VENDOR", "LEASE", "DEVICE"}
+)
 NO_SUBJECT: dict[str, Any] = dict.fromkeys(PLACEHOLDERS)
 # What a name on its own asks for when no question came before it.
 DEFAULT_INTENTS = {
@@ -106,7 +108,8 @@ def _build_query(
     label: str, tokens: Sequence[Token], concepts: tuple[str, ...], today: date, previous_query: Query | None
 ) -> Query:
     query = _start_query(label, tokens, concepts, previous_query)
-    fields: dict[str, Any] = {"concepts": tuple(dict.fromkeys((*concepts, *query.concepts)))}
+    inherited_concepts = [concept for concept in query.concepts if concept != "PRONOUN"]
+    fields: dict[str, Any] = {"concepts": tuple(dict.fromkeys((*concepts, *inherited_concepts)))}
     for token in tokens:
         if token.text in ("{threshold}", "{limit}"):
             fields |= token.value

@@ -1,7 +1,7 @@
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
@@ -88,7 +88,9 @@ _FIELD_DECODERS: dict[str, Callable[[Any], Any]] = {
 def decode_query(fields: Any) -> Query:
     """Rebuild a Query from the JSON form of its fields."""
     decoded_fields = {
-        name: decode_value(fields[name]) for name, decode_value in _FIELD_DECODERS.items() if fields[name] is not None
+        name: decode_value(fields[name])
+        for name, decode_value in _FIELD_DECODERS.items()
+        if fields[name] is not None
     }
     return Query(**(fields | decoded_fields))
 

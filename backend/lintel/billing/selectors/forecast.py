@@ -44,7 +44,7 @@ def summarize_months(
     """
     base_currency = membership.portfolio.base_currency
     summaries = {month: MonthSummary(month) for month in generate_months(start_date, end_date)}
-    invoices = _filter_invoices(membership, scope).filter(expected_date__range=(start_date, end_date))
+    invoices = list_charge_invoices(membership, scope).filter(expected_date__range=(start_date, end_date))
     rows = invoices.values_list("expected_date", "currency", "is_open").annotate(
         Sum("paid_amount"),
         Sum("outstanding_amount"),
@@ -86,10 +86,11 @@ def calculate_arrears(membership: Membership, before_date: date, **scope: UUID) 
 
 
 def list_arrears_invoices(membership: Membership, before_date: date, **scope: UUID) -> QuerySet[Invoice]:
-    return _filter_invoices(membership, scope).filter(is_open=True, due_date__lt=before_date)
+    return list_charge_invoices(membership, scope).filter(is_open=True, due_date__lt=before_date)
 
 
-def _filter_invoices(membership: Membership, scope: dict[str, UUID]) -> QuerySet[Invoice]:
+def list_charge_invoices(membership: Membership, scope: dict[str, UUID]) -> QuerySet[Invoice]:
+    """Return the live invoices, except those for deposits."""
     invoices = Invoice.objects.filter_by_membership(membership).filter_live()
     return invoices.filter(~Q(kind=InvoiceKind.DEPOSIT), **scope)
 

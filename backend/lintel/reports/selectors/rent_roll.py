@@ -58,7 +58,7 @@ def summarize_rent_roll(membership: Membership, **scope: UUID) -> RentRollSummar
     counts = _filter_units(membership, scope).aggregate(
         unit_count=Count("id"), occupied_unit_count=Count("id", filter=~IS_VACANT)
     )
-    rows = _list_current_rents(membership).filter(**scope).values_list("currency")
+    rows = list_current_rents(membership).filter(**scope).values_list("currency")
     subtotals = map(Subtotal._make, rows.annotate(total=Sum("monthly_amount"), count=Count("id")))
     currency = membership.portfolio.base_currency
     total = CurrencyConverter(membership.portfolio).calculate_total(subtotals, currency)
@@ -76,7 +76,7 @@ def list_rent_roll_units(membership: Membership, **scope: UUID) -> QuerySet[Any]
 
 
 def build_rent_roll_rows(membership: Membership, units: Sequence[Any]) -> list[RentRollRow]:
-    rents = _list_current_rents(membership).filter(unit_id__in=[unit.id for unit in units])
+    rents = list_current_rents(membership).filter(unit_id__in=[unit.id for unit in units])
     subtotals = defaultdict(list)
     for unit_id, currency, amount in rents.values_list("unit_id", "currency", F("monthly_amount")):
         subtotals[unit_id].append(Subtotal(currency, amount, 1))
@@ -104,7 +104,8 @@ def _filter_units(membership: Membership, scope: dict[str, UUID]) -> QuerySet[Un
     return Unit.objects.filter_by_membership(membership).filter(property__archived_at=None, **lookups)
 
 
-def _list_current_rents(membership: Membership) -> QuerySet[Any]:
+def list_current_rents(membership: Membership) -> QuerySet[Any]:
+    """Return the rent schedules in force, with the alias `monthly_amount`."""
     today = membership.portfolio.get_today()
     rents = ChargeSchedule.objects.filter(kind=ChargeKind.RENT).exclude(frequency=ChargeFrequency.ONCE)
     rents = rents.filter_running_from(today)

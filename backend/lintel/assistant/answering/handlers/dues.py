@@ -12,6 +12,7 @@ from lintel.assistant.answering.context import Context
 from lintel.assistant.answering.formatting import format_day_count, format_subtotals, join_details
 from lintel.assistant.answering.totals import PAYER_PATH, group_by_unit, sum_by_currency, sum_by_unit
 from lintel.assistant.choices import AssistantActionType
+from lintel.billing.calculations.periods import GENERATION_HORIZON
 from lintel.billing.choices import InvoiceStatusFilter
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.models.accounts import BillingAccountQuerySet
@@ -20,8 +21,6 @@ from lintel.core.formatting import format_date, format_money
 from lintel.core.models import RecordType
 from lintel.portfolios.roles import Permission
 from lintel.reports.selectors.deposits import list_deposit_accounts
-
-INVOICE_HORIZON = timedelta(days=30)
 
 
 def answer_overdue_units(context: Context) -> Answer:
@@ -92,7 +91,7 @@ def summarize_balance(context: Context) -> Answer:
 
 
 def answer_upcoming_dues(context: Context) -> Answer:
-    last_invoiced_date = context.today + INVOICE_HORIZON
+    last_invoiced_date = context.today + GENERATION_HORIZON
     period = context.get_period() or (context.today, last_invoiced_date)
     invoices = _list_invoices(context).filter_by_status(InvoiceStatusFilter.UNPAID)
     invoices = invoices.filter(expected_date__range=period, due_date__isnull=False)

@@ -53,7 +53,8 @@ def answer_profit(context: Context) -> Answer:
 
 
 def calculate_report(context: Context) -> ProfitAndLoss:
-    return calculate_profit_and_loss(context.membership, *context.get_period_or_year(), **context.get_scope())
+    start_date, end_date = context.get_period_or_year()
+    return calculate_profit_and_loss(context.membership, start_date, end_date, **context.get_scope())
 
 
 def build_profit_answer(context: Context, report: ProfitAndLoss) -> Answer:

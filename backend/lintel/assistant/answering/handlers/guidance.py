@@ -15,13 +15,33 @@ REPLY_SUGGESTION_COUNT = 3
 SUGGESTIONS = [
     (gettext_lazy("Which units are overdue?"), Intent.OVERDUE_UNITS, Permission.VIEW_BILLING, None),
     (gettext_lazy("Summarise this month"), Intent.PORTFOLIO_HEALTH, Permission.USE_ASSISTANT, None),
-    (gettext_lazy("How much have buyers paid?"), Intent.SALES_COLLECTIONS, Permission.VIEW_BILLING, PortfolioType.DEVELOPER),
-    (gettext_lazy("How much is in the sinking fund?"), Intent.FUND_BALANCE, Permission.VIEW_FINANCES, PortfolioType.ASSOCIATION),
-    (gettext_lazy("Leases ending soon"), Intent.EXPIRING_LEASES, Permission.VIEW_LEASES, PortfolioType.RENTAL),
+    (
+        gettext_lazy("How much have buyers paid?"),
+        Intent.SALES_COLLECTIONS,
+        Permission.VIEW_BILLING,
+        PortfolioType.DEVELOPER,
+    ),
+    (
+        gettext_lazy("How much is in the sinking fund?"),
+        Intent.FUND_BALANCE,
+        Permission.VIEW_FINANCES,
+        PortfolioType.ASSOCIATION,
+    ),
+    (
+        gettext_lazy("Leases ending soon"),
+        Intent.EXPIRING_LEASES,
+        Permission.VIEW_LEASES,
+        PortfolioType.RENTAL,
+    ),
     (gettext_lazy("Which repairs are open?"), Intent.OPEN_REPAIRS, Permission.VIEW_MAINTENANCE, None),
     (gettext_lazy("Property report"), Intent.PROPERTY_REPORT, Permission.VIEW_FINANCES, None),
     (gettext_lazy("Which units are vacant?"), Intent.VACANCIES, Permission.VIEW_PROPERTIES, None),
-    (gettext_lazy("How do my rents compare?"), Intent.BENCHMARK, Permission.VIEW_BILLING, PortfolioType.RENTAL),
+    (
+        gettext_lazy("How do my rents compare?"),
+        Intent.BENCHMARK,
+        Permission.VIEW_BILLING,
+        PortfolioType.RENTAL,
+    ),
     (gettext_lazy("Are all devices online?"), Intent.DEVICE_STATUS, Permission.VIEW_DEVICES, None),
     (gettext_lazy("Local rules"), Intent.REGULATION, Permission.USE_ASSISTANT, PortfolioType.RENTAL),
 ]
@@ -52,5 +72,8 @@ def answer_help(context: Context) -> Answer:
 def answer_off_topic(context: Context) -> Answer:
     return build_suggesting_answer(
         context.membership,
-        _("I cannot help with that. I answer questions from this portfolio's records, and I never change them."),
+        _(
+            "I cannot help with that. "
+            "I answer questions from this portfolio's records, and I never change them."
+        ),
     )

@@ -10,9 +10,13 @@ from lintel.assistant.answering.answer import Answer
 from lintel.assistant.answering.charts import build_collections_chart
 from lintel.assistant.answering.context import Context
 from lintel.assistant.answering.formatting import format_ratio, format_subtotals
-from lintel.assistant.answering.handlers.dues import build_payer_card, list_collections_actions, list_payer_rows, summarize_balance
+from lintel.assistant.answering.handlers.dues import (
+    build_payer_card,
+    list_collections_actions,
+    list_payer_rows,
+    summarize_balance,
+)
 from lintel.assistant.answering.totals import PAYER_PATH, group_by_unit, sum_by_currency, sum_by_unit
-from lintel.assistant.choices import AssistantActionType
 from lintel.assistant.understanding.periods import DateRange
 from lintel.billing.choices import InvoiceStatus, PaymentKind
 from lintel.billing.models import BillingAccount, Payment
@@ -78,16 +82,19 @@ def answer_paid_units(context: Context) -> Answer:
 
 def answer_collections(context: Context) -> Answer:
     period = context.get_period_or_month()
-    collections = summarize_collections(context.membership, *period, **context.get_scope())
+    collections = _summarize_period(context, period)
     answer = _build_collections_answer(context, collections, period)
     answer.highlight = format_money(collections.paid_amount, collections.currency)
-    answer.sentences = [describe_collections(collections), _describe_payments(_list_payments(context, period))]
+    answer.sentences = [
+        describe_collections(collections),
+        _describe_payments(_list_payments(context, period)),
+    ]
     return answer
 
 
 def answer_forecast(context: Context) -> Answer:
     period = context.get_period() or (context.today, get_month_range(add_months(context.today, 11))[1])
-    collections = summarize_collections(context.membership, *period, **context.get_scope())
+    collections = _summarize_period(context, period)
     answer = _build_collections_answer(context, collections, period)
     answer.highlight = format_money(collections.forecast_amount, collections.currency)
     answer.sentences = [
@@ -105,6 +112,11 @@ def describe_collections(collections: Collections) -> str:
         total=format_money(collections.total_amount, collections.currency),
         percent=format_ratio(collections.paid_amount / collections.total_amount),
     )
+
+
+def _summarize_period(context: Context, period: DateRange) -> Collections:
+    start_date, end_date = period
+    return summarize_collections(context.membership, start_date, end_date, **context.get_scope())
 
 
 def _build_collections_answer(context: Context, collections: Collections, period: DateRange) -> Answer:

@@ -21,7 +21,9 @@ TOPICS = {
     "ADVANCE": RegulationTopic.ADVANCE_PAYMENT,
     "LATE_FEE": RegulationTopic.LATE_FEE,
     "INCREASE": RegulationTopic.RENT_INCREASE,
-    **dict.fromkeys(["ENTRY", "REPAIR", "PLUMBING", "ELECTRICAL", "HEATING"], RegulationTopic.REPAIRS_AND_ENTRY),
+    **dict.fromkeys(
+        ["ENTRY", "REPAIR", "PLUMBING", "ELECTRICAL", "HEATING"], RegulationTopic.REPAIRS_AND_ENTRY
+    ),
     **dict.fromkeys(["NOTICE", "EXPIRE"], RegulationTopic.TERMINATION_NOTICE),
     **dict.fromkeys(["LATE", "OVERDUE"], RegulationTopic.LATE_FEE),
 }
@@ -74,7 +76,9 @@ def _choose_jurisdiction(context: Context, jurisdictions: list[Jurisdiction]) ->
 
 def _cite_regulations(context: Context, jurisdiction: Jurisdiction) -> Answer:
     topic = next(iter(context.match_concepts(TOPICS)), None)
-    regulations = [item for item in list_regulations(jurisdiction, context.today) if topic in (None, item.topic)]
+    regulations = [
+        item for item in list_regulations(jurisdiction, context.today) if topic in (None, item.topic)
+    ]
     if not regulations:
         summary = _("I have no record on this subject for {place}.")
     elif topic:
@@ -92,7 +96,9 @@ def _cite_regulations(context: Context, jurisdiction: Jurisdiction) -> Answer:
 def _build_citation(regulation: Regulation) -> Citation:
     source_date = _("Undated source")
     if regulation.source_date:
-        source_date = _("Source dated {date}").format(date=format_date(date.fromisoformat(regulation.source_date)))
+        source_date = _("Source dated {date}").format(
+            date=format_date(date.fromisoformat(regulation.source_date))
+        )
     return Citation(
         str(TOPIC_NAMES[RegulationTopic(regulation.topic)]),
         regulation.summary,

@@ -64,5 +64,7 @@ def _build_chart(item: Collections) -> Chart:
         (_("Due"), AssistantChartColor.DUE, item.due_amount),
         (_("To come"), AssistantChartColor.FORECAST, item.upcoming_amount),
     ]
-    series = [build_money_series(name, color, [amount], item.currency) for name, color, amount in parts if amount]
+    series = [
+        build_money_series(name, color, [amount], item.currency) for name, color, amount in parts if amount
+    ]
     return Chart(AssistantChartType.PROPORTIONS, series)

@@ -13,8 +13,6 @@ from lintel.assistant.answering.handlers.payments import describe_collections
 from lintel.assistant.answering.totals import sum_by_currency
 from lintel.assistant.choices import AssistantActionType
 from lintel.assistant.selectors import metrics
-from lintel.assistant.understanding.parser import MAX_NAME_CHOICE_COUNT
-from lintel.assistant.understanding.query import Choice
 from lintel.billing.models import BillingAccount
 from lintel.core.formatting import format_money, format_number
 from lintel.core.models import RecordType
@@ -44,8 +42,12 @@ def answer_portfolio_health(context: Context) -> Answer:
         # A pending payment is in both counts, so the two cannot be added.
         answer.rate_pending_count = max(answer.rate_pending_count, report.rate_pending_count)
     answer.figures += _list_current_figures(context)
-    attention = ngettext("{count} thing needs attention now.", "{count} things need attention now.", len(groups))
-    answer.sentences.append(attention.format(count=len(groups)) if groups else _("Nothing needs attention now."))
+    attention = ngettext(
+        "{count} thing needs attention now.", "{count} things need attention now.", len(groups)
+    )
+    answer.sentences.append(
+        attention.format(count=len(groups)) if groups else _("Nothing needs attention now.")
+    )
     return answer
 
 
@@ -66,9 +68,7 @@ def answer_property_report(context: Context) -> Answer:
         return _choose_property(context)
     answer = build_profit_answer(context, calculate_report(context))
     answer.figures = list_report_figures(context)
-    answer.records = [
-        RecordCard(RecordType.PROPERTY, context.property.id, context.property.name)
-    ]
+    answer.records = [RecordCard(RecordType.PROPERTY, context.property.id, context.property.name)]
     answer.record_count = 1
     answer.actions.insert(0, context.build_action(AssistantActionType.SHARE_REPORT, answer.period))
     return answer
@@ -87,8 +87,9 @@ def list_report_figures(context: Context) -> list[Figure]:
     """Return the figures of a performance report, other than profit, that the member may see."""
     figures = _list_current_figures(context)
     if context.membership.has_permission(Permission.VIEW_BILLING):
+        start_date, end_date = context.get_period_or_year()
         rates = metrics.calculate_collection_rates(
-            context.membership, *context.get_period_or_year(), **context.get_scope()
+            context.membership, start_date, end_date, **context.get_scope()
         )
         rate = metrics.sum_ratios(rates.values()).get_value()
         figures.insert(0, Figure(_("Collection rate"), format_ratio(rate)))

@@ -45,7 +45,9 @@ def answer_occupancy(context: Context) -> Answer:
         (_("Vacant"), AssistantChartColor.DUE, unit_count - occupied_count),
     ]
     series = [
-        Series(name, color, [float(count)], join_details(format_number(count), format_ratio(count / unit_count)))
+        Series(
+            name, color, [float(count)], join_details(format_number(count), format_ratio(count / unit_count))
+        )
         for name, color, count in parts
     ]
     return Answer([summary], percent, chart=Chart(AssistantChartType.PROPORTIONS, series))
