@@ -38,7 +38,7 @@ def read_currencies(table: Table, rows: Sequence[Row], amount_fields: Sequence[s
     for row in rows:
         text = table.get_text(row, "currency")
         currency = _find_currency(text, *(table.get_text(row, name) for name in amount_fields))
-        if not currency and len(text) > 2 and text.isalpha():
+        if not currency and len(text) > 2 and "$" not in text:
             table.add_error(row, "currency", _("This is not a known currency."))
         currencies.append(currency or title_currency)
     return currencies

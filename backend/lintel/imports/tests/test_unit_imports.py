@@ -6,6 +6,7 @@ from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
 from lintel.core.tests.files import build_workbook, post_file
 from lintel.imports import execution, services
 from lintel.imports.columns import TEMPLATE_FIELDS
+from lintel.imports.models import UnitImport
 from lintel.imports.tasks import run_unit_import
 from lintel.leases.models import Lease
 from lintel.outbox.models import OutgoingMessage
@@ -13,6 +14,7 @@ from lintel.portfolios.models import Membership
 from lintel.portfolios.tests.factories import MembershipFactory
 from lintel.properties.models import Property, Unit
 from tests.api_client import create_api_client, get_errors
+from tests.concurrency import run_concurrently
 
 HEADER = "Property,Unit,Tenant,E-mail,Lease start,Lease end,Rent,Deposit,Balance\n"
 RENT_ROLL = HEADER + "Mill Court,1,Ana Costa,ana@example.com,2025-09-01,,1000,1500,600\nMill Court,2,,,,,,,\n"
@@ -188,3 +190,20 @@ def test_failure_in_worker_leaves_nothing(owner_client, monkeypatch):
         "failed",
         0,
     )
+
+
+@pytest.mark.django_db(transaction=True)
+def test_progress_is_visible_before_import_commits(owner_client, monkeypatch):
+    observations = []
+
+    def observe_from_other_connection(*arguments):
+        observations.extend(
+            run_concurrently([lambda: (UnitImport.objects.get().processed_count, Unit.objects.count())])
+        )
+
+    monkeypatch.setattr(services, "MAX_INLINE_ROW_COUNT", 1)
+    monkeypatch.setattr(services, "record_portfolio_activity", observe_from_other_connection)
+
+    run_unit_import(import_file(owner_client, RENT_ROLL).json()["id"])
+
+    assert observations == [(2, 0)]
