@@ -18007,6 +18007,7 @@ components:
       - several_accounts
       - other_currency
       - future_date
+      - before_first_charge
       - bank_reversal
       - similar_payment
       - similar_line

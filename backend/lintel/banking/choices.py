@@ -39,6 +39,7 @@ class ReviewReason(models.TextChoices):
     SEVERAL_ACCOUNTS = "several_accounts"
     OTHER_CURRENCY = "other_currency"
     FUTURE_DATE = "future_date"
+    BEFORE_FIRST_CHARGE = "before_first_charge"
     BANK_REVERSAL = "bank_reversal"
     SIMILAR_PAYMENT = "similar_payment"
     SIMILAR_LINE = "similar_line"

@@ -62,6 +62,8 @@ export const banking = {
     several_accounts: 'This line could belong to more than one payer.',
     other_currency: 'This amount is not in the currency of the payer’s account.',
     future_date: 'The bank dated this line in the future. It can be matched from that day.',
+    before_first_charge:
+      'This line is older than the payer’s first invoice, so their opening balance may already include it.',
     bank_reversal: 'The bank marks this line as a reversal, so it may not be a payment.',
     similar_payment: 'A payment of this amount was already recorded by hand.',
     similar_line:

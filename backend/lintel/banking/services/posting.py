@@ -19,6 +19,7 @@ from lintel.billing.services.locks import lock_accounts
 from lintel.billing.services.payment_reports import confirm_payment_report
 from lintel.billing.services.payments import record_payments
 from lintel.core.bulk import insert_instances, update_instances
+from lintel.core.dates import get_local_date
 from lintel.core.models import RecordType
 from lintel.core.money import round_money
 from lintel.core.tabular.choices import ImportStatus
@@ -102,6 +103,8 @@ def _set_review_reasons(bank_import: BankImport, accounts: Mapping[BankLine, Bil
             line.review_reason = ReviewReason.OTHER_CURRENCY
         elif line.date > account.property.get_today():
             line.review_reason = ReviewReason.FUTURE_DATE
+        elif not line.find_references() and _predates_account(line, account):
+            line.review_reason = ReviewReason.BEFORE_FIRST_CHARGE
         elif line.is_reversal:
             line.review_reason = ReviewReason.BANK_REVERSAL
         elif any(
@@ -138,3 +141,10 @@ def _group_transfers(transfers: Iterable[TransferT]) -> dict[tuple[UUID, Decimal
     for transfer in transfers:
         groups[transfer.billing_account_id, transfer.amount].append(transfer)
     return groups
+
+
+def _predates_account(line: BankLine, account: BillingAccount) -> bool:
+    """Money from before the account's books began is already part of its opening balance."""
+    if line.date >= get_local_date(account.property.time_zone, account.created_at):
+        return False
+    return not account.invoices.filter(due_date__lte=line.date).exists()

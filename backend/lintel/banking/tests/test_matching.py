@@ -81,6 +81,10 @@ def test_other_currency_is_not_posted(owner, account):
     assert import_line(owner, account.payment_reference, amount="1000 GBP").review_reason == "other_currency"
 
 
+def test_line_from_before_the_opening_balance_is_not_posted(owner, account):
+    assert import_line(owner, "Rent flat 3B", date="2027-06-01").review_reason == "before_first_charge"
+
+
 def test_future_line_is_not_posted(owner, account):
     assert import_line(owner, account.payment_reference, date="2027-07-02").review_reason == "future_date"
 
