@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { FieldValues } from 'react-hook-form'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import type { AppBarProps } from '@/components/common/AppBar'
 import Notice from '@/components/common/Notice'
@@ -15,7 +16,9 @@ interface FormScreenProps<Values extends FieldValues>
     SubmitProps<Values>,
     Pick<AppBarProps, 'title' | 'subtitle' | 'actions' | 'backIcon'> {}
 
-/** Screen shrinks to the space above the keyboard, where the system keeps the focused input in view. */
+// The submit button sits on the keyboard, so the focused input must clear both.
+const FOOTER_CLEARANCE = 110
+
 const FormScreen = <Values extends FieldValues>({
   title,
   subtitle,
@@ -31,7 +34,8 @@ const FormScreen = <Values extends FieldValues>({
     backIcon={backIcon}
     footer={<SubmitButton {...submitProps} />}
   >
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.fields}
@@ -44,7 +48,7 @@ const FormScreen = <Values extends FieldValues>({
         />
       )}
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   </Screen>
 )
 
