@@ -73,6 +73,13 @@ const SECTIONS: MenuSection[] = [
     title: 'navigation.sections.portfolio',
     items: [
       {
+        route: 'Assistant',
+        title: 'assistant.title',
+        description: 'assistant.description',
+        icon: 'creation',
+        permission: 'use_assistant',
+      },
+      {
         route: 'Members',
         title: 'members.title',
         description: 'members.description',

@@ -40,7 +40,8 @@ const AnswerActionButton = ({ action }: { action: AssistantAction }) => {
     },
     share_report: {
       icon: 'export-variant',
-      onPress: () => sharePdf.mutate((options) => getPerformanceReport(getPropertyId(), getPeriod(), options)),
+      onPress: () =>
+        sharePdf.mutate((options) => getPerformanceReport(getPropertyId(), getPeriod(), options)),
     },
     edit_market_rent: { icon: 'tag-outline', onPress: () => setIsEditingRent(true) },
     edit_property: {
@@ -58,7 +59,9 @@ const AnswerActionButton = ({ action }: { action: AssistantAction }) => {
         isLoading={sharePdf.isPending}
         {...buttons[action.type]}
       />
-      {isEditingRent && <MarketRentSheet propertyId={getPropertyId()} onClose={() => setIsEditingRent(false)} />}
+      {isEditingRent && (
+        <MarketRentSheet propertyId={getPropertyId()} onClose={() => setIsEditingRent(false)} />
+      )}
     </>
   )
 }

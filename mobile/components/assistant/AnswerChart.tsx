@@ -40,7 +40,11 @@ const AnswerChart = ({ chart: { type, series, months } }: { chart: AssistantChar
       />
     )}
     <StatRow
-      stats={series.map(({ name, total, color }) => ({ label: name, value: total, legendColor: COLORS[color] }))}
+      stats={series.map(({ name, total, color }) => ({
+        label: name,
+        value: total,
+        legendColor: COLORS[color],
+      }))}
     />
   </View>
 )

@@ -16,7 +16,10 @@ interface MarketRentSheetProps {
 
 const MarketRentForm = ({ propertyId, rent, onClose }: MarketRentSheetProps & { rent: MarketRent }) => {
   const setMarketRent = useSetMarketRent(propertyId)
-  const form = useAppForm({ draftKey: `marketRent:${propertyId}`, defaultValues: { amount: rent.amount ?? '' } })
+  const form = useAppForm({
+    draftKey: `marketRent:${propertyId}`,
+    defaultValues: { amount: rent.amount ?? '' },
+  })
   return (
     <FormSheet
       title={t('assistant.marketRent.title')}

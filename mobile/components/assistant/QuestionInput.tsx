@@ -57,8 +57,21 @@ const QuestionInput = ({ isBusy, onAsk }: QuestionInputProps) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  frame: { flex: 1, minHeight: CONTROL_HEIGHT, flexDirection: 'row', paddingHorizontal: 16, borderWidth: 1, borderRadius: CONTROL_HEIGHT / 2 },
-  button: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: CONTROL_HEIGHT / 2 },
+  frame: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: CONTROL_HEIGHT / 2,
+  },
+  button: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CONTROL_HEIGHT / 2,
+  },
 })
 
 export default QuestionInput

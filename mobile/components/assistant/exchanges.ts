@@ -15,7 +15,9 @@ export const listExchanges = (
   request: UseMutationResult<AssistantMessage, Error, string>,
 ): Exchange[] => {
   const exchanges: Exchange[] = messages
-    .flatMap(({ role, text }, index) => (role === 'user' ? { question: text, reply: messages[index - 1] } : []))
+    .flatMap(({ role, text }, index) =>
+      role === 'user' ? { question: text, reply: messages[index - 1] } : [],
+    )
     .reverse()
   if (request.variables && !messages.some(({ id }) => id === request.data?.id)) {
     exchanges.push({ question: request.variables, reply: request.data, error: request.error })

@@ -16,15 +16,21 @@ import { usePreviewAnnouncement, useSendAnnouncement } from '@/hooks/api/message
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
-import type { AnnouncementPreview, AudienceType, MessageTemplate } from '@/services/generated/api.schemas'
+import type {
+  AnnouncementPreview,
+  AudienceType,
+  MessageTemplate,
+  Property,
+} from '@/services/generated/api.schemas'
 
 interface MessageFormProps {
   initialAudience: AudienceType
+  initialProperty?: Property
   /** At most one per channel. */
   initialTemplates?: MessageTemplate[]
 }
 
-const MessageForm = ({ initialAudience, initialTemplates = [] }: MessageFormProps) => {
+const MessageForm = ({ initialAudience, initialProperty, initialTemplates = [] }: MessageFormProps) => {
   const navigation = useAppNavigation()
   const previewAnnouncement = usePreviewAnnouncement()
   const sendAnnouncement = useSendAnnouncement()
@@ -32,10 +38,10 @@ const MessageForm = ({ initialAudience, initialTemplates = [] }: MessageFormProp
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false)
   const emailTemplate = initialTemplates.find(({ channel }) => channel === 'email')
   const form = useAppForm<MessageValues>({
-    draftKey: `message:${initialAudience}`,
+    draftKey: `message:${initialAudience}:${initialProperty?.id ?? 'all'}`,
     defaultValues: {
       audience: initialAudience,
-      property: null,
+      property: initialProperty ?? null,
       units: [],
       channels: useDefaultChannels(),
       subject: emailTemplate?.subject ?? '',

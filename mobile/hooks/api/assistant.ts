@@ -26,7 +26,8 @@ export const useAssistantRecords = (messageId: string) =>
 
 export const useAssistantSuggestions = () => useApiQuery(['assistantSuggestions'], getAssistantSuggestions)
 
-export const useAskAssistant = () => useApiMutation((text: string, options) => askAssistant({ text }, options))
+export const useAskAssistant = () =>
+  useApiMutation((text: string, options) => askAssistant({ text }, options))
 
 export const useClearAssistantMessages = () =>
   useApiMutation((_: void, options) => clearAssistantMessages(options))

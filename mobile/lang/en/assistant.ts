@@ -6,7 +6,8 @@ export const assistant = {
   send: 'Send question',
   answering: 'Checking your records…',
   emptyTitle: 'What would you like to know?',
-  empty: 'Ask in your own words. Every figure comes from your records, and you can open them from the answer.',
+  empty:
+    'Ask in your own words. Every figure comes from your records, and you can open them from the answer.',
   showEarlier: 'Show earlier messages',
   records: {
     title: 'Full list',
@@ -27,7 +28,8 @@ export const assistant = {
   },
   marketRent: {
     title: 'Market rent',
-    message: 'What do similar units near %{name} let for? Leave it empty to compare only with your own units.',
+    message:
+      'What do similar units near %{name} let for? Leave it empty to compare only with your own units.',
     amount: 'Monthly rent per m²',
     saved: 'Saved. Ask again to compare with it.',
   },

@@ -1,4 +1,5 @@
 import { accounts } from '@/lang/en/accounts'
+import { assistant } from '@/lang/en/assistant'
 import { associations } from '@/lang/en/associations'
 import { auth } from '@/lang/en/auth'
 import { banking } from '@/lang/en/banking'
@@ -28,6 +29,7 @@ import { units } from '@/lang/en/units'
 
 export const en = {
   accounts,
+  assistant,
   associations,
   auth,
   banking,

@@ -1,4 +1,5 @@
 import { type AccountsParams, accountsRoutes } from '@/navigation/routes/accounts'
+import { type AssistantParams, assistantRoutes } from '@/navigation/routes/assistant'
 import { type AssociationParams, associationRoutes } from '@/navigation/routes/associations'
 import { type AuthParams, authRoutes } from '@/navigation/routes/auth'
 import { type BillingParams, billingRoutes } from '@/navigation/routes/billing'
@@ -18,6 +19,7 @@ import { type SettingsParams, settingsRoutes } from '@/navigation/routes/setting
 import type { RouteTable } from '@/navigation/types'
 
 export type RouteParams = AccountsParams &
+  AssistantParams &
   AssociationParams &
   AuthParams &
   BillingParams &
@@ -37,6 +39,7 @@ export type RouteParams = AccountsParams &
 
 export const routes: RouteTable<RouteParams> = {
   ...accountsRoutes,
+  ...assistantRoutes,
   ...associationRoutes,
   ...authRoutes,
   ...billingRoutes,

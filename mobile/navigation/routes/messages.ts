@@ -10,7 +10,8 @@ import type { AudienceType } from '@/services/generated/api.schemas'
 export type MessageParams = {
   Messages: undefined
   Inbox: undefined
-  NewMessage: { audience?: AudienceType } | undefined
+  /** `property` narrows the audience `arrears`. */
+  NewMessage: { audience?: AudienceType; property?: string } | undefined
   MessageDetail: { id: string }
   NewTemplate: undefined
   EditTemplate: { id: string }

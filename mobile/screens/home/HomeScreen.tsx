@@ -31,6 +31,13 @@ const HomeScreen = ({ navigation }: RouteProps<'Home'>) => {
             label={t('common.search')}
             onPress={() => navigation.navigate('Search')}
           />
+          {membership.permissions.includes('use_assistant') && (
+            <AppBarButton
+              icon="creation"
+              label={t('assistant.title')}
+              onPress={() => navigation.navigate('Assistant')}
+            />
+          )}
           <NotificationBell />
         </>
       }

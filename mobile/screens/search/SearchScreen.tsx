@@ -3,9 +3,9 @@ import { useState } from 'react'
 import AppText from '@/components/common/AppText'
 import Chip from '@/components/common/Chip'
 import ChipRow from '@/components/common/ChipRow'
-import type { IconName } from '@/components/common/Icon'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
+import { getRecordIcon } from '@/components/common/recordIcons'
 import Screen from '@/components/common/Screen'
 import SearchBar from '@/components/common/SearchBar'
 import Tile from '@/components/common/Tile'
@@ -16,15 +16,6 @@ import { t } from '@/lang/i18n'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { SearchResultType } from '@/services/generated/api.schemas'
 import { formatMoney } from '@/utils/money'
-
-const TYPE_ICONS: Record<SearchResultType, IconName> = {
-  property: 'office-building-outline',
-  unit: 'door',
-  member: 'account-outline',
-  invoice: 'receipt-text-outline',
-  work_order: 'wrench-outline',
-  document: 'file-document-outline',
-}
 
 const SearchScreen = () => {
   const { portfolio_name } = useMembership()
@@ -64,7 +55,7 @@ const SearchScreen = () => {
           <ListRow
             title={title}
             subtitle={subtitle}
-            leading={<Tile icon={TYPE_ICONS[group.type]} />}
+            leading={<Tile icon={getRecordIcon(group.type)} />}
             value={amount && currency ? formatMoney(amount, currency) : undefined}
             onPress={openRecord(group.type, id)}
           />
