@@ -32,7 +32,7 @@ class ExportTable:
     def list_columns(self) -> list[str]:
         return [
             field.attname
-            for field in self.model._meta.fields
+            for field in self.model._meta.concrete_fields
             if field.name not in EXCLUDED_COLUMNS
             and not field.name.startswith("audience_")
             and not field.name.endswith("digest")
@@ -43,7 +43,7 @@ class ExportTable:
 
     def _generate_batches(self, portfolio_id: UUID) -> Iterator[list[CsvRow]]:
         records = self.model._default_manager.filter(**{self.portfolio_path: portfolio_id})
-        rows = records.order_by("id").values_list(*self.list_columns()).iterator(BATCH_SIZE)
+        rows = records.order_by("pk").values_list(*self.list_columns()).iterator(BATCH_SIZE)
         while batch := list(islice(rows, BATCH_SIZE)):
             yield [[_format_cell(value) for value in row] for row in batch]
 
