@@ -56,10 +56,13 @@ def sync_alerts(
     types: Collection[AlertType], record_ids: Collection[UUID], alerts: Iterable[Alert]
 ) -> list[Alert]:
     """Make `alerts` the only open alerts of `types` for `record_ids`, and return those that are new."""
-    open_alerts = {
-        (alert.type, alert.record_id): alert
-        for alert in Alert.objects.filter_open().filter(type__in=types, record_id__in=record_ids)
-    }
+    alerts = list(alerts)
+    stored_alerts = Alert.objects.filter_open().filter(type__in=types, record_id__in=record_ids)
+    if not alerts:
+        stored_alerts.update(resolved_at=timezone.now())
+        return []
+
+    open_alerts = {(alert.type, alert.record_id): alert for alert in stored_alerts}
     new_alerts = []
     changed_alerts = []
     for alert in alerts:

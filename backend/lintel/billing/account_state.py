@@ -128,10 +128,10 @@ class AccountState:
 def load_account_states(accounts: Iterable[BillingAccount]) -> dict[UUID, AccountState]:
     """Load the history of `accounts`, keyed by account id, with at most three queries."""
     states = {account.id: AccountState(account) for account in accounts}
-    for invoice in REPLAYED_INVOICES.filter(billing_account_id__in=states):
+    for invoice in REPLAYED_INVOICES.filter(billing_account_id__in_ids=states):
         states[invoice.billing_account_id].invoices[invoice.id] = invoice
 
-    payments = Payment.objects.filter(billing_account_id__in=states, reversal_date=None)
+    payments = Payment.objects.filter(billing_account_id__in_ids=states, reversal_date=None)
     allocation_columns = [f"allocations__{column}" for column in AllocationValues._fields[1:]]
     rows = payments.values_list(
         "billing_account_id", "allocations__id", *PaymentInput._fields, *allocation_columns

@@ -61,7 +61,9 @@ class AccountRecordFilter(UnitRecordFilter):
         accounts = accounts.filter(build_account_search_condition(query))
         # A short list of ids lets PostgreSQL use the account index. With more, a scan soon fills a page.
         account_ids = list(accounts.values_list("id", flat=True)[: MAX_LISTED_ACCOUNT_COUNT + 1])
-        return Q(billing_account__in=accounts if len(account_ids) > MAX_LISTED_ACCOUNT_COUNT else account_ids)
+        if len(account_ids) > MAX_LISTED_ACCOUNT_COUNT:
+            return Q(billing_account__in=accounts)
+        return Q(billing_account__in_ids=account_ids)
 
 
 class NumberedRecordFilter(AccountRecordFilter):

@@ -2,11 +2,13 @@
 
 import asyncio
 import logging
+import os
 import time
 from collections.abc import Callable
+from functools import cache
+from threading import Thread
 from typing import Any
 
-from asgiref.sync import async_to_sync
 from celery import Task
 from channels.layers import get_channel_layer
 from django.db import transaction
@@ -26,7 +28,19 @@ def enqueue_task(task: "Task[Any, Any]", *arguments: Any) -> None:
 
 def publish_event(group: str, event: dict[str, Any]) -> None:
     """Send `event` to the Channels `group` after commit. The event can be lost."""
-    _call_redis_on_commit(lambda: async_to_sync(_send_event)(group, event))
+    loop = _start_publisher_loop(os.getpid())
+    _call_redis_on_commit(lambda: asyncio.run_coroutine_threadsafe(_send_event(group, event), loop).result())
+
+
+@cache
+def _start_publisher_loop(process_id: int) -> asyncio.AbstractEventLoop:
+    """Start one event loop for each `process_id`, since a forked worker inherits no thread.
+
+    The channel layer keeps a connection for each loop, so a temporary loop would reconnect for every event.
+    """
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="event-publisher", daemon=True).start()
+    return loop
 
 
 async def _send_event(group: str, event: dict[str, Any]) -> None:

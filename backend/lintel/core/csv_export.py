@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from datetime import date
 from decimal import Decimal
 from io import StringIO
+from itertools import chain
 from typing import Any
 
 from django.db.models import QuerySet
@@ -42,14 +43,17 @@ def generate_batches(queryset: QuerySet[Any, Any], batch_size: int = BATCH_SIZE)
 
 def format_csv_rows(rows: Iterable[CsvRow]) -> str:
     """Format `rows`, with an apostrophe before any text that a spreadsheet would evaluate."""
+    rows = list(rows)
+    # Most values repeat and few are formulas, so each distinct value is tested once.
+    formulas = {
+        cell: f"'{cell}"
+        for cell in set(chain.from_iterable(rows))
+        if isinstance(cell, str) and cell.lstrip()[:1] in FORMULA_PREFIXES
+    }
+    if formulas:
+        rows = [[formulas.get(cell, cell) if isinstance(cell, str) else cell for cell in row] for row in rows]
     output = StringIO()
-    csv.writer(output).writerows(
-        [
-            f"'{cell}" if isinstance(cell, str) and cell.lstrip()[:1] in FORMULA_PREFIXES else cell
-            for cell in row
-        ]
-        for row in rows
-    )
+    csv.writer(output).writerows(rows)
     return output.getvalue()
 
 

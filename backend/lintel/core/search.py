@@ -7,9 +7,15 @@ import re
 import unicodedata
 from typing import Any
 
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
-from django.db.models import Q, QuerySet
+from django.db.models import Func, Q, QuerySet, TextField
 from django_filters import rest_framework as filters
+
+TRIGRAM_LENGTH = 3
+SEARCH_CHARACTERS = Func(
+    "search_text", template="string_to_array(%(expressions)s, NULL)", output_field=ArrayField(TextField())
+)
 
 
 def normalize_text(*parts: str) -> str:
@@ -24,6 +30,10 @@ def build_sort_text(text: str) -> str:
 
 def build_search_index(name: str) -> GinIndex:
     return GinIndex(name=name, fields=["search_text"], opclasses=["gin_trgm_ops"])
+
+
+def build_character_index(name: str) -> GinIndex:
+    return GinIndex(SEARCH_CHARACTERS, name=name)
 
 
 def build_search_condition(query: str, *columns: str) -> Q:
@@ -41,3 +51,13 @@ class SearchFilter(filters.CharFilter):
 
     def filter(self, qs: QuerySet[Any], value: str | None) -> QuerySet[Any]:
         return qs.filter(build_search_condition(value or "", *self.columns))
+
+
+class ShortWordSearchFilter(SearchFilter):
+    """Also uses `build_character_index`, for words without a trigram, as most Chinese words are."""
+
+    def filter(self, qs: QuerySet[Any], value: str | None) -> QuerySet[Any]:
+        words = normalize_text(value or "").split()
+        if words and max(map(len, words)) < TRIGRAM_LENGTH:
+            qs = qs.alias(characters=SEARCH_CHARACTERS).filter(characters__contains=list("".join(words)))
+        return super().filter(qs, value)

@@ -1,6 +1,6 @@
 from django_filters import rest_framework as filters
 
-from lintel.core.search import SearchFilter
+from lintel.core.search import ShortWordSearchFilter
 from lintel.documents.models import DocumentKind
 
 
@@ -9,7 +9,7 @@ class DocumentFilter(filters.FilterSet):
     unit = filters.UUIDFilter("unit_id")
     record = filters.UUIDFilter("record_id")
     kind = filters.MultipleChoiceFilter(choices=DocumentKind.choices, distinct=False)
-    search = SearchFilter()
+    search = ShortWordSearchFilter()
 
 
 class ShareLinkFilter(filters.FilterSet):

@@ -7,7 +7,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from lintel.core.models import RecordType
-from lintel.core.search import build_search_index, normalize_text
+from lintel.core.search import build_character_index, build_search_index, normalize_text
 from lintel.portfolios.audience import Audience
 from lintel.portfolios.models import AudienceModel, Membership, PortfolioModel
 from lintel.portfolios.querysets import AudienceQuerySet, PortfolioQuerySet
@@ -88,6 +88,7 @@ class Document(AudienceModel):
             models.Index(name="document_kind_list", fields=["portfolio", "kind", "created_at", "id"]),
             models.Index(name="document_property_list", fields=["property", "created_at", "id"]),
             build_search_index("document_search"),
+            build_character_index("document_characters"),
         ]
 
     def get_audience(self) -> Audience:

@@ -1,8 +1,9 @@
 from typing import Self
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import Case, OuterRef, Q, Subquery, Value, When
+from django.db.models import Case, Count, OuterRef, Q, Subquery, Value, When
 from django.db.models.functions import Coalesce
 
 from lintel.billing.models import Invoice
@@ -117,6 +118,11 @@ class Announcement(PortfolioModel):
         return Audience(self.portfolio_id, Permission.SEND_MESSAGES, property_id)
 
 
+STATUS_WITHOUT_OUTBOX = Case(
+    When(skip_reason="", then=Value(RecipientStatus.SENT)), default=Value(RecipientStatus.SKIPPED)
+)
+
+
 def _select_outbox_column(column: str) -> Subquery:
     # A new announcement has no planner statistics, so a join would read all its rows to return one page.
     return Subquery(OutgoingMessage.objects.filter(id=OuterRef("outgoing_message")).values(column))
@@ -124,10 +130,12 @@ def _select_outbox_column(column: str) -> Subquery:
 
 class DeliveryQuerySet(models.QuerySet["Delivery"]):
     def annotate_status(self) -> Self:
-        status_without_outbox = Case(
-            When(skip_reason="", then=Value(RecipientStatus.SENT)), default=Value(RecipientStatus.SKIPPED)
-        )
-        return self.annotate(status=Coalesce(_select_outbox_column("status"), status_without_outbox))
+        return self.annotate(status=Coalesce(_select_outbox_column("status"), STATUS_WITHOUT_OUTBOX))
+
+    def count_by_status(self) -> models.QuerySet["Delivery", tuple[UUID, str, int]]:
+        """Return (announcement id, status, count) rows. Every row is read, so the outbox is joined."""
+        status = Coalesce("outgoing_message__status", STATUS_WITHOUT_OUTBOX)
+        return self.annotate(status=status).values_list("announcement", "status").annotate(count=Count("*"))
 
     def annotate_details(self) -> Self:
         return self.annotate(

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from django.core.exceptions import ObjectDoesNotExist
 from rest_framework import serializers
 
 from lintel.core.errors import AccessDeniedError
@@ -15,10 +16,10 @@ class RecordField(serializers.UUIDField):
 
     def to_internal_value(self, data: Any) -> Any:
         records = self.queryset.filter_by_membership(self.context["request"].membership)
-        record = records.filter(id=super().to_internal_value(data)).first()
-        if record is None:
-            raise AccessDeniedError
-        return record
+        try:
+            return records.get(id=super().to_internal_value(data))
+        except ObjectDoesNotExist as error:
+            raise AccessDeniedError from error
 
 
 class RecordListField(serializers.ListField):

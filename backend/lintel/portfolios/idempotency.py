@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.core.files.uploadedfile import UploadedFile
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 from django.utils.datastructures import MultiValueDict
 from django.utils.translation import gettext as _
@@ -34,25 +34,42 @@ def run_write_once(
     if key is None:
         return perform_write()
 
-    new_record = IdempotencyRecord(
+    record = IdempotencyRecord(
         user=request.user,
         key=key,
         request_digest=_hash_request(request),
         expires_at=None if moves_money else timezone.now() + KEY_LIFETIME,
     )
-    # A concurrent copy blocks on the unique constraint here until the first request commits.
-    IdempotencyRecord.objects.bulk_create([new_record], ignore_conflicts=True)
-    record = IdempotencyRecord.objects.get(user=request.user, key=key)
-    if record.request_digest != new_record.request_digest:
-        raise ConflictError(_("This change was already sent with other details."), "idempotency_key_reused")
-    if record.id != new_record.id:
-        return Response(record.response_body, record.response_status)
+    if not _insert_record(record):
+        return _replay_response(record)
 
     response = perform_write()
     stored_body = {**response.data, **dict.fromkeys(secret_fields)} if secret_fields else response.data
-    record.update_fields(response_status=response.status_code, response_body=stored_body)
+    IdempotencyRecord.objects.filter(id=record.id).update(
+        response_status=response.status_code, response_body=stored_body
+    )
     publish_write_result(request.user.id, key)
     return response
+
+
+def _insert_record(record: IdempotencyRecord) -> bool:
+    """Return False if the key is taken. A concurrent copy blocks here until the first request commits."""
+    columns = ("id", "created_at", "user_id", "key", "request_digest", "expires_at")
+    with connection.cursor() as cursor:
+        # The ORM does not report whether ON CONFLICT skipped the row.
+        cursor.execute(
+            f"INSERT INTO {record._meta.db_table} ({', '.join(columns)}) "
+            "VALUES (%s, %s, %s, %s, %s, %s) ON CONFLICT (user_id, key) DO NOTHING",
+            [getattr(record, column) for column in columns],
+        )
+        return bool(cursor.rowcount)
+
+
+def _replay_response(record: IdempotencyRecord) -> Response:
+    stored_record = IdempotencyRecord.objects.get(user=record.user, key=record.key)
+    if stored_record.request_digest != record.request_digest:
+        raise ConflictError(_("This change was already sent with other details."), "idempotency_key_reused")
+    return Response(stored_record.response_body, stored_record.response_status)
 
 
 def _parse_key(request: UserRequest, *, is_required: bool) -> UUID | None:

@@ -100,7 +100,12 @@ class Unit(PortfolioModel):
     class Meta:
         constraints = [models.UniqueConstraint(name="unit_label_per_property", fields=["property", "label"])]
         indexes = [
-            models.Index(name="unit_list", fields=["portfolio", "property", "sort_text", "id"]),
+            # The included columns let occupancy be counted from the index alone.
+            models.Index(
+                name="unit_list",
+                fields=["portfolio", "property", "sort_text", "id"],
+                include=["tenant_member", "owner_member", "sale_status"],
+            ),
             build_search_index("unit_search"),
         ]
 

@@ -97,6 +97,7 @@ class BillingAccount(PortfolioModel):
                 fields=["portfolio", "search_text", "id"],
                 condition=Q(balance_due__gt=0),
             ),
+            models.Index(name="account_overdue", fields=["property"], condition=Q(overdue_amount__gt=0)),
             build_search_index("account_search"),
         ]
 

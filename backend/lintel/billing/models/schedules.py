@@ -98,6 +98,7 @@ class ChargeSchedule(AccountRecord, TermsModel):
     # A lease sets the end date and the payer of this schedule.
     is_lease_controlled = models.BooleanField(default=False, db_default=False)
     # The start of the first period not generated yet. It never decreases, so it can be past `end_date`.
+    # It is in no index, so that advancing it is a heap-only update.
     next_due_date = models.DateField(null=True)
     # The schedule of the former owner that this one continues.
     previous_schedule = models.ForeignKey(
@@ -116,7 +117,6 @@ class ChargeSchedule(AccountRecord, TermsModel):
                 fields=["previous_schedule"],
                 condition=Q(previous_schedule__isnull=False),
             ),
-            models.Index(name="schedule_unbilled", fields=["next_due_date"], condition=HAS_UNBILLED_PERIODS),
         ]
 
     def get_title(self) -> str:

@@ -14,7 +14,7 @@ ALLOCATION_ROWS = (
 def attach_allocations(payments: Sequence[Payment]) -> None:
     """Set `allocation_list` on each of `payments`. Unlike a prefetch, this builds no manager for each row."""
     allocations = defaultdict(list)
-    for allocation in ALLOCATION_ROWS.filter(payment_id__in=[payment.id for payment in payments]):
+    for allocation in ALLOCATION_ROWS.filter(payment_id__in_ids=[payment.id for payment in payments]):
         allocations[allocation.payment_id].append(allocation)
     for payment in payments:
         payment.allocation_list = allocations[payment.id]

@@ -12,8 +12,6 @@ from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.properties.models import IS_VACANT, Property, Unit
 
-# The rows for which Unit.get_status returns VACANT.
-
 
 @dataclass
 class PropertyFigures:
@@ -29,7 +27,7 @@ def calculate_property_figures(
 ) -> dict[UUID, PropertyFigures]:
     """Return the figures of `properties` by id, over the units that `membership` may read."""
     figures = {property.id: PropertyFigures() for property in properties}
-    units = Unit.objects.filter_by_membership(membership).filter(property_id__in=figures)
+    units = Unit.objects.filter_by_membership(membership).filter(property_id__in_ids=figures)
     unit_rows = units.values_list("property_id").annotate(
         Count("id"), vacant_count=Count("id", filter=IS_VACANT)
     )
@@ -39,7 +37,7 @@ def calculate_property_figures(
         return figures
 
     accounts = BillingAccount.objects.filter_by_membership(membership).filter_overdue()
-    account_rows = accounts.filter(property_id__in=figures).values_list("property_id", "currency")
+    account_rows = accounts.filter(property_id__in_ids=figures).values_list("property_id", "currency")
     subtotals = defaultdict(list)
     for property_id, currency, amount, account_count in account_rows.annotate(
         Sum("overdue_amount"), Count("id")

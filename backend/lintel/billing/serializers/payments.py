@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PaymentKind, PaymentMethod
-from lintel.billing.models import Allocation, BillingAccount, Invoice
+from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.serializers.common import AccountRecordSerializer, DocumentNumberField
 from lintel.billing.services.documents import can_email_payer
 from lintel.core.fields import (
@@ -13,11 +13,12 @@ from lintel.core.fields import (
     MoneyInputField,
     MoneyOutputField,
 )
+from lintel.core.serializers import AttributeSerializer
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Unit
 
 
-class AllocationSerializer(serializers.Serializer[Allocation]):
+class AllocationSerializer(AttributeSerializer):
     """`amount` is the part of the payment that went to `invoice`. The other fields describe that invoice."""
 
     invoice = serializers.UUIDField(source="invoice_id")
@@ -31,7 +32,7 @@ class AllocationSerializer(serializers.Serializer[Allocation]):
     outstanding_amount = MoneyOutputField("invoice.currency", source="invoice.outstanding_amount")
 
 
-class TransferSerializer(AccountRecordSerializer):
+class TransferSerializer(AccountRecordSerializer, AttributeSerializer):
     amount = MoneyOutputField()
     date = serializers.DateField()
     method = serializers.ChoiceField(PaymentMethod.choices)
@@ -76,7 +77,7 @@ class TransferInputSerializer(serializers.Serializer[Any]):
 
 class RecordPaymentSerializer(TransferInputSerializer):
     unit = RecordField(Unit.objects.only("id"))
-    billing_account = RecordField(BillingAccount.objects.all(), required=False, allow_null=True)
+    billing_account = RecordField(BillingAccount.objects.only("unit_id"), required=False, allow_null=True)
     invoice = RecordField(Invoice.objects.all(), required=False, allow_null=True)
     currency = CurrencyField(required=False)
     date = DateInputField()

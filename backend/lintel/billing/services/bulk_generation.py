@@ -20,6 +20,7 @@ from lintel.billing.services.locks import LockedAccounts
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.settlement import settle_accounts
 from lintel.core.currencies import DECIMAL_PLACES
+from lintel.core.lookups import format_id_array
 
 # Below this, building each invoice in Python is as fast.
 MIN_GROUP_SIZE = 10
@@ -83,7 +84,7 @@ def bill_schedule_groups(schedules: QuerySet[ChargeSchedule], accounts: LockedAc
         with connection.cursor() as cursor:
             cursor.execute(
                 f"UPDATE {ChargeSchedule._meta.db_table} SET next_due_date = %s WHERE id = ANY(%s::uuid[])",
-                [schedule.next_due_date, _format_array(group["schedule_ids"])],
+                [schedule.next_due_date, format_id_array(group["schedule_ids"])],
             )
     settle_accounts(unsettled_accounts)
 
@@ -93,8 +94,8 @@ def _insert_copies(invoice: Invoice, schedule_ids: Sequence[str], accounts: Sequ
     expressions = [COLUMN_EXPRESSIONS.get(column, f"%({column})s") for column in columns]
     parameters = {
         **{column: getattr(invoice, column) for column in columns if column not in COLUMN_EXPRESSIONS},
-        "schedule_ids": _format_array(schedule_ids),
-        "invoice_ids": _format_array([str(uuid7()) for _ in schedule_ids]),
+        "schedule_ids": format_id_array(schedule_ids),
+        "invoice_ids": format_id_array([str(uuid7()) for _ in schedule_ids]),
         "first_number": reserve_numbers(invoice.portfolio_id, "invoice", len(schedule_ids)).start,
         "account_parties": json.dumps({str(account.id): account.get_parties() for account in accounts}),
         "decimal_places": DECIMAL_PLACES[invoice.currency],
@@ -109,7 +110,3 @@ def _insert_copies(invoice: Invoice, schedule_ids: Sequence[str], accounts: Sequ
             "WHERE schedule.id = ANY(%(schedule_ids)s::uuid[])",
             parameters,
         )
-
-
-def _format_array(ids: Sequence[str]) -> str:
-    return f"{{{','.join(ids)}}}"

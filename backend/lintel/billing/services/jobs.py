@@ -52,7 +52,7 @@ def generate_invoices(portfolio_id: UUID) -> None:
     schedules = find_due_schedules(portfolio_id=portfolio_id)
 
     def bill_accounts(accounts: LockedAccounts) -> None:
-        due_schedules = schedules.filter(billing_account_id__in=accounts)
+        due_schedules = schedules.filter(billing_account_id__in_ids=accounts)
         bill_schedule_groups(due_schedules, accounts)
         bill_schedules(list(due_schedules.order_by("id")), accounts)
 
@@ -63,7 +63,7 @@ def review_invoices(portfolio_id: UUID) -> None:
     invoices = find_invoices_to_review(portfolio_id=portfolio_id)
 
     def review_accounts(accounts: LockedAccounts) -> None:
-        fee_invoices = invoices.filter(billing_account_id__in=accounts).exclude(late_fee_type="")
+        fee_invoices = invoices.filter(billing_account_id__in_ids=accounts).exclude(late_fee_type="")
         fined_ids = {
             account_id
             for account_id, overdue_date in fee_invoices.values_list("billing_account_id", "overdue_date")

@@ -9,6 +9,9 @@ from lintel.properties.models import Unit
 LockedAccounts = dict[UUID, BillingAccount]
 LockedUnits = dict[UUID, Unit]
 
+# Above this, two more queries cost less than building a portfolio and a property for each account.
+MAX_JOINED_ACCOUNT_COUNT = 50
+
 
 def lock_units(unit_ids: Iterable[UUID]) -> LockedUnits:
     """Lock and reload units, which serialises opening their accounts and replacing their payers."""
@@ -20,7 +23,15 @@ def lock_units(unit_ids: Iterable[UUID]) -> LockedUnits:
 
 def lock_accounts(account_ids: Iterable[UUID]) -> LockedAccounts:
     """Lock and reload accounts. Without the lock, concurrent payments would settle the same invoice."""
-    accounts = BillingAccount.objects.filter(id__in=set(account_ids)).select_parties().order_by("id")
+    account_ids = set(account_ids)
+    accounts = BillingAccount.objects.filter(id__in_ids=account_ids)
+    if len(account_ids) > MAX_JOINED_ACCOUNT_COUNT:
+        accounts = accounts.select_related("unit", "payer_member").prefetch_related("portfolio", "property")
+    else:
+        accounts = accounts.select_parties()
+    # The order prevents deadlocks. Compiling it for this many columns is a quarter of the call's cost.
+    if len(account_ids) > 1:
+        accounts = accounts.order_by("id")
     return {account.id: account for account in accounts.select_for_update(of=["self"], no_key=True)}
 
 

@@ -64,6 +64,8 @@ def build_posting(
     posting_date: date,
     totals: Mapping[LedgerKey, Decimal],
     fx_rate: Decimal | None = None,
+    *,
+    is_new_source: bool = False,
 ) -> Posting:
     return Posting(
         source=source,
@@ -74,4 +76,5 @@ def build_posting(
         totals=totals,
         description=account.get_payer_name(),
         fx_rate=fx_rate,
+        is_new_source=is_new_source,
     )

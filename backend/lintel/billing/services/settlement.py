@@ -89,6 +89,7 @@ def _build_payment_postings(
                 calculate_payment_totals(payment, state.payment_allocations[payment.id], state.invoices),
                 # A reclassification takes the rate of the payment's first entries.
                 unposted_payment.fx_rate if unposted_payment else None,
+                is_new_source=unposted_payment is not None,
             )
 
 

@@ -58,7 +58,10 @@ def preview_unit_payment(
 ) -> PaymentPreview:
     """Return what `record_unit_payment` would do. Nothing is saved."""
     account = _find_account(unit, billing_account, draft_fields.get("invoice"))
-    account = account or resolve_accounts([AccountRequest(unit, InvoiceKind.OTHER)])[0]
+    if account:
+        account = BillingAccount.objects.select_parties().get(id=account.id)
+    else:
+        [account] = resolve_accounts([AccountRequest(unit, InvoiceKind.OTHER)])
     payment = build_payment(None, PaymentDraft(account=account, **draft_fields), account)
     state = load_account_states([account])[account.id]
     is_duplicate = (payment.date, payment.amount) in {
@@ -84,7 +87,7 @@ def _find_account(
         if invoice.unit_id != unit.id:
             raise InvalidInputError("invoice", "other_unit", _("This invoice belongs to another unit."))
         return invoice.billing_account
-    accounts = list(BillingAccount.objects.filter(unit_id=unit.id))
+    accounts = list(BillingAccount.objects.filter(unit_id=unit.id).only("is_sale"))
     if len(accounts) > 1:
         accounts = [item for item in accounts if not _is_settled_sale(item)] or accounts
     if len(accounts) > 1:

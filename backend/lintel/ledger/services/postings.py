@@ -8,6 +8,7 @@ from decimal import Decimal
 from functools import cache, partial
 from uuid import UUID
 
+from lintel.core.bulk import insert_instances
 from lintel.core.money import ZERO, round_money
 from lintel.core.records import RecordReference
 from lintel.core.search import normalize_text
@@ -32,6 +33,8 @@ class Posting:
     description: str = ""
     # A rate typed on the source. Without it, the portfolio's table is used.
     fx_rate: Decimal | None = None
+    # True for a source that was created in this transaction, and so has no entries to look up.
+    is_new_source: bool = False
 
 
 def post_to_ledger(portfolio: Portfolio, postings: Sequence[Posting]) -> list[LedgerEntry]:
@@ -41,10 +44,9 @@ def post_to_ledger(portfolio: Portfolio, postings: Sequence[Posting]) -> list[Le
     The caller must hold a lock that serialises writes to each source.
     """
     stored_entries = defaultdict(list)
-    for entry in LedgerEntry.objects.filter(
-        source_id__in=[posting.source.id for posting in postings]
-    ).order_by("id"):
-        stored_entries[entry.source_id].append(entry)
+    if source_ids := [posting.source.id for posting in postings if not posting.is_new_source]:
+        for entry in LedgerEntry.objects.filter(source_id__in_ids=source_ids).order_by("id"):
+            stored_entries[entry.source_id].append(entry)
 
     find_rate = cache(partial(find_exchange_rate, portfolio))
     new_entries = []
@@ -58,7 +60,7 @@ def post_to_ledger(portfolio: Portfolio, postings: Sequence[Posting]) -> list[Le
         if fx_rate is not None:
             convert_entries([*earlier_entries, *entries], fx_rate, portfolio.base_currency)
         new_entries += entries
-    LedgerEntry.objects.bulk_create(new_entries, batch_size=1000)
+    insert_instances(new_entries)
     fund_properties = {entry.property for entry in new_entries if entry.account == LedgerAccount.FUND}
     if monitored_properties := [item for item in fund_properties if item.fund_alert_threshold is not None]:
         sync_fund_alerts(monitored_properties)

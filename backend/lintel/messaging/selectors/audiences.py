@@ -64,7 +64,7 @@ def load_audience_values(
             values[member_id].unit_names.add(f"{name} {label}")
     if BILLING_VARIABLES.intersection(variables):
         accounts = BillingAccount.objects.filter(_build_scope_condition(announcement, "unit_id"))
-        _add_balances(values, accounts.filter(payer_member__in=list(values)))
+        _add_balances(values, accounts.filter(payer_member__in_ids=list(values)))
     return dict(values)
 
 

@@ -1,8 +1,7 @@
 from collections import Counter
 from collections.abc import Iterable
-from typing import Any
 
-from django.db.models import Count, QuerySet
+from django.db.models import QuerySet
 
 from lintel.messaging.choices import RecipientStatus
 from lintel.messaging.models import Announcement, Delivery
@@ -15,10 +14,7 @@ def refresh_counts(announcements: Iterable[Announcement]) -> None:
     unfinished_announcements = [announcement for announcement in announcements if announcement.pending_count]
     if not unfinished_announcements:
         return
-    deliveries: QuerySet[Any] = Delivery.objects.filter(
-        announcement__in=unfinished_announcements
-    ).annotate_status()
-    rows = deliveries.values_list("announcement", "status").annotate(Count("id"))
+    rows = Delivery.objects.filter(announcement__in=unfinished_announcements).count_by_status()
     counts = Counter({(announcement_id, status): count for announcement_id, status, count in rows})
     for announcement in unfinished_announcements:
         announcement.sent_count = counts[announcement.id, RecipientStatus.SENT]

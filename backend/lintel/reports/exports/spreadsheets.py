@@ -7,7 +7,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, CharField, DecimalField, Func, Q, QuerySet, Value, When
+from django.db.models import Case, CharField, Field, Func, Q, QuerySet, Value, When
 from django.db.models.functions import Abs, Cast, Coalesce, Round
 from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
@@ -107,13 +107,14 @@ def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iter
     def get_labels(account: str, category: str) -> tuple[str, str]:
         return str(ACCOUNT_LABELS[account]), get_category_label(account, category)
 
+    format_day = cache(date.isoformat)
     columns = ("id", "date", "property_name", "unit_label", "account", "category", "description")
     rows = entries.order_by("date", "id").values_list(
         *columns, *_build_amount_columns(base_currency), named=True
     )
     for batch in generate_batches(rows, LEDGER_BATCH_SIZE):
         yield [
-            (day, property_name, unit_label, *get_labels(account, category), *cells)
+            (format_day(day), property_name, unit_label, *get_labels(account, category), *cells)
             for _id, day, property_name, unit_label, account, category, *cells in batch
         ]
 
@@ -129,9 +130,10 @@ def _build_amount_columns(base_currency: str) -> list[Any]:
     )
     is_expense = Q(account=LedgerAccount.EXPENSE)
     is_money_out = Q(is_expense, amount__gt=0) | Q(~is_expense, amount__lt=0)
-    base_amount = Round(Abs("base_amount"), DECIMAL_PLACES[base_currency])
+    base_amount = Cast(Round(Abs("base_amount"), DECIMAL_PLACES[base_currency]), CharField())
     return [
-        Func("amount", decimal_places, function="round", output_field=DecimalField()),
+        # The driver returns a Decimal. With a DecimalField, Django would convert every row again.
+        Func("amount", decimal_places, function="round", output_field=Field()),
         "currency",
         Coalesce(Cast(Func("fx_rate", function="trim_scale"), CharField()), Value(_("Rate pending"))),
         Case(When(~is_money_out, then=base_amount)),
