@@ -21,6 +21,12 @@ def start_module(*arguments: str, pass_fds: Sequence[int] = ()) -> Iterator[subp
 @contextmanager
 def start_api() -> Iterator[int]:
     """Run the API on a free port and yield the port. Requests wait in the backlog until it has loaded."""
+    with start_api_process() as (port, _):
+        yield port
+
+
+@contextmanager
+def start_api_process() -> Iterator[tuple[int, subprocess.Popen[bytes]]]:
     with socket.create_server(("127.0.0.1", 0)) as listener:
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         options = [
@@ -29,8 +35,10 @@ def start_api() -> Iterator[int]:
             "--lifespan=off",
             "--timeout-keep-alive=3600",
         ]
-        with start_module("uvicorn", "config.asgi:application", *options, pass_fds=[listener.fileno()]):
-            yield listener.getsockname()[1]
+        with start_module(
+            "uvicorn", "config.asgi:application", *options, pass_fds=[listener.fileno()]
+        ) as process:
+            yield listener.getsockname()[1], process
 
 
 def start_worker() -> AbstractContextManager[subprocess.Popen[bytes]]:
