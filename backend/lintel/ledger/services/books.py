@@ -10,17 +10,20 @@ from lintel.portfolios.models import Membership, Portfolio
 from lintel.portfolios.services import lock_portfolio, record_portfolio_activity
 
 
-def lock_books(actor: Membership) -> Portfolio:
+def lock_books(actor: Membership, *, blocks_postings: bool = False) -> Portfolio:
     """Lock the portfolio for a change that affects every property, which a limited member may not make."""
     if actor.is_property_limited:
         raise AccessDeniedError
+    if blocks_postings:
+        # FOR UPDATE waits for the key-share lock that the trigger move_closed_period_entries takes.
+        return Portfolio.objects.select_for_update().get(id=actor.portfolio_id)
     return lock_portfolio(actor.portfolio_id)
 
 
 @transaction.atomic
 def close_books(actor: Membership, closed_through_date: date | None) -> None:
     """Close the books through `closed_through_date`. An earlier date than before, or None, reopens them."""
-    portfolio = lock_books(actor)
+    portfolio = lock_books(actor, blocks_postings=True)
     if closed_through_date is None:
         text = texts.BOOKS_REOPENED.bind_parameters()
     else:
