@@ -148,6 +148,15 @@ class Lease(PortfolioModel, LateFeeModel):
         )
 
 
+class ReplacedSchedule(BaseModel):
+    """A schedule that a future lease shortened, so that cancelling the lease can extend it again."""
+
+    schedule = models.OneToOneField(ChargeSchedule, models.CASCADE, related_name="+")
+    original_end_date = models.DateField(null=True)
+    # The row is obsolete once `schedule` has another end date.
+    shortened_end_date = models.DateField()
+
+
 class DepositSettlement(BaseModel):
     """The figures of a move-out statement.
 

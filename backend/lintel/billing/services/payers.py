@@ -164,7 +164,7 @@ def _end_former_schedules(actor: Membership | None, change: PayerChange, former_
     if not schedules:
         return
     for schedule in schedules:
-        _add_rollback_values(change, schedule, schedule.end_date)
+        add_rollback_values(change, schedule, schedule.end_date)
     if change.payer_role == PayerRole.TENANT:
         end_schedules(actor, schedules, change.effective_date)
     else:
@@ -188,7 +188,7 @@ def _continue_schedules(change: PayerChange, former_schedules: Sequence[ChargeSc
         )
         schedules.append(schedule)
         earlier_terms += assign_terms(schedule, former.list_terms())
-        _add_rollback_values(change, schedule, schedule.start_date - ONE_DAY)
+        add_rollback_values(change, schedule, schedule.start_date - ONE_DAY)
     insert_instances(earlier_terms)
     # The new owner could not have paid invoices that a back-dated change creates already overdue.
     invoices: list[Invoice] = []
@@ -217,7 +217,7 @@ def _build_continuation(former: ChargeSchedule, account: BillingAccount, start_d
     )
 
 
-def _add_rollback_values(change: PayerChange, schedule: ChargeSchedule, end_date: date | None) -> None:
+def add_rollback_values(change: PayerChange, schedule: ChargeSchedule, end_date: date | None) -> None:
     iso_date = end_date.isoformat() if end_date else None
     change.rollback_values[str(schedule.id)] = [iso_date, schedule.prorates_last_period]
 

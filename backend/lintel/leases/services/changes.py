@@ -22,6 +22,7 @@ from lintel.leases.selectors import find_rent_start_date
 from lintel.leases.services.common import lock_lease, log_leases, require_no_overlap
 from lintel.leases.services.documents import RENEWAL, store_lease_document
 from lintel.leases.services.occupancy import cancel_planned_move_outs, end_tenant_schedules, move_tenants
+from lintel.leases.services.replaced_schedules import restore_replaced_schedules
 from lintel.leases.services.review import review_leases
 from lintel.leases.services.settlement import cancel_unpaid_deposit
 from lintel.portfolios.models import Membership
@@ -83,6 +84,7 @@ def end_lease(actor: Membership, lease: Lease, *, end_date: date) -> None:
 def cancel_lease(actor: Membership, lease: Lease) -> None:
     """End a lease that has not started, so that it bills nothing. A deposit paid stays to be settled."""
     lease = lock_lease(lease, LeaseAction.CANCEL)
+    restore_replaced_schedules(actor, lease)
     _move_end_date(
         actor, lease, min(lease.property.get_today(), lease.start_date - ONE_DAY), is_terminated=True
     )

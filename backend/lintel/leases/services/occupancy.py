@@ -10,7 +10,7 @@ from lintel.billing.models import ChargeSchedule, PayerChange
 from lintel.billing.services.payers import assign_payers, cancel_payer_change
 from lintel.billing.services.schedule_changes import end_schedules
 from lintel.leases.choices import LeaseStatus
-from lintel.leases.models import Lease
+from lintel.leases.models import Lease, ReplacedSchedule
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit
 
@@ -43,16 +43,21 @@ def cancel_planned_move_outs(actor: Membership | None, leases: Sequence[Lease]) 
 
 def end_replaced_schedules(actor: Membership | None, leases: Sequence[Lease]) -> None:
     """End the other rent schedules, and the former tenants' charges, on the units of new `leases`."""
+    end_dates = _end_unit_schedules(actor, leases, find_replaced_end_date)
+    cancellable_unit_ids = {item.unit_id for item in leases if item.start_date > item.property.get_today()}
+    _save_original_end_dates(
+        {schedule: day for schedule, day in end_dates.items() if schedule.unit_id in cancellable_unit_ids}
+    )
 
-    def find_end_date(lease: Lease, schedule: ChargeSchedule) -> date | None:
-        if schedule.billing_account.payer_member_id not in (None, lease.tenant_member_id):
-            return _find_former_tenant_end_date(lease, schedule)
-        is_billing = lease.status == LeaseStatus.ACTIVE or lease.has_billed_days()
-        if is_billing and schedule.kind == ChargeKind.RENT and not _starts_after(schedule, lease):
-            return (lease.billing_start_date or lease.start_date) - ONE_DAY
-        return None
 
-    _end_unit_schedules(actor, leases, find_end_date)
+def find_replaced_end_date(lease: Lease, schedule: ChargeSchedule) -> date | None:
+    """Return the last day that `lease` lets `schedule` bill, or None if it sets no limit."""
+    if schedule.billing_account.payer_member_id not in (None, lease.tenant_member_id):
+        return _find_former_tenant_end_date(lease, schedule)
+    is_billing = lease.status == LeaseStatus.ACTIVE or lease.has_billed_days()
+    if is_billing and schedule.kind == ChargeKind.RENT and not _starts_after(schedule, lease):
+        return (lease.billing_start_date or lease.start_date) - ONE_DAY
+    return None
 
 
 def end_tenant_schedules(actor: Membership | None, leases: Sequence[Lease]) -> None:
@@ -83,8 +88,11 @@ def _end_unit_schedules(
     actor: Membership | None,
     leases: Sequence[Lease],
     find_end_date: Callable[[Lease, ChargeSchedule], date | None],
-) -> None:
-    """Shorten the tenant-paid schedules that no lease controls. `leases` are on distinct units."""
+) -> dict[ChargeSchedule, date]:
+    """Shorten the tenant-paid schedules that no lease controls. `leases` are on distinct units.
+
+    Return the new end date of each shortened schedule. The instances keep their previous `end_date`.
+    """
     unit_leases = {lease.unit_id: lease for lease in leases}
     schedules = ChargeSchedule.objects.filter(
         unit_id__in=unit_leases, payer_role=PayerRole.TENANT, is_lease_controlled=False
@@ -99,3 +107,24 @@ def _end_unit_schedules(
             schedules_by_end_date[end_date].append(schedule)
     for end_date, ending_schedules in schedules_by_end_date.items():
         end_schedules(actor, ending_schedules, end_date)
+    return {item: end_date for end_date, items in schedules_by_end_date.items() for item in items}
+
+
+def _save_original_end_dates(end_dates: dict[ChargeSchedule, date]) -> None:
+    if not end_dates:
+        return
+    stored_rows = ReplacedSchedule.objects.filter(schedule__in=end_dates)
+    # A schedule that a later lease already shortened keeps the date from before that lease.
+    stored_dates = stored_rows.values_list("schedule_id", "shortened_end_date", "original_end_date")
+    original_dates = {(schedule_id, shortened): original for schedule_id, shortened, original in stored_dates}
+    stored_rows.delete()
+    ReplacedSchedule.objects.bulk_create(
+        ReplacedSchedule(
+            schedule=schedule,
+            original_end_date=original_dates.get(
+                (schedule.id, schedule.end_date or date.max), schedule.end_date
+            ),
+            shortened_end_date=end_date,
+        )
+        for schedule, end_date in end_dates.items()
+    )

@@ -29,6 +29,7 @@ from lintel.notifications.services import build_notification, send_notifications
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.portfolios.selectors import list_audience_members
+from lintel.properties.models import Property
 
 
 def find_leases_to_review(**scope: UUID) -> QuerySet[Lease]:
@@ -41,6 +42,11 @@ def run_lease_review(portfolio_id: UUID) -> None:
 
     leases = find_leases_to_review(portfolio_id=portfolio_id)
     process_batches(sorted(set(leases.values_list("unit_id", flat=True))), review_units)
+
+
+def review_property_leases(actor: Membership, property: Property) -> None:
+    unit_ids = property.leases.filter(status=LeaseStatus.ACTIVE).values_list("unit_id", flat=True)
+    publish_lease_changes(review_leases(actor, lock_units_and_accounts(unit_ids)))
 
 
 def review_leases(actor: Membership | None, units: LockedUnits) -> list[Lease]:
@@ -58,7 +64,8 @@ def review_leases(actor: Membership | None, units: LockedUnits) -> list[Lease]:
         lease.status = calculate_status(lease, today)
         lease.is_current = lease.status == LeaseStatus.ACTIVE and lease.start_date <= today
         has_successor = last_leases.get(lease.unit_id) != lease
-        lease.alert_threshold_days = None if has_successor else find_expiry_threshold(lease, today)
+        needs_alert = not has_successor and lease.property.archived_at is None
+        lease.alert_threshold_days = find_expiry_threshold(lease, today) if needs_alert else None
         lease.review_date = calculate_review_date(lease, today)
         is_continued = (lease.unit_id, lease.tenant_member_id, lease.end_date) in continuations
         if was_current and not lease.is_current and not is_continued:
