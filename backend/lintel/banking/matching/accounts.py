@@ -63,8 +63,9 @@ class AccountIndex:
             Q(payer_member=None)
             | Q(payer_member=F("unit__tenant_member"))
             | Q(payer_member=F("unit__owner_member"))
-            | Q(Exists(unpaid_invoices), is_sale=True)
             | Q(balance_due__gt=0)
+            # Buyers and incoming tenants pay before they hold the unit.
+            | Q(Exists(unpaid_invoices))
         )
         accounts = BillingAccount.objects.filter(portfolio_id=portfolio_id)
         for row in accounts.order_by("id").values(

@@ -170,3 +170,12 @@ def test_noisy_month_posts_every_intact_reference_and_nothing_wrongly(owner, uni
     )
     assert [key for key, account_id in posted.items() if key != str(account_id)] == []
     assert intact_ids <= posted.keys()
+
+
+def test_label_of_a_unit_with_an_incoming_tenant_waits_for_review(owner, unit, account):
+    incoming_account = create_account(unit, payer_member=MembershipFactory(portfolio=owner.portfolio))
+    create_invoice(unit, due_date="2027-07-20", kind="deposit", account=incoming_account)
+
+    import_line(owner, "Deposit 3B")
+
+    assert not Payment.objects.exists()
