@@ -35,7 +35,7 @@ def calculate_fund_balance(property: Property) -> Decimal:
 def sync_fund_alerts(properties: Collection[Property]) -> None:
     alerts = []
     for property in properties:
-        threshold = property.fund_alert_threshold
+        threshold = None if property.archived_at else property.fund_alert_threshold
         if threshold is not None and (balance := calculate_fund_balance(property)) < threshold:
             alerts.append(
                 build_alert(

@@ -63,7 +63,7 @@ def resolve_permissions(role: str, chosen_permissions: Collection[str] | None = 
     )
     if not is_valid:
         raise InvalidInputError("permissions", "wrong_role", _("These permissions do not fit this role."))
-    if any(PREREQUISITES.get(permission, permission) not in permissions for permission in permissions):
+    if any(PREREQUISITES.get(permission, set()) - permissions for permission in permissions):
         message = _("A member must be able to see what they can change.")
         raise InvalidInputError("permissions", "missing_prerequisite", message)
     return sorted(permissions)

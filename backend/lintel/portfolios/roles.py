@@ -57,17 +57,18 @@ CONTACT_PERMISSIONS = (
     Permission.MANAGE_MAINTENANCE,
 )
 
-# The permission without which each of these cannot be used.
-PREREQUISITES: dict[str, Permission] = {
-    Permission.MANAGE_PROPERTIES: Permission.VIEW_PROPERTIES,
-    Permission.MANAGE_BILLING: Permission.VIEW_BILLING,
-    Permission.RECORD_PAYMENTS: Permission.VIEW_BILLING,
-    Permission.MANAGE_FINANCES: Permission.VIEW_FINANCES,
-    Permission.MANAGE_MAINTENANCE: Permission.VIEW_MAINTENANCE,
-    Permission.APPROVE_QUOTES: Permission.VIEW_MAINTENANCE,
-    Permission.MANAGE_LEASES: Permission.VIEW_LEASES,
-    Permission.CONTROL_DEVICES: Permission.VIEW_DEVICES,
-    Permission.MANAGE_DEVICES: Permission.VIEW_DEVICES,
+# The permissions without which each of these cannot be used. A form that chooses a property or a unit
+# needs VIEW_PROPERTIES.
+PREREQUISITES: dict[str, set[Permission]] = {
+    Permission.MANAGE_PROPERTIES: {Permission.VIEW_PROPERTIES},
+    Permission.MANAGE_BILLING: {Permission.VIEW_BILLING, Permission.VIEW_PROPERTIES},
+    Permission.RECORD_PAYMENTS: {Permission.VIEW_BILLING},
+    Permission.MANAGE_FINANCES: {Permission.VIEW_FINANCES, Permission.VIEW_PROPERTIES},
+    Permission.MANAGE_MAINTENANCE: {Permission.VIEW_MAINTENANCE, Permission.VIEW_PROPERTIES},
+    Permission.APPROVE_QUOTES: {Permission.VIEW_MAINTENANCE},
+    Permission.MANAGE_LEASES: {Permission.VIEW_LEASES, Permission.VIEW_PROPERTIES},
+    Permission.CONTROL_DEVICES: {Permission.VIEW_DEVICES},
+    Permission.MANAGE_DEVICES: {Permission.VIEW_DEVICES, Permission.VIEW_PROPERTIES},
 }
 
 ROLE_PRESETS: dict[str, frozenset[Permission]] = {

@@ -52,7 +52,8 @@ class RoleRulesView(APIView):
         ]
         prerequisites = [
             {"permission": permission, "prerequisite": prerequisite}
-            for permission, prerequisite in PREREQUISITES.items()
+            for permission, required_permissions in PREREQUISITES.items()
+            for prerequisite in sorted(required_permissions)
         ]
         return Response({"presets": presets, "prerequisites": prerequisites})
 

@@ -5,6 +5,7 @@ from lintel.billing.models import PayerChange
 from lintel.leases.choices import LeaseStatus
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit, UnitQuerySet
+from lintel.sales.models import PaymentPlan
 
 
 def list_held_units(member: Membership | OuterRef) -> UnitQuerySet:
@@ -17,6 +18,7 @@ def holds_unit(member: Membership) -> bool:
         list_held_units(member).exists()
         or member.leases.filter(status=LeaseStatus.ACTIVE).exists()
         or PayerChange.objects.filter(member=member).exists()
+        or PaymentPlan.objects.filter(billing_account__payer_member=member, end_date=None).exists()
     )
 
 

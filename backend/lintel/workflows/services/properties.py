@@ -4,12 +4,17 @@ from datetime import date
 from typing import Any
 
 from django.db import transaction
+from django.utils.translation import gettext as _
 
+from lintel.associations.models import Budget
 from lintel.billing.services.accounts import reindex_accounts
 from lintel.billing.services.payers import UNIT_PAYER_FIELDS, replace_payer
 from lintel.billing.services.properties import change_billing_currency, resume_billing, suspend_billing
+from lintel.core.errors import InvalidInputError
 from lintel.documents.services.documents import reindex_documents
 from lintel.leases.services.drafts import reindex_leases
+from lintel.leases.services.review import review_property_leases
+from lintel.ledger.funds import sync_fund_alerts
 from lintel.maintenance.services.references import reindex_work_orders, require_no_quotes
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
@@ -22,6 +27,7 @@ def edit_property(actor: Membership, property: Property, **changes: Any) -> None
     previous_name = property.name
     if changes.get("currency", property.currency) != property.currency:
         require_no_quotes(property)
+        _require_no_budgets(property)
         change_billing_currency(property, changes["currency"])
         property.leases.update(currency=changes["currency"])
     update_property(actor, property, **changes)
@@ -30,19 +36,20 @@ def edit_property(actor: Membership, property: Property, **changes: Any) -> None
         reindex_work_orders(property.work_orders.all())
         reindex_leases(property.leases.all())
         reindex_documents(property.documents.all())
+        sync_fund_alerts([property])
 
 
 @transaction.atomic
 def archive_property(actor: Membership, property: Property) -> None:
     if property.archived_at is None:
-        set_property_archived(actor, property, is_archived=True)
+        _set_archived(actor, property, is_archived=True)
         suspend_billing(property)
 
 
 @transaction.atomic
 def restore_property(actor: Membership, property: Property) -> None:
     if property.archived_at is not None:
-        set_property_archived(actor, property, is_archived=False)
+        _set_archived(actor, property, is_archived=False)
         resume_billing(property)
 
 
@@ -59,3 +66,15 @@ def edit_unit(actor: Membership, unit: Unit, *, effective_date: date | None = No
         reindex_documents(unit.documents.all())
     for role, member in payers.items():
         replace_payer(actor, unit, role, member, effective_date)
+
+
+def _set_archived(actor: Membership, property: Property, *, is_archived: bool) -> None:
+    set_property_archived(actor, property, is_archived=is_archived)
+    review_property_leases(actor, property)
+    sync_fund_alerts([property])
+
+
+def _require_no_budgets(property: Property) -> None:
+    if Budget.objects.filter(property=property).exists():
+        message = _("The currency cannot change once the property has a budget.")
+        raise InvalidInputError("currency", "currency_locked", message)

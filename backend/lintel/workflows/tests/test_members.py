@@ -48,8 +48,9 @@ def test_property_limit_hides_other_properties(owner_client, staff):
     assert get_result_values(create_api_client(staff).get("/properties"), "id") == [str(property.id)]
 
 
-def test_permission_needs_its_prerequisite(owner_client, staff):
-    response = owner_client.patch(f"/members/{staff.id}", {"permissions": ["record_payments"]})
+@pytest.mark.parametrize("permissions", [["record_payments"], ["view_maintenance", "manage_maintenance"]])
+def test_permission_needs_its_prerequisites(owner_client, staff, permissions):
+    response = owner_client.patch(f"/members/{staff.id}", {"permissions": permissions})
 
     assert get_errors(response) == [("permissions", "missing_prerequisite")]
 
@@ -174,3 +175,15 @@ def test_base_currency_locks_with_the_first_invoice(owner_client, portfolio, uni
     response = owner_client.patch(f"/portfolios/{portfolio.id}", {"base_currency": "GBP"})
 
     assert get_errors(response) == [("base_currency", "currency_locked")]
+
+
+def test_removed_buyer_with_an_open_plan_can_be_invited_again(owner_client, portfolio, unit):
+    buyer = MembershipFactory(portfolio=portfolio, role="unit_owner")
+    stages = [{"name": "Booking", "percent": "100"}]
+    owner_client.post(
+        "/payment-plans", {"unit": unit.id, "buyer_member": buyer.id, "total_price": "1000", "stages": stages}
+    )
+
+    owner_client.delete(f"/members/{buyer.id}")
+
+    assert "invitation_token" in owner_client.post(f"/members/{buyer.id}/invitation").json()
