@@ -8,7 +8,8 @@ interface MenuItem {
   title: TranslationKey
   description: TranslationKey
   icon: IconName
-  permission?: Permission
+  /** The member needs all of these. */
+  permissions?: Permission[]
 }
 
 interface MenuSection {
@@ -25,21 +26,21 @@ const SECTIONS: MenuSection[] = [
         title: 'accounts.title',
         description: 'accounts.description',
         icon: 'chart-bar',
-        permission: 'view_finances',
+        permissions: ['view_finances'],
       },
       {
         route: 'PaymentPlans',
         title: 'sales.title',
         description: 'sales.description',
         icon: 'stairs-up',
-        permission: 'view_billing',
+        permissions: ['view_billing'],
       },
       {
         route: 'Association',
         title: 'associations.title',
         description: 'associations.description',
         icon: 'home-group',
-        permission: 'view_billing',
+        permissions: ['view_billing', 'view_properties'],
       },
     ],
   },
@@ -51,21 +52,21 @@ const SECTIONS: MenuSection[] = [
         title: 'leases.menuTitle',
         description: 'leases.menuDescription',
         icon: 'file-sign',
-        permission: 'view_leases',
+        permissions: ['view_leases'],
       },
       {
         route: 'Messages',
         title: 'navigation.messages',
         description: 'messages.description',
         icon: 'bullhorn-outline',
-        permission: 'send_messages',
+        permissions: ['send_messages'],
       },
       {
         route: 'Devices',
         title: 'devices.title',
         description: 'devices.description',
         icon: 'pump',
-        permission: 'view_devices',
+        permissions: ['view_devices'],
       },
     ],
   },
@@ -77,28 +78,28 @@ const SECTIONS: MenuSection[] = [
         title: 'assistant.title',
         description: 'assistant.description',
         icon: 'creation',
-        permission: 'use_assistant',
+        permissions: ['use_assistant'],
       },
       {
         route: 'Members',
         title: 'members.title',
         description: 'members.description',
         icon: 'account-group-outline',
-        permission: 'manage_members',
+        permissions: ['manage_members'],
       },
       {
         route: 'NewUnitImport',
         title: 'imports.units.title',
         description: 'imports.units.description',
         icon: 'file-table-outline',
-        permission: 'manage_properties',
+        permissions: ['manage_properties'],
       },
       {
         route: 'Activity',
         title: 'members.activity.title',
         description: 'members.activity.description',
         icon: 'history',
-        permission: 'view_activity',
+        permissions: ['view_activity'],
       },
       {
         route: 'Settings',
@@ -113,5 +114,7 @@ const SECTIONS: MenuSection[] = [
 export const listMenuSections = ({ permissions }: Membership): MenuSection[] =>
   SECTIONS.map(({ title, items }) => ({
     title,
-    items: items.filter(({ permission }) => !permission || permissions.includes(permission)),
+    items: items.filter((item) =>
+      (item.permissions ?? []).every((permission) => permissions.includes(permission)),
+    ),
   })).filter(({ items }) => items.length > 0)

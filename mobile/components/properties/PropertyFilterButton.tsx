@@ -4,6 +4,7 @@ import AppBarButton from '@/components/common/AppBarButton'
 import Button from '@/components/common/Button'
 import RecordSheet from '@/components/forms/RecordSheet'
 import { propertySource } from '@/components/properties/recordSources'
+import { usePermission } from '@/context/MembershipContext'
 import { t } from '@/lang/i18n'
 import type { Property } from '@/services/generated/api.schemas'
 
@@ -12,9 +13,12 @@ interface PropertyFilterButtonProps {
   onChange: (property: Property | null) => void
 }
 
-/** An app bar button that narrows a screen to one property. */
+/** An app bar button that narrows a screen to one property, for members who may list them. */
 const PropertyFilterButton = ({ value, onChange }: PropertyFilterButtonProps) => {
   const [isOpen, setIsOpen] = useState(false)
+  if (!usePermission('view_properties')) {
+    return null
+  }
   const selectProperty = (property: Property | null) => {
     setIsOpen(false)
     onChange(property)

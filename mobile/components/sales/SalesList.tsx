@@ -48,6 +48,8 @@ export interface SalesListProps {
 const SalesList = ({ header, propertyId }: SalesListProps) => {
   const navigation = useAppNavigation()
   const canManage = usePermission('manage_billing')
+  const canViewUnits = usePermission('view_properties')
+  const filters = FILTERS.filter((value) => canViewUnits || value !== 'available')
   const search = useSearch()
   const [filter, setFilter] = useState<SalesFilter>('all')
   const scope = { property: propertyId, search: search.query }
@@ -79,7 +81,7 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
               <>
                 <SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
                 <FilterChips
-                  options={buildOptions(FILTERS, (value) => t(FILTER_LABELS[value]))}
+                  options={buildOptions(filters, (value) => t(FILTER_LABELS[value]))}
                   value={filter}
                   onChange={setFilter}
                 />

@@ -15,7 +15,6 @@ import { joinDetails } from '@/utils/text'
 const MaintenanceScreen = ({ route, navigation }: RouteProps<'Maintenance'>) => {
   const membership = useMembership()
   const canManage = usePermission('manage_maintenance')
-  const canViewProperties = usePermission('view_properties')
   const [property, setProperty] = useState<Property | null>(null)
   const { unitId, propertyId } = route.params ?? {}
   const hasRouteScope = !!(unitId ?? propertyId)
@@ -29,10 +28,7 @@ const MaintenanceScreen = ({ route, navigation }: RouteProps<'Maintenance'>) => 
     <Screen
       title={t('navigation.maintenance')}
       subtitle={subtitle}
-      actions={
-        !hasRouteScope &&
-        canViewProperties && <PropertyFilterButton value={property} onChange={setProperty} />
-      }
+      actions={!hasRouteScope && <PropertyFilterButton value={property} onChange={setProperty} />}
     >
       <WorkOrderList
         isSearchable
