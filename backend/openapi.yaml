@@ -1451,6 +1451,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts/{id}/deposit-application:
+    post:
+      operationId: applyDeposit
+      description: Pays the due invoices out of the deposit held, as far as it reaches.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - billing-accounts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingAccountDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/billing-accounts/{id}/movements:
     get:
       operationId: listAccountMovements
@@ -1563,6 +1597,47 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/billing-accounts/{id}/write-off:
+    post:
+      operationId: writeOffDebt
+      description: Writes off the due invoices, except deposits, each as a payment
+        that can be reversed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - billing-accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WriteOffDebtRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingAccountDetail'
           description: ''
         4XX:
           description: The request was refused.
@@ -7615,6 +7690,40 @@ paths:
       - sessionToken: []
       responses:
         '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refund'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/refunds/deposit:
+    post:
+      operationId: refundDeposit
+      description: Refunds all or part of the deposit held.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - refunds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordRefundRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
           content:
             application/json:
               schema:
@@ -19532,6 +19641,19 @@ components:
       - high
       - emergency
       type: string
+    WriteOffDebtRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        invoice:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - reason
   securitySchemes:
     deviceKey:
       type: apiKey

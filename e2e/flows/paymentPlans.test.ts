@@ -9,6 +9,7 @@ import { createUnit } from '@/services/generated/units'
 import { getToday } from '@/utils/dates'
 
 import { authorizeAs, createOwner, launchApp } from '../support/accounts'
+import { createDueInvoice } from '../support/billing'
 import { joinAsMember } from '../support/members'
 
 const createProject = async () => {
@@ -76,4 +77,18 @@ it('sells a unit, and shows the buyer the plan under Dues', async () => {
   await pressButton('Tower B 1204, 0% paid')
 
   await expectText('Structure · 40%')
+})
+
+it('says at handover which unpaid service charge passes to the buyer', async () => {
+  const { owner, plan } = await createSale()
+  await recordPayment(
+    { unit: plan.unit, amount: '300000', date: getToday('UTC'), method: 'bank' },
+    authorizeAs(owner),
+  )
+  await createDueInvoice(owner, plan.unit, { kind: 'service', amount: '150' })
+  await launchApp(owner, `payment-plans/${plan.id}`)
+
+  await pressButton('Hand over')
+
+  await expectText(/€150.00 was billed to this unit while it had no payer/)
 })

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 
 import EmailDocumentSheet from '@/components/billing/EmailDocumentSheet'
+import WriteOffSheet from '@/components/billing/WriteOffSheet'
 import ActionMenu from '@/components/common/ActionMenu'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import ReasonSheet from '@/components/forms/ReasonSheet'
@@ -23,7 +24,7 @@ const InvoiceActions = ({ invoice }: InvoiceActionsProps) => {
   const emailInvoice = useEmailInvoice(id)
   const waiveLateFee = useWaiveLateFee(id)
   const voidInvoice = useVoidInvoice(id)
-  const [openAction, setOpenAction] = useState<'email' | 'waive' | 'void' | null>(null)
+  const [openAction, setOpenAction] = useState<'email' | 'waive' | 'writeOff' | 'void' | null>(null)
 
   const canChange = canManage && invoice.status !== 'void'
   const mayHaveFee =
@@ -53,6 +54,14 @@ const InvoiceActions = ({ invoice }: InvoiceActionsProps) => {
               icon: 'clock-remove-outline',
               onPress: () => setOpenAction('waive'),
             },
+          canManage &&
+            invoice.status === 'overdue' &&
+            invoice.kind !== 'deposit' && {
+              label: t('leases.settlement.writeOff'),
+              icon: 'cash-remove',
+              isDestructive: true,
+              onPress: () => setOpenAction('writeOff'),
+            },
           canChange &&
             invoice.kind !== 'stage' && {
               label: t('billing.detail.void'),
@@ -73,6 +82,9 @@ const InvoiceActions = ({ invoice }: InvoiceActionsProps) => {
           onConfirm={waiveLateFee.mutateAsync}
           onClose={closeAction}
         />
+      )}
+      {openAction === 'writeOff' && (
+        <WriteOffSheet accountId={invoice.billing_account} invoiceId={id} onClose={closeAction} />
       )}
       {openAction === 'void' && (
         <ReasonSheet

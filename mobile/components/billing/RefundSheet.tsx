@@ -15,16 +15,19 @@ import { showToast } from '@/utils/toast'
 
 interface RefundSheetProps {
   account: BillingAccountDetail
+  /** Refunds the deposit held instead of credit. */
+  isDeposit?: boolean
   onClose: () => void
 }
 
-const RefundSheet = ({ account, onClose }: RefundSheetProps) => {
-  const recordRefund = useRecordRefund()
+const RefundSheet = ({ account, isDeposit = false, onClose }: RefundSheetProps) => {
+  const recordRefund = useRecordRefund(isDeposit)
   const today = getToday(account.time_zone)
+  const maxAmount = isDeposit ? account.deposit_amount : account.refundable_amount
   const form = useAppForm({
-    draftKey: `refund:${account.id}`,
+    draftKey: `${isDeposit ? 'depositRefund' : 'refund'}:${account.id}`,
     defaultValues: {
-      amount: account.refundable_amount,
+      amount: maxAmount,
       date: today,
       method: 'bank' as PaymentMethod,
       reason: '',
@@ -34,9 +37,9 @@ const RefundSheet = ({ account, onClose }: RefundSheetProps) => {
 
   return (
     <FormSheet
-      title={t('billing.refund.action')}
+      title={t(isDeposit ? 'billing.deposit.refund' : 'billing.refund.action')}
       message={t('billing.refund.message', {
-        amount: formatMoney(account.refundable_amount, account.currency),
+        amount: formatMoney(maxAmount, account.currency),
       })}
       form={form}
       submitLabel={t('billing.refund.submit')}

@@ -1,5 +1,5 @@
 import Notice from '@/components/common/Notice'
-import { useBillingAccounts } from '@/hooks/api/billingAccounts'
+import { useUnassignedAccount } from '@/hooks/api/billingAccounts'
 import { t } from '@/lang/i18n'
 import type { Role, Unit } from '@/services/generated/api.schemas'
 import { formatMoney, isPositive } from '@/utils/money'
@@ -13,9 +13,7 @@ interface UnitAssignmentNoticeProps {
 const UnitAssignmentNotice = ({ unit, role }: UnitAssignmentNoticeProps) => {
   const payerRole = role === 'tenant' ? 'tenant' : 'owner'
   const formerName = unit[`${payerRole}_name`]
-  const account = useBillingAccounts({ unit: unit.id }).data?.find(
-    ({ payer_member, payer_role }) => payer_member === null && payer_role === payerRole,
-  )
+  const account = useUnassignedAccount(unit.id, payerRole)
 
   if (formerName) {
     return <Notice tone="warning" message={t('members.replaces', { name: formerName })} />

@@ -4,25 +4,20 @@ import ConfirmDialog from '@/components/common/ConfirmDialog'
 import Notice from '@/components/common/Notice'
 import DateField from '@/components/forms/DateField'
 import FormScreen from '@/components/forms/FormScreen'
+import { describeTakeOver } from '@/components/properties/describeTakeOver'
 import MemberField, { type MemberChoice } from '@/components/properties/MemberField'
-import { useBillingAccounts } from '@/hooks/api/billingAccounts'
+import { useUnassignedAccount } from '@/hooks/api/billingAccounts'
 import { useUpdateUnit } from '@/hooks/api/units'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
-import type { BillingAccount, PayerRole, Unit } from '@/services/generated/api.schemas'
+import type { PayerRole, Unit } from '@/services/generated/api.schemas'
 import { getToday } from '@/utils/dates'
-import { formatMoney, isPositive } from '@/utils/money'
 
 interface PayerFormProps {
   unit: Unit
   role: PayerRole
   onSaved: () => void
 }
-
-const describeTakeOver = ({ balance_due, credit_amount, currency }: BillingAccount, name: string): string =>
-  isPositive(balance_due)
-    ? t('units.takeOver', { amount: formatMoney(balance_due, currency), name })
-    : t('units.takeOverCredit', { amount: formatMoney(credit_amount, currency), name })
 
 /** Assigns, replaces or removes a unit's tenant or owner. */
 const PayerForm = ({ unit, role, onSaved }: PayerFormProps) => {
@@ -33,12 +28,7 @@ const PayerForm = ({ unit, role, onSaved }: PayerFormProps) => {
   })
   const [confirmation, setConfirmation] = useState<string | null>(null)
   const formerName = unit[`${role}_name`]
-  const unassignedAccount = useBillingAccounts({ unit: unit.id }).data?.find(
-    (account) =>
-      account.payer_role === role &&
-      !account.payer_member &&
-      [account.balance_due, account.credit_amount].some(isPositive),
-  )
+  const unassignedAccount = useUnassignedAccount(unit.id, role)
 
   const savePayer = async () => {
     const { member, effective_date } = form.getValues()
@@ -53,11 +43,10 @@ const PayerForm = ({ unit, role, onSaved }: PayerFormProps) => {
       subtitle={`${unit.property_name} ${unit.label}`}
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={({ member }) =>
-        member && unassignedAccount
-          ? setConfirmation(describeTakeOver(unassignedAccount, member.display_name))
-          : savePayer()
-      }
+      onSubmit={({ member }) => {
+        const takeOver = member && describeTakeOver(unassignedAccount, member.display_name)
+        return takeOver ? setConfirmation(takeOver) : savePayer()
+      }}
     >
       <MemberField
         isOptional={!!formerName}

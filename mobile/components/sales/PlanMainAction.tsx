@@ -1,11 +1,9 @@
 import { useState } from 'react'
 
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
 import Button from '@/components/common/Button'
-import ConfirmDialog from '@/components/common/ConfirmDialog'
+import HandoverDialog from '@/components/sales/HandoverDialog'
 import { isPaidInFull } from '@/components/sales/salesLabels'
 import { usePermission } from '@/context/MembershipContext'
-import { useHandOverUnit } from '@/hooks/api/sales'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { PaymentPlanDetail } from '@/services/generated/api.schemas'
@@ -19,7 +17,6 @@ const PlanMainAction = ({ plan }: PlanMainActionProps) => {
   const navigation = useAppNavigation()
   const canRecord = usePermission('record_payments')
   const canManage = usePermission('manage_billing')
-  const handover = useHandOverUnit()
   const [isConfirming, setIsConfirming] = useState(false)
   if (!isPaidInFull(plan)) {
     return (
@@ -43,15 +40,7 @@ const PlanMainAction = ({ plan }: PlanMainActionProps) => {
           onPress={() => setIsConfirming(true)}
         />
       )}
-      {isConfirming && (
-        <ConfirmDialog
-          title={getUnitName(plan)}
-          message={t('sales.handOverMessage', { name: getPayerName(plan), unit: getUnitName(plan) })}
-          confirmLabel={t('sales.handOver')}
-          onConfirm={() => handover.mutateAsync(plan.id)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <HandoverDialog plan={plan} onClose={() => setIsConfirming(false)} />}
     </>
   )
 }

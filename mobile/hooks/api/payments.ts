@@ -17,7 +17,7 @@ import {
   recordPayment,
   reversePayment,
 } from '@/services/generated/payments'
-import { getRefund, recordRefund } from '@/services/generated/refunds'
+import { getRefund, recordRefund, refundDeposit } from '@/services/generated/refunds'
 
 export const usePayments = (params: ListPaymentsParams) =>
   usePagedQuery(['payments', params], (cursor, options) => listPayments({ ...params, cursor }, options))
@@ -37,4 +37,5 @@ export const useEmailReceipt = (id: string) =>
 
 export const useRefund = (id: string) => useApiQuery(['refund', id], (options) => getRefund(id, options))
 
-export const useRecordRefund = () => useApiMutation(recordRefund)
+export const useRecordRefund = (isDeposit: boolean) =>
+  useApiMutation(isDeposit ? refundDeposit : recordRefund)

@@ -124,6 +124,16 @@ export const billing = {
     noMovementsTitle: 'Nothing in the ledger yet',
     noMovements: 'Invoices appear here from their due date, with each payment.',
   },
+  writeOff: {
+    message:
+      'For money that you do not expect to get. What is due stops counting as owed, and you can reverse this.',
+    submit: 'Write off',
+  },
+  deposit: {
+    apply: 'Use deposit',
+    applyMessage: 'The invoices that are due are paid out of the deposit, oldest first.',
+    refund: 'Refund deposit',
+  },
   refund: {
     title: 'Refund',
     action: 'Refund credit',

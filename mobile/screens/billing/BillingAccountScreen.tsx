@@ -1,6 +1,7 @@
 import { useState } from 'react'
 
 import AccountStatementRow from '@/components/accounts/AccountStatementRow'
+import AccountActions from '@/components/billing/AccountActions'
 import AccountHeadline from '@/components/billing/AccountHeadline'
 import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
 import MovementList from '@/components/billing/MovementList'
@@ -71,7 +72,11 @@ const BillingAccountScreen = ({ navigation, route }: RouteProps<'BillingAccount'
   return (
     <QueryScreen title={t('billing.account.title')} query={useBillingAccount(id)}>
       {(account) => (
-        <Screen title={getPayerName(account)} subtitle={getUnitName(account)}>
+        <Screen
+          title={getPayerName(account)}
+          subtitle={getUnitName(account)}
+          actions={canManage && <AccountActions account={account} />}
+        >
           <MovementList query={movements} header={renderSummary(account)} />
           {isRefunding && <RefundSheet account={account} onClose={() => setIsRefunding(false)} />}
         </Screen>

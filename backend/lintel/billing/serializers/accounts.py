@@ -3,13 +3,18 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.billing.choices import MovementType, PayerRole
-from lintel.billing.models import PayerChange
+from lintel.billing.models import Invoice, PayerChange
 from lintel.billing.selectors.statements import Movement
-from lintel.billing.serializers.common import InvoiceReferenceSerializer, PayerRowSerializer
+from lintel.billing.serializers.common import (
+    BillingReasonSerializer,
+    InvoiceReferenceSerializer,
+    PayerRowSerializer,
+)
 from lintel.billing.services.documents import can_email_payer
 from lintel.core.dates import get_local_date
 from lintel.core.fields import MoneyOutputField
 from lintel.core.models import RecordType
+from lintel.portfolios.fields import RecordField
 
 
 class BillingAccountSerializer(PayerRowSerializer):
@@ -46,6 +51,10 @@ class BillingAccountSerializer(PayerRowSerializer):
 class BillingAccountDetailSerializer(BillingAccountSerializer):
     refundable_amount = MoneyOutputField()
     payment_instructions = serializers.CharField(source="property.payment_instructions")
+
+
+class WriteOffDebtSerializer(BillingReasonSerializer):
+    invoice = RecordField(Invoice.objects.all(), required=False, allow_null=True)
 
 
 class MovementSerializer(serializers.Serializer[Movement]):

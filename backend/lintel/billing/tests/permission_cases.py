@@ -21,6 +21,15 @@ def read_account(scenario):
     return Call(account_id, marker=account_id)
 
 
+@register_case("POST /billing-accounts/{pk}/write-off", MANAGERS)
+@register_case("POST /billing-accounts/{pk}/deposit-application", MANAGERS)
+@register_case("POST /refunds/deposit", MANAGERS)
+def settle_account(scenario):
+    create_payment(scenario.unit, invoice=create_invoice(scenario.unit, kind="deposit"))
+    account_id = create_invoice(scenario.unit).billing_account_id
+    return Call(account_id, {"billing_account": account_id, "amount": "10", "reason": "Moved out"})
+
+
 @register_case("GET /units/{pk}/movements", READERS)
 def read_unit_movements(scenario):
     return Call(scenario.unit.id, marker=create_invoice(scenario.unit).id)

@@ -16,7 +16,9 @@ from lintel.billing.serializers.accounts import (
     BillingAccountSerializer,
     MovementSerializer,
     PayerChangeSerializer,
+    WriteOffDebtSerializer,
 )
+from lintel.billing.services.debts import apply_deposit, write_off_debt
 from lintel.billing.services.payers import cancel_payer_change
 from lintel.billing.views.base import READ_PERMISSIONS
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
@@ -43,6 +45,31 @@ class BillingAccountViewSet(PortfolioViewSet[BillingAccount]):
         responses=BillingAccountDetailSerializer,
     )
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
+        return self._build_detail_response()
+
+    @write_operation(
+        "writeOffDebt",
+        Permission.MANAGE_BILLING,
+        moves_money=True,
+        request=WriteOffDebtSerializer,
+        responses=BillingAccountDetailSerializer,
+    )
+    @action(["post"], detail=True, url_path="write-off")
+    def write_off_debt(self, request: MemberRequest, pk: UUID) -> Response:
+        """Writes off the due invoices, except deposits, each as a payment that can be reversed."""
+        write_off_debt(request.membership, self.get_object(), **self.validate_body(WriteOffDebtSerializer))
+        return self._build_detail_response()
+
+    @write_operation(
+        "applyDeposit", Permission.MANAGE_BILLING, moves_money=True, responses=BillingAccountDetailSerializer
+    )
+    @action(["post"], detail=True, url_path="deposit-application")
+    def apply_deposit(self, request: MemberRequest, pk: UUID) -> Response:
+        """Pays the due invoices out of the deposit held, as far as it reaches."""
+        apply_deposit(request.membership, self.get_object())
+        return self._build_detail_response()
+
+    def _build_detail_response(self) -> Response:
         account: Any = self.get_object()
         account.refundable_amount = calculate_account_state(account).refundable_amount
         _attach_next_invoices([account])

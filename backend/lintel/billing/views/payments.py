@@ -134,7 +134,23 @@ class RefundViewSet(BillingViewSet[Refund]):
     )
     def create(self, request: MemberRequest) -> Response:
         """Refunds credit, or money on invoices that are not due yet."""
-        refund = record_refund(request.membership, **self.validate_body(RecordRefundSerializer))
+        return self._record_refund(is_deposit=False)
+
+    @write_operation(
+        "refundDeposit",
+        Permission.MANAGE_BILLING,
+        moves_money=True,
+        request=RecordRefundSerializer,
+        responses={201: RefundSerializer},
+    )
+    @action(["post"], detail=False, url_path="deposit")
+    def refund_deposit(self, request: MemberRequest) -> Response:
+        """Refunds all or part of the deposit held."""
+        return self._record_refund(is_deposit=True)
+
+    def _record_refund(self, *, is_deposit: bool) -> Response:
+        fields = self.validate_body(RecordRefundSerializer)
+        refund = record_refund(self.request.membership, is_deposit=is_deposit, **fields)
         return self.build_reloaded_response(refund, 201)
 
 
