@@ -33,9 +33,7 @@ def plan_events(portfolios: SeedPortfolios, timeline: Timeline) -> None:
             body="Dear {{name}},\n\nFrom next week, recycling is collected on Thursdays. "
             "Please put the green bins out on Wednesday evening.\n\nThank you,\nOlivia",
         ),
-        timedelta(days=34): partial(
-            mark_messages_read, tenant, InboxMessage.objects.filter(member=tenant)
-        ),
+        timedelta(days=34): partial(mark_messages_read, tenant, InboxMessage.objects.filter(member=tenant)),
         timedelta(days=11): partial(
             _send_announcement,
             owner,
@@ -56,16 +54,12 @@ def plan_events(portfolios: SeedPortfolios, timeline: Timeline) -> None:
     }
     for age, event in events_by_age.items():
         timeline.schedule_before_now(age, event)
-    timeline.schedule_on(
-        timeline.today.replace(day=1), partial(_send_reminders, owner), hour=11
-    )
+    timeline.schedule_on(timeline.today.replace(day=1), partial(_send_reminders, owner), hour=11)
 
 
 def _configure_messages(owner: Membership) -> None:
     for kind, day_count in (("before_due", 3), ("on_due", 0), ("after_due", 3)):
-        set_reminder_rule(
-            owner, kind=kind, day_count=day_count, is_enabled=True, channels=CHANNELS
-        )
+        set_reminder_rule(owner, kind=kind, day_count=day_count, is_enabled=True, channels=CHANNELS)
     create_template(
         owner,
         name="Parcel",
@@ -74,12 +68,8 @@ def _configure_messages(owner: Membership) -> None:
     )
 
 
-def _send_announcement(
-    sender: Membership, refused_address: str = "", **fields: Any
-) -> None:
-    _complete_delivery(
-        send_announcement(sender, channels=CHANNELS, **fields), refused_address
-    )
+def _send_announcement(sender: Membership, refused_address: str = "", **fields: Any) -> None:
+    _complete_delivery(send_announcement(sender, channels=CHANNELS, **fields), refused_address)
 
 
 def _send_reminders(owner: Membership) -> None:
@@ -92,9 +82,7 @@ def _complete_delivery(announcement: Announcement, refused_address: str = "") ->
     """Record each delivery's result without sending it."""
     deliver_next_batch(announcement.id)
     deliveries = Delivery.objects.filter(announcement=announcement)
-    messages = OutgoingMessage.objects.filter(
-        id__in=deliveries.values("outgoing_message")
-    )
+    messages = OutgoingMessage.objects.filter(id__in=deliveries.values("outgoing_message"))
     messages.update(status=DeliveryStatus.SENT)
     messages.filter(recipient_address=refused_address).update(
         status=DeliveryStatus.FAILED, failure_reason=FailureReason.RECIPIENT_REFUSED
