@@ -30,14 +30,14 @@ MAX_SUFFIX_LENGTH = 10
 
 
 class _StreamBuffer(BytesIO):
-    """Refuses to seek, which makes ZipFile write each byte once and in order."""
+    """Reports no position, which makes ZipFile write each byte once and in order."""
 
-    def seek(self, offset: int, whence: int = 0) -> NoReturn:
-        raise OSError("a streamed archive cannot seek")
+    def tell(self) -> NoReturn:
+        raise OSError("a streamed archive has no position")
 
     def drain_bytes(self) -> bytes:
         content = self.getvalue()
-        self.truncate(super().seek(0))
+        self.truncate(self.seek(0))
         return content
 
 

@@ -12,7 +12,7 @@ from django.core.serializers.json import DjangoJSONEncoder
 from django.db.models import ForeignKey, Model
 
 from lintel.core.csv_export import BATCH_SIZE, CsvRow, generate_csv
-from lintel.portfolios.models import Portfolio, PortfolioModel
+from lintel.portfolios.models import Portfolio
 
 # These hold credentials, rows that are private to one member, or totals of other tables.
 EXCLUDED_APPS = {"assistant", "invitations", "notifications"}
@@ -61,14 +61,10 @@ def list_export_tables() -> list[ExportTable]:
 def _find_portfolio_path(model: type[Model]) -> str | None:
     if model is Portfolio:
         return "id"
-    if issubclass(model, PortfolioModel):
+    if hasattr(model, "portfolio_id"):
         return "portfolio_id"
     for field in model._meta.fields:
-        if (
-            isinstance(field, ForeignKey)
-            and not field.null
-            and issubclass(field.related_model, PortfolioModel)
-        ):
+        if isinstance(field, ForeignKey) and not field.null and hasattr(field.related_model, "portfolio_id"):
             return f"{field.name}__portfolio_id"
     return None
 
