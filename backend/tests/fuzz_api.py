@@ -1,0 +1,83 @@
+"""Schemathesis over every operation, on the newest stored data. Run it with `npm run test:fuzz`."""
+
+import os
+from random import Random
+
+import pytest
+import schemathesis
+from django.conf import settings
+from django.core.signals import request_finished, request_started
+from django.core.wsgi import get_wsgi_application
+from django.db import close_old_connections, connection, transaction
+from django.test import override_settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import response_schema_conformance, status_code_conformance
+
+from lintel.portfolios.models import Membership
+from tests.fuzz_values import FuzzActor, apply_real_values, choose_actor
+from tests.scratch_database import RELEASES, use_stored_data
+
+SEED = int(os.environ.get("FUZZ_SEED", "1"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", "2"))
+# Generating an example costs more than sending it, so each is sent with several choices of real values.
+VARIANT_COUNT = int(os.environ.get("FUZZ_VARIANTS", "2"))
+CHECKS = [not_a_server_error, response_schema_conformance, status_code_conformance]
+
+config = schemathesis.Config.from_dict(
+    {
+        "seed": SEED,
+        "suppress-health-check": ["all"],
+        "generation": {"mode": "all", "max-examples": EXAMPLE_COUNT, "no-shrink": True, "database": "none"},
+        "phases": {"coverage": {"enabled": "FUZZ_BOUNDARIES" in os.environ}},
+    }
+)
+schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml", config=config)
+schema.app = get_wsgi_application()
+
+pytestmark = pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume")
+
+
+@pytest.fixture(scope="module")
+def actors_by_role(django_db_blocker):
+    # Each request runs inside a transaction of the test, whose connection must stay open.
+    request_started.disconnect(close_old_connections)
+    request_finished.disconnect(close_old_connections)
+    with (
+        django_db_blocker.unblock(),
+        use_stored_data(RELEASES[-1]),
+        override_settings(ALLOWED_HOSTS=["localhost"]),
+    ):
+        members = Membership.objects.filter_active().exclude(user=None).order_by("id")
+        yield {
+            role: [FuzzActor(member) for member in members.filter(role=role)] for role in ("owner", "tenant")
+        }
+
+
+@schema.parametrize()
+def test_response_conforms_to_schema(case, actors_by_role, record_property):
+    random = Random(f"{SEED} {case.operation.label} {case.path_parameters} {case.query} {case.body!a}")
+    for role, actors in actors_by_role.items():
+        omitted_fields, required_fields = set(), set()
+        for _ in range(VARIANT_COUNT):
+            actor = choose_actor(actors, case.path, random)
+            variant = apply_real_values(case, actor, random, omitted_fields - required_fields)
+
+            response = send_and_roll_back(variant, actor)
+
+            record_property(role, f"{response.status_code} {case.operation.label}")
+            variant.validate_response(response, checks=CHECKS)
+            if response.status_code == 403 and role == "tenant":
+                break
+            # The next variant leaves out the refused fields, to reach the code behind the validation.
+            for error in response.json()["errors"] if response.status_code == 400 else []:
+                fields = required_fields if error["code"] == "required" else omitted_fields
+                fields.add(str(error["attr"]).split(".")[0])
+
+
+def send_and_roll_back(case, actor):
+    """Send `case`, and keep the records and the session as they were for the next request."""
+    with transaction.atomic():
+        response = case.call(headers=actor.build_headers(case))
+        connection.check_constraints()
+        transaction.set_rollback(True)
+    return response
