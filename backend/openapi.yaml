@@ -12131,7 +12131,7 @@ components:
           maxItems: 7
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           description: HH:mm in the property's time zone.
         action:
           $ref: '#/components/schemas/DeviceAction'
@@ -13003,7 +13003,7 @@ components:
           maxItems: 7
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           description: HH:mm in the property's time zone.
         action:
           $ref: '#/components/schemas/DeviceAction'
@@ -15922,7 +15922,7 @@ components:
           maxItems: 7
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           description: HH:mm in the property's time zone.
         action:
           $ref: '#/components/schemas/DeviceAction'

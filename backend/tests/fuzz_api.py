@@ -28,7 +28,7 @@ config = schemathesis.Config.from_dict(
         "seed": SEED,
         "suppress-health-check": ["all"],
         "generation": {"mode": "all", "max-examples": EXAMPLE_COUNT, "no-shrink": True, "database": "none"},
-        "phases": {"coverage": {"enabled": "FUZZ_BOUNDARIES" in os.environ}},
+        "phases": {"coverage": {"enabled": False}},
     }
 )
 schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml", config=config)

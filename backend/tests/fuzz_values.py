@@ -108,7 +108,7 @@ def apply_real_values(case, actor, random, omitted_fields):
 @cache
 def find_path_model(path):
     queryset = getattr(resolve(path.format(id=uuid4())).func.cls, "queryset", None)
-    return None if queryset is None else queryset.model
+    return find_field_model(path.split("/")[3]) if queryset is None else queryset.model
 
 
 @cache

@@ -2,6 +2,7 @@
 
 import argparse
 import os
+import signal
 import sys
 
 import django
@@ -24,6 +25,8 @@ def parse_arguments() -> argparse.Namespace:
 
 def main() -> None:
     arguments = parse_arguments()
+    # SIGTERM must stop the servers too, as Ctrl-C does.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with start_stack(arguments.command) as stack:
         print(f"The servers log to {stack.log_path}", flush=True)
         os.environ.update(stack.variables)

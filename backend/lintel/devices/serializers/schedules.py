@@ -1,10 +1,18 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from lintel.devices.choices import DeviceAction
 from lintel.devices.models import Device
 from lintel.portfolios.fields import RecordField
+
+
+# OpenAPI's "time" format requires seconds and an offset.
+@extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
+class LocalTimeField(serializers.TimeField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(format="%H:%M", input_formats=["%H:%M"], **kwargs)
 
 
 class DeviceScheduleInputSerializer(serializers.Serializer[Any]):
@@ -14,9 +22,7 @@ class DeviceScheduleInputSerializer(serializers.Serializer[Any]):
         max_length=7,
         help_text="ISO weekdays: Monday is 1.",
     )
-    time = serializers.TimeField(
-        format="%H:%M", input_formats=["%H:%M"], help_text="HH:mm in the property's time zone."
-    )
+    time = LocalTimeField(help_text="HH:mm in the property's time zone.")
     action = serializers.ChoiceField(DeviceAction.choices)
 
 
