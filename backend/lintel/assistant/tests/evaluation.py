@@ -6,8 +6,10 @@ from datetime import date
 
 from lintel.assistant.tests.factories import create_rented_unit
 from lintel.assistant.understanding.directory import Directory
-from lintel.assistant.understanding.parser import understand_question
+from lintel.assistant.understanding.lexicon import load_lexicon
+from lintel.assistant.understanding.parser import mark_placeholders, understand_question
 from lintel.assistant.understanding.query import Clarification, Intent, UnknownName
+from lintel.assistant.understanding.tokens import split_words
 from lintel.portfolios.tests.factories import MembershipFactory
 from lintel.properties.tests.factories import PropertyFactory
 
@@ -40,11 +42,18 @@ def grade_understanding(understanding, expected_intent):
 
 
 def grade_questions(membership, path, language="en"):
-    """Return the questions of the TOML file at `path` by grade."""
-    directory = Directory(membership)
+    """Return the questions of the TOML file at `path` by grade. One that equals an example is not graded."""
+    directory, lexicon = Directory(membership), load_lexicon(language)
+    example_words = {split_words(text) for texts in lexicon.examples.values() for text in texts}
     questions_by_grade = defaultdict(list)
     for intent, questions in tomllib.loads(path.read_text(encoding="utf-8")).items():
         for question in questions:
+            if (
+                tuple(token.text for token in mark_placeholders(question, lexicon, directory))
+                in example_words
+            ):
+                questions_by_grade["example"].append(question)
+                continue
             understanding = understand_question(question, language, directory, date(2027, 1, 8))
             questions_by_grade[grade_understanding(understanding, intent)].append(question)
     return questions_by_grade

@@ -18,6 +18,7 @@ NEGATION = "NOT"
 # How many tokens a negation reaches.
 NEGATION_RANGE = 4
 MIN_CORRECTED_LENGTH = 4
+MIN_SUBSTITUTED_LENGTH = 5
 MIN_TWO_EDIT_LENGTH = 8
 
 
@@ -69,8 +70,7 @@ class Lexicon:
         match = process.extractOne(
             token.text, self._words_by_frequency, scorer=OSA.distance, score_cutoff=max_edit_count
         )
-        # A short word with another first letter is another word: "bake" is not a typo of "make".
-        if match is None or (len(token.text) < MIN_TWO_EDIT_LENGTH and token.text[0] not in match[0][:2]):
+        if match is None or _is_other_word(token.text, match[0]):
             return token
         return replace(token, text=match[0])
 
@@ -84,6 +84,13 @@ class Lexicon:
                 token = replace(token, text=self.opposites[token.text])
             marked_tokens.append(token)
         return marked_tokens
+
+
+def _is_other_word(word: str, known_word: str) -> bool:
+    """Return True for the edits that turn one short word into another, such as "love" and "live"."""
+    if len(word) == len(known_word) < MIN_SUBSTITUTED_LENGTH and sorted(word) != sorted(known_word):
+        return True
+    return len(word) < MIN_TWO_EDIT_LENGTH and word[0] not in known_word[:2]
 
 
 def _read_table(language: str, name: str) -> dict[str, Any]:

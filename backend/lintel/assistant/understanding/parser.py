@@ -53,7 +53,7 @@ def understand_question(
     text: str, language: str, directory: Directory, today: date, previous_query: Query | None = None
 ) -> Understanding:
     lexicon = load_lexicon(language)
-    tokens = _mark_placeholders(text, lexicon, directory)
+    tokens = mark_placeholders(text, lexicon, directory)
     if not tokens:
         return Query(Intent.HELP)
 
@@ -81,7 +81,7 @@ def understand_question(
     return _resolve_mentions(queries, mentions, directory)
 
 
-def _mark_placeholders(text: str, lexicon: Lexicon, directory: Directory) -> list[Token]:
+def mark_placeholders(text: str, lexicon: Lexicon, directory: Directory) -> list[Token]:
     # Braces are removed so that a typed "{person}" is not read as a placeholder.
     tokens = tokenize_text(text.replace("{", " "), capitals_mark_names=lexicon.capitals_mark_names)[
         :MAX_TOKEN_COUNT
