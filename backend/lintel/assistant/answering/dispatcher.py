@@ -11,7 +11,7 @@ from lintel.assistant.answering.answer import Answer, build_clarification, build
 from lintel.assistant.answering.context import Context
 from lintel.assistant.answering.handlers.guidance import build_suggesting_answer
 from lintel.assistant.answering.handlers.regulations import answer_unrecorded_place
-from lintel.assistant.answering.scope import describe_scope, list_caveats
+from lintel.assistant.answering.scope import describe_pending_rates, describe_scope, list_caveats
 from lintel.assistant.selectors.metrics import list_active_properties, list_active_units
 from lintel.assistant.understanding.parser import MAX_NAME_CHOICE_COUNT, NO_SUBJECT
 from lintel.assistant.understanding.query import Choice, Clarification, Intent, Understanding, UnknownName
@@ -53,7 +53,11 @@ def answer_query(context: Context) -> Answer:
     answer = handler.build_answer(context)
     answer.record_count = min(answer.record_count, context.query.row_limit or answer.record_count)
     if not (answer.scope or answer.needs_clarification or context.query.intent in CONVERSATIONAL_INTENTS):
-        answer.sentences = [*list_caveats(context, handler, answer), *answer.sentences]
+        answer.sentences = [
+            *list_caveats(context, handler, answer),
+            *answer.sentences,
+            describe_pending_rates(answer.rate_pending_count),
+        ]
         answer.scope = describe_scope(context, handler, answer)
     return answer
 

@@ -35,14 +35,16 @@ def list_caveats(context: Context, handler: Handler, answer: Answer) -> list[str
         caveats.append(
             _("I can only answer this for today, not for {period}.").format(period=format_period(period))
         )
-    if count := answer.rate_pending_count:
-        caveat = ngettext(
-            "{count} entry has no exchange rate yet and is left out.",
-            "{count} entries have no exchange rate yet and are left out.",
-            count,
-        )
-        caveats.append(caveat.format(count=count))
     return caveats
+
+
+def describe_pending_rates(count: int) -> str:
+    caveat = ngettext(
+        "{count} entry has no exchange rate yet and is left out.",
+        "{count} entries have no exchange rate yet and are left out.",
+        count,
+    )
+    return caveat.format(count=count) if count else ""
 
 
 def _describe_bounds(query: Query) -> dict[str, str]:

@@ -42,18 +42,22 @@ def grade_understanding(understanding, expected_intent):
 
 
 def grade_questions(membership, path, language="en"):
-    """Return the questions of the TOML file at `path` by grade. One that equals an example is not graded."""
-    directory, lexicon = Directory(membership), load_lexicon(language)
-    example_words = {split_words(text) for texts in lexicon.examples.values() for text in texts}
+    """Return the questions of the TOML file at `path` by grade."""
+    directory = Directory(membership)
     questions_by_grade = defaultdict(list)
     for intent, questions in tomllib.loads(path.read_text(encoding="utf-8")).items():
         for question in questions:
-            if (
-                tuple(token.text for token in mark_placeholders(question, lexicon, directory))
-                in example_words
-            ):
-                questions_by_grade["example"].append(question)
-                continue
             understanding = understand_question(question, language, directory, date(2027, 1, 8))
             questions_by_grade[grade_understanding(understanding, intent)].append(question)
     return questions_by_grade
+
+
+def exclude_examples(membership, questions, language="en"):
+    """Return the `questions` that differ from every example, once names and values are placeholders."""
+    directory, lexicon = Directory(membership), load_lexicon(language)
+    examples = {split_words(text) for texts in lexicon.examples.values() for text in texts}
+    return [
+        question
+        for question in questions
+        if tuple(token.text for token in mark_placeholders(question, lexicon, directory)) not in examples
+    ]

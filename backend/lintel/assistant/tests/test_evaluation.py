@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from lintel.assistant.tests.evaluation import create_named_records, grade_questions
+from lintel.assistant.tests.evaluation import create_named_records, exclude_examples, grade_questions
 
 QUESTIONS_PATH = Path(__file__).parent / "evaluation_questions.toml"
 
@@ -8,7 +8,10 @@ QUESTIONS_PATH = Path(__file__).parent / "evaluation_questions.toml"
 def test_unseen_questions_meet_the_accuracy_targets(owner):
     create_named_records(owner.portfolio)
 
-    counts = {grade: len(questions) for grade, questions in grade_questions(owner, QUESTIONS_PATH).items()}
+    counts = {
+        grade: len(exclude_examples(owner, questions))
+        for grade, questions in grade_questions(owner, QUESTIONS_PATH).items()
+    }
 
     question_count = sum(counts.values()) - counts.get("example", 0)
     assert question_count >= 200, counts
