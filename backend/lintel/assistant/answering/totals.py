@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Case, Count, DecimalField, F, Q, QuerySet, Sum, When
+from django.db.models import Case, Count, DecimalField, F, Max, Min, Q, QuerySet, Sum, When
 from django.db.models.expressions import Combinable
 
 from lintel.assistant.answering.answer import RecordCard
@@ -57,8 +57,18 @@ def sum_by_unit(
         )
 
     details = {group["unit_id"]: describe_group(group) for group in groups[context.get_page()]}
-    subtotals = sum_by_currency(records.filter(unit_id__in=groups.values("unit_id")), column)
-    return UnitTotals(groups.count(), format_subtotals(subtotals), _build_cards(records, column, details))
+    totals = groups.annotate(first_currency=Min("currency"), last_currency=Max("currency")).aggregate(
+        unit_count=Count("unit_total"),
+        total=Sum("unit_total"),
+        min_currency=Min("first_currency"),
+        max_currency=Max("last_currency"),
+    )
+    if totals["min_currency"] == totals["max_currency"] and amount == F(column):
+        subtotals = [Subtotal(totals["min_currency"], totals["total"], totals["unit_count"])]
+    else:
+        subtotals = sum_by_currency(records.filter(unit_id__in=groups.values("unit_id")), column)
+    cards = _build_cards(records, column, details)
+    return UnitTotals(totals["unit_count"], format_subtotals(subtotals), cards)
 
 
 def _build_comparable_amount(context: Context, records: QuerySet[Any], column: str) -> Combinable:

@@ -88,6 +88,15 @@ def test_debts_in_different_currencies_are_ranked_by_converted_value(ask_questio
     assert get_record_ids(ask_question("Who owes the most?")) == [str(unit.id), str(yen_unit.id)]
 
 
+def test_debts_in_different_currencies_are_totalled_separately(ask_question, unit):
+    create_invoice(unit, "1000", "2027-07-02")
+    create_invoice(
+        UnitFactory(property__portfolio=unit.portfolio, property__currency="GBP"), "900", "2027-07-01"
+    )
+
+    assert ask_question("Which units are overdue?")["highlight"] == "€1,000.00 + £900.00"
+
+
 def test_reminder_action_keeps_the_property(ask_question, unit):
     create_invoice(unit, "500", "2027-07-01")
 
