@@ -35,6 +35,7 @@ class Lexicon:
         )
         self.language = language
         self.capitals_mark_names: bool = phrases["capitals_mark_names"]
+        self.prefixes: list[str] = phrases.get("prefixes", [])
         self.concepts = PhraseTable(concepts["concepts"])
         self.opposites: dict[str, str] = concepts["opposites"]
         self.numbers = PhraseTable(phrases["numbers"])

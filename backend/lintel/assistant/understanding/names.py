@@ -96,8 +96,10 @@ def mark_units(tokens: Sequence[Token], lexicon: Lexicon, directory: Directory) 
         or _ends_with_unit_cue(tokens[: start + length - 1], lexicon)
     ]
     spellings = {
-        separator.join(token.text for token in tokens[span])
+        separator.join(words)
         for span in spans
+        # A label may be stored with non-ASCII digits, which only `source` keeps.
+        for words in ([token.text for token in tokens[span]], [token.source for token in tokens[span]])
         for separator in ("", " ", "-", "/", ".")
     }
     units_by_label = defaultdict(list)

@@ -13,6 +13,7 @@ from lintel.assistant.understanding.names import (
     mark_units,
     mark_unknown_names,
 )
+from lintel.assistant.understanding.prefixes import split_prefixes
 from lintel.assistant.understanding.query import (
     Choice,
     Clarification,
@@ -86,6 +87,7 @@ def mark_placeholders(text: str, lexicon: Lexicon, directory: Directory) -> list
     tokens = tokenize_text(text.replace("{", " "), capitals_mark_names=lexicon.capitals_mark_names)[
         :MAX_TOKEN_COUNT
     ]
+    tokens = split_prefixes(tokens, lexicon, directory)
     tokens = mark_units(mark_names(tokens, lexicon, directory), lexicon, directory)
     tokens = mark_values(list(map(lexicon.correct_spelling, tokens)), lexicon)
     return mark_unknown_names(mark_numbered_units(tokens, directory), lexicon)

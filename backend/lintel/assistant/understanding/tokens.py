@@ -8,7 +8,14 @@ from lintel.core.search import normalize_text
 
 # Kana and Han, which are written without spaces. Each character is a token.
 _UNSPACED = r"\u3040-\u30ff\u3400-\u9fff"
-_TOKEN_PATTERN = re.compile(rf"\{{\w+\}}|[{_UNSPACED}]|\d+(?:[.,]\d+)+k?|[^\W_{_UNSPACED}]+")
+# Arabic letters are a token of their own, since a preposition can be attached to a Latin name or a number.
+_ARABIC = r"\u0620-\u064a\u066e-\u06d3"
+_TOKEN_PATTERN = re.compile(
+    rf"\{{\w+\}}|[{_UNSPACED}]|[{_ARABIC}]+|\d+(?:[.,]\d+)+k?|[^\W_{_UNSPACED}{_ARABIC}]+"
+)
+_ARABIC_PUNCTUATION = str.maketrans(
+    "\N{ARABIC DECIMAL SEPARATOR}\N{ARABIC THOUSANDS SEPARATOR}", ".,", "\N{ARABIC TATWEEL}"
+)
 
 
 @dataclass(frozen=True)
@@ -30,7 +37,7 @@ def is_unspaced(text: str) -> bool:
 def tokenize_text(text: str, *, capitals_mark_names: bool = False) -> list[Token]:
     text = "".join(
         character for character in unicodedata.normalize("NFKC", text) if not unicodedata.combining(character)
-    )
+    ).translate(_ARABIC_PUNCTUATION)
     matches = list(_TOKEN_PATTERN.finditer(text))
     # In a question typed in capitals or title case, a capital says nothing.
     capitals_mark_names = capitals_mark_names and any(match.group().islower() for match in matches)
@@ -39,8 +46,13 @@ def tokenize_text(text: str, *, capitals_mark_names: bool = False) -> list[Token
         word = match.group()
         starts_sentence = text[: match.start()].rstrip(" \n¿¡\"'“")[-1:] in ".?!:"
         is_capitalized = capitals_mark_names and not starts_sentence and len(word) > 1 and word.istitle()
-        tokens.append(Token(word if is_unspaced(word) else normalize_text(word), word, is_capitalized))
+        tokens.append(Token(word if is_unspaced(word) else _normalize_word(word), word, is_capitalized))
     return tokens
+
+
+def _normalize_word(word: str) -> str:
+    """Normalise `word` and convert the digits of any script to ASCII."""
+    return re.sub(r"\d", lambda match: str(int(match.group())), normalize_text(word))
 
 
 def split_words(text: str) -> tuple[str, ...]:
