@@ -3,7 +3,7 @@ from datetime import date
 from decimal import Decimal
 
 from django import template
-from django.utils.html import format_html
+from django.utils.html import format_html_join
 from django.utils.safestring import SafeString
 
 from lintel.core import formatting
@@ -13,10 +13,15 @@ register = template.Library()
 
 @register.filter
 def isolate_text(text: object) -> SafeString:
-    """Escape user text and give it an explicit direction, since WeasyPrint ignores dir="auto"."""
-    directions = (unicodedata.bidirectional(character) for character in str(text))
+    """Escape user text and give each line an explicit direction, since WeasyPrint ignores dir="auto"."""
+    lines = str(text).splitlines()
+    return format_html_join("\n", '<bdi dir="{}">{}</bdi>', ((_get_direction(line), line) for line in lines))
+
+
+def _get_direction(text: str) -> str:
+    directions = map(unicodedata.bidirectional, text)
     first_direction = next((direction for direction in directions if direction in ("L", "R", "AL")), "L")
-    return format_html('<bdi dir="{}">{}</bdi>', "ltr" if first_direction == "L" else "rtl", text)
+    return "ltr" if first_direction == "L" else "rtl"
 
 
 @register.filter

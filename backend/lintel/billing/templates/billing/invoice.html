@@ -74,7 +74,7 @@
 
   {% if invoice.outstanding_amount %}
     <h2>{% translate "How to pay" %}</h2>
-    {% for line in payment_instructions.splitlines %}<div>{{ line|isolate_text }}</div>{% endfor %}
+    <div class="multiline">{{ payment_instructions|isolate_text }}</div>
     <p>
       <span class="label">{% translate "Payment reference" %}</span><br>
       <span class="strong">{{ payment_reference|isolate_text }}</span>
