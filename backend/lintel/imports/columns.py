@@ -8,7 +8,7 @@ from lintel.core.tabular.vocabulary import build_vocabulary
 PROPERTY = (
     "property, building, immeuble, bâtiment, résidence, propriété, objekt, immobilie, gebäude, "
     "liegenschaft, propiedad, edificio, inmueble, finca, imóvel, propriedade, prédio, condomínio, "
-    "immobile, stabile, proprietà, 物业, 楼盘, 小区, 楼栋, 物件, 建物, العقار, المبنى, block, haus"
+    "immobile, stabile, proprietà, 物业, 楼盘, 小区, 楼栋, 物件, 建物, العقار, المبنى, block, haus, bien"
 )
 UNIT = (
     "unit, apartment, apt, flat, suite, unité, lot, logement, appartement, appt, einheit, wohnung, "
@@ -66,7 +66,7 @@ AMOUNT = (
 DEPOSIT = (
     "deposit, deposits, security deposit, resident deposit, tenant deposit, bond, dépôt de garantie, "
     "caution, kaution, mietkaution, fianza, depósito, caução, cauzione, deposito cauzionale, 押金, 保证金, "
-    "敷金, 保証金, التأمين"
+    "敷金, 保証金, التأمين, التأمين المحفوظ, verwahrte kaution, dépôt détenu"
 )
 BALANCE = (
     "opening balance, balance, balance due, outstanding balance, arrears, rent arrears, outstanding, owed, "

@@ -1,6 +1,7 @@
 import json
 
 import pytest
+from django.conf import settings
 
 from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
 from lintel.core.tests.files import build_workbook, post_file
@@ -127,7 +128,10 @@ def test_workbook_report_gives_plain_labels(owner_client):
     assert dict(Unit.objects.values_list("label", "floor")) == {"2": 1, "3": 0}
 
 
-def test_template_headings_are_recognised(owner_client):
+@pytest.mark.parametrize("language", dict(settings.LANGUAGES))
+def test_template_headings_are_recognised(owner_client, language):
+    owner_client.defaults["HTTP_ACCEPT_LANGUAGE"] = language
+
     preview = preview_file(owner_client, owner_client.get("/unit-imports/template.xlsx").content)
 
     assert [column["field"] for column in preview["table"]["columns"]] == [
