@@ -159,6 +159,42 @@ export const de = {
       reopenHint: 'Ein früheres oder leeres Datum öffnet die Tage wieder.',
     },
   },
+  assistant: {
+    title: 'Assistent',
+    description: 'Fragen zu Mieten, Mietern und Reparaturen',
+    subtitle: 'Antworten nur aus %{name}',
+    placeholder: 'Frage zu Ihrem Portfolio',
+    send: 'Frage senden',
+    answering: 'Ihre Daten werden geprüft …',
+    emptyTitle: 'Was möchten Sie wissen?',
+    empty:
+      'Fragen Sie in eigenen Worten. Jede Zahl stammt aus Ihren Daten, die Sie aus der Antwort öffnen können.',
+    showEarlier: 'Frühere Nachrichten anzeigen',
+    records: {
+      title: 'Ganze Liste',
+      emptyTitle: 'Derzeit keine Treffer',
+      empty: 'Die Daten haben sich seit Ihrer Frage geändert. Fragen Sie erneut.',
+    },
+    clear: {
+      action: 'Verlauf löschen',
+      message: 'Ihre Fragen und die Antworten werden gelöscht. Ihre Daten bleiben unverändert.',
+    },
+    actions: {
+      compose_reminder: 'Erinnerungen prüfen',
+      open_collections: 'Eingänge öffnen',
+      open_profit_and_loss: 'Ergebnis öffnen',
+      share_report: 'Bericht als PDF teilen',
+      edit_market_rent: 'Marktmiete eingeben',
+      edit_property: 'Objekt bearbeiten',
+    },
+    marketRent: {
+      title: 'Marktmiete',
+      message:
+        'Was kosten ähnliche Einheiten nahe %{name}? Ohne Angabe wird nur mit Ihren eigenen verglichen.',
+      amount: 'Monatsmiete pro m²',
+      saved: 'Gespeichert. Fragen Sie für den Vergleich erneut.',
+    },
+  },
   associations: {
     title: 'Gemeinschaft',
     description: 'Wirtschaftsplan, Umlagen und Rücklage',
@@ -400,6 +436,8 @@ export const de = {
       several_accounts: 'Dieser Umsatz könnte zu mehreren Zahlern gehören.',
       other_currency: 'Der Betrag lautet nicht auf die Währung des Zahlerkontos.',
       future_date: 'Die Bank hat diesen Umsatz vordatiert. Ab diesem Tag lässt er sich zuordnen.',
+      before_first_charge:
+        'Dieser Umsatz ist älter als die erste Rechnung des Zahlers und vielleicht schon im Anfangssaldo enthalten.',
       bank_reversal: 'Die Bank führt diesen Umsatz als Rückbuchung. Er ist vielleicht keine Zahlung.',
       similar_payment: 'Eine Zahlung in dieser Höhe wurde schon manuell erfasst.',
       similar_line:
@@ -579,6 +617,16 @@ export const de = {
       balance: 'Saldo %{amount}',
       noMovementsTitle: 'Noch keine Buchungen',
       noMovements: 'Rechnungen erscheinen hier ab Fälligkeit, mit allen Zahlungen.',
+    },
+    writeOff: {
+      message:
+        'Für Geld, mit dem Sie nicht mehr rechnen. Fälliges gilt nicht mehr als offen. Das lässt sich stornieren.',
+      submit: 'Ausbuchen',
+    },
+    deposit: {
+      apply: 'Kaution verrechnen',
+      applyMessage: 'Die fälligen Rechnungen werden aus der Kaution bezahlt, die älteste zuerst.',
+      refund: 'Kaution erstatten',
     },
     refund: {
       title: 'Erstattung',

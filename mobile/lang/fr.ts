@@ -161,6 +161,42 @@ export const fr = {
       reopenHint: 'Une date antérieure, ou aucune, rouvre les jours clôturés.',
     },
   },
+  assistant: {
+    title: 'Assistant',
+    description: 'Vos questions sur les loyers, locataires et réparations',
+    subtitle: 'Réponses tirées de %{name} uniquement',
+    placeholder: 'Posez votre question',
+    send: 'Envoyer la question',
+    answering: 'Consultation de vos données…',
+    emptyTitle: 'Que voulez-vous savoir ?',
+    empty:
+      'Demandez avec vos mots. Chaque chiffre vient de vos données, que vous pouvez ouvrir depuis la réponse.',
+    showEarlier: 'Voir les messages précédents',
+    records: {
+      title: 'Liste complète',
+      emptyTitle: 'Plus aucun résultat',
+      empty: 'Les données ont changé depuis votre question. Reposez-la pour une réponse à jour.',
+    },
+    clear: {
+      action: 'Effacer la conversation',
+      message: 'Vos questions et leurs réponses seront supprimées. Vos données ne changent pas.',
+    },
+    actions: {
+      compose_reminder: 'Vérifier les relances',
+      open_collections: 'Voir les encaissements',
+      open_profit_and_loss: 'Voir le résultat',
+      share_report: 'Partager le rapport PDF',
+      edit_market_rent: 'Saisir le loyer de marché',
+      edit_property: 'Modifier le bien',
+    },
+    marketRent: {
+      title: 'Loyer de marché',
+      message:
+        'À combien se louent les lots similaires près de %{name} ? Laissez vide pour ne comparer qu’avec vos lots.',
+      amount: 'Loyer mensuel au m²',
+      saved: 'Enregistré. Reposez la question pour comparer.',
+    },
+  },
   associations: {
     title: 'Copropriété',
     description: 'Budget, charges communes et fonds de travaux',
@@ -403,6 +439,8 @@ export const fr = {
       several_accounts: 'Cette opération pourrait concerner plusieurs payeurs.',
       other_currency: 'Ce montant n’est pas dans la devise du compte du payeur.',
       future_date: 'La banque a postdaté cette opération. Elle pourra être rapprochée à cette date.',
+      before_first_charge:
+        'Cette opération précède la première facture du payeur : son solde d’ouverture l’inclut peut-être déjà.',
       bank_reversal: 'La banque signale une annulation : ce n’est peut-être pas un paiement.',
       similar_payment: 'Un paiement de ce montant a déjà été saisi à la main.',
       similar_line:
@@ -581,6 +619,16 @@ export const fr = {
       balance: 'Solde %{amount}',
       noMovementsTitle: 'Le journal est encore vide',
       noMovements: 'Les factures apparaissent ici dès leur échéance, avec chaque paiement.',
+    },
+    writeOff: {
+      message:
+        'Pour une somme que vous n’espérez plus recevoir. Elle ne compte plus comme due, et vous pouvez revenir dessus.',
+      submit: 'Passer en perte',
+    },
+    deposit: {
+      apply: 'Utiliser le dépôt',
+      applyMessage: 'Les factures échues sont réglées sur le dépôt, de la plus ancienne à la plus récente.',
+      refund: 'Restituer le dépôt',
     },
     refund: {
       title: 'Remboursement',
