@@ -7,4 +7,5 @@ Scope = dict[str, Any]
 Message = Mapping[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[Scope, Receive, Send], Awaitable[None]]
+# Each framework declares its own types for the scope and the messages.
+Application = Callable[[Any, Any, Any], Awaitable[None]]
