@@ -77,7 +77,10 @@ CHANNEL_LAYERS: dict[str, Any] = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"global_keyprefix": f"{REDIS_PREFIX}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "global_keyprefix": f"{REDIS_PREFIX}:",
+    "queue_order_strategy": "sorted",
+}
 
 # A request must fail quickly when PostgreSQL or Redis is slow. Workers and migrations may wait.
 if env.bool("IS_API_PROCESS", False):

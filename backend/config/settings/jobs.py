@@ -35,7 +35,7 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 
-# A worker reads its queues in turn, so a backlog of PDFs cannot hold up billing, messages or device stops.
+# A worker empties its queues in name order, so PDFs wait for billing, messages and device stops.
 CELERY_TASK_QUEUES: dict[str, Any] = {"celery": {}, "documents": {}}
 CELERY_TASK_ROUTES = {
     "lintel.billing.tasks.store_portfolio_receipts": {"queue": "documents"},
