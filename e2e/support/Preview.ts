@@ -77,7 +77,7 @@ export class Preview {
     const items = {
       isRightToLeft: String(isRightToLeftLanguage()),
       serverUrl: process.env.TEST_SERVER_URL!,
-      'secure:session': JSON.stringify(this.session),
+      'secure:session': this.session ? JSON.stringify(this.session) : '',
     }
     await this.page.addInitScript(
       (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),

@@ -1,8 +1,12 @@
 import { StyleSheet, Text, type TextProps } from 'react-native'
 
+import { useAdapters } from '@/context/AdaptersContext'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeContext'
 import { textStyles, type TextVariant } from '@/theme/typography'
+
+const ARABIC_LETTER = /[\u0621-\u064a]/
+const RIGHT_TO_LEFT_MARK = '\u200f'
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant
@@ -12,8 +16,20 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean
 }
 
-const AppText = ({ variant = 'body', color, isCentered, isTabular, style, ...props }: AppTextProps) => {
+const AppText = ({
+  variant = 'body',
+  color,
+  isCentered,
+  isTabular,
+  style,
+  children,
+  ...props
+}: AppTextProps) => {
   const { colors } = useTheme()
+  const { device } = useAdapters()
+  // A line takes its direction from its first letter, which in an Arabic line can belong to a Latin name.
+  const needsDirectionMark =
+    device.isRightToLeft() && typeof children === 'string' && ARABIC_LETTER.test(children)
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text'
   return (
     <Text
@@ -26,7 +42,9 @@ const AppText = ({ variant = 'body', color, isCentered, isTabular, style, ...pro
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {needsDirectionMark ? RIGHT_TO_LEFT_MARK + children : children}
+    </Text>
   )
 }
 
