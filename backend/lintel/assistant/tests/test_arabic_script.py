@@ -49,3 +49,7 @@ def test_unit_is_found_by_arabic_indic_digits(owner, label):
 
 def test_amount_is_parsed_with_arabic_thousands_separator(owner):
     assert parse_question(owner, "من عليه أكثر من ٢٬٣٤٦؟").amount_above == 2346
+
+
+def test_dual_form_is_parsed_as_period(owner):
+    assert parse_question(owner, "الإيرادات في آخر شهرين").start_date == date(2026, 11, 9)

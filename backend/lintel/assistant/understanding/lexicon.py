@@ -36,6 +36,7 @@ class Lexicon:
         self.language = language
         self.capitals_mark_names: bool = phrases["capitals_mark_names"]
         self.prefixes: list[str] = phrases.get("prefixes", [])
+        self.expansions: dict[str, str] = phrases.get("expansions", {})
         self.concepts = PhraseTable(concepts["concepts"])
         self.opposites: dict[str, str] = concepts["opposites"]
         self.numbers = PhraseTable(phrases["numbers"])
@@ -57,6 +58,7 @@ class Lexicon:
             self.jurisdictions,
         ):
             word_counts.update(word for words in table.keys for word in words)
+        word_counts.update(self.expansions.keys())
         self.vocabulary = frozenset(word_counts)
         self._words_by_frequency = [word for word, _ in word_counts.most_common()]
 

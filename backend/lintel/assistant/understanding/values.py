@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from lintel.assistant.understanding.lexicon import Lexicon
 from lintel.assistant.understanding.periods import PeriodPhrase
-from lintel.assistant.understanding.tokens import Token, find_value, merge_tokens
+from lintel.assistant.understanding.tokens import Token, find_value, merge_tokens, tokenize_text
 
 # A separator before exactly three digits groups thousands; any other starts the fraction.
 _NUMBER_PATTERN = re.compile(
@@ -20,6 +20,7 @@ AMOUNT_EPSILON = Decimal("0.00001")
 
 
 def mark_values(tokens: Sequence[Token], lexicon: Lexicon) -> list[Token]:
+    tokens = _join_digit_groups([part for token in tokens for part in _expand_word(token, lexicon)])
     tokens = lexicon.jurisdictions.replace_phrases(
         tokens, lambda key, phrase: merge_tokens(phrase, "{place}", key)
     )
@@ -27,6 +28,21 @@ def mark_values(tokens: Sequence[Token], lexicon: Lexicon) -> list[Token]:
     marked_tokens = lexicon.months.replace_phrases(marked_tokens, _mark_month)
     marked_tokens = lexicon.thresholds.replace_phrases(marked_tokens, _mark_threshold)
     return lexicon.periods.replace_phrases(marked_tokens, _mark_period)
+
+
+def _expand_word(token: Token, lexicon: Lexicon) -> list[Token]:
+    return tokenize_text(lexicon.expansions[token.text]) if token.text in lexicon.expansions else [token]
+
+
+def _join_digit_groups(tokens: Sequence[Token]) -> list[Token]:
+    """Join a number whose thousands are separated by spaces, such as "2 500,50"."""
+    joined_tokens: list[Token] = []
+    for token in tokens:
+        text = f"{joined_tokens[-1].text}.{token.text}" if joined_tokens else ""
+        if re.match(r"\d{3}", token.text) and _NUMBER_PATTERN.fullmatch(text):
+            token = merge_tokens([joined_tokens.pop(), token], text)
+        joined_tokens.append(token)
+    return joined_tokens
 
 
 def _mark_digits(token: Token) -> Token:
