@@ -7,6 +7,7 @@ from rest_framework import serializers
 from lintel.associations.choices import BudgetSplitMethod
 from lintel.billing.serializers.common import LateFeeRuleSerializer
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.ledger.choices import ExpenseFrequency
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Property
@@ -36,7 +37,7 @@ class EndBudgetSerializer(serializers.Serializer[Any]):
     end_date = DateInputField()
 
 
-class BudgetShareSerializer(serializers.Serializer[Any]):
+class BudgetShareSerializer(AttributeSerializer):
     unit = serializers.UUIDField(source="unit_id")
     unit_label = serializers.CharField(source="unit.label")
     weight = serializers.DecimalField(14, 6, normalize_output=True)

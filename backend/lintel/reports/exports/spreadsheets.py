@@ -7,7 +7,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, CharField, Field, Func, Q, QuerySet, Value, When
+from django.db.models import Case, CharField, DecimalField, Func, Q, QuerySet, Value, When
 from django.db.models.functions import Abs, Cast, Coalesce, Round
 from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
@@ -108,15 +108,29 @@ def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iter
         return str(ACCOUNT_LABELS[account]), get_category_label(account, category)
 
     format_day = cache(date.isoformat)
+
+    def build_row(row: Any) -> CsvRow:
+        _id, day, property_name, unit_label, account, category, description, amount = row[:8]
+        account_label, category_label = get_labels(account, category)
+        # As text, a negative amount would be escaped like a formula.
+        amount = Decimal(amount) if amount[0] == "-" else amount
+        cells = (
+            format_day(day),
+            property_name,
+            unit_label,
+            account_label,
+            category_label,
+            description,
+            amount,
+        )
+        return cells + tuple(row[8:])
+
     columns = ("id", "date", "property_name", "unit_label", "account", "category", "description")
     rows = entries.order_by("date", "id").values_list(
         *columns, *_build_amount_columns(base_currency), named=True
     )
     for batch in generate_batches(rows, LEDGER_BATCH_SIZE):
-        yield [
-            (format_day(day), property_name, unit_label, *get_labels(account, category), *cells)
-            for _id, day, property_name, unit_label, account, category, *cells in batch
-        ]
+        yield [build_row(row) for row in batch]
 
 
 def _build_amount_columns(base_currency: str) -> list[Any]:
@@ -132,8 +146,7 @@ def _build_amount_columns(base_currency: str) -> list[Any]:
     is_money_out = Q(is_expense, amount__gt=0) | Q(~is_expense, amount__lt=0)
     base_amount = Cast(Round(Abs("base_amount"), DECIMAL_PLACES[base_currency]), CharField())
     return [
-        # The driver returns a Decimal. With a DecimalField, Django would convert every row again.
-        Func("amount", decimal_places, function="round", output_field=Field()),
+        Cast(Func("amount", decimal_places, function="round", output_field=DecimalField()), CharField()),
         "currency",
         Coalesce(Cast(Func("fx_rate", function="trim_scale"), CharField()), Value(_("Rate pending"))),
         Case(When(~is_money_out, then=base_amount)),
