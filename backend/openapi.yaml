@@ -11115,6 +11115,10 @@ components:
       - shares
     BudgetShare:
       type: object
+      description: |-
+        Writes objects that have every field's source as an attribute or a method.
+
+        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         unit:
           type: string
@@ -11611,6 +11615,10 @@ components:
           description: Links it instead of recording one.
     CostAllocation:
       type: object
+      description: |-
+        Writes objects that have every field's source as an attribute or a method.
+
+        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         id:
           type: string
@@ -11669,6 +11677,10 @@ components:
       - total_weight
     CostAllocationDetail:
       type: object
+      description: |-
+        Writes objects that have every field's source as an attribute or a method.
+
+        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         id:
           type: string
@@ -11803,6 +11815,10 @@ components:
       - weight
     CostShareDetail:
       type: object
+      description: |-
+        Writes objects that have every field's source as an attribute or a method.
+
+        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         unit:
           type: string

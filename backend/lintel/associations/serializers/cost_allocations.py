@@ -7,6 +7,7 @@ from lintel.associations.choices import SplitMethod
 from lintel.associations.services.cost_allocations import MeterReading
 from lintel.billing.choices import ChargeKind, InvoiceStatus, PayerRole
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.portfolios.fields import RecordField, RecordListField
 from lintel.properties.models import Property, Unit
 
@@ -65,7 +66,7 @@ class CostAllocationPreviewSerializer(serializers.Serializer[Any]):
     shares = CostSharePreviewSerializer(many=True)
 
 
-class CostAllocationSerializer(serializers.Serializer[Any]):
+class CostAllocationSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     property = serializers.UUIDField(source="property_id")
     property_name = serializers.CharField(source="property.name")
@@ -88,7 +89,7 @@ class CostAllocationDetailSerializer(CostAllocationSerializer):
     shares = CostShareSerializer(many=True, source="share_list")
 
 
-class CostShareDetailSerializer(CostShareSerializer):
+class CostShareDetailSerializer(CostShareSerializer, AttributeSerializer):
     metered_amount = MoneyOutputField()
     shared_amount = MoneyOutputField()
     allocation = CostAllocationSerializer()

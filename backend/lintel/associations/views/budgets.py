@@ -24,7 +24,8 @@ class BudgetViewSet(PortfolioViewSet[Budget]):
     filterset_class = PropertyRecordFilter
 
     def build_response(self, record: Any, status: int = 200) -> Response:
-        record.share_list = record.shares.select_related("unit").order_by("unit__sort_text")
+        columns = ("budget_id", "weight", "operating_amount", "sinking_amount", "unit__label")
+        record.share_list = record.shares.select_related("unit").only(*columns).order_by("unit__sort_text")
         return super().build_response(record, status)
 
     @read_operation("listBudgets", Permission.VIEW_BILLING, responses=serializers.BudgetSerializer(many=True))
