@@ -11,7 +11,7 @@ RUN apt-get update \
         media-types postgresql-client \
     && rm -rf /var/lib/apt/lists/* \
     && useradd --uid 10001 --create-home lintel \
-    && install --directory --owner lintel /var/lib/lintel/media /var/lib/lintel/backups
+    && install --directory --owner lintel /var/lib/lintel/media
 WORKDIR /app/backend
 COPY --from=packages /app/backend/.venv .venv
 COPY backend .

@@ -47,9 +47,6 @@ services:
     restart: 'no'
     entrypoint: python manage.py
     command: migrate --no-input
-    volumes:
-      - media:/var/lib/lintel/media
-      - backups:/var/lib/lintel/backups
     depends_on:
       postgres:
         condition: service_healthy
@@ -124,7 +121,6 @@ services:
       - ./mosquitto:/etc/mosquitto
 
 volumes:
-  backups:
   certificates:
   database:
   media:
