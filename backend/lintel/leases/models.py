@@ -76,7 +76,7 @@ class Lease(PortfolioModel, LateFeeModel):
     activation_date = models.DateField(null=True)
     billing_account = models.ForeignKey(BillingAccount, models.PROTECT, null=True)
     schedule = models.OneToOneField(ChargeSchedule, models.PROTECT, null=True, related_name="lease")
-    deposit_invoice = models.ForeignKey(Invoice, models.PROTECT, null=True, related_name="+", db_index=False)
+    deposit_invoice = models.ForeignKey(Invoice, models.PROTECT, null=True, related_name="+")
     document = models.ForeignKey(Document, models.PROTECT, null=True, related_name="+")
     # Whether `end_date` is an agreed move-out rather than the end of the term.
     is_terminated = models.BooleanField(default=False)
