@@ -7,6 +7,7 @@ import AppBarButton from '@/components/common/AppBarButton'
 import AppText from '@/components/common/AppText'
 import Icon from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { SCREEN_PADDING, TOUCH_TARGET } from '@/theme/layout'
@@ -23,6 +24,7 @@ export interface AppBarProps {
 
 const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePress }: AppBarProps) => {
   const { colors } = useTheme()
+  const isNarrow = useIsNarrow()
   const navigation = useAppNavigation()
   const route = useRoute()
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key)
@@ -32,9 +34,9 @@ const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePres
       <View style={styles.titleRow}>
         <AppText
           role="heading"
-          variant="appBar"
+          variant={isNarrow ? 'section' : 'appBar'}
           color="onAppBar"
-          numberOfLines={1}
+          numberOfLines={onTitlePress ? 1 : 2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
@@ -80,7 +82,7 @@ const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePres
 const styles = StyleSheet.create({
   bar: { minHeight: 58, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   firstScreenBar: { paddingStart: SCREEN_PADDING - 4 },
-  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 4 },
+  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', padding: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
 })

@@ -5,6 +5,7 @@ import AppText from '@/components/common/AppText'
 import Badge, { type BadgeProps } from '@/components/common/Badge'
 import Icon from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { ColorName } from '@/theme/colors'
 
 export interface ListRowProps {
@@ -38,32 +39,58 @@ const ListRow = ({
 }: ListRowProps) => {
   const hasSummary = !!(value || badge)
   const hasChevron = !!onPress && !hasSummary && trailing === undefined && isSelected === undefined
+  const isStacked = useIsNarrow() && hasSummary
+
+  const titleText = (
+    <AppText variant="strong" numberOfLines={3} style={styles.text}>
+      {title}
+    </AppText>
+  )
+  const subtitleText = !!subtitle && (
+    <AppText variant="secondary" numberOfLines={4} style={styles.text}>
+      {subtitle}
+    </AppText>
+  )
+  const valueText = !!value && (
+    <AppText isTabular variant="strong" color={valueColor} maxFontSizeMultiplier={1.5}>
+      {value}
+    </AppText>
+  )
+  const valueDetails = (
+    <>
+      {!!valueCaption && (
+        <AppText isTabular variant="caption">
+          {valueCaption}
+        </AppText>
+      )}
+      {badge && <Badge {...badge} />}
+    </>
+  )
+
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="secondary" numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      {hasSummary && (
+      {isStacked ? (
+        <View style={styles.texts}>
+          <View style={styles.line}>
+            {titleText}
+            {valueText}
+          </View>
+          <View style={styles.line}>
+            {subtitleText}
+            {valueDetails}
+          </View>
+        </View>
+      ) : (
+        <View style={styles.texts}>
+          {titleText}
+          {subtitleText}
+        </View>
+      )}
+      {hasSummary && !isStacked && (
         <View style={styles.summary}>
-          {!!value && (
-            <AppText isTabular variant="strong" color={valueColor} maxFontSizeMultiplier={1.5}>
-              {value}
-            </AppText>
-          )}
-          {!!valueCaption && (
-            <AppText isTabular variant="caption">
-              {valueCaption}
-            </AppText>
-          )}
-          {badge && <Badge {...badge} />}
+          {valueText}
+          {valueDetails}
         </View>
       )}
       {trailing}
@@ -93,6 +120,16 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: { flex: 1, gap: 1 },
+  text: { flexShrink: 1 },
+  // A value or badge that does not fit beside its text wraps below it.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 2,
+  },
   summary: { maxWidth: '48%', alignItems: 'flex-end', gap: 2 },
 })
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Icon, { type IconName } from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Tone } from '@/theme/colors'
 import { CONTROL_RADIUS, TOUCH_TARGET } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
@@ -25,6 +26,7 @@ const ICONS: Record<Tone, IconName> = {
 
 const Notice = ({ message, tone = 'info', icon = ICONS[tone], action }: NoticeProps) => {
   const { colors } = useTheme()
+  const isNarrow = useIsNarrow()
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -32,16 +34,21 @@ const Notice = ({ message, tone = 'info', icon = ICONS[tone], action }: NoticePr
       style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}
     >
       <Icon name={icon} size={20} color={tone} />
-      <AppText variant="secondary" color={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="control" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={[styles.body, !isNarrow && styles.inlineBody]}>
+        <AppText variant="secondary" color={tone} style={[styles.message, !isNarrow && styles.body]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, isNarrow ? styles.stackedAction : styles.inlineAction]}
+          >
+            <AppText variant="control" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   )
 }
@@ -54,8 +61,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: CONTROL_RADIUS,
   },
-  message: { flex: 1, paddingVertical: 11 },
-  action: { maxWidth: '38%', minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { paddingVertical: 11 },
+  action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  inlineAction: { maxWidth: '38%' },
+  // The negative margin absorbs the height that the touch target needs.
+  stackedAction: { marginTop: -20 },
   actionLabel: { fontFamily: FONTS.semibold },
 })
 

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Touchable from '@/components/common/Touchable'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { CONTROL_RADIUS, TOUCH_TARGET } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
 import { FONTS } from '@/theme/typography'
@@ -9,6 +10,7 @@ import type { ChoiceProps } from '@/utils/options'
 
 const SegmentedControl = <Value extends string>({ options, value, onChange }: ChoiceProps<Value>) => {
   const { colors, isDark } = useTheme()
+  const isNarrow = useIsNarrow()
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.neutralFill }]}>
       <ScrollView
@@ -31,6 +33,7 @@ const SegmentedControl = <Value extends string>({ options, value, onChange }: Ch
               <View
                 style={[
                   styles.thumb,
+                  isNarrow && styles.narrowThumb,
                   isSelected && { backgroundColor: isDark ? colors.inverseSurface : colors.surface },
                 ]}
               >
@@ -38,7 +41,7 @@ const SegmentedControl = <Value extends string>({ options, value, onChange }: Ch
                   isCentered
                   variant="control"
                   color={isSelected ? 'text' : 'neutral'}
-                  style={isSelected && styles.selectedLabel}
+                  style={[isNarrow && styles.narrowLabel, isSelected && styles.selectedLabel]}
                 >
                   {option.label}
                 </AppText>
@@ -56,6 +59,8 @@ const styles = StyleSheet.create({
   segments: { flexGrow: 1, paddingHorizontal: 4 },
   segment: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingVertical: 4 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: 8 },
+  narrowThumb: { paddingHorizontal: 4 },
+  narrowLabel: { fontSize: 12 },
   selectedLabel: { fontFamily: FONTS.semibold },
 })
 
