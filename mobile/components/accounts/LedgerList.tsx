@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
 import LedgerRow from '@/components/accounts/LedgerRow'
-import PagedList from '@/components/common/PagedList'
+import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import SearchBar from '@/components/common/SearchBar'
 import { useLedgerEntries } from '@/hooks/api/accounts'
 import { useSearch } from '@/hooks/useSearch'
@@ -9,12 +9,12 @@ import { t } from '@/lang/i18n'
 import type { ListLedgerEntriesParams } from '@/services/generated/api.schemas'
 import { formatDate } from '@/utils/dates'
 
-interface LedgerListProps {
+interface LedgerListProps extends FloatingActionProps {
   filter: ListLedgerEntriesParams
   header?: ReactNode
 }
 
-const LedgerList = ({ filter, header }: LedgerListProps) => {
+const LedgerList = ({ filter, header, floatingAction }: LedgerListProps) => {
   const search = useSearch()
   return (
     <PagedList
@@ -28,6 +28,7 @@ const LedgerList = ({ filter, header }: LedgerListProps) => {
       isFiltered={search.query !== undefined}
       getSection={(entry) => ({ title: formatDate(entry.date) })}
       renderRow={(entry) => <LedgerRow entry={entry} />}
+      floatingAction={floatingAction}
       emptyState={{
         icon: 'book-open-outline',
         title: t('accounts.emptyTitle'),

@@ -5,18 +5,27 @@ import ProfitCard from '@/components/accounts/ProfitCard'
 import type { ProfitProps } from '@/components/accounts/useOpenLedger'
 import AppText from '@/components/common/AppText'
 import QueryView from '@/components/common/QueryView'
-import StateView from '@/components/common/StateView'
+import StateView, { type StateViewProps } from '@/components/common/StateView'
 import { useProfitAndLoss } from '@/hooks/api/accounts'
 import { t } from '@/lang/i18n'
 import { formatDateRange } from '@/utils/dateRanges'
 
-const ProfitReport = (props: Omit<ProfitProps, 'report'>) => (
+interface ProfitReportProps extends Omit<ProfitProps, 'report'> {
+  emptyActions?: StateViewProps['actions']
+}
+
+const ProfitReport = ({ emptyActions, ...props }: ProfitReportProps) => (
   <QueryView query={useProfitAndLoss(props.params)}>
     {(report) =>
       report.categories.length === 0 ? (
         <>
           <CurrencyNotices report={report} />
-          <StateView icon="chart-bar" title={t('accounts.emptyTitle')} message={t('accounts.empty')} />
+          <StateView
+            icon="chart-bar"
+            title={t('accounts.emptyTitle')}
+            message={t('accounts.empty')}
+            actions={emptyActions}
+          />
         </>
       ) : (
         <>

@@ -2,7 +2,6 @@ import BudgetSection from '@/components/associations/BudgetSection'
 import FundSection from '@/components/associations/FundSection'
 import SetupSection from '@/components/associations/SetupSection'
 import { describeDueDate, getStatusBadge } from '@/components/billing/billingLabels'
-import FloatingButton from '@/components/common/FloatingButton'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
@@ -77,13 +76,13 @@ const AssociationOverview = ({ property }: { property: Property }) => {
           title: t('associations.bills.emptyTitle'),
           message: t('associations.bills.empty'),
         }}
+        floatingAction={
+          permissions.includes('manage_billing') && {
+            label: t('associations.bills.add'),
+            onPress: () => navigation.navigate('NewCostAllocation', { propertyId }),
+          }
+        }
       />
-      {permissions.includes('manage_billing') && (
-        <FloatingButton
-          label={t('associations.bills.add')}
-          onPress={() => navigation.navigate('NewCostAllocation', { propertyId })}
-        />
-      )}
     </Screen>
   )
 }

@@ -4,7 +4,7 @@ import { describeTransaction, getLineBadge } from '@/components/banking/bankLabe
 import { getUnitName } from '@/components/billing/billingLabels'
 import FilterChips from '@/components/common/FilterChips'
 import ListRow from '@/components/common/ListRow'
-import PagedList from '@/components/common/PagedList'
+import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import { useBankLines } from '@/hooks/api/banking'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -15,12 +15,12 @@ import { joinDetails } from '@/utils/text'
 
 const GROUPS = ['to_review', 'reconciled', 'ignored'] as const
 
-interface BankLineListProps {
+interface BankLineListProps extends FloatingActionProps {
   header: ReactNode
   filter: Pick<ListBankLinesParams, 'search' | 'bank_import'>
 }
 
-const BankLineList = ({ header, filter }: BankLineListProps) => {
+const BankLineList = ({ header, filter, floatingAction }: BankLineListProps) => {
   const navigation = useAppNavigation()
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('to_review')
 
@@ -52,6 +52,7 @@ const BankLineList = ({ header, filter }: BankLineListProps) => {
       renderRow={renderLine}
       getSection={({ date }) => ({ title: formatDate(date) })}
       isFiltered={!!filter.search}
+      floatingAction={floatingAction}
       emptyState={{
         icon: group === 'to_review' ? 'check' : 'bank-outline',
         tone: group === 'to_review' ? 'success' : 'neutral',

@@ -12,19 +12,20 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { formatShortDate } from '@/utils/dates'
 
 /** The lines of every statement, below a link to the statements themselves. */
-const BankOverview = ({ header, filter }: BillingListProps) => {
+const BankOverview = ({ header, filter, floatingAction }: BillingListProps) => {
   const navigation = useAppNavigation()
   const imports = useBankImports().data
   if (imports?.length === 0) {
     return (
-      <ScrollBody hasFloatingButton>
+      <ScrollBody>
         {header}
-        <StatementGuide />
+        <StatementGuide actions={floatingAction ? [floatingAction] : []} />
       </ScrollBody>
     )
   }
   return (
     <BankLineList
+      floatingAction={floatingAction}
       filter={{ search: filter.search }}
       header={
         <>

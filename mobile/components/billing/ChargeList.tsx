@@ -8,7 +8,7 @@ import { useCharges } from '@/hooks/api/charges'
 import { t } from '@/lang/i18n'
 import { buildOptions } from '@/utils/options'
 
-const ChargeList = ({ header, filter }: BillingListProps) => {
+const ChargeList = ({ header, filter, floatingAction }: BillingListProps) => {
   const [state, setState] = useState<'active' | 'ended'>('active')
   return (
     <PagedList
@@ -25,6 +25,7 @@ const ChargeList = ({ header, filter }: BillingListProps) => {
       }
       renderRow={(charge) => <ChargeRow charge={charge} />}
       isFiltered={!!filter.search || state === 'ended'}
+      floatingAction={floatingAction}
       emptyState={{
         icon: 'calendar-sync-outline',
         title: t('charges.emptyTitle'),

@@ -18,7 +18,7 @@ const STATUS_FILTERS = ['open', 'overdue', 'partial', 'scheduled', 'paid', 'void
 
 type StatusFilter = (typeof STATUS_FILTERS)[number]
 
-const InvoiceList = ({ header, filter }: BillingListProps) => {
+const InvoiceList = ({ header, filter, floatingAction }: BillingListProps) => {
   const navigation = useAppNavigation()
   const canManage = usePermission('manage_billing')
   const [status, setStatus] = useState<StatusFilter>('open')
@@ -68,6 +68,7 @@ const InvoiceList = ({ header, filter }: BillingListProps) => {
       renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
       getSection={hasSections ? getSection : undefined}
       isFiltered={!!filter.search}
+      floatingAction={floatingAction}
       emptyState={{
         icon: 'receipt-text-outline',
         title: t(status === 'open' ? 'billing.nothingOpenTitle' : 'billing.noInvoicesTitle'),

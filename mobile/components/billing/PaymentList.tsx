@@ -6,7 +6,7 @@ import { usePayments } from '@/hooks/api/payments'
 import { t } from '@/lang/i18n'
 import { formatDate } from '@/utils/dates'
 
-const PaymentList = ({ header, filter }: BillingListProps) => (
+const PaymentList = ({ header, filter, floatingAction }: BillingListProps) => (
   <PagedList
     query={usePayments(filter)}
     header={
@@ -18,6 +18,7 @@ const PaymentList = ({ header, filter }: BillingListProps) => (
     renderRow={(payment) => <PaymentRow payment={payment} />}
     getSection={({ date }) => ({ title: formatDate(date) })}
     isFiltered={!!filter.search}
+    floatingAction={floatingAction}
     emptyState={{
       icon: 'cash-multiple',
       title: t('billing.noPaymentsTitle'),

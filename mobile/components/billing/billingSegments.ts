@@ -4,12 +4,13 @@ import BankOverview from '@/components/banking/BankOverview'
 import ChargeList from '@/components/billing/ChargeList'
 import InvoiceList from '@/components/billing/InvoiceList'
 import PaymentList from '@/components/billing/PaymentList'
+import type { FloatingActionProps } from '@/components/common/PagedList'
 import type { TranslationKey } from '@/lang/i18n'
 import type { PlainRouteName } from '@/navigation/types'
 import type { Permission } from '@/services/generated/api.schemas'
 import type { AccessRule } from '@/utils/roles'
 
-export interface BillingListProps {
+export interface BillingListProps extends FloatingActionProps {
   /** The segmented control and the search bar, for the top of the list. */
   header: ReactNode
   filter: { search?: string; property?: string }

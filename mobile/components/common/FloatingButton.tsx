@@ -4,7 +4,9 @@ import Button, { type ButtonProps } from '@/components/common/Button'
 import { CONTROL_RADIUS, SCREEN_PADDING } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
 
-const FloatingButton = ({ icon = 'plus', ...props }: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) => {
+export type FloatingButtonProps = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>
+
+const FloatingButton = ({ icon = 'plus', ...props }: FloatingButtonProps) => {
   const { colors } = useTheme()
   return (
     <View

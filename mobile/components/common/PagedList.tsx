@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
+import FloatingButton, { type FloatingButtonProps } from '@/components/common/FloatingButton'
 import Notice from '@/components/common/Notice'
 import QueryView, { getVisibleData, type QueryState } from '@/components/common/QueryView'
 import SectionHeader, { type SectionHeaderProps } from '@/components/common/SectionHeader'
@@ -22,7 +23,12 @@ type Paging = Pick<
 /** A paged query, or any query whose data is the whole list. */
 export type ListQuery<Row> = QueryState<Row[]> & Partial<Paging>
 
-interface PagedListProps<Row> {
+export interface FloatingActionProps {
+  /** The list's main action: a floating button over rows, and the first button of the empty state. */
+  floatingAction?: FloatingButtonProps | false
+}
+
+interface PagedListProps<Row> extends FloatingActionProps {
   query: ListQuery<Row>
   renderRow: (row: Row) => ReactNode
   emptyState: StateViewProps
@@ -45,9 +51,18 @@ const PagedList = <Row extends { id: string }>({
   header,
   footer,
   getSection,
+  floatingAction,
 }: PagedListProps<Row>) => {
   const { colors } = useTheme()
   const rows = getVisibleData(query) ?? []
+  // Some actions are queued offline, so the button stays while the list has not loaded.
+  const hasFloatingButton = query.data?.length !== 0
+  const emptyActions: StateViewProps['actions'] = floatingAction
+    ? [
+        { icon: 'plus', ...floatingAction },
+        ...(emptyState.actions ?? []).filter((action) => action && action.label !== floatingAction.label),
+      ]
+    : emptyState.actions
 
   const renderItem = ({ item, index }: ListRenderItemInfo<Row>) => {
     const section = getSection?.(item)
@@ -78,51 +93,55 @@ const PagedList = <Row extends { id: string }>({
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={renderItem}
-      refreshControl={usePullToRefresh()}
-      onEndReached={fetchNextPage}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View style={[styles.item, header ? styles.header : styles.emptyHeader]}>{header}</View>
-      }
-      ListEmptyComponent={
-        <View style={styles.item}>
-          <QueryView query={query} skeleton={<Skeleton />}>
-            {() =>
-              isFiltered ? (
-                <StateView
-                  icon="magnify"
-                  tone="neutral"
-                  title={t('common.states.noResultsTitle')}
-                  message={t('common.states.noResults')}
-                />
-              ) : (
-                <StateView {...emptyState} />
-              )
-            }
-          </QueryView>
-        </View>
-      }
-      ListFooterComponent={
-        <View style={[styles.item, styles.footer]}>
-          {query.hasNextPage && query.isFetching && <ActivityIndicator color={colors.primary} />}
-          {!query.hasNextPage && footer}
-          {query.isFetchNextPageError && (
-            <Notice
-              tone="danger"
-              message={getErrorMessage(query.error)}
-              action={{ label: t('common.retry'), onPress: fetchNextPage }}
-            />
-          )}
-        </View>
-      }
-    />
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={renderItem}
+        refreshControl={usePullToRefresh()}
+        onEndReached={fetchNextPage}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={[styles.item, header ? styles.header : styles.emptyHeader]}>{header}</View>
+        }
+        ListEmptyComponent={
+          <View style={styles.item}>
+            <QueryView query={query} skeleton={<Skeleton />}>
+              {() =>
+                isFiltered ? (
+                  <StateView
+                    icon="magnify"
+                    tone="neutral"
+                    title={t('common.states.noResultsTitle')}
+                    message={t('common.states.noResults')}
+                    actions={floatingAction ? [{ icon: 'plus', variant: 'outlined', ...floatingAction }] : []}
+                  />
+                ) : (
+                  <StateView {...emptyState} actions={emptyActions} />
+                )
+              }
+            </QueryView>
+          </View>
+        }
+        ListFooterComponent={
+          <View style={[styles.item, styles.footer]}>
+            {query.hasNextPage && query.isFetching && <ActivityIndicator color={colors.primary} />}
+            {!query.hasNextPage && footer}
+            {query.isFetchNextPageError && (
+              <Notice
+                tone="danger"
+                message={getErrorMessage(query.error)}
+                action={{ label: t('common.retry'), onPress: fetchNextPage }}
+              />
+            )}
+          </View>
+        }
+      />
+      {floatingAction && hasFloatingButton && <FloatingButton {...floatingAction} />}
+    </>
   )
 }
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react'
 
 import FilterChips from '@/components/common/FilterChips'
-import FloatingButton from '@/components/common/FloatingButton'
 import PagedList from '@/components/common/PagedList'
 import SearchBar from '@/components/common/SearchBar'
 import DocumentListRow from '@/components/documents/DocumentListRow'
@@ -50,13 +49,10 @@ const DocumentList = ({ header, ...scope }: DocumentListProps) => {
           title: t('documents.emptyTitle'),
           message: t('documents.empty'),
         }}
+        floatingAction={
+          canManage && { label: t('documents.add'), onPress: () => navigation.navigate('NewDocument', scope) }
+        }
       />
-      {canManage && (
-        <FloatingButton
-          label={t('documents.add')}
-          onPress={() => navigation.navigate('NewDocument', scope)}
-        />
-      )}
     </>
   )
 }

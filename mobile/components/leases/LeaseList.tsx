@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react'
 
 import FilterChips from '@/components/common/FilterChips'
-import FloatingButton from '@/components/common/FloatingButton'
 import PagedList from '@/components/common/PagedList'
 import SearchBar from '@/components/common/SearchBar'
 import LeaseRow from '@/components/leases/LeaseRow'
@@ -45,10 +44,10 @@ const LeaseList = ({ header, propertyId }: LeaseListProps) => {
         renderRow={(lease) => <LeaseRow lease={lease} />}
         isFiltered={!!(search.query || status)}
         emptyState={{ icon: 'file-sign', title: t('leases.emptyTitle'), message: t('leases.empty') }}
+        floatingAction={
+          canManage && { label: t('leases.add'), onPress: () => navigation.navigate('NewLease') }
+        }
       />
-      {canManage && (
-        <FloatingButton label={t('leases.add')} onPress={() => navigation.navigate('NewLease')} />
-      )}
     </>
   )
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import FilterChips from '@/components/common/FilterChips'
-import PagedList from '@/components/common/PagedList'
+import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import SearchBar from '@/components/common/SearchBar'
 import type { StateViewProps } from '@/components/common/StateView'
 import { countMatches, type WorkOrderFilters } from '@/components/maintenance/workOrderFilters'
@@ -16,13 +16,20 @@ import {
 import { useSearch } from '@/hooks/useSearch'
 import { t } from '@/lang/i18n'
 
-interface WorkOrderListProps extends WorkOrderScope {
+interface WorkOrderListProps extends WorkOrderScope, FloatingActionProps {
   filters: WorkOrderFilters
   emptyState: StateViewProps
   isSearchable?: boolean
 }
 
-const WorkOrderList = ({ filters, emptyState, isSearchable, unitId, propertyId }: WorkOrderListProps) => {
+const WorkOrderList = ({
+  filters,
+  emptyState,
+  isSearchable,
+  unitId,
+  propertyId,
+  floatingAction,
+}: WorkOrderListProps) => {
   const search = useSearch()
   const [filterLabel, setFilterLabel] = useState(filters[0].label)
   const { status, is_late } = filters.find(({ label }) => label === filterLabel) ?? filters[0]
@@ -47,6 +54,7 @@ const WorkOrderList = ({ filters, emptyState, isSearchable, unitId, propertyId }
       }
       renderRow={(order) => <WorkOrderRow order={order} />}
       isFiltered={!!search.query}
+      floatingAction={floatingAction}
       emptyState={{
         icon: 'wrench-outline',
         ...(filterLabel === filters[0].label ? emptyState : filteredEmptyState),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
 import ListRow from '@/components/common/ListRow'
-import PagedList from '@/components/common/PagedList'
+import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import Tile from '@/components/common/Tile'
 import { describeAudience, getAnnouncementBadge, getMessageIcon } from '@/components/messages/messageLabels'
 import { useAnnouncements } from '@/hooks/api/messages'
@@ -10,17 +10,18 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { formatShortDate } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
 
-interface AnnouncementListProps {
+interface AnnouncementListProps extends FloatingActionProps {
   header: ReactNode
 }
 
-const AnnouncementList = ({ header }: AnnouncementListProps) => {
+const AnnouncementList = ({ header, floatingAction }: AnnouncementListProps) => {
   const navigation = useAppNavigation()
   return (
     <PagedList
       query={useAnnouncements()}
       header={header}
       getSection={({ created_at }) => ({ title: formatShortDate(created_at) })}
+      floatingAction={floatingAction}
       emptyState={{
         icon: 'bullhorn-outline',
         title: t('messages.sent.emptyTitle'),

@@ -1,23 +1,24 @@
 import type { ReactNode } from 'react'
 
 import ListRow from '@/components/common/ListRow'
-import PagedList from '@/components/common/PagedList'
+import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import Tile from '@/components/common/Tile'
 import { buildExcerpt, CHANNEL_ICONS, getChannelLabel } from '@/components/messages/messageLabels'
 import { useTemplates } from '@/hooks/api/messages'
 import { t } from '@/lang/i18n'
 import type { MessageTemplate } from '@/services/generated/api.schemas'
 
-interface TemplateListProps {
+interface TemplateListProps extends FloatingActionProps {
   header?: ReactNode
   onSelect?: (template: MessageTemplate) => void
 }
 
-const TemplateList = ({ header, onSelect }: TemplateListProps) => (
+const TemplateList = ({ header, onSelect, floatingAction }: TemplateListProps) => (
   <PagedList
     query={useTemplates()}
     header={header}
     getSection={({ name }) => ({ title: name })}
+    floatingAction={floatingAction}
     emptyState={{
       icon: 'text-box-outline',
       title: t('messages.templates.title'),

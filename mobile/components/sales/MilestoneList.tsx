@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import FloatingButton from '@/components/common/FloatingButton'
 import ListRow, { type ListRowProps } from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
 import Tile from '@/components/common/Tile'
@@ -56,8 +55,8 @@ const MilestoneList = ({ header, propertyId }: SalesListProps) => {
           title: t('sales.milestones.emptyTitle'),
           message: t('sales.milestones.empty'),
         }}
+        floatingAction={canManage && { label: t('sales.milestones.add'), onPress: () => setIsAdding(true) }}
       />
-      {canManage && <FloatingButton label={t('sales.milestones.add')} onPress={() => setIsAdding(true)} />}
       {isAdding && <MilestoneSheet propertyId={propertyId} onClose={() => setIsAdding(false)} />}
       {selectedMilestone && (
         <MilestoneActions milestone={selectedMilestone} onClose={() => setSelectedMilestone(null)} />

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react'
 
 import FilterChips from '@/components/common/FilterChips'
-import FloatingButton from '@/components/common/FloatingButton'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
 import SearchBar from '@/components/common/SearchBar'
@@ -96,10 +95,10 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
             ? { icon: 'door', title: t('sales.noUnitsTitle'), message: t('sales.noUnits') }
             : { icon: 'stairs-up', title: t('sales.emptyTitle'), message: t('sales.empty') }
         }
+        floatingAction={
+          canManage && { label: t('sales.add'), onPress: () => navigation.navigate('NewPaymentPlan') }
+        }
       />
-      {canManage && (
-        <FloatingButton label={t('sales.add')} onPress={() => navigation.navigate('NewPaymentPlan')} />
-      )}
     </>
   )
 }

@@ -18,6 +18,7 @@ import SegmentedControl from '@/components/common/SegmentedControl'
 import PendingWrites from '@/components/offline/PendingWrites'
 import PropertyFilterButton from '@/components/properties/PropertyFilterButton'
 import { useMembership } from '@/context/MembershipContext'
+import { useProfitAndLoss } from '@/hooks/api/accounts'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import { LedgerAccount, type Property } from '@/services/generated/api.schemas'
@@ -36,6 +37,13 @@ const AccountsScreen = ({ navigation }: RouteProps<'Accounts'>) => {
   const [isExporting, setIsExporting] = useState(false)
   const scope = { property: property?.id }
   const subject = property?.name ?? portfolio_name
+  const profitParams = { ...scope, ...range }
+  const hasEntries = !!useProfitAndLoss(profitParams).data?.categories.length
+  const addExpenseAction = permissions.includes('manage_finances') && {
+    icon: 'plus' as const,
+    label: t('accounts.expense.add'),
+    onPress: () => navigation.navigate('NewExpense', { propertyId: property?.id }),
+  }
 
   const segments = SEGMENTS.filter((name) => name !== 'arrears' || permissions.includes('view_billing'))
   const accountChips = Object.values(LedgerAccount).map((name) => (
@@ -89,10 +97,16 @@ const AccountsScreen = ({ navigation }: RouteProps<'Accounts'>) => {
       {segment === 'profit' && (
         <ScrollBody hasFloatingButton>
           {header}
-          <ProfitReport params={{ ...scope, ...range }} subject={subject} />
+          <ProfitReport params={profitParams} subject={subject} emptyActions={[addExpenseAction]} />
         </ScrollBody>
       )}
-      {segment === 'ledger' && <LedgerList filter={{ ...scope, ...range, account }} header={header} />}
+      {segment === 'ledger' && (
+        <LedgerList
+          filter={{ ...scope, ...range, account }}
+          header={header}
+          floatingAction={addExpenseAction}
+        />
+      )}
       {segment === 'arrears' && <ArrearsList scope={scope} header={header} />}
       {segment === 'more' && (
         <ScrollBody>
@@ -100,12 +114,7 @@ const AccountsScreen = ({ navigation }: RouteProps<'Accounts'>) => {
           <AccountsLinks property={property} />
         </ScrollBody>
       )}
-      {hasPeriod && permissions.includes('manage_finances') && (
-        <FloatingButton
-          label={t('accounts.expense.add')}
-          onPress={() => navigation.navigate('NewExpense', { propertyId: property?.id })}
-        />
-      )}
+      {segment === 'profit' && hasEntries && addExpenseAction && <FloatingButton {...addExpenseAction} />}
       {isExporting && (
         <LedgerExportSheet
           scope={scope}

@@ -7,7 +7,6 @@ import { useCanManageRates } from '@/components/accounts/useCanManageRates'
 import AppBarButton from '@/components/common/AppBarButton'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import FilterChips from '@/components/common/FilterChips'
-import FloatingButton from '@/components/common/FloatingButton'
 import IconButton from '@/components/common/IconButton'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
@@ -82,17 +81,16 @@ const ExchangeRatesScreen = () => {
           message: t('accounts.rates.empty', { currency: base_currency }),
           actions: [canManage && { ...importAction, variant: 'outlined' }],
         }}
-      />
-      {canManage && (
-        <FloatingButton
-          label={t('accounts.rates.add')}
-          onPress={() =>
-            setNewRate(
-              missingRates[0] ?? { currency: currency || (currencies[0] ?? ''), date: getToday(time_zone) },
-            )
+        floatingAction={
+          canManage && {
+            label: t('accounts.rates.add'),
+            onPress: () =>
+              setNewRate(
+                missingRates[0] ?? { currency: currency || (currencies[0] ?? ''), date: getToday(time_zone) },
+              ),
           }
-        />
-      )}
+        }
+      />
       {newRate && (
         <RateSheet currency={newRate.currency} date={newRate.date} onClose={() => setNewRate(null)} />
       )}

@@ -1,5 +1,4 @@
 import BankOverview from '@/components/banking/BankOverview'
-import FloatingButton from '@/components/common/FloatingButton'
 import Screen from '@/components/common/Screen'
 import SearchBar from '@/components/common/SearchBar'
 import { useMembership } from '@/context/MembershipContext'
@@ -15,13 +14,13 @@ const BankScreen = ({ navigation }: RouteProps<'Bank'>) => {
       <BankOverview
         filter={{ search: search.query }}
         header={<SearchBar search={search} placeholder={t('banking.searchPlaceholder')} />}
+        floatingAction={
+          permissions.includes('record_payments') && {
+            label: t('banking.importStatement'),
+            onPress: () => navigation.navigate('NewBankImport'),
+          }
+        }
       />
-      {permissions.includes('record_payments') && (
-        <FloatingButton
-          label={t('banking.importStatement')}
-          onPress={() => navigation.navigate('NewBankImport')}
-        />
-      )}
     </Screen>
   )
 }

@@ -2,7 +2,6 @@ import { useState } from 'react'
 
 import { BILLING_SEGMENTS } from '@/components/billing/billingSegments'
 import AppBarButton from '@/components/common/AppBarButton'
-import FloatingButton from '@/components/common/FloatingButton'
 import Screen from '@/components/common/Screen'
 import SearchBar from '@/components/common/SearchBar'
 import SegmentedControl from '@/components/common/SegmentedControl'
@@ -62,10 +61,13 @@ const BillingScreen = ({ navigation }: RouteProps<'Billing'>) => {
             )}
           </>
         }
+        floatingAction={
+          permissions.includes(action.permission) && {
+            label: t(action.label),
+            onPress: () => navigation.navigate(action.route),
+          }
+        }
       />
-      {permissions.includes(action.permission) && (
-        <FloatingButton label={t(action.label)} onPress={() => navigation.navigate(action.route)} />
-      )}
     </Screen>
   )
 }

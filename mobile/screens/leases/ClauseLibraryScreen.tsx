@@ -1,7 +1,6 @@
 import { useState } from 'react'
 
 import ConfirmDialog from '@/components/common/ConfirmDialog'
-import FloatingButton from '@/components/common/FloatingButton'
 import Notice from '@/components/common/Notice'
 import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
@@ -43,8 +42,8 @@ const ClauseLibraryScreen = () => {
             },
           ],
         }}
+        floatingAction={{ label: t('leases.clauses.add'), onPress: () => setEditor({}) }}
       />
-      <FloatingButton label={t('leases.clauses.add')} onPress={() => setEditor({})} />
       {editor && (
         <ClauseSheet
           draftKey={`clause:${editor.clause?.id ?? 'new'}`}

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import FloatingButton from '@/components/common/FloatingButton'
 import Screen from '@/components/common/Screen'
 import { ALL_FILTER, TEAM_FILTERS } from '@/components/maintenance/workOrderFilters'
 import WorkOrderList from '@/components/maintenance/WorkOrderList'
@@ -35,13 +34,13 @@ const MaintenanceScreen = ({ route, navigation }: RouteProps<'Maintenance'>) => 
         {...scope}
         filters={hasRouteScope ? [ALL_FILTER, ...TEAM_FILTERS] : [...TEAM_FILTERS, ALL_FILTER]}
         emptyState={{ title: t('maintenance.emptyTitle'), message: t('maintenance.empty') }}
+        floatingAction={
+          canManage && {
+            label: t('maintenance.newRequest'),
+            onPress: () => navigation.navigate('NewWorkOrder', scope),
+          }
+        }
       />
-      {canManage && (
-        <FloatingButton
-          label={t('maintenance.newRequest')}
-          onPress={() => navigation.navigate('NewWorkOrder', scope)}
-        />
-      )}
     </Screen>
   )
 }

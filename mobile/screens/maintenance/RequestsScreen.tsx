@@ -1,4 +1,3 @@
-import FloatingButton from '@/components/common/FloatingButton'
 import { RESIDENT_FILTERS } from '@/components/maintenance/workOrderFilters'
 import WorkOrderList from '@/components/maintenance/WorkOrderList'
 import SelfServiceScreen from '@/components/members/SelfServiceScreen'
@@ -16,13 +15,13 @@ const RequestsScreen = ({ navigation }: RouteProps<'Requests'>) => {
       <WorkOrderList
         filters={RESIDENT_FILTERS}
         emptyState={{ title: t('maintenance.noRequestsTitle'), message: t('maintenance.noRequests') }}
+        floatingAction={
+          !hasNoUnit && {
+            label: t('maintenance.newRequest'),
+            onPress: () => navigation.navigate('NewWorkOrder'),
+          }
+        }
       />
-      {!hasNoUnit && (
-        <FloatingButton
-          label={t('maintenance.newRequest')}
-          onPress={() => navigation.navigate('NewWorkOrder')}
-        />
-      )}
     </SelfServiceScreen>
   )
 }

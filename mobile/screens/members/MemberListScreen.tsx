@@ -1,7 +1,6 @@
 import { useState } from 'react'
 
 import FilterChips from '@/components/common/FilterChips'
-import FloatingButton from '@/components/common/FloatingButton'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
@@ -49,13 +48,13 @@ const MemberListScreen = ({ navigation }: RouteProps<'Members'>) => {
             onPress={() => navigation.navigate('MemberDetail', { id: member.id })}
           />
         )}
+        floatingAction={
+          canManageMembers && {
+            label: t('members.add'),
+            onPress: () => navigation.navigate('NewMember', { role: group === 'team' ? 'staff' : group }),
+          }
+        }
       />
-      {canManageMembers && (
-        <FloatingButton
-          label={t('members.add')}
-          onPress={() => navigation.navigate('NewMember', { role: group === 'team' ? 'staff' : group })}
-        />
-      )}
     </Screen>
   )
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import FloatingButton from '@/components/common/FloatingButton'
 import Screen from '@/components/common/Screen'
 import SegmentedControl from '@/components/common/SegmentedControl'
 import AnnouncementList from '@/components/messages/AnnouncementList'
@@ -27,25 +26,30 @@ const MessagesScreen = ({ navigation }: RouteProps<'Messages'>) => {
   )
   return (
     <Screen title={t('navigation.messages')} subtitle={portfolio_name}>
-      {segment === 'sent' && <AnnouncementList header={header} />}
+      {segment === 'sent' && (
+        <AnnouncementList
+          header={header}
+          floatingAction={
+            canSend && {
+              icon: 'pencil-outline',
+              label: t('messages.composer.title'),
+              onPress: () => navigation.navigate('NewMessage'),
+            }
+          }
+        />
+      )}
       {segment === 'reminders' && <ReminderRuleList header={header} />}
       {segment === 'templates' && (
         <TemplateList
           header={header}
           onSelect={is_property_limited ? undefined : ({ id }) => navigation.navigate('EditTemplate', { id })}
-        />
-      )}
-      {canSend && segment === 'sent' && (
-        <FloatingButton
-          icon="pencil-outline"
-          label={t('messages.composer.title')}
-          onPress={() => navigation.navigate('NewMessage')}
-        />
-      )}
-      {canSend && segment === 'templates' && !is_property_limited && (
-        <FloatingButton
-          label={t('messages.templates.add')}
-          onPress={() => navigation.navigate('NewTemplate')}
+          floatingAction={
+            canSend &&
+            !is_property_limited && {
+              label: t('messages.templates.add'),
+              onPress: () => navigation.navigate('NewTemplate'),
+            }
+          }
         />
       )}
     </Screen>

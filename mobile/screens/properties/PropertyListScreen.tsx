@@ -1,7 +1,6 @@
 import { useState } from 'react'
 
 import FilterChips from '@/components/common/FilterChips'
-import FloatingButton from '@/components/common/FloatingButton'
 import ListRow from '@/components/common/ListRow'
 import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
@@ -60,10 +59,10 @@ const PropertyListScreen = ({ navigation }: RouteProps<'Properties'>) => {
         renderRow={renderRow}
         isFiltered={!!search.query || filter === 'archived'}
         emptyState={emptyState}
+        floatingAction={
+          canManage && { label: t('properties.add'), onPress: () => navigation.navigate('NewProperty') }
+        }
       />
-      {canManage && !!properties.data?.length && (
-        <FloatingButton label={t('properties.add')} onPress={() => navigation.navigate('NewProperty')} />
-      )}
     </Screen>
   )
 }
