@@ -11,6 +11,7 @@ import { useTheme } from '@/theme/ThemeContext'
 
 // Keeps the submit button, which follows the last field, above the keyboard.
 const KEYBOARD_OFFSET = 150
+const MIN_REGULAR_HEIGHT = 700
 
 interface AuthLayoutProps extends PropsWithChildren {
   title?: string
@@ -22,6 +23,7 @@ const AuthLayout = ({ title, message, children, alternative }: AuthLayoutProps) 
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
+  const isShortScreen = height < MIN_REGULAR_HEIGHT
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
       <View style={{ height: insets.top, backgroundColor: colors.appBar }} />
@@ -31,8 +33,8 @@ const AuthLayout = ({ title, message, children, alternative }: AuthLayoutProps) 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={{ backgroundColor: colors.appBar, paddingTop: height * 0.05 }}>
-          <View style={[styles.column, styles.brand]}>
+        <View style={{ backgroundColor: colors.appBar, paddingTop: isShortScreen ? 0 : height * 0.05 }}>
+          <View style={[styles.column, !isShortScreen && styles.brand]}>
             <Logo />
             <AppText role="heading" variant="headline" color="onAppBar" style={styles.name}>
               Lintel

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 12,
   },
-  value: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  value: { flexShrink: 1, marginStart: 'auto', flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flexShrink: 1 },
 })
 

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Touchable from '@/components/common/Touchable'
@@ -13,50 +13,41 @@ const SegmentedControl = <Value extends string>({ options, value, onChange }: Ch
   const isNarrow = useIsNarrow()
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.neutralFill }]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        alwaysBounceHorizontal={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.segments}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.segment}
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View
+              style={[
+                styles.thumb,
+                isNarrow && styles.narrowThumb,
+                isSelected && { backgroundColor: isDark ? colors.inverseSurface : colors.surface },
+              ]}
             >
-              <View
-                style={[
-                  styles.thumb,
-                  isNarrow && styles.narrowThumb,
-                  isSelected && { backgroundColor: isDark ? colors.inverseSurface : colors.surface },
-                ]}
+              <AppText
+                isCentered
+                variant="control"
+                color={isSelected ? 'text' : 'neutral'}
+                style={[isNarrow && styles.narrowLabel, isSelected && styles.selectedLabel]}
               >
-                <AppText
-                  isCentered
-                  variant="control"
-                  color={isSelected ? 'text' : 'neutral'}
-                  style={[isNarrow && styles.narrowLabel, isSelected && styles.selectedLabel]}
-                >
-                  {option.label}
-                </AppText>
-              </View>
-            </Touchable>
-          )
-        })}
-      </ScrollView>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        )
+      })}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: CONTROL_RADIUS, overflow: 'hidden' },
-  segments: { flexGrow: 1, paddingHorizontal: 4 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4, borderRadius: CONTROL_RADIUS },
   segment: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingVertical: 4 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: 8 },
   narrowThumb: { paddingHorizontal: 4 },
