@@ -2,6 +2,7 @@ import { test } from '@playwright/test'
 
 import { t } from '@/lang/i18n'
 
+import { QUESTION_LOCALE, QUESTIONS } from '../support/assistantQuestions'
 import { captureScreen } from '../support/captureScreen'
 import type { Preview } from '../support/Preview'
 
@@ -21,7 +22,7 @@ const openConversation = async (
   await preview.signIn(login)
   await preview.callApi('/assistant/messages', undefined, 'DELETE')
   for (const text of questions) {
-    await preview.callApi('/assistant/messages', { text })
+    await preview.callApi('/assistant/messages', { text }, 'POST', QUESTION_LOCALE)
   }
   await preview.openPath('assistant')
   for (const label of controls) {
@@ -31,23 +32,23 @@ const openConversation = async (
 
 const CONVERSATIONS: Record<string, Conversation> = {
   empty: { questions: [] },
-  overdue: { questions: ['Which units are overdue?'] },
-  'follow-up': { questions: ['What is the occupancy?', 'And only in Mill Court?'] },
+  overdue: { questions: [QUESTIONS.overdue] },
+  'follow-up': { questions: [QUESTIONS.occupancy, QUESTIONS.followUp] },
   'full-list': {
-    questions: ['Who has paid this month?'],
+    questions: [QUESTIONS.payers],
     controls: [new RegExp(t('home.seeAllCount', { count: 99 }).replace('99', '\\d+'))],
   },
-  summary: { questions: ['Summarise this month'] },
-  report: { questions: ['How is Mill Court doing?'] },
-  forecast: { questions: ['What can we expect in the next six months?'] },
-  benchmark: { questions: ['Benchmark Mill Court'] },
+  summary: { questions: [QUESTIONS.summary] },
+  report: { questions: [QUESTIONS.report] },
+  forecast: { questions: [QUESTIONS.forecast] },
+  benchmark: { questions: [QUESTIONS.benchmark] },
   'market-rent': {
-    questions: ['Am I charging enough?', 'Mill Court'],
+    questions: [QUESTIONS.rentLevel, 'Mill Court'],
     controls: [t('assistant.actions.edit_market_rent')],
   },
-  regulation: { questions: ['What is the maximum deposit in Germany?'] },
-  choices: { questions: ['How much does Zebulon owe?', 'I need a property report'] },
-  sales: { login: 'developer', questions: ['How are sales going?'] },
+  regulation: { questions: [QUESTIONS.regulation] },
+  choices: { questions: [QUESTIONS.unknownName, QUESTIONS.missingProperty] },
+  sales: { login: 'developer', questions: [QUESTIONS.sales] },
 }
 for (const [name, conversation] of Object.entries(CONVERSATIONS)) {
   captureScreen(`assistant-${name}`, (preview) => openConversation(preview, conversation))
@@ -58,7 +59,7 @@ for (const [name, failure] of [
   ['loading', 'pending'],
 ] as const) {
   captureScreen(`assistant-${name}`, async (preview) => {
-    await openConversation(preview, { questions: ['Which property is the most profitable?'] })
+    await openConversation(preview, { questions: [QUESTIONS.ranking] })
     await preview.fillField(t('assistant.placeholder'), 'Mill Court')
     await preview.failRequests('/assistant/messages', failure)
     await preview.pressControl(t('assistant.send'))

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test'
 
 import { isRightToLeftLanguage } from '@/lang/i18n'
 
-import { LANGUAGE } from './locale'
+import { LANGUAGE, LOCALE } from './locale'
 
 const SEED_PASSWORD = 'lintel-demo'
 
@@ -21,11 +21,12 @@ export class Preview {
   constructor(readonly page: Page) {}
 
   /** Calls the API as the signed-in member: a GET, or a POST when there is a `body`. */
-  async callApi(path: string, body?: object, method = body ? 'POST' : 'GET') {
+  async callApi(path: string, body?: object, method = body ? 'POST' : 'GET', locale = LOCALE) {
     const response = await this.page.request.fetch(`${process.env.TEST_SERVER_URL}/api/v1${path}`, {
       method,
       data: body,
       headers: {
+        'Accept-Language': locale,
         Authorization: `Token ${this.session?.token}`,
         'X-Membership-Id': this.session?.membershipId ?? '',
         'Idempotency-Key': crypto.randomUUID(),

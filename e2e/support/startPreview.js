@@ -8,7 +8,10 @@ const { promisify } = require('node:util')
 const { startServer } = require('./server')
 
 const DEV_APP_DIRECTORY = path.resolve(__dirname, '../../dev/app')
-const BUILD_DIRECTORY = path.join(DEV_APP_DIRECTORY, '.expo/preview')
+const BUILD_DIRECTORY = path.join(
+  DEV_APP_DIRECTORY,
+  `.expo/preview-${process.env.SCREENSHOT_LOCALE ?? 'en-GB'}`,
+)
 
 const buildPreview = () =>
   promisify(execFile)(

@@ -1,0 +1,58 @@
+import { LANGUAGE, LOCALE } from './locale'
+
+const ENGLISH_QUESTIONS = {
+  overdue: 'Which units are overdue?',
+  occupancy: 'What is the occupancy?',
+  followUp: 'And only in Mill Court?',
+  payers: 'Who has paid this month?',
+  summary: 'Summarise this month',
+  report: 'How is Mill Court doing?',
+  forecast: 'What can we expect in the next six months?',
+  benchmark: 'Benchmark Mill Court',
+  rentLevel: 'Am I charging enough?',
+  regulation: 'What is the maximum deposit in Germany?',
+  unknownName: 'How much does Zebulon owe?',
+  missingProperty: 'I need a property report',
+  sales: 'How are sales going?',
+  ranking: 'Which property is the most profitable?',
+}
+
+const TRANSLATED_QUESTIONS: Record<string, typeof ENGLISH_QUESTIONS> = {
+  de: {
+    overdue: 'Welche Einheiten sind im Rückstand?',
+    occupancy: 'Wie hoch ist die Belegung?',
+    followUp: 'Und nur in Mill Court?',
+    payers: 'Wer hat diesen Monat bezahlt?',
+    summary: 'Diesen Monat zusammenfassen',
+    report: 'Wie läuft Mill Court?',
+    forecast: 'Was können wir in den nächsten sechs Monaten erwarten?',
+    benchmark: 'Mietvergleich für Mill Court',
+    rentLevel: 'Wie stehen meine Mieten im Vergleich?',
+    regulation: 'Wie hoch darf die Kaution in Deutschland sein?',
+    unknownName: 'Wie viel schuldet Zebulon?',
+    missingProperty: 'Ich brauche einen Objektbericht',
+    sales: 'Wie viel haben die Käufer gezahlt?',
+    ranking: 'Welches Objekt ist am profitabelsten?',
+  },
+  ar: {
+    overdue: 'ما الوحدات المتأخرة في السداد؟',
+    occupancy: 'ما نسبة الإشغال؟',
+    followUp: 'وفي Mill Court فقط؟',
+    payers: 'من دفع هذا الشهر؟',
+    summary: 'لخص هذا الشهر',
+    report: 'كيف أداء Mill Court؟',
+    forecast: 'ما الدخل المتوقع في الأشهر الستة القادمة؟',
+    benchmark: 'قارن إيجارات Mill Court بالسوق',
+    rentLevel: 'قارن إيجاراتي بالسوق',
+    regulation: 'ما الحد الأقصى للتأمين في ألمانيا؟',
+    unknownName: 'كم المستحق على Zebulon؟',
+    missingProperty: 'أريد تقرير أداء العقار',
+    sales: 'كم دفع المشترون؟',
+    ranking: 'ما العقار الأكثر ربحا؟',
+  },
+}
+
+/** The questions in the run's language, or in English when it has none. */
+export const QUESTIONS = TRANSLATED_QUESTIONS[LANGUAGE] ?? ENGLISH_QUESTIONS
+
+export const QUESTION_LOCALE = LANGUAGE in TRANSLATED_QUESTIONS ? LOCALE : 'en-GB'
