@@ -132,7 +132,7 @@ TEMPLATE_FIELDS = [
     ),
     Field("deposit", _("Deposit held"), _extend_headings(DEPOSIT, AMOUNT)),
     Field("opening_balance", _("Opening balance"), _extend_headings(BALANCE, AMOUNT)),
-    Field("owner_name", _("Owner"), _extend_headings(OWNER, NAME)),
+    Field("owner_name", _("Unit owner"), _extend_headings(OWNER, NAME)),
     Field("owner_email", _("Owner e-mail"), _combine_headings(OWNER, EMAIL)),
     Field("owner_phone", _("Owner phone"), _combine_headings(OWNER, PHONE)),
     Field(
