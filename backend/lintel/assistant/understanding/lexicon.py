@@ -44,6 +44,18 @@ class Lexicon:
         self.periods = PhraseTable(phrases["periods"])
         self.thresholds = PhraseTable(phrases["thresholds"])
         self.jurisdictions = PhraseTable(phrases["jurisdictions"])
+        self.suffixes = PhraseTable(phrases.get("suffixes", {}))
+        self.expanded_words = PhraseTable({word: word for word in self.expansions})
+        # Segments text that has no spaces.
+        self.words = PhraseTable(
+            {
+                "common": ",".join(concepts["common_words"].split()),
+                **concepts["concepts"],
+                **phrases["periods"],
+                **phrases["jurisdictions"],
+                **phrases.get("suffixes", {}),
+            }
+        )
         self.examples: dict[str, list[str]] = {
             label: lines.strip().splitlines() for label, lines in examples.items()
         }

@@ -1,7 +1,7 @@
 """Replaces the names of properties, people and units with placeholders whose value lists the candidates."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from functools import cache
 from itertools import groupby
 from typing import NamedTuple
@@ -11,8 +11,10 @@ from rapidfuzz.distance import OSA
 from lintel.assistant.understanding.directory import Directory
 from lintel.assistant.understanding.lexicon import Lexicon, get_max_edit_count
 from lintel.assistant.understanding.tokens import Token, is_unspaced, merge_tokens, split_words, tokenize_text
+from lintel.assistant.understanding.unspaced_names import SegmentedQuestion
 
 PLACEHOLDERS = {"property_id": "{property}", "member_id": "{person}", "unit_id": "{unit}"}
+SUFFIX_PLACEHOLDERS = {"person": "{person}", "property": "{property}"}
 MAX_LABEL_TOKEN_COUNT = 3
 
 
@@ -29,9 +31,10 @@ def mark_names(tokens: Sequence[Token], lexicon: Lexicon, directory: Directory) 
     """Mark properties and people, by their whole name or a distinctive part of it."""
     words = {token.text for token in tokens if token.is_capitalized or lexicon.is_unknown(token)}
     # Alone, "May" is the month; "May Chen" is still found by its other word.
-    words = {word for word in words if (word,) not in lexicon.months.keys}
+    words = {word for word in words if (word,) not in lexicon.months.keys and not is_unspaced(word)}
+    fragments = SegmentedQuestion(tokens, lexicon).list_search_fragments()
     records_by_name = defaultdict(list)
-    for record in (*directory.properties, *directory.find_people(words)):
+    for record in (*directory.properties, *directory.find_people(words | fragments)):
         records_by_name[record.name].append(record)
     # A word that corrects to an ordinary word is a typo of that word, not of a name.
     misspelled_words = {
@@ -40,7 +43,7 @@ def mark_names(tokens: Sequence[Token], lexicon: Lexicon, directory: Directory) 
 
     marked_tokens = list(tokens)
     names = {name: split_words(name) for name in records_by_name}
-    while matches := [
+    while matches := _match_unspaced_names(marked_tokens, names, lexicon) + [
         (match, name)
         for name in names
         for match in _match_name(marked_tokens, names[name], words, misspelled_words)
@@ -54,6 +57,19 @@ def mark_names(tokens: Sequence[Token], lexicon: Lexicon, directory: Directory) 
     return marked_tokens
 
 
+def _match_unspaced_names(
+    tokens: Sequence[Token], names: Iterable[str], lexicon: Lexicon
+) -> list[tuple[NameMatch, str]]:
+    if not any(is_unspaced(token.text) for token in tokens):
+        return []
+    question = SegmentedQuestion(tokens, lexicon)
+    return [
+        (NameMatch(span.end - span.start, True, span.is_whole_name, span.start), name)
+        for name in names
+        for span in question.match_name(name)
+    ]
+
+
 def _match_name(
     tokens: Sequence[Token],
     name_words: Sequence[str],
@@ -61,6 +77,8 @@ def _match_name(
     misspelled_words: set[str],
 ) -> Iterator[NameMatch]:
     def is_in_name(token: Token) -> bool:
+        if is_unspaced(token.text):
+            return False
         if token.text in misspelled_words:
             return any(
                 OSA.distance(token.text, word) <= get_max_edit_count(token.text[1:]) for word in name_words
@@ -73,9 +91,7 @@ def _match_name(
         end = start + len(words)
         if is_match:
             is_whole_name = len(set(words)) >= len(set(name_words))
-            is_distinctive = not distinctive_words.isdisjoint(words) and (
-                len(words) > 1 or not is_unspaced(words[0])
-            )
+            is_distinctive = not distinctive_words.isdisjoint(words)
             # "Nadia Smith" is not Nadia Karim.
             continues = any(
                 token.is_capitalized and token.text in misspelled_words
@@ -93,7 +109,7 @@ def mark_units(tokens: Sequence[Token], lexicon: Lexicon, directory: Directory) 
         for length in range(MAX_LABEL_TOKEN_COUNT, 0, -1)
         for start in range(len(tokens) - length + 1)
         if _may_be_label(tokens[start : start + length], lexicon)
-        or _ends_with_unit_cue(tokens[: start + length - 1], lexicon)
+        or _has_unit_cue(tokens[: start + length - 1], tokens[start + length :], lexicon)
     ]
     spellings = {
         separator.join(words)
@@ -135,8 +151,11 @@ def _may_be_label(tokens: Sequence[Token], lexicon: Lexicon) -> bool:
     )
 
 
-def _ends_with_unit_cue(tokens: Sequence[Token], lexicon: Lexicon) -> bool:
-    return bool(tokens) and lexicon.mark_concepts(tokens[-MAX_LABEL_TOKEN_COUNT:])[-1].text in (
+def _has_unit_cue(before: Sequence[Token], after: Sequence[Token], lexicon: Lexicon) -> bool:
+    # A suffix decides: 12号室 is a unit, and 12月 is not.
+    if suffix := lexicon.suffixes.find_leading_key(after):
+        return suffix == "unit"
+    return bool(before) and lexicon.mark_concepts(before[-MAX_LABEL_TOKEN_COUNT:])[-1].text in (
         "UNIT",
         "{property}",
     )
@@ -144,25 +163,49 @@ def _ends_with_unit_cue(tokens: Sequence[Token], lexicon: Lexicon) -> bool:
 
 def mark_unknown_names(tokens: Sequence[Token], lexicon: Lexicon) -> list[Token]:
     """Mark, with no candidates, words that look like a name or stand where the examples have one."""
-    groups = [
-        list(group) for _, group in groupby(tokens, lambda token: lexicon.is_unknown(token) or id(token))
-    ]
+    groups = _group_unknown_words(tokens, lexicon)
     marked_tokens: list[Token] = []
-    for index, group in enumerate(groups):
-        following_tokens = [token for later_group in groups[index + 1 :] for token in later_group]
-        placeholder = _guess_placeholder(group, marked_tokens, following_tokens, lexicon)
+    for index, (is_unknown, group) in enumerate(groups):
+        following_tokens = [token for _, later_group in groups[index + 1 :] for token in later_group]
+        guess_placeholder = _guess_name_placeholder if is_unknown else _guess_unit_placeholder
+        placeholder = guess_placeholder(group, marked_tokens, following_tokens, lexicon)
         marked_tokens += [merge_tokens(group, placeholder, [])] if placeholder else group
     return marked_tokens
 
 
-def _guess_placeholder(
+def _group_unknown_words(tokens: Sequence[Token], lexicon: Lexicon) -> list[tuple[bool, list[Token]]]:
+    """Return each run of unknown tokens with True, and each other token with False."""
+    groups: list[tuple[bool, list[Token]]] = []
+    for token, is_unknown_character in zip(
+        tokens, SegmentedQuestion(tokens, lexicon).unknown_flags, strict=True
+    ):
+        is_unknown = is_unknown_character or lexicon.is_unknown(token)
+        # A Han numeral continues a name, as in 健一.
+        is_numeral = token.text == "{number}" and is_unspaced(token.source)
+        if groups and groups[-1][0] and (is_unknown or is_numeral):
+            groups[-1][1].append(token)
+        else:
+            groups.append((is_unknown, [token]))
+    return groups
+
+
+def _guess_unit_placeholder(
     group: Sequence[Token], before: Sequence[Token], after: Sequence[Token], lexicon: Lexicon
 ) -> str | None:
     word = group[0].text
     if word == "{number}":
-        return "{unit}" if group[0].source.isdecimal() and _ends_with_unit_cue(before, lexicon) else None
-    if not lexicon.is_unknown(group[0]):
-        return "{unit}" if word.isalnum() and word not in lexicon.vocabulary else None
+        return "{unit}" if group[0].source.isdecimal() and _has_unit_cue(before, after, lexicon) else None
+    return "{unit}" if word.isalnum() and word not in lexicon.vocabulary else None
+
+
+def _guess_name_placeholder(
+    group: Sequence[Token], before: Sequence[Token], after: Sequence[Token], lexicon: Lexicon
+) -> str | None:
+    if placeholder := SUFFIX_PLACEHOLDERS.get(lexicon.suffixes.find_leading_key(after) or ""):
+        return placeholder
+    # One character, or characters that all occur in known words, are more often a word than a name.
+    if is_unspaced(group[0].text) and (len(group) == 1 or not any(map(lexicon.is_unknown, group))):
+        return None
     placeholder = _list_name_contexts(lexicon).get(_get_context(before, after, lexicon))
     return placeholder or ("{person}" if any(token.is_capitalized for token in group) else None)
 

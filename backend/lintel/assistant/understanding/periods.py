@@ -31,6 +31,8 @@ class PeriodPhrase:
         match self.key.split("_"):
             case ["last" | "this" | "next" as position, unit]:
                 return _get_calendar_range(_shift_date(today, unit, OFFSETS[position]), unit)
+            case ["last" | "this" | "next" as position, "year", "month"]:
+                return _get_calendar_range(date(today.year + OFFSETS[position], self.months[0], 1), "month")
             case ["past", units]:
                 return _shift_date(today, units.removesuffix("s"), -self.numbers[0]) + ONE_DAY, today
             case ["coming", units]:

@@ -7,7 +7,8 @@ from typing import Any
 from lintel.core.search import normalize_text
 
 # Kana and Han, which are written without spaces. Each character is a token.
-_UNSPACED = r"\u3040-\u30ff\u3400-\u9fff"
+_KANA = r"\u3040-\u30fa\u30fc-\u30ff"
+_UNSPACED = rf"{_KANA}\u3005\u3400-\u9fff\uf900-\ufaff\U00020000-\U0003ffff"
 # Arabic letters are a token of their own, since a preposition can be attached to a Latin name or a number.
 _ARABIC = r"\u0620-\u064a\u066e-\u06d3"
 _TOKEN_PATTERN = re.compile(
@@ -32,6 +33,10 @@ class Token:
 
 def is_unspaced(text: str) -> bool:
     return re.match(f"[{_UNSPACED}]", text) is not None
+
+
+def is_kana(text: str) -> bool:
+    return re.match(f"[{_KANA}]", text) is not None
 
 
 def tokenize_text(text: str, *, capitals_mark_names: bool = False) -> list[Token]:

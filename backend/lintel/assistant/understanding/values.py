@@ -3,15 +3,17 @@
 import re
 from collections.abc import Sequence
 from decimal import Decimal
+from itertools import groupby
 
 from lintel.assistant.understanding.lexicon import Lexicon
 from lintel.assistant.understanding.periods import PeriodPhrase
-from lintel.assistant.understanding.tokens import Token, find_value, merge_tokens, tokenize_text
+from lintel.assistant.understanding.tokens import Token, find_value, is_unspaced, merge_tokens, tokenize_text
 
 # A separator before exactly three digits groups thousands; any other starts the fraction.
 _NUMBER_PATTERN = re.compile(
     r"(?P<whole>\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(?:[.,](?P<fraction>\d{1,2}))?(?P<thousands>k)?"
 )
+HAN_MULTIPLIERS = (10_000, 1000, 100, 10)
 DAYS_PER_UNIT = {"days": 1, "weeks": 7, "months": 30}
 # Keeps date arithmetic within the range of `date`.
 MAX_DAY_COUNT = 36_500
@@ -20,12 +22,13 @@ AMOUNT_EPSILON = Decimal("0.00001")
 
 
 def mark_values(tokens: Sequence[Token], lexicon: Lexicon) -> list[Token]:
+    tokens = lexicon.expanded_words.replace_phrases(tokens, lambda word, phrase: merge_tokens(phrase, word))
     tokens = _join_digit_groups([part for token in tokens for part in _expand_word(token, lexicon)])
     tokens = lexicon.jurisdictions.replace_phrases(
         tokens, lambda key, phrase: merge_tokens(phrase, "{place}", key)
     )
     marked_tokens = lexicon.numbers.replace_phrases(list(map(_mark_digits, tokens)), _mark_number_word)
-    marked_tokens = lexicon.months.replace_phrases(marked_tokens, _mark_month)
+    marked_tokens = lexicon.months.replace_phrases(_join_numerals(marked_tokens), _mark_month)
     marked_tokens = lexicon.thresholds.replace_phrases(marked_tokens, _mark_threshold)
     return lexicon.periods.replace_phrases(marked_tokens, _mark_period)
 
@@ -55,6 +58,27 @@ def _mark_digits(token: Token) -> Token:
 
 def _mark_number_word(key: str, phrase: Sequence[Token]) -> Token | None:
     return merge_tokens(phrase, "{number}", Decimal(key)) if key.isdecimal() else None
+
+
+def _join_numerals(tokens: Sequence[Token]) -> list[Token]:
+    """Join adjacent numbers that include a Han numeral, such as 三十五 or 1万5千."""
+    joined_tokens: list[Token] = []
+    for is_number, group in groupby(tokens, lambda token: token.text == "{number}"):
+        parts = list(group)
+        if is_number and any(is_unspaced(part.source) for part in parts):
+            parts = [merge_tokens(parts, "{number}", _combine_numerals([part.value for part in parts]))]
+        joined_tokens += parts
+    return joined_tokens
+
+
+def _combine_numerals(values: Sequence[Decimal]) -> Decimal:
+    """The largest multiplier in `values` scales what precedes it. Without one, `values` are digits."""
+    for multiplier in HAN_MULTIPLIERS:
+        if multiplier in values:
+            index = values.index(multiplier)
+            factor = _combine_numerals(values[:index]) or Decimal(1)
+            return factor * multiplier + _combine_numerals(values[index + 1 :])
+    return sum((value * 10**power for power, value in enumerate(reversed(values))), Decimal(0))
 
 
 def _mark_month(key: str, phrase: Sequence[Token]) -> Token | None:
