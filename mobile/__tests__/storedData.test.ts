@@ -1,7 +1,6 @@
+import { screen, waitFor } from '@testing-library/react-native'
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-
-import { screen, waitFor } from '@testing-library/react-native'
 
 import { buildPage, OWNER, renderScreen, stubApi } from './support/fakeApi'
 import { expectText, fillField, pressButton } from './support/interactions'
