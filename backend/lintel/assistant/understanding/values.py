@@ -11,7 +11,7 @@ from lintel.assistant.understanding.tokens import Token, find_value, is_unspaced
 
 # A separator before exactly three digits groups thousands; any other starts the fraction.
 _NUMBER_PATTERN = re.compile(
-    r"(?P<whole>\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(?:[.,](?P<fraction>\d{1,2}))?(?P<thousands>k)?"
+    r"(?P<whole>\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(?:[.,](?P<fraction>\d{1,2}))?(?P<thousands>k|mila?)?"
 )
 HAN_MULTIPLIERS = (10_000, 1000, 100, 10)
 DAYS_PER_UNIT = {"days": 1, "weeks": 7, "months": 30}
@@ -61,11 +61,12 @@ def _mark_number_word(key: str, phrase: Sequence[Token]) -> Token | None:
 
 
 def _join_numerals(tokens: Sequence[Token]) -> list[Token]:
-    """Join adjacent numbers that include a Han numeral, such as 三十五 or 1万5千."""
+    """Join adjacent numbers that include a Han numeral or a count of thousands: 三十五, 1万5千, "2 mil"."""
     joined_tokens: list[Token] = []
     for is_number, group in groupby(tokens, lambda token: token.text == "{number}"):
         parts = list(group)
-        if is_number and any(is_unspaced(part.source) for part in parts):
+        counts_thousands = any(part.value == 1000 and part.source.isalpha() for part in parts)
+        if is_number and (counts_thousands or any(is_unspaced(part.source) for part in parts)):
             parts = [merge_tokens(parts, "{number}", _combine_numerals([part.value for part in parts]))]
         joined_tokens += parts
     return joined_tokens
