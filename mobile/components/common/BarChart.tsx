@@ -2,12 +2,10 @@ import { useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
-import { t } from '@/lang/i18n'
 import type { ColorName } from '@/theme/colors'
 import { PRESSED_OPACITY } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
-import { calculateTicks } from '@/utils/chartTicks'
-import { formatNumber } from '@/utils/numbers'
+import { calculateTicks, formatTick } from '@/utils/chartTicks'
 
 const PLOT_HEIGHT = 132
 const LABEL_HEIGHT = 16
@@ -34,16 +32,6 @@ interface BarChartProps {
 }
 
 const sumValues = (values: number[]): number => values.reduce((total, value) => total + value, 0)
-
-// Hermes has no compact notation on iOS.
-const formatTick = (tick: number): string => {
-  if (Math.abs(tick) >= 1e6) {
-    return t('reports.millions', { value: formatNumber(tick / 1e6) })
-  }
-  return Math.abs(tick) >= 1e3
-    ? t('reports.thousands', { value: formatNumber(tick / 1e3) })
-    : formatNumber(tick)
-}
 
 /** Grouped or stacked bars over a value axis. Put a StatRow below it as the legend. */
 const BarChart = ({ groups, seriesColors, isStacked }: BarChartProps) => {
