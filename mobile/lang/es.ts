@@ -620,6 +620,16 @@ export const es = {
       noMovementsTitle: 'Aún no hay movimientos',
       noMovements: 'Las facturas aparecen aquí desde su vencimiento, junto con cada pago.',
     },
+    writeOff: {
+      message:
+        'Para el dinero que no espera cobrar. Lo pendiente deja de contar como deuda, y puede revertirlo.',
+      submit: 'Dar por incobrable',
+    },
+    deposit: {
+      apply: 'Usar fianza',
+      applyMessage: 'Las facturas pendientes se pagan con la fianza, empezando por la más antigua.',
+      refund: 'Devolver fianza',
+    },
     refund: {
       title: 'Reembolso',
       action: 'Devolver saldo',

@@ -620,6 +620,16 @@ export const it = {
       noMovementsTitle: 'Ancora nessun movimento',
       noMovements: 'Le fatture compaiono qui dalla scadenza, insieme a ogni pagamento.',
     },
+    writeOff: {
+      message:
+        'Per il denaro che non prevedi di incassare. Il dovuto non conta più come debito, e puoi stornare l’operazione.',
+      submit: 'Stralcia',
+    },
+    deposit: {
+      apply: 'Usa cauzione',
+      applyMessage: 'Le fatture dovute vengono pagate con la cauzione, a partire dalla più vecchia.',
+      refund: 'Rimborsa cauzione',
+    },
     refund: {
       title: 'Rimborso',
       action: 'Rimborsa credito',

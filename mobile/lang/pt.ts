@@ -615,6 +615,16 @@ export const pt = {
       noMovementsTitle: 'Ainda sem movimentos',
       noMovements: 'As faturas aparecem aqui a partir do vencimento, com cada pagamento.',
     },
+    writeOff: {
+      message:
+        'Para dinheiro que não espera receber. O valor devido deixa de contar como dívida, e pode ser estornado.',
+      submit: 'Dar como incobrável',
+    },
+    deposit: {
+      apply: 'Usar caução',
+      applyMessage: 'As faturas devidas são pagas com a caução, começando pela mais antiga.',
+      refund: 'Devolver caução',
+    },
     refund: {
       title: 'Reembolso',
       action: 'Devolver crédito',
