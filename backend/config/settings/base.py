@@ -94,7 +94,7 @@ if env.bool("IS_API_PROCESS", False):
 AUTH_USER_MODEL = "users.User"
 PASSWORD_HASHERS = ["lintel.users.hashers.Argon2Hasher"]
 AUTH_PASSWORD_VALIDATORS = [
-    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "lintel.users.password_validators.PasswordLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
 ]
 
