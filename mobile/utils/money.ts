@@ -3,13 +3,18 @@ import Big from 'big.js'
 import { getDecimalPlaces } from '@/config/currencies'
 import { getNumberFormat } from '@/utils/numbers'
 
+// In a right-to-left amount, "US$" displays as "$US" unless direction marks enclose it.
+const RIGHT_TO_LEFT_LATIN_SYMBOL = /^(\u200f.*\s)([A-Z]+\S?)$/
+
 const formatCurrency = (amount: string, currency: string, places: number): string =>
   getNumberFormat({
     style: 'currency',
     currency,
     minimumFractionDigits: places,
     maximumFractionDigits: places,
-  }).format(Big(amount).round(places, Big.roundHalfUp).toNumber())
+  })
+    .format(Big(amount).round(places, Big.roundHalfUp).toNumber())
+    .replace(RIGHT_TO_LEFT_LATIN_SYMBOL, '$1\u200f$2\u200e\u200f')
 
 export const formatMoney = (amount: string, currency: string): string =>
   formatCurrency(amount, currency, getDecimalPlaces(currency))

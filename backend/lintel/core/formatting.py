@@ -1,5 +1,6 @@
 """Formats values for people, in the active language."""
 
+import re
 from copy import copy
 from datetime import date
 from decimal import Decimal
@@ -11,6 +12,9 @@ from django.utils.translation import get_language
 
 from lintel.core.currencies import DECIMAL_PLACES
 from lintel.core.money import round_money
+
+# In a right-to-left amount, "US$" displays as "$US" unless direction marks enclose it.
+RIGHT_TO_LEFT_LATIN_SYMBOL = re.compile(r"^(\u200f.*\s)([A-Z]+\S?)$")
 
 
 @cache
@@ -30,9 +34,10 @@ def format_money(amount: Decimal, currency: str) -> str:
     # Babel's own decimal places differ from ISO 4217 for some currencies.
     pattern = copy(get_locale().currency_formats["standard"])
     pattern.frac_prec = (DECIMAL_PLACES[currency], DECIMAL_PLACES[currency])
-    return numbers.format_currency(
+    text = numbers.format_currency(
         round_money(amount, currency), currency, pattern, get_locale(), currency_digits=False
     )
+    return RIGHT_TO_LEFT_LATIN_SYMBOL.sub("\\1\u200f\\2\u200e\u200f", text)
 
 
 def format_number(value: Decimal | float) -> str:

@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from django.utils import translation
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -29,6 +30,11 @@ def test_serialize_money_keeps_two_places_for_huf():
 
 def test_format_money_uses_iso_places():
     assert format_money(Decimal("1500.5"), "IQD") == "IQD1,500.500"
+
+
+def test_format_money_encloses_latin_symbol_in_direction_marks_in_arabic():
+    with translation.override("ar"):
+        assert format_money(Decimal(-5), "USD").endswith("\u200fUS$\u200e\u200f")
 
 
 def test_split_amount_gives_remainder_to_largest_fractions():
