@@ -1165,7 +1165,7 @@ export const de = {
     lease: 'Mietvertrag',
     yours: 'Ihr Mietvertrag',
     add: 'Neuer Vertrag',
-    edit: 'Entwurf ändern',
+    edit: 'Bearbeiten',
     searchPlaceholder: 'Mieter, Einheit oder Objekt',
     emptyTitle: 'Noch keine Mietverträge',
     empty: 'Erstellen Sie einen Vertrag, und Lintel berechnet Miete und Kaution für Sie.',

@@ -43,7 +43,11 @@ const BarChart = ({ groups, seriesColors, isStacked }: BarChartProps) => {
   ])
   const [minValue, maxValue] = [Math.min(...ticks), Math.max(...ticks)]
   const axisWidth = (Math.max(...ticks.map((tick) => formatTick(tick).length)) + 1) * CHARACTER_WIDTH
-  const labelInterval = Math.ceil((groups.length * MIN_LABEL_SPACING) / plotWidth)
+  const labelSpacing = Math.max(
+    MIN_LABEL_SPACING,
+    ...groups.map(({ label }) => Math.min(label.length * CHARACTER_WIDTH, LABEL_WIDTH)),
+  )
+  const labelInterval = Math.ceil((groups.length * labelSpacing) / plotWidth)
   const getHeight = (value: number) => (value / (maxValue - minValue)) * PLOT_HEIGHT
 
   const renderBars = (values: number[]) =>

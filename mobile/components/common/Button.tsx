@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Icon, { type IconName } from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { CONTROL_RADIUS, TOUCH_TARGET } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
 
@@ -28,6 +29,7 @@ const Button = ({
   isDisabled,
 }: ButtonProps) => {
   const { colors } = useTheme()
+  const isNarrow = useIsNarrow()
   const accentColor = isDestructive ? 'danger' : 'primary'
   const contentColor = variant === 'filled' ? 'onPrimary' : accentColor
   const variantStyles = {
@@ -41,7 +43,7 @@ const Button = ({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, variantStyles[variant]]}
+      style={[styles.button, isCompact && styles.compact, isNarrow && styles.narrow, variantStyles[variant]]}
     >
       {isLoading ? (
         <ActivityIndicator size="small" color={colors[contentColor]} />
@@ -50,7 +52,7 @@ const Button = ({
       )}
       <AppText
         isCentered
-        variant={isCompact || variant === 'text' ? 'strong' : 'section'}
+        variant={isCompact || isNarrow || variant === 'text' ? 'strong' : 'section'}
         color={contentColor}
         style={styles.label}
       >
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_RADIUS,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
+  narrow: { paddingHorizontal: 12, paddingVertical: 4 },
   text: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: 4 },
   label: { flexShrink: 1 },
 })

@@ -78,7 +78,7 @@ const ListRow = ({
           </View>
           <View style={styles.line}>
             {subtitleText}
-            {valueDetails}
+            <View style={[styles.line, styles.text]}>{valueDetails}</View>
           </View>
         </View>
       ) : (

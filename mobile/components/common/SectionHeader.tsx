@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     marginBottom: -12,
     paddingHorizontal: 2,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 11 },
 })
 
 export default SectionHeader

@@ -27,6 +27,11 @@ const FundScreen = ({ navigation, route }: RouteProps<'Fund'>) => {
   const closeSheet = () => setOpenSheet(null)
   const title = t('associations.fund.title')
   const settingsAction = { label: t('associations.fund.settings'), onPress: () => setOpenSheet('settings') }
+  const spendAction = {
+    label: t('associations.fund.spend'),
+    onPress: () => navigation.navigate('NewExpense', { propertyId: id, usesFund: true }),
+  }
+  const hasFloatingButton = canManage && movementsQuery.data?.movements.length !== 0
 
   const renderFund = (fund: Fund) => (
     <Screen
@@ -43,7 +48,7 @@ const FundScreen = ({ navigation, route }: RouteProps<'Fund'>) => {
         </>
       }
     >
-      <ScrollBody hasFloatingButton={canManage}>
+      <ScrollBody hasFloatingButton={hasFloatingButton}>
         <FundCard fund={fund} />
         <QueryView query={movementsQuery}>
           {({ movements }) =>
@@ -54,18 +59,13 @@ const FundScreen = ({ navigation, route }: RouteProps<'Fund'>) => {
                 icon="piggy-bank-outline"
                 title={t('associations.fund.emptyTitle')}
                 message={t('associations.fund.empty')}
-                actions={[canManage && settingsAction]}
+                actions={[canManage && settingsAction, canManage && spendAction]}
               />
             )
           }
         </QueryView>
       </ScrollBody>
-      {canManage && (
-        <FloatingButton
-          label={t('associations.fund.spend')}
-          onPress={() => navigation.navigate('NewExpense', { propertyId: id, usesFund: true })}
-        />
-      )}
+      {hasFloatingButton && <FloatingButton {...spendAction} />}
       {openSheet === 'settings' && <FundSettingsSheet fund={fund} onClose={closeSheet} />}
       {openSheet === 'export' && (
         <ExportSheet
