@@ -4,7 +4,7 @@ import { t } from '@/lang/i18n'
 
 import { QUESTION_LOCALE, QUESTIONS } from '../support/assistantQuestions'
 import { captureScreen } from '../support/captureScreen'
-import type { Preview } from '../support/Preview'
+import { escapeRegExp, type Preview } from '../support/Preview'
 
 // A login has one conversation, so these tests cannot run in parallel.
 test.describe.configure({ mode: 'default' })
@@ -36,7 +36,7 @@ const CONVERSATIONS: Record<string, Conversation> = {
   'follow-up': { questions: [QUESTIONS.occupancy, QUESTIONS.followUp] },
   'full-list': {
     questions: [QUESTIONS.payers],
-    controls: [new RegExp(t('home.seeAllCount', { count: 99 }).replace('99', '\\d+'))],
+    controls: [new RegExp(escapeRegExp(t('home.seeAllCount', { count: 99 })).replace('99', '\\d+'))],
   },
   summary: { questions: [QUESTIONS.summary] },
   report: { questions: [QUESTIONS.report] },

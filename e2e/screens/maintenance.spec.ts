@@ -16,7 +16,7 @@ const openOrder = async (preview: Preview, login: string, title: string) => {
   const { results } = await preview.callApi('/work-orders')
   const order = results.find((row: { title: string }) => row.title === title)
   await preview.openPath(`work-orders/${order.id}`)
-  await preview.page.getByText(t('maintenance.timeline'), { exact: true }).waitFor()
+  await preview.page.getByRole('heading', { name: t('maintenance.timeline') }).waitFor()
 }
 
 // The login, the path and the controls to press.

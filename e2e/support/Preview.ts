@@ -14,6 +14,8 @@ interface Session {
 
 const sessionsByLogin = new Map<string, Session>()
 
+export const escapeRegExp = (text: string): string => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+
 /** Drives the browser preview and its server. */
 export class Preview {
   private session: Session | null = null
@@ -90,8 +92,8 @@ export class Preview {
 
   /** Presses the last control whose label starts with `label`, since a sheet renders after its screen. */
   async pressControl(label: string | RegExp, role: 'button' | 'tab' | 'switch' = 'button') {
-    const name =
-      typeof label === 'string' ? new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`) : label
+    // A label that comes from Arabic text starts with a right-to-left mark.
+    const name = typeof label === 'string' ? new RegExp(`^\u200f?${escapeRegExp(label)}(,|$)`) : label
     await this.page.getByRole(role, { name }).last().click()
   }
 
