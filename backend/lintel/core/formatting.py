@@ -47,7 +47,8 @@ def format_number(value: Decimal | float) -> str:
 def format_date(value: date) -> str:
     # Plain "en" has the US order; day first is what most English speakers use.
     locale = "en_001" if get_active_language() == "en" else get_locale()
-    return dates.format_date(value, "medium", locale)
+    # The medium Arabic format is numeric, and its parts are reordered beside Latin text.
+    return dates.format_date(value, "long" if get_active_language() == "ar" else "medium", locale)
 
 
 def format_month(value: date) -> str:

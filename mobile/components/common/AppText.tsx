@@ -4,9 +4,7 @@ import { useAdapters } from '@/context/AdaptersContext'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeContext'
 import { textStyles, type TextVariant } from '@/theme/typography'
-
-const ARABIC_LETTER = /[\u0621-\u064a]/
-const RIGHT_TO_LEFT_MARK = '\u200f'
+import { addDirectionMarks } from '@/utils/textDirection'
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant
@@ -27,9 +25,6 @@ const AppText = ({
 }: AppTextProps) => {
   const { colors } = useTheme()
   const { device } = useAdapters()
-  // A line takes its direction from its first letter, which in an Arabic line can belong to a Latin name.
-  const needsDirectionMark =
-    device.isRightToLeft() && typeof children === 'string' && ARABIC_LETTER.test(children)
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text'
   return (
     <Text
@@ -43,7 +38,7 @@ const AppText = ({
         style,
       ]}
     >
-      {needsDirectionMark ? RIGHT_TO_LEFT_MARK + children : children}
+      {device.isRightToLeft() && typeof children === 'string' ? addDirectionMarks(children) : children}
     </Text>
   )
 }
