@@ -75,7 +75,7 @@ const InvoiceList = ({ header, filter, floatingAction }: BillingListProps) => {
         message: t('billing.noInvoices'),
         actions: [
           canManage && {
-            variant: 'outlined',
+            icon: 'calendar-plus',
             label: t('charges.add'),
             onPress: () => navigation.navigate('NewCharge'),
           },

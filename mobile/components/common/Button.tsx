@@ -43,7 +43,12 @@ const Button = ({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, isNarrow && styles.narrow, variantStyles[variant]]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isNarrow && !icon && styles.narrow,
+        variantStyles[variant],
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator size="small" color={colors[contentColor]} />
@@ -74,7 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_RADIUS,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
-  narrow: { paddingHorizontal: 12, paddingVertical: 4 },
+  narrow: { paddingHorizontal: 6, paddingVertical: 4 },
   text: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: 4 },
   label: { flexShrink: 1 },
 })

@@ -24,7 +24,7 @@ type Paging = Pick<
 export type ListQuery<Row> = QueryState<Row[]> & Partial<Paging>
 
 export interface FloatingActionProps {
-  /** The list's main action: a floating button over rows, and the first button of the empty state. */
+  /** The list's main action: a floating button over rows, and a button in the empty state. */
   floatingAction?: FloatingButtonProps | false
 }
 
@@ -57,12 +57,11 @@ const PagedList = <Row extends { id: string }>({
   const rows = getVisibleData(query) ?? []
   // Some actions are queued offline, so the button stays while the list has not loaded.
   const hasFloatingButton = query.data?.length !== 0
-  const emptyActions: StateViewProps['actions'] = floatingAction
-    ? [
-        { icon: 'plus', ...floatingAction },
-        ...(emptyState.actions ?? []).filter((action) => action && action.label !== floatingAction.label),
-      ]
-    : emptyState.actions
+  const { actions = [] } = emptyState
+  const inlineAction = !!floatingAction && { icon: 'plus' as const, ...floatingAction }
+  const isActionListed = actions.some(
+    (action) => action && inlineAction && action.label === inlineAction.label,
+  )
 
   const renderItem = ({ item, index }: ListRenderItemInfo<Row>) => {
     const section = getSection?.(item)
@@ -117,10 +116,10 @@ const PagedList = <Row extends { id: string }>({
                     tone="neutral"
                     title={t('common.states.noResultsTitle')}
                     message={t('common.states.noResults')}
-                    actions={floatingAction ? [{ icon: 'plus', variant: 'outlined', ...floatingAction }] : []}
+                    actions={[inlineAction && { ...inlineAction, variant: 'outlined' }]}
                   />
                 ) : (
-                  <StateView {...emptyState} actions={emptyActions} />
+                  <StateView {...emptyState} actions={[...actions, !isActionListed && inlineAction]} />
                 )
               }
             </QueryView>

@@ -46,8 +46,8 @@ const RequestProgress = ({ status }: RequestProgressProps) => {
 
 const styles = StyleSheet.create({
   progress: { gap: 6 },
-  labels: { flexDirection: 'row' },
-  label: { flex: 1 },
+  labels: { flexDirection: 'row', gap: 4 },
+  label: { flexGrow: 1, flexShrink: 1, fontSize: 11 },
 })
 
 export default RequestProgress

@@ -79,7 +79,7 @@ const ExchangeRatesScreen = () => {
           icon: 'swap-horizontal',
           title: t('accounts.rates.emptyTitle'),
           message: t('accounts.rates.empty', { currency: base_currency }),
-          actions: [canManage && { ...importAction, variant: 'outlined' }],
+          actions: [canManage && { ...importAction, icon: 'file-import-outline' }],
         }}
         floatingAction={
           canManage && {
