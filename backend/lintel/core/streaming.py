@@ -1,11 +1,11 @@
 from collections.abc import AsyncIterator, Iterator
 
 from asgiref.sync import sync_to_async
-from django.db import connection
 from django.http import StreamingHttpResponse
 from django.utils import translation
 from django.utils.http import content_disposition_header
 
+from lintel.core.connections import release_connection
 from lintel.core.formatting import collapse_whitespace, get_active_language
 
 
@@ -33,5 +33,4 @@ def _read_next_chunk(chunks: Iterator[bytes], language: str) -> bytes | None:
             return next(chunks, None)
     finally:
         # A slow download must not hold a pooled connection between chunks.
-        if not connection.in_atomic_block:
-            connection.close()
+        release_connection()
