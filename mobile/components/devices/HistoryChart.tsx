@@ -1,12 +1,12 @@
-import { Fragment } from 'react'
-import { Line, Rect, Text } from 'react-native-svg'
+import { StyleSheet, View } from 'react-native'
+import { Line, Rect } from 'react-native-svg'
 
+import AppText from '@/components/common/AppText'
 import AreaLine from '@/components/devices/AreaLine'
 import ChartCanvas from '@/components/devices/ChartCanvas'
 import { splitAtGaps } from '@/components/devices/chartScales'
 import type { DeviceHistory } from '@/services/generated/api.schemas'
 import { useTheme } from '@/theme/ThemeContext'
-import { FONTS } from '@/theme/typography'
 import { calculateTicks } from '@/utils/chartTicks'
 import { formatNumber } from '@/utils/numbers'
 
@@ -16,7 +16,8 @@ const PLOT_BOTTOM = 146
 const CHARACTER_WIDTH = 7
 const LABEL_GAP = 8
 const DAY_MS = 24 * 60 * 60_000
-const TIME_LABEL_ANCHORS = ['start', 'middle', 'end'] as const
+const LABEL_HEIGHT = 16
+const TIME_LABEL_FRACTIONS = [0, 0.5, 1]
 
 interface HistoryChartProps {
   history: DeviceHistory
@@ -28,7 +29,6 @@ interface HistoryChartProps {
 
 const HistoryChart = ({ history, variant, axisValues, formatInstant }: HistoryChartProps) => {
   const { colors } = useTheme()
-  const labelProps = { fill: colors.textSecondary, fontFamily: FONTS.regular, fontSize: 11 }
   const ticks = calculateTicks([...axisValues, ...history.points.map(({ value }) => value)])
   const [minValue, maxValue] = [Math.min(...ticks), Math.max(...ticks)]
   const plotLeft =
@@ -45,12 +45,7 @@ const HistoryChart = ({ history, variant, axisValues, formatInstant }: HistoryCh
     return (
       <>
         {ticks.map((tick) => (
-          <Fragment key={tick}>
-            <Line x1={plotLeft} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.divider} />
-            <Text {...labelProps} x={plotLeft - LABEL_GAP} y={getY(tick) + 4} textAnchor="end">
-              {formatNumber(tick, 3)}
-            </Text>
-          </Fragment>
+          <Line key={tick} x1={plotLeft} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.divider} />
         ))}
         {variant === 'bars'
           ? history.points.map(({ start_at, value }) => (
@@ -71,21 +66,36 @@ const HistoryChart = ({ history, variant, axisValues, formatInstant }: HistoryCh
                 baselineY={PLOT_BOTTOM}
               />
             ))}
-        {TIME_LABEL_ANCHORS.map((anchor, index) => {
-          // `end_at` is exclusive, so the last label of a range of days names the day before it.
-          const labelledMs = durationMs > DAY_MS ? durationMs - 1 : durationMs
-          const instant = new Date(startTime + (labelledMs * index) / 2).toISOString()
-          return (
-            <Text key={anchor} {...labelProps} x={getX(instant)} y={HEIGHT - 5} textAnchor={anchor}>
-              {formatInstant(instant)}
-            </Text>
-          )
-        })}
       </>
     )
   }
 
-  return <ChartCanvas height={HEIGHT}>{renderChart}</ChartCanvas>
+  // `end_at` is exclusive, so the last label of a range of days names the day before it.
+  const labelledMs = durationMs > DAY_MS ? durationMs - 1 : durationMs
+  return (
+    <View aria-hidden>
+      <ChartCanvas height={HEIGHT}>{renderChart}</ChartCanvas>
+      {ticks.map((tick) => (
+        <View key={tick} style={[styles.tickLabel, { top: getY(tick) - LABEL_HEIGHT / 2 }]}>
+          <AppText variant="caption" allowFontScaling={false}>
+            {formatNumber(tick, 3)}
+          </AppText>
+        </View>
+      ))}
+      <View style={[styles.timeLabels, { marginStart: plotLeft }]}>
+        {TIME_LABEL_FRACTIONS.map((fraction) => (
+          <AppText key={fraction} variant="caption" allowFontScaling={false}>
+            {formatInstant(new Date(startTime + labelledMs * fraction).toISOString())}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({
+  tickLabel: { position: 'absolute', start: 0 },
+  timeLabels: { marginTop: -LABEL_HEIGHT, flexDirection: 'row', justifyContent: 'space-between' },
+})
 
 export default HistoryChart
