@@ -8,7 +8,7 @@ const SEED_PASSWORD = 'lintel-demo'
 
 interface Session {
   token: string
-  user: unknown
+  user: object
   membershipId: string | null
 }
 
@@ -75,7 +75,8 @@ export class Preview {
   /** Starts the app at the deep link `path`. */
   async openPath(path: string) {
     if (this.session && LANGUAGE !== 'en') {
-      this.session.user = await this.callApi('/auth/me', { language: LANGUAGE }, 'PATCH')
+      await this.callApi('/auth/me', { language: LANGUAGE }, 'PATCH')
+      this.session.user = { ...this.session.user, language: LANGUAGE }
     }
     const items = {
       isRightToLeft: String(isRightToLeftLanguage()),
