@@ -943,7 +943,7 @@ export const ar = {
       centimetres: 'سم',
       capacity: 'السعة',
       litres: 'لتر',
-      lowLevel: 'التنبيه عند هذا المستوى أو دونه',
+      lowLevel: 'حد التنبيه',
       unit: 'وحدة القياس',
       unitHint: 'مثل m³ أو kWh أو ⁦°C⁩.',
       baseline: 'الاستهلاك اليومي المعتاد',

@@ -1270,7 +1270,7 @@ export const de = {
       action: 'Auszug',
       message: 'Miete und weitere Posten des Mieters enden an diesem Tag. Die Kaution rechnen Sie danach ab.',
       date: 'Tag des Auszugs',
-      lastRent: 'Die letzte Miete beträgt %{amount}, fällig am %{date}.',
+      lastRent: 'Die letzte Miete beträgt %{amount} und ist am %{date} fällig.',
     },
     settlement: {
       title: 'Kaution abrechnen',
@@ -1471,7 +1471,7 @@ export const de = {
       invitation_expired: 'Abgelaufen',
       not_invited: 'Nicht eingeladen',
     },
-    add: 'Neues Mitglied',
+    add: 'Mitglied anlegen',
     addAndInvite: 'Anlegen und einladen',
     edit: 'Mitglied bearbeiten',
     name: 'Name',
@@ -1506,7 +1506,7 @@ export const de = {
       share: 'Link teilen',
       shareMessage: 'Treten Sie %{portfolio} auf Lintel bei: %{url}',
       linkWarning:
-        'Wer ihn nutzt, tritt als %{name} bei. Senden Sie ihn nur an diese Person. Er gilt einmal, bis %{date}.',
+        'Wer ihn nutzt, tritt als %{name} bei. Senden Sie ihn nur an diese Person. Er ist bis %{date} einmal gültig.',
       editWarning: 'Eine Änderung von Rolle oder E-Mail macht die offene Einladung ungültig.',
     },
     join: {
@@ -1633,7 +1633,7 @@ export const de = {
         other: '%{count} Fehler',
       },
       countHint: 'Jede Person zählt einmal je Versandweg.',
-      retry: 'Nicht gesendete wiederholen',
+      retry: 'Rest erneut senden',
       preparing: 'Die Empfänger erscheinen gleich hier.',
     },
     templates: {
@@ -2097,7 +2097,7 @@ export const de = {
     sessions: {
       title: 'Angemeldete Geräte',
       intro: 'Kennen Sie ein Gerät nicht, melden Sie es ab und ändern Sie Ihr Passwort.',
-      current: 'Dieses',
+      current: 'Dieses Gerät',
       unnamed: 'Unbenanntes Gerät',
       lastUsed: 'Zuletzt genutzt %{date}',
       revokeMessage: 'Dieses Gerät wird sofort abgemeldet.',

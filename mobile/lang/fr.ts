@@ -895,7 +895,7 @@ export const fr = {
       centimetres: 'cm',
       capacity: 'Capacité',
       litres: 'litres',
-      lowLevel: 'Alerter à ce niveau ou moins',
+      lowLevel: 'Seuil d’alerte',
       unit: 'Unité de mesure',
       unitHint: 'Par exemple m³, kWh ou °C.',
       baseline: 'Consommation normale par jour',
@@ -1500,7 +1500,7 @@ export const fr = {
       none: 'Cette personne n’accède au portefeuille qu’après avoir accepté une invitation.',
       emailed: 'Envoyée à %{email}. Valable jusqu’au %{date}, ou jusqu’à ce que vous en créiez une autre.',
       shared: 'Le lien est valable jusqu’au %{date}, ou jusqu’à ce que vous en créiez un autre.',
-      expired: 'La dernière invitation a expiré le %{date}.',
+      expired: 'Le %{date}, la dernière invitation a expiré.',
       sendEmail: 'Inviter par e-mail',
       createLink: 'Inviter par lien',
       revoke: 'Annuler l’invitation',
@@ -1508,7 +1508,7 @@ export const fr = {
       share: 'Partager le lien',
       shareMessage: 'Rejoignez %{portfolio} sur Lintel : %{url}',
       linkWarning:
-        'Quiconque l’utilise entre en tant que %{name} : ne l’envoyez qu’à cette personne. Il sert une fois, jusqu’au %{date}.',
+        'Quiconque l’utilise entre en tant que %{name} : ne l’envoyez qu’à cette personne. Valable jusqu’au %{date}, il sert une fois.',
       editWarning: 'Changer le rôle ou l’e-mail annule l’invitation en cours.',
     },
     join: {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Icon, { type IconName } from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useTheme } from '@/theme/ThemeContext'
 
 interface ChipProps {
@@ -14,12 +15,14 @@ interface ChipProps {
 
 const Chip = ({ label, icon, isSelected, onPress }: ChipProps) => {
   const { colors } = useTheme()
+  const isNarrow = useIsNarrow()
   const contentColor = isSelected ? 'onPrimary' : 'text'
   return (
     <Touchable aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
       <View
         style={[
           styles.chip,
+          isNarrow && styles.narrowChip,
           {
             backgroundColor: isSelected ? colors.primary : colors.surface,
             borderColor: isSelected ? colors.primary : colors.divider,
@@ -46,6 +49,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 18,
   },
+  narrowChip: { gap: 4, paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 })
 

@@ -39,7 +39,7 @@ const ListRow = ({
 }: ListRowProps) => {
   const hasSummary = !!(value || badge)
   const hasChevron = !!onPress && !hasSummary && trailing === undefined && isSelected === undefined
-  const isStacked = useIsNarrow() && hasSummary
+  const isStacked = useIsNarrow() && hasSummary && !!subtitle
 
   const titleText = (
     <AppText variant="strong" numberOfLines={3} style={styles.text}>
