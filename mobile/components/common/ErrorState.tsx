@@ -1,3 +1,4 @@
+import type { ButtonProps } from '@/components/common/Button'
 import StateView from '@/components/common/StateView'
 import { t } from '@/lang/i18n'
 import { getErrorMessage, isAccessDenied, isNetworkError } from '@/services/apiErrors'
@@ -5,9 +6,10 @@ import { getErrorMessage, isAccessDenied, isNetworkError } from '@/services/apiE
 interface ErrorStateProps {
   error: unknown
   onRetry: () => unknown
+  secondaryAction?: ButtonProps | false
 }
 
-const ErrorState = ({ error, onRetry }: ErrorStateProps) => {
+const ErrorState = ({ error, onRetry, secondaryAction = false }: ErrorStateProps) => {
   if (isAccessDenied(error)) {
     return (
       <StateView
@@ -25,7 +27,7 @@ const ErrorState = ({ error, onRetry }: ErrorStateProps) => {
       tone={isOffline ? 'neutral' : 'danger'}
       title={t(isOffline ? 'common.states.offlineTitle' : 'common.states.errorTitle')}
       message={getErrorMessage(error)}
-      actions={[{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }]}
+      actions={[{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }, secondaryAction]}
     />
   )
 }

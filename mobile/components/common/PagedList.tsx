@@ -55,8 +55,6 @@ const PagedList = <Row extends { id: string }>({
 }: PagedListProps<Row>) => {
   const { colors } = useTheme()
   const rows = getVisibleData(query) ?? []
-  // Some actions are queued offline, so the button stays while the list has not loaded.
-  const hasFloatingButton = query.data?.length !== 0
   const { actions = [] } = emptyState
   const inlineAction = !!floatingAction && { icon: 'plus' as const, ...floatingAction }
   const isActionListed = actions.some(
@@ -108,7 +106,7 @@ const PagedList = <Row extends { id: string }>({
         }
         ListEmptyComponent={
           <View style={styles.item}>
-            <QueryView query={query} skeleton={<Skeleton />}>
+            <QueryView query={query} skeleton={<Skeleton />} errorAction={inlineAction}>
               {() =>
                 isFiltered ? (
                   <StateView
@@ -139,7 +137,7 @@ const PagedList = <Row extends { id: string }>({
           </View>
         }
       />
-      {floatingAction && hasFloatingButton && <FloatingButton {...floatingAction} />}
+      {floatingAction && rows.length > 0 && <FloatingButton {...floatingAction} />}
     </>
   )
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import type { ButtonProps } from '@/components/common/Button'
 import ErrorState from '@/components/common/ErrorState'
 import Skeleton from '@/components/common/Skeleton'
 import { isAccessDenied } from '@/services/apiErrors'
@@ -13,6 +14,8 @@ export interface QueryState<Data> {
 interface QueryViewProps<Data> {
   query: QueryState<Data>
   skeleton?: ReactNode
+  /** An action that works without the data, offered beside the retry button. */
+  errorAction?: ButtonProps | false
   children: (data: Data) => ReactNode
 }
 
@@ -21,12 +24,21 @@ export const getVisibleData = <Data,>(query: QueryState<Data>): Data | undefined
   isAccessDenied(query.error) ? undefined : query.data
 
 /** Shows a query's data, or else its loading, error, offline or access-denied state. */
-const QueryView = <Data,>({ query, skeleton = <Skeleton hasSummary />, children }: QueryViewProps<Data>) => {
+const QueryView = <Data,>({
+  query,
+  skeleton = <Skeleton hasSummary />,
+  errorAction,
+  children,
+}: QueryViewProps<Data>) => {
   const data = getVisibleData(query)
   if (data !== undefined) {
     return children(data)
   }
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} secondaryAction={errorAction} />
+  ) : (
+    skeleton
+  )
 }
 
 export default QueryView
