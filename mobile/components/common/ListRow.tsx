@@ -42,7 +42,7 @@ const ListRow = ({
   const isStacked = useIsNarrow() && hasSummary && !!subtitle
 
   const titleText = (
-    <AppText variant="strong" numberOfLines={3} style={styles.text}>
+    <AppText variant="strong" numberOfLines={3} style={isStacked && styles.stackedTitle}>
       {title}
     </AppText>
   )
@@ -52,7 +52,13 @@ const ListRow = ({
     </AppText>
   )
   const valueText = !!value && (
-    <AppText isTabular variant="strong" color={valueColor} maxFontSizeMultiplier={1.5}>
+    <AppText
+      isTabular
+      variant="strong"
+      color={valueColor}
+      maxFontSizeMultiplier={1.5}
+      style={styles.endAligned}
+    >
       {value}
     </AppText>
   )
@@ -66,6 +72,8 @@ const ListRow = ({
       {badge && <Badge {...badge} />}
     </>
   )
+  const stackedDetails = <View style={[styles.line, styles.text, styles.endAligned]}>{valueDetails}</View>
+  const hasOnlyBadge = !value && !valueCaption
 
   const content = (
     <>
@@ -74,11 +82,11 @@ const ListRow = ({
         <View style={styles.texts}>
           <View style={styles.line}>
             {titleText}
-            {valueText}
+            {hasOnlyBadge ? stackedDetails : valueText}
           </View>
           <View style={styles.line}>
             {subtitleText}
-            <View style={[styles.line, styles.text]}>{valueDetails}</View>
+            {!hasOnlyBadge && stackedDetails}
           </View>
         </View>
       ) : (
@@ -120,6 +128,8 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: { flex: 1, gap: 1 },
+  stackedTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  endAligned: { marginStart: 'auto' },
   text: { flexShrink: 1 },
   // A value or badge that does not fit beside its text wraps below it.
   line: {
