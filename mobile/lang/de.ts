@@ -1294,7 +1294,7 @@ export const de = {
         'Lintel warnt, wenn Kaution oder Mahngebühr einer Wohnung eine bekannte Grenze übersteigt.',
       source: 'Quelle lesen',
       notice:
-        'Dies ist keine Rechtsberatung. Ein KI-Modell hat es aus öffentlichen Quellen zusammengestellt. Es kann veraltet sein.',
+        'Dies ist keine Rechtsberatung. Ein KI-Modell hat es aus öffentlichen Quellen zusammengestellt. Es kann veraltet sein. Die Zusammenfassung liegt nur auf Englisch vor.',
     },
   },
   maintenance: {

@@ -1290,7 +1290,7 @@ export const es = {
       jurisdictionHint: 'Lintel avisa si la fianza o el recargo de una vivienda supera un límite conocido.',
       source: 'Leer la fuente',
       notice:
-        'Esto no es asesoramiento jurídico. Lo recopiló un modelo de IA de fuentes públicas y puede estar desactualizado.',
+        'Esto no es asesoramiento jurídico. Lo recopiló un modelo de IA de fuentes públicas y puede estar desactualizado. El resumen solo está en inglés.',
     },
   },
   maintenance: {

@@ -1295,7 +1295,7 @@ export const fr = {
         'Lintel vous avertit si le dépôt ou la pénalité d’un logement dépasse un plafond connu.',
       source: 'Lire la source',
       notice:
-        'Ceci n’est pas un conseil juridique. Un modèle d’IA l’a compilé à partir de sources publiques, et cela peut être dépassé.',
+        'Ceci n’est pas un conseil juridique. Un modèle d’IA l’a compilé à partir de sources publiques, et cela peut être dépassé. Le résumé n’existe qu’en anglais.',
     },
   },
   maintenance: {

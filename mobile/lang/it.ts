@@ -1293,7 +1293,7 @@ export const it = {
       jurisdictionHint: 'Lintel avvisa se la cauzione o la penale di un’abitazione supera un limite noto.',
       source: 'Leggi la fonte',
       notice:
-        'Non è una consulenza legale. È stata compilata da un modello di IA da fonti pubbliche e potrebbe non essere aggiornata.',
+        'Non è una consulenza legale. È stata compilata da un modello di IA da fonti pubbliche e potrebbe non essere aggiornata. Il riepilogo è solo in inglese.',
     },
   },
   maintenance: {

@@ -1243,7 +1243,8 @@ export const ja = {
       jurisdiction: '地域の法令',
       jurisdictionHint: '住宅の敷金や延滞金が既知の上限を超えると、Lintelが警告します。',
       source: '出典を見る',
-      notice: '法的助言ではありません。AIモデルが公開情報からまとめたもので、最新でない場合があります。',
+      notice:
+        '法的助言ではありません。AIモデルが公開情報からまとめたもので、最新でない場合があります。要約は英語のみです。',
     },
   },
   maintenance: {

@@ -1282,7 +1282,7 @@ export const pt = {
         'O Lintel avisa quando a caução ou a multa de uma habitação passa de um limite conhecido.',
       source: 'Ler a fonte',
       notice:
-        'Isto não é aconselhamento jurídico. Foi compilado por um modelo de IA a partir de fontes públicas e pode estar desatualizado.',
+        'Isto não é aconselhamento jurídico. Foi compilado por um modelo de IA a partir de fontes públicas e pode estar desatualizado. O resumo está apenas em inglês.',
     },
   },
   maintenance: {

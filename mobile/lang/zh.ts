@@ -1228,7 +1228,7 @@ export const zh = {
       jurisdiction: '当地法规',
       jurisdictionHint: '住宅的押金或滞纳金超过已知上限时，Lintel会提醒您。',
       source: '查看来源',
-      notice: '本内容不构成法律意见，由AI模型根据公开资料整理，可能已过时。',
+      notice: '本内容不构成法律意见，由AI模型根据公开资料整理，可能已过时。摘要仅提供英文版。',
     },
   },
   maintenance: {
