@@ -2,12 +2,13 @@ import { defineConfig } from '@playwright/test'
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
+// The headless shell opens a page much faster than the full browser.
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
+
 const findChromium = () =>
   (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-    )
+    .flatMap((directory) => BROWSER_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync)
 
 export default defineConfig({

@@ -16,6 +16,6 @@ def test_server_is_degraded_without_redis(db, settings, tmp_path):
 def test_server_is_not_ready_before_its_migrations(db):
     MigrationRecorder.Migration.objects.filter(app="billing").delete()
 
-    response = LintelClient().get("/health/ready")
+    response = LintelClient(raise_request_exception=False).get("/health/ready")
 
     assert (response.status_code, get_errors(response)) == (503, [(None, "migrations_pending")])
