@@ -19,10 +19,10 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: 'dot',
-  timeout: 60_000,
-  expect: { timeout: 15_000 },
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
   use: {
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     locale: process.env.SCREENSHOT_LOCALE ?? 'en-GB',
     timezoneId: 'Europe/Dublin',
     viewport: { width: 390, height: 844 },

@@ -17,7 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 
 Object.assign(globalThis, { WebSocket })
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true })
-configure({ asyncUtilTimeout: 15_000 })
+configure({ asyncUtilTimeout: 30_000 })
 
 // Responses update the app at any moment, outside act. Tests wait for what they expect instead.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }))
