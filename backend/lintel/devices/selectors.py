@@ -5,7 +5,6 @@ from uuid import UUID
 
 from django.db.models import Count
 
-from lintel.devices.choices import SensorType
 from lintel.devices.models import Device, DeviceQuerySet, build_online_condition
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
@@ -36,12 +35,3 @@ def count_devices(membership: Membership, property_id: UUID | None = None) -> De
 def list_offline_devices(membership: Membership, property_id: UUID | None = None) -> DeviceQuerySet:
     """Return the devices that are silent, including those that have never reported."""
     return list_devices(membership, property_id).exclude(build_online_condition())
-
-
-def list_tanks(membership: Membership, property_id: UUID | None = None) -> DeviceQuerySet:
-    return list_devices(membership, property_id).filter(sensor_type=SensorType.TANK)
-
-
-def list_abnormal_meters(membership: Membership, property_id: UUID | None = None) -> list[Device]:
-    meters = list_devices(membership, property_id).filter(sensor_type=SensorType.METER)
-    return [meter for meter in meters if meter.has_abnormal_usage()]
