@@ -1,4 +1,4 @@
-import * as pluralRules from 'make-plural/cardinals'
+import * as pluralRules from 'make-plural'
 
 import { ar } from '@/lang/ar'
 import { de } from '@/lang/de'

@@ -8,9 +8,8 @@ import { useMemberships } from '@/hooks/api/portfolios'
 import type { BillingAccount } from '@/services/generated/api.schemas'
 import { listBillingAccounts } from '@/services/generated/billing-accounts'
 import { buildAuthHeaders } from '@/services/httpClient'
-import { fetchAllPages } from '@/services/pages'
+import { fetchAllPages, MAX_PAGE_SIZE } from '@/services/pages'
 
-const PAGE_SIZE = 200
 const MIN_DELAY_MS = 2_000
 const RETRY_DELAY_MS = 30_000
 const MAX_AGE_MS = 30 * 60_000
@@ -31,7 +30,7 @@ const buildQueryOptions = ({ user, token }: Session, membershipId: string) =>
     queryFn: () =>
       fetchAllPages((cursor) =>
         listBillingAccounts(
-          { cursor, page_size: PAGE_SIZE },
+          { cursor, page_size: MAX_PAGE_SIZE },
           { headers: buildAuthHeaders(token, membershipId) },
         ),
       ),

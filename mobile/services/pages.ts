@@ -1,3 +1,5 @@
+export const MAX_PAGE_SIZE = 200
+
 export interface Page<Row> {
   results: Row[]
   next: string | null

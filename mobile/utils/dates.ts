@@ -1,6 +1,8 @@
 // A calendar date is a YYYY-MM-DD string, and an instant is an ISO 8601 string.
+import { addDays } from 'date-fns/addDays'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { formatISO } from 'date-fns/formatISO'
+import { isToday } from 'date-fns/isToday'
 import { parseISO } from 'date-fns/parseISO'
 
 import { getFormatLocale } from '@/lang/i18n'
@@ -25,6 +27,9 @@ export const getToday = (timeZone: string): string => {
   const [month, day, year] = format.format(new Date()).split('/')
   return `${year}-${month}-${day}`
 }
+
+export const addCalendarDays = (date: string, dayCount: number): string =>
+  toIsoDate(addDays(parseISO(date), dayCount))
 
 /** Returns the days from `startDate` to `endDate`, negative when `endDate` is earlier. */
 export const countDays = (startDate: string, endDate: string): number =>
@@ -52,3 +57,7 @@ export const formatTime = (instant: string): string =>
 
 export const formatDateTime = (instant: string): string =>
   `${formatShortDate(instant)} ${formatTime(instant)}`
+
+/** Leaves out today's date. */
+export const formatRecentTime = (instant: string): string =>
+  isToday(instant) ? formatTime(instant) : formatDateTime(instant)

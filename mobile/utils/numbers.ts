@@ -1,6 +1,6 @@
 import Big from 'big.js'
 
-import { getFormatLocale } from '@/lang/i18n'
+import { getFormatLocale, t } from '@/lang/i18n'
 
 // Constructing a format is slow on Hermes, and a list formats several values per row.
 const numberFormats = new Map<string, Intl.NumberFormat>()
@@ -14,6 +14,11 @@ export const getNumberFormat = (options: Intl.NumberFormatOptions): Intl.NumberF
 
 export const formatNumber = (value: number | string, maximumFractionDigits = 2): string =>
   getNumberFormat({ maximumFractionDigits }).format(Number(value))
+
+export const formatQuantity = (value: number | string, unit = '', maximumFractionDigits = 2): string =>
+  `${formatNumber(value, maximumFractionDigits)} ${unit}`.trim()
+
+export const formatArea = (areaSqm: string): string => formatQuantity(areaSqm, t('units.areaUnit'))
 
 /** Formats 72.5 as "72.5%". */
 export const formatPercent = (percent: number | string, maximumFractionDigits = 0): string =>

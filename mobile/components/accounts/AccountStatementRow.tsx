@@ -1,12 +1,12 @@
 import { useState } from 'react'
 
-import { getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
 import ExportSheet from '@/components/forms/ExportSheet'
 import { t } from '@/lang/i18n'
 import type { BillingAccount } from '@/services/generated/api.schemas'
 import { downloadAccountStatementCsv, getAccountStatement } from '@/services/generated/billing-accounts'
+import { getUnitName } from '@/utils/unitNames'
 
 /** A row that saves or shares the statement of a payer's account. */
 const AccountStatementRow = ({ account }: { account: BillingAccount }) => {

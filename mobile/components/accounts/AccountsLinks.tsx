@@ -4,7 +4,7 @@ import CloseBooksSheet from '@/components/accounts/CloseBooksSheet'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
 import Tile from '@/components/common/Tile'
-import { useMembership } from '@/context/MembershipContext'
+import { useMembership, usePortfolioWidePermission } from '@/context/MembershipContext'
 import { useLedgerStatus } from '@/hooks/api/accounts'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -21,10 +21,10 @@ const REPORTS = [
 /** The further reports and the settings of Accounts. */
 const AccountsLinks = ({ property }: { property: Property | null }) => {
   const navigation = useAppNavigation()
-  const { permissions, is_property_limited } = useMembership()
+  const { permissions } = useMembership()
   const status = useLedgerStatus().data
   const [isClosing, setIsClosing] = useState(false)
-  const canClose = permissions.includes('manage_portfolio') && !is_property_limited
+  const canClose = usePortfolioWidePermission('manage_portfolio')
   const closedThroughDate = status?.closed_through_date ?? null
   const closingText =
     closedThroughDate && t('accounts.closing.closedThrough', { date: formatDate(closedThroughDate) })

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import CurrencyNotices from '@/components/accounts/CurrencyNotices'
 import { getReportMoney } from '@/components/accounts/reportMoney'
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import Card from '@/components/common/Card'
 import Headline from '@/components/common/Headline'
 import ListRow from '@/components/common/ListRow'
@@ -18,6 +18,7 @@ import type { ArrearsSummary } from '@/services/generated/api.schemas'
 import type { ColorName } from '@/theme/colors'
 import { countDays, getToday } from '@/utils/dates'
 import { formatMoney, isPositive } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 const BUCKET_COLORS: ColorName[] = ['chartDue', 'chartOverdue', 'primary']
 

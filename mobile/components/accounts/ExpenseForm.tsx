@@ -5,12 +5,12 @@ import ExpenseOptions from '@/components/accounts/ExpenseOptions'
 import {
   buildExpenseRequest,
   EMPTY_EXPENSE,
-  EXPENSES_RECORD_ID,
+  QUEUED_EXPENSES_ID,
   type ExpenseValues,
 } from '@/components/accounts/expenseValues'
 import Columns from '@/components/common/Columns'
 import SegmentedControl from '@/components/common/SegmentedControl'
-import ProofField from '@/components/dues/ProofField'
+import AttachmentField from '@/components/forms/AttachmentField'
 import DateField from '@/components/forms/DateField'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
@@ -71,7 +71,7 @@ const ExpenseForm = ({ draftKey, initialProperty, usesFund }: ExpenseFormProps) 
       title: t(`accounts.expense.queued.${kind}`, { amount: formatMoney(values.amount, currency) }),
       subtitle: joinDetails(values.description, property?.name),
       icon: CATEGORIES[body.category].icon,
-      recordIds: [EXPENSES_RECORD_ID, property?.id, values.unit?.id],
+      recordIds: [QUEUED_EXPENSES_ID, property?.id, values.unit?.id],
     })
     if (result !== QUEUED) {
       showToast(t('common.saved'))
@@ -151,7 +151,7 @@ const ExpenseForm = ({ draftKey, initialProperty, usesFund }: ExpenseFormProps) 
           minimumDate={date}
         />
       )}
-      <ProofField isOptional control={control} name="bill" label={t('accounts.expense.bill')} />
+      <AttachmentField isOptional control={control} name="bill" label={t('accounts.expense.bill')} />
       <ExpenseOptions control={control} currency={currency} />
     </FormScreen>
   )

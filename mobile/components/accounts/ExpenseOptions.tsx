@@ -4,7 +4,7 @@ import { type Control, useWatch } from 'react-hook-form'
 import type { ExpenseValues } from '@/components/accounts/expenseValues'
 import Button from '@/components/common/Button'
 import CurrencyField from '@/components/forms/CurrencyField'
-import NumberField from '@/components/forms/NumberField'
+import ExchangeRateField from '@/components/forms/ExchangeRateField'
 import SwitchField from '@/components/forms/SwitchField'
 import { useMembership } from '@/context/MembershipContext'
 import { t } from '@/lang/i18n'
@@ -16,7 +16,7 @@ interface ExpenseOptionsProps {
 
 /** The fields that few expenses need. They are collapsed until one has a value. */
 const ExpenseOptions = ({ control, currency }: ExpenseOptionsProps) => {
-  const { base_currency, portfolio_type } = useMembership()
+  const { portfolio_type } = useMembership()
   const values = useWatch({ control, name: ['currency', 'fx_rate', 'uses_fund'] })
   const [isOpen, setIsOpen] = useState(portfolio_type === 'association' || values.some(Boolean))
   if (!isOpen) {
@@ -38,16 +38,7 @@ const ExpenseOptions = ({ control, currency }: ExpenseOptionsProps) => {
         hint={t('accounts.expense.usesFundHint')}
       />
       <CurrencyField isOptional control={control} name="currency" label={t('properties.currency')} />
-      {currency !== base_currency && (
-        <NumberField
-          isOptional
-          control={control}
-          name="fx_rate"
-          label={t('billing.payment.exchangeRate')}
-          hint={t('billing.payment.exchangeRateHint', { base: base_currency, currency })}
-          decimalPlaces={16}
-        />
-      )}
+      <ExchangeRateField control={control} name="fx_rate" currency={currency} />
     </>
   )
 }

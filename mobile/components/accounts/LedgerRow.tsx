@@ -11,6 +11,7 @@ import type { LedgerAccount, LedgerEntry } from '@/services/generated/api.schema
 import type { Tone } from '@/theme/colors'
 import { formatMoney, isPositive } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const ACCOUNT_TILES: Record<LedgerAccount, { icon: IconName; tone: Tone }> = {
   income: { icon: 'arrow-bottom-left', tone: 'success' },
@@ -30,10 +31,7 @@ const LedgerRow = ({ entry }: { entry: LedgerEntry }) => {
   return (
     <ListRow
       title={entry.description || entry.category_name}
-      subtitle={joinDetails(
-        entry.description && entry.category_name,
-        [entry.property_name, entry.unit_label].filter(Boolean).join(' '),
-      )}
+      subtitle={joinDetails(entry.description && entry.category_name, getUnitName(entry))}
       leading={<Tile icon={findCategoryIcon(entry.category) ?? icon} tone={tone} />}
       value={formatMoney(toCashAmount(entry.amount), entry.currency)}
       valueColor={isPositive(toCashAmount(entry.amount)) ? 'success' : undefined}

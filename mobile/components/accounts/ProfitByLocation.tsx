@@ -1,7 +1,7 @@
 import { describeInAndOut, describeMargin, getProfitValue } from '@/components/accounts/profitLabels'
 import { getReportMoney } from '@/components/accounts/reportMoney'
-import RowSection from '@/components/accounts/RowSection'
 import { type ProfitProps, useOpenLedger } from '@/components/accounts/useOpenLedger'
+import RowSection from '@/components/common/RowSection'
 import Tile from '@/components/common/Tile'
 import { PROPERTY_ICONS } from '@/components/properties/recordSources'
 import { t } from '@/lang/i18n'

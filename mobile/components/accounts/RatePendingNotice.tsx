@@ -1,13 +1,12 @@
-import { useCanManageRates } from '@/components/accounts/useCanManageRates'
 import Notice from '@/components/common/Notice'
-import { usePermission } from '@/context/MembershipContext'
+import { usePermission, usePortfolioWidePermission } from '@/context/MembershipContext'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 const RatePendingNotice = ({ message }: { message: string }) => {
   const navigation = useAppNavigation()
   const canView = usePermission('view_finances')
-  const label = t(useCanManageRates() ? 'accounts.rates.add' : 'home.view')
+  const label = t(usePortfolioWidePermission('manage_finances') ? 'accounts.rates.add' : 'home.view')
   return (
     <Notice
       tone="warning"

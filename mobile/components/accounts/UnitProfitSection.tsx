@@ -6,11 +6,12 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { Unit } from '@/services/generated/api.schemas'
 import { getPresetRange } from '@/utils/dateRanges'
+import { getUnitName } from '@/utils/unitNames'
 
 const UnitProfitSection = ({ unit }: { unit: Unit }) => {
   const navigation = useAppNavigation()
   const params = { unit: unit.id, ...getPresetRange('last6Months', unit.time_zone) }
-  const subject = `${unit.property_name} ${unit.label}`
+  const subject = getUnitName(unit)
   const report = useProfitAndLoss(params).data
   if (!report || (report.categories.length === 0 && report.rate_pending_count === 0)) {
     return null

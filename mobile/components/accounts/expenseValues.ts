@@ -11,7 +11,7 @@ import type {
 import { requireValue } from '@/utils/requireValue'
 
 /** The `recordIds` entry under which Accounts shows queued expenses. */
-export const EXPENSES_RECORD_ID = 'expenses'
+export const QUEUED_EXPENSES_ID = 'expenses'
 
 export interface ExpenseValues {
   kind: EntryKind

@@ -1,9 +1,9 @@
 import Big from 'big.js'
 
+import RatePendingNotice from '@/components/accounts/RatePendingNotice'
 import Card from '@/components/common/Card'
 import DetailRow from '@/components/common/DetailRow'
 import Headline from '@/components/common/Headline'
-import Notice from '@/components/common/Notice'
 import QueryView from '@/components/common/QueryView'
 import RowCard from '@/components/common/RowCard'
 import StackedBar from '@/components/common/StackedBar'
@@ -83,7 +83,7 @@ const BudgetActualsSection = ({ budgetId }: { budgetId: string }) => (
     {({ operating, sinking, rate_pending_count }) => (
       <>
         {rate_pending_count > 0 && (
-          <Notice tone="warning" message={t('home.ratePending', { count: rate_pending_count })} />
+          <RatePendingNotice message={t('home.ratePending', { count: rate_pending_count })} />
         )}
         <OperatingCard actuals={operating} />
         <RowCard>

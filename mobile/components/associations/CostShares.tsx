@@ -1,4 +1,4 @@
-import { describeWeight, formatQuantity } from '@/components/associations/associationLabels'
+import { describeWeight, formatConsumption } from '@/components/associations/associationLabels'
 import { getStatusBadge } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
@@ -26,7 +26,7 @@ const CostShares = ({ shares, method, currency, consumptionUnit }: CostSharesPro
             key={unit}
             title={unit_label}
             subtitle={
-              consumption ? formatQuantity(consumption, consumptionUnit) : describeWeight(weight, method)
+              consumption ? formatConsumption(consumption, consumptionUnit) : describeWeight(weight, method)
             }
             value={formatMoney(amount, currency)}
             badge={status ? getStatusBadge(status) : undefined}

@@ -1,7 +1,7 @@
+import RatePendingNotice from '@/components/accounts/RatePendingNotice'
 import { getFundBadge } from '@/components/associations/associationLabels'
 import Card from '@/components/common/Card'
 import Headline from '@/components/common/Headline'
-import Notice from '@/components/common/Notice'
 import StatRow from '@/components/common/StatRow'
 import { t } from '@/lang/i18n'
 import type { Fund } from '@/services/generated/api.schemas'
@@ -32,7 +32,7 @@ const FundCard = ({ fund }: FundCardProps) => {
         ]}
       />
       {fund.rate_pending_count > 0 && (
-        <Notice tone="warning" message={t('home.ratePending', { count: fund.rate_pending_count })} />
+        <RatePendingNotice message={t('home.ratePending', { count: fund.rate_pending_count })} />
       )}
     </Card>
   )

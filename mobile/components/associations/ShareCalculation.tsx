@@ -1,4 +1,4 @@
-import { formatQuantity } from '@/components/associations/associationLabels'
+import { formatConsumption } from '@/components/associations/associationLabels'
 import DetailRow from '@/components/common/DetailRow'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
@@ -7,17 +7,14 @@ import { useCostShare } from '@/hooks/api/associations'
 import { t } from '@/lang/i18n'
 import type { CostShareDetail } from '@/services/generated/api.schemas'
 import { formatMoney, isPositive } from '@/utils/money'
-import { formatNumber } from '@/utils/numbers'
+import { formatArea, formatNumber } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 
 const describeProportion = ({ weight, allocation: { method, total_weight } }: CostShareDetail): string => {
   if (method === 'equal') {
     return t('associations.calculation.equal', { count: Number(total_weight) })
   }
-  const total =
-    method === 'ownership_share'
-      ? formatNumber(total_weight, 6)
-      : formatQuantity(total_weight, t('units.areaUnit'))
+  const total = method === 'ownership_share' ? formatNumber(total_weight, 6) : formatArea(total_weight)
   return t('associations.partOf', { part: formatNumber(weight, 6), total })
 }
 
@@ -29,7 +26,7 @@ const ShareCalculation = ({ invoiceId }: { invoiceId: string }) => {
   }
   const { allocation, consumption } = share
   const { currency, method, total_consumption, consumption_unit } = allocation
-  const totalConsumption = total_consumption && formatQuantity(total_consumption, consumption_unit)
+  const totalConsumption = total_consumption && formatConsumption(total_consumption, consumption_unit)
   return (
     <>
       <SectionHeader title={t('associations.calculation.title')} />

@@ -8,6 +8,7 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { PayerRole, Unit } from '@/services/generated/api.schemas'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface UnitPeopleSheetProps {
   unit: Unit
@@ -35,7 +36,7 @@ const UnitPeopleSheet = ({ unit, onClose }: UnitPeopleSheetProps) => {
   }
 
   return (
-    <Sheet title={`${unit.property_name} ${unit.label}`} onClose={onClose}>
+    <Sheet title={getUnitName(unit)} onClose={onClose}>
       {(['owner', 'tenant'] as const)
         .filter((role) => canManage || unit[`${role}_name`])
         .map((role) => (

@@ -1,6 +1,4 @@
 import Big from 'big.js'
-import { addDays } from 'date-fns/addDays'
-import { parseISO } from 'date-fns/parseISO'
 
 import type {
   CostAllocationDetail,
@@ -9,7 +7,7 @@ import type {
   SplitMethod,
   Unit,
 } from '@/services/generated/api.schemas'
-import { getToday, toIsoDate } from '@/utils/dates'
+import { addCalendarDays, getToday } from '@/utils/dates'
 
 export const ALLOCATION_KINDS = ['utility', 'service', 'sinking'] as const
 
@@ -42,7 +40,7 @@ export const buildAllocationValues = (
     kind: ALLOCATION_KINDS.find((kind) => kind === previous?.kind) ?? 'utility',
     description: previous?.description ?? '',
     amount: '',
-    due_date: toIsoDate(addDays(parseISO(getToday(property.time_zone)), PAYMENT_DAY_COUNT)),
+    due_date: addCalendarDays(getToday(property.time_zone), PAYMENT_DAY_COUNT),
     method: previous?.method ?? 'equal',
     units: previousShares.size === units.length ? [] : units.filter(({ id }) => previousShares.has(id)),
     total_consumption: '',

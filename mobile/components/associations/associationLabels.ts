@@ -3,10 +3,10 @@ import { t } from '@/lang/i18n'
 import type { Budget, Fund, SplitMethod } from '@/services/generated/api.schemas'
 import { formatDate } from '@/utils/dates'
 import { formatShortMoney } from '@/utils/money'
-import { formatNumber } from '@/utils/numbers'
+import { formatArea, formatNumber, formatQuantity } from '@/utils/numbers'
 
-export const formatQuantity = (quantity: string, unit: string): string =>
-  `${formatNumber(quantity, 3)} ${unit}`.trim()
+export const formatConsumption = (consumption: string, unit: string): string =>
+  formatQuantity(consumption, unit, 3)
 
 /** Returns what a unit's part was calculated from, or null for an equal split. */
 export const describeWeight = (weight: string, method: SplitMethod): string | null => {
@@ -15,7 +15,7 @@ export const describeWeight = (weight: string, method: SplitMethod): string | nu
   }
   return method === 'ownership_share'
     ? t('associations.share', { share: formatNumber(weight, 6) })
-    : formatQuantity(weight, t('units.areaUnit'))
+    : formatArea(weight)
 }
 
 export const describeBudgetPeriod = ({

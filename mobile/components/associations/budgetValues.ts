@@ -1,7 +1,4 @@
-import { addDays } from 'date-fns/addDays'
-import { parseISO } from 'date-fns/parseISO'
-
-import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
+import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/lateFeeValues'
 import type {
   Budget,
   CreateBudgetRequest,
@@ -9,7 +6,7 @@ import type {
   Property,
 } from '@/services/generated/api.schemas'
 import { getMonthRange } from '@/utils/dateRanges'
-import { getToday, toIsoDate } from '@/utils/dates'
+import { addCalendarDays, getToday } from '@/utils/dates'
 
 export type BudgetValues = PreviewBudgetRequest & LateFeeValues
 
@@ -21,7 +18,7 @@ export const buildBudgetValues = (property: Property, latestBudget?: Budget): Bu
   method: latestBudget?.method ?? 'area',
   frequency: latestBudget?.frequency ?? 'monthly',
   start_date: latestBudget
-    ? toIsoDate(addDays(parseISO(latestBudget.end_date), 1))
+    ? addCalendarDays(latestBudget.end_date, 1)
     : getMonthRange(getToday(property.time_zone), 1).start_date,
   ...toLateFeeValues(null),
 })

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react'
 
 import { describeTransaction, getLineBadge } from '@/components/banking/bankLabels'
-import { getUnitName } from '@/components/billing/billingLabels'
 import FilterChips from '@/components/common/FilterChips'
 import ListRow from '@/components/common/ListRow'
 import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
@@ -12,6 +11,7 @@ import type { BankLine, ListBankLinesParams } from '@/services/generated/api.sch
 import { formatDate } from '@/utils/dates'
 import { buildOptions } from '@/utils/options'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const GROUPS = ['to_review', 'reconciled', 'ignored'] as const
 

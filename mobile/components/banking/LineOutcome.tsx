@@ -1,6 +1,7 @@
 import { useState } from 'react'
 
 import { describePayer } from '@/components/banking/payerSource'
+import { getReversalBadge } from '@/components/billing/billingLabels'
 import Button from '@/components/common/Button'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import ListRow from '@/components/common/ListRow'
@@ -42,9 +43,7 @@ const LineOutcome = ({ line }: LineOutcomeProps) => {
             key={payment.id}
             {...describePayer(payment)}
             value={formatMoney(payment.amount, payment.currency)}
-            badge={
-              payment.reversal_date ? { label: t('billing.payment.reversed'), tone: 'danger' } : undefined
-            }
+            badge={getReversalBadge(payment)}
             onPress={openRecord('payment', payment.id)}
           />
         ))}

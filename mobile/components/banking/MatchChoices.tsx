@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { describePayer, type Payer, payerSource } from '@/components/banking/payerSource'
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { BankLineDetail, SimilarTransfer } from '@/services/generated/api.schemas'
 import { formatShortDate } from '@/utils/dates'
 import { formatMoney, isPositive } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 interface MatchChoicesProps {
   line: BankLineDetail

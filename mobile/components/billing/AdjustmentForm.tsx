@@ -1,4 +1,4 @@
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import InvoiceBreakdown from '@/components/billing/InvoiceBreakdown'
 import SectionHeader from '@/components/common/SectionHeader'
 import FormScreen from '@/components/forms/FormScreen'
@@ -12,6 +12,7 @@ import type { InvoiceDetail } from '@/services/generated/api.schemas'
 import { formatMoney } from '@/utils/money'
 import { buildOptions } from '@/utils/options'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const DEFAULT_VALUES = { direction: 'credit', amount: '', reason: '' }
 

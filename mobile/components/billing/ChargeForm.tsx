@@ -29,6 +29,7 @@ import { getToday } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
 import { buildOptions } from '@/utils/options'
 import { showToast } from '@/utils/toast'
+import { getUnitName } from '@/utils/unitNames'
 
 interface ChargeFormProps {
   unit?: Unit
@@ -86,7 +87,7 @@ const ChargeForm = ({ unit, propertyId }: ChargeFormProps) => {
   return (
     <FormScreen
       title={t('charges.add')}
-      subtitle={unit && `${unit.property_name} ${unit.label}`}
+      subtitle={unit && getUnitName(unit)}
       form={form}
       submitLabel={t('charges.submit')}
       onSubmit={submitCharges}

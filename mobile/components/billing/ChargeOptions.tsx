@@ -2,10 +2,10 @@ import { useState } from 'react'
 import { type Control, useWatch } from 'react-hook-form'
 
 import type { ChargeValues } from '@/components/billing/chargeValues'
+import TaxPercentField from '@/components/billing/TaxPercentField'
 import Button from '@/components/common/Button'
 import Columns from '@/components/common/Columns'
 import DateField from '@/components/forms/DateField'
-import NumberField from '@/components/forms/NumberField'
 import SelectField from '@/components/forms/SelectField'
 import SwitchField from '@/components/forms/SwitchField'
 import TextField from '@/components/forms/TextField'
@@ -38,15 +38,7 @@ const ChargeOptions = ({ control, isRecurring }: ChargeOptionsProps) => {
   return (
     <>
       <Columns>
-        <NumberField
-          isOptional
-          control={control}
-          name="tax_percent"
-          label={t('charges.tax')}
-          decimalPlaces={4}
-          range="nonNegative"
-          suffix="%"
-        />
+        <TaxPercentField control={control} name="tax_percent" />
         {isRecurring && (
           <DateField
             isOptional

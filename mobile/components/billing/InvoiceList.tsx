@@ -1,9 +1,9 @@
 import { useState } from 'react'
 
+import RatePendingNotice from '@/components/accounts/RatePendingNotice'
 import type { BillingListProps } from '@/components/billing/billingSegments'
 import InvoiceRow from '@/components/billing/InvoiceRow'
 import FilterChips from '@/components/common/FilterChips'
-import Notice from '@/components/common/Notice'
 import PagedList from '@/components/common/PagedList'
 import { usePermission } from '@/context/MembershipContext'
 import { useInvoices, useInvoiceSummary } from '@/hooks/api/invoices'
@@ -57,11 +57,7 @@ const InvoiceList = ({ header, filter, floatingAction }: BillingListProps) => {
             />
           )}
           {hasSections && !!summary?.open.rate_pending_count && (
-            <Notice
-              tone="warning"
-              icon="swap-horizontal"
-              message={t('home.ratePending', { count: summary.open.rate_pending_count })}
-            />
+            <RatePendingNotice message={t('home.ratePending', { count: summary.open.rate_pending_count })} />
           )}
         </>
       }

@@ -1,43 +1,13 @@
 import { type Control, useWatch } from 'react-hook-form'
 
+import type { LateFeeValues } from '@/components/billing/lateFeeValues'
 import Columns from '@/components/common/Columns'
 import MoneyField from '@/components/forms/MoneyField'
 import NumberField from '@/components/forms/NumberField'
 import SegmentedField from '@/components/forms/SegmentedField'
 import SwitchField from '@/components/forms/SwitchField'
 import { t } from '@/lang/i18n'
-import type { LateFeeRule, LateFeeRuleRequest, LateFeeType } from '@/services/generated/api.schemas'
 import { buildOptions } from '@/utils/options'
-
-export interface LateFeeValues {
-  late_fee_rule: {
-    isEnabled: boolean
-    grace_days: string
-    type: LateFeeType
-    value: string
-    cap_percent: string
-  }
-}
-
-export const toLateFeeValues = (rule: LateFeeRule | null): LateFeeValues => ({
-  late_fee_rule: {
-    isEnabled: rule !== null,
-    grace_days: String(rule?.grace_days ?? 5),
-    type: rule?.type ?? 'percent',
-    value: rule?.value ?? '',
-    cap_percent: rule?.cap_percent ?? '',
-  },
-})
-
-export const toLateFeeRule = ({ late_fee_rule: rule }: LateFeeValues): LateFeeRuleRequest | null =>
-  rule.isEnabled
-    ? {
-        grace_days: Number(rule.grace_days),
-        type: rule.type,
-        value: rule.value || '0',
-        cap_percent: rule.cap_percent || null,
-      }
-    : null
 
 interface LateFeeFieldsProps<Values extends LateFeeValues> {
   control: Control<Values>

@@ -1,29 +1,30 @@
 import { useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 
-import { getPayableAmount, getUnitName } from '@/components/billing/billingLabels'
+import { getPayableAmount } from '@/components/billing/billingLabels'
 import PayerRow from '@/components/billing/PayerRow'
 import PaymentPreview from '@/components/billing/PaymentPreview'
 import TransferFields from '@/components/billing/TransferFields'
 import Badge from '@/components/common/Badge'
 import RowCard from '@/components/common/RowCard'
 import Touchable from '@/components/common/Touchable'
+import ExchangeRateField from '@/components/forms/ExchangeRateField'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
-import NumberField from '@/components/forms/NumberField'
 import SwitchField from '@/components/forms/SwitchField'
 import TextField from '@/components/forms/TextField'
 import PendingWrites from '@/components/offline/PendingWrites'
-import { useMembership } from '@/context/MembershipContext'
-import { useRecordPayment } from '@/hooks/api/payments'
+import { QUEUED_PAYMENTS_ID, useRecordPayment } from '@/hooks/api/payments'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { QUEUED } from '@/offline/queuedWrite'
 import type { BillingAccount, PaymentMethod } from '@/services/generated/api.schemas'
 import { TOUCH_TARGET } from '@/theme/layout'
 import { getToday } from '@/utils/dates'
 import { formatMoney, isPositive } from '@/utils/money'
 import { isDecimal } from '@/utils/numbers'
+import { getUnitName } from '@/utils/unitNames'
 
 interface PaymentFormProps {
   account: BillingAccount
@@ -36,7 +37,6 @@ interface PaymentFormProps {
 const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: PaymentFormProps) => {
   const { currency } = account
   const navigation = useAppNavigation()
-  const { base_currency } = useMembership()
   const recordPayment = useRecordPayment()
   const today = getToday(account.time_zone)
   const fullAmount = getPayableAmount(account)
@@ -63,11 +63,11 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
         title: t('billing.payment.queued', { amount: formatMoney(values.amount, currency) }),
         subtitle: getUnitName(account),
         icon: 'cash-plus',
-        recordIds: [...Object.values(target), 'payments'],
+        recordIds: [...Object.values(target), QUEUED_PAYMENTS_ID],
         editRoute: { name: 'RecordPayment', params: { accountId: account.id, invoiceId } },
       },
     )
-    if (payment === 'queued') {
+    if (payment === QUEUED) {
       navigation.goBack()
     } else {
       navigation.replace('PaymentDetail', { id: payment.id, isNew: true })
@@ -113,16 +113,7 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
       {account.can_email && (
         <SwitchField control={control} name="email_receipt" label={t('billing.payment.emailReceipt')} />
       )}
-      {currency !== base_currency && (
-        <NumberField
-          isOptional
-          control={control}
-          name="fx_rate"
-          label={t('billing.payment.exchangeRate')}
-          hint={t('billing.payment.exchangeRateHint', { base: base_currency, currency })}
-          decimalPlaces={10}
-        />
-      )}
+      <ExchangeRateField control={control} name="fx_rate" currency={currency} />
       <TextField
         isOptional
         control={control}

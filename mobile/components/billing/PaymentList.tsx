@@ -2,7 +2,7 @@ import type { BillingListProps } from '@/components/billing/billingSegments'
 import PaymentRow from '@/components/billing/PaymentRow'
 import PagedList from '@/components/common/PagedList'
 import PendingWrites from '@/components/offline/PendingWrites'
-import { usePayments } from '@/hooks/api/payments'
+import { QUEUED_PAYMENTS_ID, usePayments } from '@/hooks/api/payments'
 import { t } from '@/lang/i18n'
 import { formatDate } from '@/utils/dates'
 
@@ -12,7 +12,7 @@ const PaymentList = ({ header, filter, floatingAction }: BillingListProps) => (
     header={
       <>
         {header}
-        <PendingWrites recordId="payments" />
+        <PendingWrites recordId={QUEUED_PAYMENTS_ID} />
       </>
     }
     renderRow={(payment) => <PaymentRow payment={payment} />}

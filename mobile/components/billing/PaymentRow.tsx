@@ -1,4 +1,4 @@
-import { getPayerName } from '@/components/billing/billingLabels'
+import { getPayerName, getReversalBadge } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
 import { t } from '@/lang/i18n'
@@ -26,7 +26,7 @@ const PaymentRow = ({ payment }: PaymentRowProps) => {
       )}
       leading={<Tile label={payment.unit_label} />}
       value={formatMoney(payment.amount, payment.currency)}
-      badge={payment.reversal_date ? { label: t('billing.payment.reversed'), tone: 'danger' } : undefined}
+      badge={getReversalBadge(payment)}
       onPress={() => navigation.push('PaymentDetail', { id: payment.id })}
     />
   )

@@ -38,8 +38,8 @@ export const getStatusBadge = (status: InvoiceStatus): BadgeProps => ({
   tone: STATUS_TONES[status],
 })
 
-export const getUnitName = (row: { property_name: string; unit_label: string }): string =>
-  `${row.property_name} ${row.unit_label}`
+export const getReversalBadge = (payment: { reversal_date: string | null }): BadgeProps | undefined =>
+  payment.reversal_date ? { label: t('billing.payment.reversed'), tone: 'danger' } : undefined
 
 export const getPayerName = (row: { payer_name: string | null }): string =>
   row.payer_name ?? t('billing.noPayer')

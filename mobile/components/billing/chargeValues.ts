@@ -1,4 +1,4 @@
-import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
+import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/lateFeeValues'
 import type {
   ChargeFrequency,
   ChargeKind,

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react'
-import { I18nManager, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   GestureDetector,
   usePanGesture,
@@ -9,6 +9,8 @@ import {
 } from 'react-native-gesture-handler'
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+
+import { useAdapters } from '@/context/AdaptersContext'
 
 const MAX_SCALE = 5
 const DOUBLE_TAP_SCALE = 2.5
@@ -26,7 +28,7 @@ const ZoomableView = ({ onSwipe, children }: ZoomableViewProps) => {
   const offsetX = useSharedValue(0)
   const offsetY = useSharedValue(0)
   const swipeDistance = useSharedValue(0)
-  const nextDirection = I18nManager.isRTL ? 1 : -1
+  const nextDirection = useAdapters().device.isRightToLeft() ? 1 : -1
 
   const clampOffset = (offset: number, length: number) => {
     'worklet'

@@ -9,7 +9,6 @@ import {
   describeLastSeen,
   describePendingState,
   describeState,
-  formatRecentTime,
   getCommandBadge,
 } from '@/components/devices/deviceStatus'
 import { useDeviceControl } from '@/components/devices/useDeviceControl'
@@ -18,6 +17,7 @@ import { usePermission } from '@/context/MembershipContext'
 import { useIsOnline } from '@/context/OfflineContext'
 import { t } from '@/lang/i18n'
 import type { Device } from '@/services/generated/api.schemas'
+import { formatRecentTime } from '@/utils/dates'
 import { formatPercent } from '@/utils/numbers'
 import { buildOptions } from '@/utils/options'
 

@@ -4,7 +4,7 @@ import Notice from '@/components/common/Notice'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import ControlCard from '@/components/devices/ControlCard'
-import { formatQuantity, getAttentionBadge, hasUnconfirmedCommand } from '@/components/devices/deviceStatus'
+import { getAttentionBadge, hasUnconfirmedCommand } from '@/components/devices/deviceStatus'
 import DeviceTile from '@/components/devices/DeviceTile'
 import MaintenanceLock from '@/components/devices/MaintenanceLock'
 import PhoneOfflineNotice from '@/components/devices/PhoneOfflineNotice'
@@ -14,7 +14,7 @@ import { usePermission } from '@/context/MembershipContext'
 import { t, type TranslationKey } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { Device } from '@/services/generated/api.schemas'
-import { formatPercent } from '@/utils/numbers'
+import { formatPercent, formatQuantity } from '@/utils/numbers'
 
 interface ControlDetailsProps {
   device: Device

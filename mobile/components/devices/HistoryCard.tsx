@@ -8,7 +8,6 @@ import SectionHeader from '@/components/common/SectionHeader'
 import SegmentedControl from '@/components/common/SegmentedControl'
 import Skeleton from '@/components/common/Skeleton'
 import StatRow from '@/components/common/StatRow'
-import { formatQuantity } from '@/components/devices/deviceStatus'
 import HistoryChart from '@/components/devices/HistoryChart'
 import { useSensorHistory } from '@/hooks/api/devices'
 import { t } from '@/lang/i18n'
@@ -19,7 +18,7 @@ import {
   type SensorType,
 } from '@/services/generated/api.schemas'
 import { formatDateParts } from '@/utils/dates'
-import { formatPercent } from '@/utils/numbers'
+import { formatPercent, formatQuantity } from '@/utils/numbers'
 import { buildOptions } from '@/utils/options'
 
 const AXIS_VALUES: Record<SensorType, number[]> = { tank: [0, 100], meter: [0], generic: [] }

@@ -1,10 +1,11 @@
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
-import { formatRecentTime, getCommandBadge } from '@/components/devices/deviceStatus'
+import { getCommandBadge } from '@/components/devices/deviceStatus'
 import { useRecentCommands } from '@/hooks/api/devices'
 import { t } from '@/lang/i18n'
 import type { DeviceCommand } from '@/services/generated/api.schemas'
+import { formatRecentTime } from '@/utils/dates'
 import { formatPercent } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 

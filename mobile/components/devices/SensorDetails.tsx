@@ -3,13 +3,13 @@ import DetailRow from '@/components/common/DetailRow'
 import Headline from '@/components/common/Headline'
 import Notice from '@/components/common/Notice'
 import RowCard from '@/components/common/RowCard'
-import { describeLastSeen, formatQuantity } from '@/components/devices/deviceStatus'
+import { describeLastSeen } from '@/components/devices/deviceStatus'
 import HistoryCard from '@/components/devices/HistoryCard'
 import TankSummary from '@/components/devices/TankSummary'
 import { useStatusBadge } from '@/components/devices/useStatusBadge'
 import { t } from '@/lang/i18n'
 import type { Device } from '@/services/generated/api.schemas'
-import { formatPercent } from '@/utils/numbers'
+import { formatPercent, formatQuantity } from '@/utils/numbers'
 
 interface SensorDetailsProps {
   device: Device

@@ -1,12 +1,11 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes'
-import { isToday } from 'date-fns/isToday'
 
 import type { BadgeProps } from '@/components/common/Badge'
 import { t } from '@/lang/i18n'
 import type { CommandStatus, DeviceRow, DeviceStateRequest } from '@/services/generated/api.schemas'
 import type { Tone } from '@/theme/colors'
-import { formatDateTime, formatTime } from '@/utils/dates'
-import { formatNumber, formatPercent } from '@/utils/numbers'
+import { formatRecentTime } from '@/utils/dates'
+import { formatPercent } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 
 /** A device's kind, or for a sensor its sensor type. */
@@ -22,11 +21,6 @@ const COMMAND_TONES: Record<CommandStatus, Tone> = {
 
 export const getDeviceType = (device: DeviceRow): DeviceType =>
   device.kind === 'sensor' ? (device.sensor_type ?? 'generic') : device.kind
-
-export const formatQuantity = (value: number, unit = ''): string => `${formatNumber(value)} ${unit}`.trim()
-
-export const formatRecentTime = (instant: string): string =>
-  isToday(instant) ? formatTime(instant) : formatDateTime(instant)
 
 export const getCommandBadge = (status: CommandStatus): BadgeProps => ({
   label: t(`devices.commands.statuses.${status}`),

@@ -1,10 +1,10 @@
 import ListRow from '@/components/common/ListRow'
 import DocumentTile from '@/components/documents/DocumentTile'
-import { getDocumentLocation } from '@/components/documents/documentValues'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { DocumentRow } from '@/services/generated/api.schemas'
 import { formatShortDate } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface DocumentListRowProps {
   document: DocumentRow
@@ -18,7 +18,7 @@ const DocumentListRow = ({ document, isInUnit }: DocumentListRowProps) => {
     <ListRow
       title={document.title}
       subtitle={joinDetails(
-        !isInUnit && getDocumentLocation(document),
+        !isInUnit && getUnitName(document),
         formatShortDate(document.created_at),
         ...document.tags,
       )}

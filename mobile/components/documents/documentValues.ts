@@ -11,6 +11,3 @@ export const parseTags = (text: string): string[] =>
 
 export const isImageDocument = ({ content_type }: DocumentRow): boolean =>
   ['image/jpeg', 'image/png'].includes(content_type)
-
-export const getDocumentLocation = ({ property_name, unit_label }: DocumentRow): string =>
-  [property_name, unit_label].filter(Boolean).join(' ')

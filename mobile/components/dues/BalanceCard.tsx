@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { describeBalance, getAccountBadge, getUnitName } from '@/components/billing/billingLabels'
+import { describeBalance, getAccountBadge } from '@/components/billing/billingLabels'
 import Button from '@/components/common/Button'
 import Card from '@/components/common/Card'
 import Columns from '@/components/common/Columns'
@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { BillingAccount, Invoice } from '@/services/generated/api.schemas'
 import { formatMoney, isPositive, sumAmounts } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface BalanceCardProps {
   account: BillingAccount

@@ -1,5 +1,4 @@
 import AccountStatementRow from '@/components/accounts/AccountStatementRow'
-import { getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
 import Tile from '@/components/common/Tile'
@@ -8,6 +7,7 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { BillingAccount } from '@/services/generated/api.schemas'
+import { getUnitName } from '@/utils/unitNames'
 
 /** The rows that lead from Dues to the payer's other records. */
 const DuesLinks = ({ accounts }: { accounts: BillingAccount[] }) => {

@@ -1,4 +1,4 @@
-import { describeDueDate, getStatusBadge, getUnitName } from '@/components/billing/billingLabels'
+import { describeDueDate, getStatusBadge } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Notice from '@/components/common/Notice'
 import type { QueryState } from '@/components/common/QueryView'
@@ -11,6 +11,7 @@ import { getErrorMessage } from '@/services/apiErrors'
 import type { Invoice } from '@/services/generated/api.schemas'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface InvoiceSectionProps {
   title: string

@@ -1,3 +1,4 @@
+import { getReversalBadge } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
 import { t } from '@/lang/i18n'
@@ -13,7 +14,7 @@ const ReceiptRow = ({ payment }: { payment: ReceiptSummary }) => (
     subtitle={joinDetails(formatShortDate(payment.date), t(`billing.methods.${payment.method}`))}
     leading={<Tile icon="file-pdf-box" tone={payment.reversal_date ? 'neutral' : 'success'} />}
     value={formatMoney(payment.amount, payment.currency)}
-    badge={payment.reversal_date ? { label: t('billing.payment.reversed'), tone: 'danger' } : undefined}
+    badge={getReversalBadge(payment)}
     onPress={useOpenRecord()('payment', payment.id)}
   />
 )

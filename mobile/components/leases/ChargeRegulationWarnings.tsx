@@ -1,6 +1,6 @@
 import { type Control, useWatch } from 'react-hook-form'
 
-import { type LateFeeValues, toLateFeeRule } from '@/components/billing/LateFeeFields'
+import { type LateFeeValues, toLateFeeRule } from '@/components/billing/lateFeeValues'
 import RegulationWarnings from '@/components/leases/RegulationWarnings'
 import type { ChargeSchedule } from '@/services/generated/api.schemas'
 

@@ -1,4 +1,3 @@
-import { getUnitName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import RowCard from '@/components/common/RowCard'
 import Tile from '@/components/common/Tile'
@@ -7,6 +6,7 @@ import { useLeases } from '@/hooks/api/leases'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { ListLeasesParams } from '@/services/generated/api.schemas'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface LeaseLinksProps {
   title: string

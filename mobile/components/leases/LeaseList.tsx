@@ -25,30 +25,26 @@ const LeaseList = ({ header, propertyId }: LeaseListProps) => {
   const [filter, setFilter] = useState<(typeof STATUS_FILTERS)[number]>('all')
   const status = filter === 'all' ? undefined : filter
   return (
-    <>
-      <PagedList
-        query={useLeases({ property: propertyId, status, search: search.query })}
-        header={
-          <>
-            {header}
-            <SearchBar search={search} placeholder={t('leases.searchPlaceholder')} />
-            <FilterChips
-              options={buildOptions(STATUS_FILTERS, (value) =>
-                t(value === 'all' ? 'common.all' : `leases.statuses.${value}`),
-              )}
-              value={filter}
-              onChange={setFilter}
-            />
-          </>
-        }
-        renderRow={(lease) => <LeaseRow lease={lease} />}
-        isFiltered={!!(search.query || status)}
-        emptyState={{ icon: 'file-sign', title: t('leases.emptyTitle'), message: t('leases.empty') }}
-        floatingAction={
-          canManage && { label: t('leases.add'), onPress: () => navigation.navigate('NewLease') }
-        }
-      />
-    </>
+    <PagedList
+      query={useLeases({ property: propertyId, status, search: search.query })}
+      header={
+        <>
+          {header}
+          <SearchBar search={search} placeholder={t('leases.searchPlaceholder')} />
+          <FilterChips
+            options={buildOptions(STATUS_FILTERS, (value) =>
+              t(value === 'all' ? 'common.all' : `leases.statuses.${value}`),
+            )}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      }
+      renderRow={(lease) => <LeaseRow lease={lease} />}
+      isFiltered={!!(search.query || status)}
+      emptyState={{ icon: 'file-sign', title: t('leases.emptyTitle'), message: t('leases.empty') }}
+      floatingAction={canManage && { label: t('leases.add'), onPress: () => navigation.navigate('NewLease') }}
+    />
   )
 }
 

@@ -1,10 +1,10 @@
-import { getUnitName } from '@/components/billing/billingLabels'
 import type { BadgeProps } from '@/components/common/Badge'
 import { t } from '@/lang/i18n'
 import type { Lease } from '@/services/generated/api.schemas'
 import type { Tone } from '@/theme/colors'
 import { formatShortDate } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const STATE_TONES = {
   draft: 'neutral',

@@ -1,7 +1,7 @@
 import { add } from 'date-fns/add'
 
-import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
-import type { MemberChoice } from '@/components/properties/MemberField'
+import { type LateFeeValues, toLateFeeRule, toLateFeeValues } from '@/components/billing/lateFeeValues'
+import type { MemberChoice } from '@/components/members/MemberField'
 import type { AppForm } from '@/hooks/useAppForm'
 import {
   type ClauseText,

@@ -1,6 +1,6 @@
 import FormSheet from '@/components/forms/FormSheet'
 import type { ActionSheetProps } from '@/components/maintenance/workOrderActions'
-import MemberField, { type MemberChoice } from '@/components/properties/MemberField'
+import MemberField, { type MemberChoice } from '@/components/members/MemberField'
 import { useAssignVendor } from '@/hooks/api/maintenance'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'

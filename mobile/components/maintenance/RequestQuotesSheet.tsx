@@ -6,8 +6,8 @@ import Notice from '@/components/common/Notice'
 import FormSheet from '@/components/forms/FormSheet'
 import RecordListField from '@/components/forms/RecordListField'
 import type { ActionSheetProps } from '@/components/maintenance/workOrderActions'
-import { memberSource } from '@/components/properties/MemberField'
-import NewMemberSheet from '@/components/properties/NewMemberSheet'
+import { contactSource } from '@/components/members/memberSources'
+import NewMemberSheet from '@/components/members/NewMemberSheet'
 import { useRequestQuotes } from '@/hooks/api/maintenance'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
@@ -33,7 +33,7 @@ const RequestQuotesSheet = ({ order, ...sheetProps }: ActionSheetProps) => {
         control={form.control}
         name="vendor_members"
         label={t('maintenance.quotes.vendors')}
-        source={memberSource}
+        source={contactSource}
         params={{ role: ['vendor'] }}
       />
       {vendors

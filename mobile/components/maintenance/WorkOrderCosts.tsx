@@ -3,6 +3,7 @@ import Big from 'big.js'
 import DetailRow from '@/components/common/DetailRow'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
+import { findApprovedAmount } from '@/components/maintenance/workOrderLabels'
 import { t } from '@/lang/i18n'
 import type { WorkOrderDetail } from '@/services/generated/api.schemas'
 import { formatMoney, isPositive } from '@/utils/money'
@@ -10,9 +11,6 @@ import { formatMoney, isPositive } from '@/utils/money'
 interface WorkOrderCostsProps {
   order: WorkOrderDetail
 }
-
-export const findApprovedAmount = ({ quotes }: WorkOrderDetail): string | null =>
-  quotes.find(({ status }) => status === 'approved')?.amount ?? null
 
 const WorkOrderCosts = ({ order }: WorkOrderCostsProps) => {
   const { cost, currency } = order

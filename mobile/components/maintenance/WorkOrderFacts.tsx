@@ -6,7 +6,6 @@ import Notice from '@/components/common/Notice'
 import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
-import { getLocationName } from '@/components/maintenance/workOrderLabels'
 import { useAdapters } from '@/context/AdaptersContext'
 import { usePermission } from '@/context/MembershipContext'
 import { t } from '@/lang/i18n'
@@ -14,6 +13,7 @@ import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { WorkOrderDetail } from '@/services/generated/api.schemas'
 import { joinDetails } from '@/utils/text'
 import { showErrorToast } from '@/utils/toast'
+import { getUnitName } from '@/utils/unitNames'
 
 interface WorkOrderFactsProps {
   order: WorkOrderDetail
@@ -45,7 +45,7 @@ const WorkOrderFacts = ({ order }: WorkOrderFactsProps) => {
       <SectionHeader title={t('maintenance.details')} />
       <RowCard>
         <ListRow
-          title={getLocationName(order)}
+          title={getUnitName(order)}
           subtitle={joinDetails(!order.unit && t('maintenance.commonArea'), order.address_text)}
           leading={<Tile icon="map-marker-outline" />}
           onPress={canViewProperties ? openLocation : undefined}

@@ -3,10 +3,9 @@ import Tile from '@/components/common/Tile'
 import { formatSlaDuration } from '@/components/maintenance/sla'
 import {
   CATEGORY_ICONS,
-  getLocationName,
   getQuoteBadge,
-  getStatusBadge,
   getUrgencyBadge,
+  getWorkOrderBadge,
   isOpenOrder,
 } from '@/components/maintenance/workOrderLabels'
 import { usePermission } from '@/context/MembershipContext'
@@ -17,6 +16,7 @@ import type { WorkOrder } from '@/services/generated/api.schemas'
 import { formatShortDate } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface WorkOrderRowProps {
   order: WorkOrder
@@ -46,12 +46,12 @@ const WorkOrderRow = ({ order }: WorkOrderRowProps) => {
   return (
     <ListRow
       title={order.title}
-      subtitle={joinDetails(getLocationName(order), flags || formatShortDate(order.created_at))}
+      subtitle={joinDetails(getUnitName(order), flags || formatShortDate(order.created_at))}
       leading={<Tile icon={CATEGORY_ICONS[order.category]} tone={urgencyBadge?.tone} />}
       badge={
         order.status === 'quoting' && order.own_quote_status
           ? getQuoteBadge(order.own_quote_status)
-          : getStatusBadge(order)
+          : getWorkOrderBadge(order)
       }
       {...summary}
       onPress={() => navigation.push('WorkOrder', { id: order.id })}

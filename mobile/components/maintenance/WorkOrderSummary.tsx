@@ -8,7 +8,7 @@ import PhotoGrid from '@/components/common/PhotoGrid'
 import StackedBar from '@/components/common/StackedBar'
 import RequestProgress from '@/components/maintenance/RequestProgress'
 import { summarizeSla } from '@/components/maintenance/sla'
-import { getStatusBadge, getUrgencyBadge, isOpenOrder } from '@/components/maintenance/workOrderLabels'
+import { getWorkOrderBadge, getUrgencyBadge, isOpenOrder } from '@/components/maintenance/workOrderLabels'
 import { usePermission } from '@/context/MembershipContext'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { t } from '@/lang/i18n'
@@ -30,7 +30,7 @@ const WorkOrderSummary = ({ order }: WorkOrderSummaryProps) => {
     <Card>
       <View style={styles.header}>
         <View style={styles.group}>
-          <Badge {...getStatusBadge(order)} />
+          <Badge {...getWorkOrderBadge(order)} />
           {urgencyBadge && <Badge {...urgencyBadge} />}
         </View>
         {sla && (

@@ -20,7 +20,6 @@ import {
 import WorkOrderActionSheet from '@/components/maintenance/WorkOrderActionSheet'
 import WorkOrderCosts from '@/components/maintenance/WorkOrderCosts'
 import WorkOrderFacts from '@/components/maintenance/WorkOrderFacts'
-import { getLocationName } from '@/components/maintenance/workOrderLabels'
 import WorkOrderSummary from '@/components/maintenance/WorkOrderSummary'
 import WorkOrderTimeline from '@/components/maintenance/WorkOrderTimeline'
 import PendingWrites from '@/components/offline/PendingWrites'
@@ -32,6 +31,7 @@ import type { WorkOrderAction, WorkOrderDetail } from '@/services/generated/api.
 import { isTeamMember } from '@/utils/roles'
 import { joinDetails } from '@/utils/text'
 import { showErrorToast } from '@/utils/toast'
+import { getUnitName } from '@/utils/unitNames'
 
 interface WorkOrderViewProps {
   order: WorkOrderDetail
@@ -86,7 +86,7 @@ const WorkOrderView = ({ order }: WorkOrderViewProps) => {
     <>
       <Screen
         title={order.title}
-        subtitle={joinDetails(getLocationName(order), t(`maintenance.categories.${order.category}`))}
+        subtitle={joinDetails(getUnitName(order), t(`maintenance.categories.${order.category}`))}
         actions={
           <ActionMenu
             title={order.title}

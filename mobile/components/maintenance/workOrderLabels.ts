@@ -5,6 +5,7 @@ import type {
   QuoteStatus,
   WorkOrder,
   WorkOrderCategory,
+  WorkOrderDetail,
   WorkOrderStatus,
 } from '@/services/generated/api.schemas'
 import type { Tone } from '@/theme/colors'
@@ -44,7 +45,7 @@ export const OPEN_STATUSES: WorkOrderStatus[] = ['submitted', 'quoting', 'approv
 
 export const isOpenOrder = ({ status }: WorkOrder): boolean => OPEN_STATUSES.includes(status)
 
-export const getStatusBadge = ({ status }: WorkOrder): BadgeProps => ({
+export const getWorkOrderBadge = ({ status }: WorkOrder): BadgeProps => ({
   label: t(`maintenance.statuses.${status}`),
   tone: STATUS_TONES[status],
 })
@@ -64,5 +65,5 @@ export const getUrgencyBadge = (order: WorkOrder): BadgeProps | undefined => {
   }
 }
 
-export const getLocationName = ({ property_name, unit_label }: WorkOrder): string =>
-  unit_label ? `${property_name} ${unit_label}` : property_name
+export const findApprovedAmount = ({ quotes }: WorkOrderDetail): string | null =>
+  quotes.find(({ status }) => status === 'approved')?.amount ?? null

@@ -1,11 +1,11 @@
 import AppBarButton from '@/components/common/AppBarButton'
-import { useUnreadCount } from '@/hooks/api/notifications'
+import { useUnreadNotificationCount } from '@/hooks/api/notifications'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
 const NotificationBell = () => {
   const navigation = useAppNavigation()
-  const count = useUnreadCount()
+  const count = useUnreadNotificationCount()
   return (
     <AppBarButton
       icon="bell-outline"

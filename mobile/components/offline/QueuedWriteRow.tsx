@@ -1,4 +1,3 @@
-import { isToday } from 'date-fns/isToday'
 import { use, useSyncExternalStore } from 'react'
 
 import ListRow from '@/components/common/ListRow'
@@ -9,7 +8,7 @@ import { useMemberships } from '@/hooks/api/portfolios'
 import { getPendingBadge } from '@/hooks/usePendingWrites'
 import { t } from '@/lang/i18n'
 import { isRejected, type QueuedWrite } from '@/offline/queuedWrite'
-import { formatDateTime, formatTime } from '@/utils/dates'
+import { formatRecentTime } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
 
 interface QueuedWriteRowProps {
@@ -23,7 +22,7 @@ const QueuedWriteRow = ({ write, onPress }: QueuedWriteRowProps) => {
   const isOnline = useIsOnline()
   const membership = useMemberships().data?.find(({ id }) => id === write.membershipId)
   const isInOtherPortfolio = use(MembershipContext)?.id !== write.membershipId
-  const time = isToday(write.createdAt) ? formatTime(write.createdAt) : formatDateTime(write.createdAt)
+  const time = formatRecentTime(write.createdAt)
 
   return (
     <ListRow

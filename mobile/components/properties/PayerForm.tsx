@@ -4,14 +4,15 @@ import ConfirmDialog from '@/components/common/ConfirmDialog'
 import Notice from '@/components/common/Notice'
 import DateField from '@/components/forms/DateField'
 import FormScreen from '@/components/forms/FormScreen'
+import MemberField, { type MemberChoice } from '@/components/members/MemberField'
 import { describeTakeOver } from '@/components/properties/describeTakeOver'
-import MemberField, { type MemberChoice } from '@/components/properties/MemberField'
 import { useUnassignedAccount } from '@/hooks/api/billingAccounts'
 import { useUpdateUnit } from '@/hooks/api/units'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { PayerRole, Unit } from '@/services/generated/api.schemas'
 import { getToday } from '@/utils/dates'
+import { getUnitName } from '@/utils/unitNames'
 
 interface PayerFormProps {
   unit: Unit
@@ -40,7 +41,7 @@ const PayerForm = ({ unit, role, onSaved }: PayerFormProps) => {
   return (
     <FormScreen
       title={t(formerName ? `units.changePayer.${role}` : `units.addPayer.${role}`)}
-      subtitle={`${unit.property_name} ${unit.label}`}
+      subtitle={getUnitName(unit)}
       form={form}
       submitLabel={t('common.save')}
       onSubmit={({ member }) => {

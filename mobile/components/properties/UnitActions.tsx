@@ -7,6 +7,7 @@ import { useDeleteUnit } from '@/hooks/api/units'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { PayerRole, type Unit } from '@/services/generated/api.schemas'
+import { getUnitName } from '@/utils/unitNames'
 
 interface UnitActionsProps {
   unit: Unit
@@ -17,7 +18,7 @@ const UnitActions = ({ unit }: UnitActionsProps) => {
   const deleteUnit = useDeleteUnit()
   const [isDeleting, setIsDeleting] = useState(false)
   const { id } = unit
-  const name = `${unit.property_name} ${unit.label}`
+  const name = getUnitName(unit)
 
   const payerActions = Object.values(PayerRole).map((role): MenuAction => ({
     label: t(unit[`${role}_member`] ? `units.changePayer.${role}` : `units.addPayer.${role}`),

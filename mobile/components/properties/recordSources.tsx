@@ -11,6 +11,7 @@ import type {
   PropertyKind,
   Unit,
 } from '@/services/generated/api.schemas'
+import { getUnitName } from '@/utils/unitNames'
 
 export const PROPERTY_ICONS: Record<PropertyKind, IconName> = {
   residential: 'office-building-outline',
@@ -31,7 +32,7 @@ export const propertySource: RecordSource<Property, ListPropertiesParams> = {
 export const unitSource: RecordSource<Unit, ListUnitsParams> = {
   useRows: useUnits,
   describeRow: (unit) => ({
-    title: `${unit.property_name} ${unit.label}`,
+    title: getUnitName(unit),
     subtitle: unit.tenant_name ?? unit.owner_name ?? t(`properties.unitStatuses.${unit.status}`),
     leading: <Tile label={unit.label} />,
   }),

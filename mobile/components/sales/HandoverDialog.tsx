@@ -1,10 +1,11 @@
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import { describeTakeOver } from '@/components/properties/describeTakeOver'
 import { useUnassignedAccount } from '@/hooks/api/billingAccounts'
 import { useHandOverUnit } from '@/hooks/api/sales'
 import { t } from '@/lang/i18n'
 import type { PaymentPlanDetail } from '@/services/generated/api.schemas'
+import { getUnitName } from '@/utils/unitNames'
 
 interface HandoverDialogProps {
   plan: PaymentPlanDetail

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import { getUnitName } from '@/components/billing/billingLabels'
 import ActionMenu from '@/components/common/ActionMenu'
 import AppBarButton from '@/components/common/AppBarButton'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
@@ -10,6 +9,7 @@ import { useConfirmSale } from '@/hooks/api/sales'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { PaymentPlanDetail } from '@/services/generated/api.schemas'
+import { getUnitName } from '@/utils/unitNames'
 
 interface PlanActionsProps {
   plan: PaymentPlanDetail

@@ -1,12 +1,13 @@
 import { useWatch } from 'react-hook-form'
 
-import LateFeeFields, { toLateFeeRule } from '@/components/billing/LateFeeFields'
+import LateFeeFields from '@/components/billing/LateFeeFields'
+import { toLateFeeRule } from '@/components/billing/lateFeeValues'
 import Notice from '@/components/common/Notice'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
 import RecordField from '@/components/forms/RecordField'
 import SwitchField from '@/components/forms/SwitchField'
-import MemberField from '@/components/properties/MemberField'
+import MemberField from '@/components/members/MemberField'
 import { unitSource } from '@/components/properties/recordSources'
 import {
   buildPlanValues,

@@ -1,4 +1,4 @@
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import ListRow from '@/components/common/ListRow'
 import Tile from '@/components/common/Tile'
 import { getPlanBadge } from '@/components/sales/salesLabels'
@@ -9,6 +9,7 @@ import type { PaymentPlan } from '@/services/generated/api.schemas'
 import { formatShortMoney } from '@/utils/money'
 import { formatProgress } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface PlanRowProps {
   plan: PaymentPlan

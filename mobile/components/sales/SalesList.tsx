@@ -14,7 +14,7 @@ import { useSearch } from '@/hooks/useSearch'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { ListPaymentPlansParams, PaymentPlan, Unit } from '@/services/generated/api.schemas'
-import { formatNumber } from '@/utils/numbers'
+import { formatArea } from '@/utils/numbers'
 import { buildOptions } from '@/utils/options'
 
 const FILTERS = ['all', 'overdue', 'available', 'reserved', 'sold', 'handed_over', 'cancelled'] as const
@@ -59,7 +59,7 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
   const renderUnit = (unit: Unit) => (
     <ListRow
       {...unitSource.describeRow(unit)}
-      subtitle={unit.area_sqm && `${formatNumber(unit.area_sqm)} ${t('units.areaUnit')}`}
+      subtitle={unit.area_sqm && formatArea(unit.area_sqm)}
       onPress={() =>
         canManage
           ? navigation.navigate('NewPaymentPlan', { unitId: unit.id })
@@ -69,37 +69,35 @@ const SalesList = ({ header, propertyId }: SalesListProps) => {
   )
 
   return (
-    <>
-      <PagedList<PaymentPlan | Unit>
-        query={filter === 'available' ? availableUnits : plans}
-        header={
-          <>
-            {header}
-            <SalesTotals propertyId={propertyId} />
-            {hasSales && (
-              <>
-                <SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
-                <FilterChips
-                  options={buildOptions(filters, (value) => t(FILTER_LABELS[value]))}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </>
-            )}
-          </>
-        }
-        renderRow={(row) => ('total_price' in row ? <PlanRow plan={row} /> : renderUnit(row))}
-        isFiltered={!!search.query || filter in PLAN_PARAMS}
-        emptyState={
-          filter === 'available'
-            ? { icon: 'door', title: t('sales.noUnitsTitle'), message: t('sales.noUnits') }
-            : { icon: 'stairs-up', title: t('sales.emptyTitle'), message: t('sales.empty') }
-        }
-        floatingAction={
-          canManage && { label: t('sales.add'), onPress: () => navigation.navigate('NewPaymentPlan') }
-        }
-      />
-    </>
+    <PagedList<PaymentPlan | Unit>
+      query={filter === 'available' ? availableUnits : plans}
+      header={
+        <>
+          {header}
+          <SalesTotals propertyId={propertyId} />
+          {hasSales && (
+            <>
+              <SearchBar search={search} placeholder={t('properties.unitSearchPlaceholder')} />
+              <FilterChips
+                options={buildOptions(filters, (value) => t(FILTER_LABELS[value]))}
+                value={filter}
+                onChange={setFilter}
+              />
+            </>
+          )}
+        </>
+      }
+      renderRow={(row) => ('total_price' in row ? <PlanRow plan={row} /> : renderUnit(row))}
+      isFiltered={!!search.query || filter in PLAN_PARAMS}
+      emptyState={
+        filter === 'available'
+          ? { icon: 'door', title: t('sales.noUnitsTitle'), message: t('sales.noUnits') }
+          : { icon: 'stairs-up', title: t('sales.emptyTitle'), message: t('sales.empty') }
+      }
+      floatingAction={
+        canManage && { label: t('sales.add'), onPress: () => navigation.navigate('NewPaymentPlan') }
+      }
+    />
   )
 }
 

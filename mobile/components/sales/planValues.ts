@@ -1,8 +1,5 @@
-import { addDays } from 'date-fns/addDays'
-import { parseISO } from 'date-fns/parseISO'
-
-import { type LateFeeValues, toLateFeeValues } from '@/components/billing/LateFeeFields'
-import type { MemberChoice } from '@/components/properties/MemberField'
+import { type LateFeeValues, toLateFeeValues } from '@/components/billing/lateFeeValues'
+import type { MemberChoice } from '@/components/members/MemberField'
 import { t } from '@/lang/i18n'
 import type {
   Milestone,
@@ -12,7 +9,7 @@ import type {
   StageInputRequest,
   Unit,
 } from '@/services/generated/api.schemas'
-import { toIsoDate } from '@/utils/dates'
+import { addCalendarDays } from '@/utils/dates'
 import { formatShortMoney, sumAmounts } from '@/utils/money'
 import { formatPercent, isDecimal } from '@/utils/numbers'
 
@@ -92,7 +89,7 @@ export const applyPlanTemplate = (
       name,
       percent,
       trigger: milestone_name ? 'milestone' : 'date',
-      due_date: days_after_booking === null ? '' : toIsoDate(addDays(parseISO(today), days_after_booking)),
+      due_date: days_after_booking === null ? '' : addCalendarDays(today, days_after_booking),
       milestone: milestones.find((milestone) => milestone.name === milestone_name)?.id ?? '',
       days_after_milestone: String(days_after_milestone),
     }),

@@ -4,7 +4,7 @@ import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
 import SettingRow from '@/components/settings/SettingRow'
-import { useMembership, usePermission } from '@/context/MembershipContext'
+import { useMembership, usePortfolioWidePermission } from '@/context/MembershipContext'
 import { useLeavePortfolio } from '@/hooks/api/members'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 const PortfolioRows = () => {
   const navigation = useAppNavigation()
   const membership = useMembership()
-  const canManagePortfolio = usePermission('manage_portfolio') && !membership.is_property_limited
+  const canManagePortfolio = usePortfolioWidePermission('manage_portfolio')
   const leavePortfolio = useLeavePortfolio()
 
   return (

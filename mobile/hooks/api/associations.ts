@@ -28,13 +28,6 @@ import {
 import { listCostShares } from '@/services/generated/cost-shares'
 import { getFund, getRecentFundMovements, updateFund } from '@/services/generated/funds'
 import { updateUnitShares } from '@/services/generated/properties'
-import { listUnits } from '@/services/generated/units'
-import { fetchAllPages } from '@/services/pages'
-
-export const useAllUnits = (property: string) =>
-  useApiQuery(['allUnits', property], (options) =>
-    fetchAllPages((cursor) => listUnits({ property, cursor, page_size: 200 }, options)),
-  )
 
 export const useUpdateUnitShares = (propertyId: string) =>
   useApiMutation((body: UpdateUnitSharesRequest, options) => updateUnitShares(propertyId, body, options))

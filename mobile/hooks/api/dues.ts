@@ -17,8 +17,7 @@ import {
   reportPayment,
   withdrawPaymentReport,
 } from '@/services/generated/payment-reports'
-
-const MAX_PAGE_SIZE = 200
+import { MAX_PAGE_SIZE } from '@/services/pages'
 
 /** A payer's accounts. Dues and the report form share the query, so the form opens offline. */
 export const useOwnAccounts = () => useBillingAccounts({ page_size: MAX_PAGE_SIZE })

@@ -16,7 +16,7 @@ import {
 export const useNotifications = () =>
   usePagedQuery(['notifications'], (cursor, options) => listNotifications({ cursor }, options))
 
-export const useUnreadCount = (): number =>
+export const useUnreadNotificationCount = (): number =>
   useApiQuery(['unreadCount'], countUnreadNotifications).data?.unread_count ?? 0
 
 export const useMarkNotificationRead = () => useApiMutation(markNotificationRead)

@@ -19,6 +19,9 @@ import {
 } from '@/services/generated/payments'
 import { getRefund, recordRefund, refundDeposit } from '@/services/generated/refunds'
 
+/** The record id under which lists show payments that are still in the write queue. */
+export const QUEUED_PAYMENTS_ID = 'payments'
+
 export const usePayments = (params: ListPaymentsParams) =>
   usePagedQuery(['payments', params], (cursor, options) => listPayments({ ...params, cursor }, options))
 

@@ -19,6 +19,7 @@ import {
   updateProperty,
 } from '@/services/generated/properties'
 import { buildAuthHeaders } from '@/services/httpClient'
+import { MAX_PAGE_SIZE } from '@/services/pages'
 
 export const useProperties = (params: ListPropertiesParams) =>
   usePagedQuery(['properties', params], (cursor, options) => listProperties({ ...params, cursor }, options))
@@ -54,7 +55,7 @@ export const usePropertyOverview = (id: string) =>
 
 export const useUnitGrid = (id: string) =>
   usePagedQuery(['unitGrid', id], (cursor, options) =>
-    listUnitGridCells(id, { cursor, page_size: 200 }, options),
+    listUnitGridCells(id, { cursor, page_size: MAX_PAGE_SIZE }, options),
   )
 
 /** Updates the property with `id`, or creates one without it. */

@@ -30,6 +30,7 @@ import {
   deletePlanTemplate,
   listPlanTemplates,
 } from '@/services/generated/plan-templates'
+import { MAX_PAGE_SIZE } from '@/services/pages'
 
 export const usePaymentPlans = (params: ListPaymentPlansParams) =>
   usePagedQuery(['paymentPlans', params], (cursor, options) =>
@@ -57,7 +58,7 @@ export const useCancelSale = (id: string) =>
 
 export const useMilestones = (property?: string) =>
   usePagedQuery(['milestones', property], (cursor, options) =>
-    listMilestones({ property, cursor, page_size: 200 }, options),
+    listMilestones({ property, cursor, page_size: MAX_PAGE_SIZE }, options),
   )
 
 /** Updates the milestone with `id`, or creates one without it. */

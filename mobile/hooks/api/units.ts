@@ -21,7 +21,8 @@ import {
   previewUnits,
   updateUnit,
 } from '@/services/generated/units'
-import { fetchAllPages } from '@/services/pages'
+import type { RequestOptions } from '@/services/httpClient'
+import { fetchAllPages, MAX_PAGE_SIZE } from '@/services/pages'
 import { showErrorToast } from '@/utils/toast'
 
 export const useUnits = (params: ListUnitsParams) =>
@@ -29,12 +30,17 @@ export const useUnits = (params: ListUnitsParams) =>
 
 export const useUnit = (id: string) => useApiQuery(['unit', id], (options) => getUnit(id, options))
 
+const fetchPropertyUnits = (property: string, options: RequestOptions) =>
+  fetchAllPages((cursor) => listUnits({ property, cursor, page_size: MAX_PAGE_SIZE }, options))
+
+export const useAllUnits = (property: string) =>
+  useApiQuery(['allUnits', property], (options) => fetchPropertyUnits(property, options))
+
 /** Loads every unit of a property on demand. */
 export const useFetchPropertyUnits = () => {
   const { headers } = useRequestContext()
   return useMutation({
-    mutationFn: (property: string) =>
-      fetchAllPages((cursor) => listUnits({ property, cursor, page_size: 200 }, { headers })),
+    mutationFn: (property: string) => fetchPropertyUnits(property, { headers }),
     onError: showErrorToast,
   })
 }

@@ -14,17 +14,17 @@ import SearchScreen from '@/screens/search/SearchScreen'
 import type { ListLedgerEntriesParams } from '@/services/generated/api.schemas'
 
 /** `subject` names what the other parameters select. */
-type PropertyParams = { property?: string; subject?: string } | undefined
+type PropertyReportParams = { property?: string; subject?: string } | undefined
 
 export type AccountsParams = {
   Accounts: undefined
   ProfitAndLoss: ReportParams & { subject: string }
   Ledger: ListLedgerEntriesParams & { subject: string }
-  CollectionsReport: PropertyParams
-  RentRoll: PropertyParams
-  DepositsHeld: PropertyParams
+  CollectionsReport: PropertyReportParams
+  RentRoll: PropertyReportParams
+  DepositsHeld: PropertyReportParams
   NewExpense: { propertyId?: string; usesFund?: boolean } | undefined
-  RecurringExpenses: PropertyParams
+  RecurringExpenses: PropertyReportParams
   ExpenseDetail: { id: string }
   ExchangeRates: undefined
   Search: undefined

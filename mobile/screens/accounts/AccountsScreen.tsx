@@ -3,7 +3,7 @@ import { useState } from 'react'
 import AccountsLinks from '@/components/accounts/AccountsLinks'
 import ArrearsList from '@/components/accounts/ArrearsList'
 import CsvButton from '@/components/accounts/CsvButton'
-import { EXPENSES_RECORD_ID } from '@/components/accounts/expenseValues'
+import { QUEUED_EXPENSES_ID } from '@/components/accounts/expenseValues'
 import LedgerExportSheet from '@/components/accounts/LedgerExportSheet'
 import LedgerList from '@/components/accounts/LedgerList'
 import PeriodChip from '@/components/accounts/PeriodChip'
@@ -68,7 +68,7 @@ const AccountsScreen = ({ navigation }: RouteProps<'Accounts'>) => {
           {segment === 'ledger' && accountChips}
         </ChipRow>
       )}
-      <PendingWrites recordId={EXPENSES_RECORD_ID} />
+      <PendingWrites recordId={QUEUED_EXPENSES_ID} />
     </>
   )
 

@@ -1,6 +1,6 @@
 import CurrencyNotices from '@/components/accounts/CurrencyNotices'
 import { getReportMoney } from '@/components/accounts/reportMoney'
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import Card from '@/components/common/Card'
 import Headline from '@/components/common/Headline'
 import ListRow from '@/components/common/ListRow'
@@ -13,6 +13,7 @@ import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
 import { formatMoney } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 const DepositsScreen = ({ route }: RouteProps<'DepositsHeld'>) => {
   const scope = { property: route.params?.property }

@@ -3,7 +3,6 @@ import { useState } from 'react'
 import ImportRatesSheet from '@/components/accounts/ImportRatesSheet'
 import MissingRates from '@/components/accounts/MissingRates'
 import RateSheet from '@/components/accounts/RateSheet'
-import { useCanManageRates } from '@/components/accounts/useCanManageRates'
 import AppBarButton from '@/components/common/AppBarButton'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import FilterChips from '@/components/common/FilterChips'
@@ -13,7 +12,7 @@ import PagedList from '@/components/common/PagedList'
 import { getVisibleData } from '@/components/common/QueryView'
 import Screen from '@/components/common/Screen'
 import Tile from '@/components/common/Tile'
-import { useMembership } from '@/context/MembershipContext'
+import { useMembership, usePortfolioWidePermission } from '@/context/MembershipContext'
 import { useDeleteExchangeRate, useExchangeRates, useLedgerStatus } from '@/hooks/api/accounts'
 import { t } from '@/lang/i18n'
 import type { ExchangeRate } from '@/services/generated/api.schemas'
@@ -26,7 +25,7 @@ const formatRate = (rate: string): string =>
 
 const ExchangeRatesScreen = () => {
   const { base_currency, portfolio_name, time_zone } = useMembership()
-  const canManage = useCanManageRates()
+  const canManage = usePortfolioWidePermission('manage_finances')
   const { currencies = [], missing_rates: missingRates = [] } = getVisibleData(useLedgerStatus()) ?? {}
   const deleteRate = useDeleteExchangeRate()
   const [currency, setCurrency] = useState('')

@@ -1,5 +1,6 @@
 import { getCategoryName } from '@/components/accounts/categories'
 import ExpenseActions from '@/components/accounts/ExpenseActions'
+import AttachmentSection from '@/components/common/AttachmentSection'
 import Card from '@/components/common/Card'
 import DetailRow from '@/components/common/DetailRow'
 import Headline from '@/components/common/Headline'
@@ -10,7 +11,6 @@ import RowCard from '@/components/common/RowCard'
 import Screen from '@/components/common/Screen'
 import ScrollBody from '@/components/common/ScrollBody'
 import Tile from '@/components/common/Tile'
-import ReportProof from '@/components/dues/ReportProof'
 import { usePermission } from '@/context/MembershipContext'
 import { useExpense } from '@/hooks/api/accounts'
 import { t } from '@/lang/i18n'
@@ -71,7 +71,7 @@ const ExpenseDetailScreen = ({ route }: RouteProps<'ExpenseDetail'>) => {
                 )}
               </RowCard>
             )}
-            {expense.bill && <ReportProof title={t('accounts.expense.bill')} proof={expense.bill} />}
+            {expense.bill && <AttachmentSection title={t('accounts.expense.bill')} media={expense.bill} />}
             {canManage && <ExpenseActions expense={expense} />}
           </ScrollBody>
         </Screen>

@@ -13,6 +13,7 @@ import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import type { Unit } from '@/services/generated/api.schemas'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const AssociationPeopleScreen = ({ route }: RouteProps<'AssociationPeople'>) => {
   const search = useSearch()
@@ -27,7 +28,7 @@ const AssociationPeopleScreen = ({ route }: RouteProps<'AssociationPeople'>) => 
           <ListRow
             title={unit.owner_name ?? t('associations.setup.noOwner')}
             subtitle={joinDetails(
-              `${unit.property_name} ${unit.label}`,
+              getUnitName(unit),
               unit.tenant_name && t('associations.setup.tenantName', { name: unit.tenant_name }),
             )}
             leading={<Tile label={unit.label} tone={unit.owner_member ? 'neutral' : 'warning'} />}

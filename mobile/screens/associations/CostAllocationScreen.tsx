@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { formatQuantity } from '@/components/associations/associationLabels'
+import { formatConsumption } from '@/components/associations/associationLabels'
 import CostShares from '@/components/associations/CostShares'
 import { describeDueDate, getStatusBadge } from '@/components/billing/billingLabels'
 import ActionMenu from '@/components/common/ActionMenu'
@@ -56,7 +56,7 @@ const CostAllocationScreen = ({ navigation, route }: RouteProps<'CostAllocation'
               value={formatMoney(allocation.amount, currency)}
               caption={joinDetails(
                 describeDueDate(allocation.due_date),
-                total_consumption && formatQuantity(total_consumption, consumption_unit),
+                total_consumption && formatConsumption(total_consumption, consumption_unit),
               )}
               badge={
                 cancellation_reason

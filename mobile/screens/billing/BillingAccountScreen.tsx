@@ -3,7 +3,7 @@ import { useState } from 'react'
 import AccountStatementRow from '@/components/accounts/AccountStatementRow'
 import AccountActions from '@/components/billing/AccountActions'
 import AccountHeadline from '@/components/billing/AccountHeadline'
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
 import MovementList from '@/components/billing/MovementList'
 import RefundSheet from '@/components/billing/RefundSheet'
 import Button from '@/components/common/Button'
@@ -20,6 +20,7 @@ import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import type { BillingAccountDetail } from '@/services/generated/api.schemas'
 import { formatMoney, isPositive } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 const BillingAccountScreen = ({ navigation, route }: RouteProps<'BillingAccount'>) => {
   const { id } = route.params

@@ -1,10 +1,10 @@
-import { getUnitName } from '@/components/billing/billingLabels'
-import LateFeeFields, { toLateFeeRule, toLateFeeValues } from '@/components/billing/LateFeeFields'
+import LateFeeFields from '@/components/billing/LateFeeFields'
+import { toLateFeeRule, toLateFeeValues } from '@/components/billing/lateFeeValues'
+import TaxPercentField from '@/components/billing/TaxPercentField'
 import QueryScreen from '@/components/common/QueryScreen'
 import DateField from '@/components/forms/DateField'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
-import NumberField from '@/components/forms/NumberField'
 import ChargeRegulationWarnings from '@/components/leases/ChargeRegulationWarnings'
 import { useMembership } from '@/context/MembershipContext'
 import { useChangeCharge, useCharge } from '@/hooks/api/charges'
@@ -14,6 +14,7 @@ import type { RouteProps } from '@/navigation/types'
 import type { ChargeSchedule } from '@/services/generated/api.schemas'
 import { getToday } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 interface ChangeChargeFormProps {
   charge: ChargeSchedule
@@ -41,7 +42,11 @@ const ChangeChargeForm = ({ charge, onSaved }: ChangeChargeFormProps) => {
       form={form}
       submitLabel={t('common.save')}
       onSubmit={async (values) => {
-        await changeCharge.mutateAsync({ ...values, late_fee_rule: toLateFeeRule(values) })
+        await changeCharge.mutateAsync({
+          ...values,
+          tax_percent: values.tax_percent || '0',
+          late_fee_rule: toLateFeeRule(values),
+        })
         onSaved()
       }}
     >
@@ -58,14 +63,7 @@ const ChangeChargeForm = ({ charge, onSaved }: ChangeChargeFormProps) => {
         label={t('charges.effectiveDate')}
         hint={t('charges.changeHint')}
       />
-      <NumberField
-        control={control}
-        name="tax_percent"
-        label={t('charges.tax')}
-        decimalPlaces={4}
-        range="nonNegative"
-        suffix="%"
-      />
+      <TaxPercentField control={control} name="tax_percent" />
       <LateFeeFields control={control} currency={charge.currency} />
       <ChargeRegulationWarnings control={control} charge={charge} />
     </FormScreen>

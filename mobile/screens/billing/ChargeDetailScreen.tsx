@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { describeLateFeeRule, getUnitName } from '@/components/billing/billingLabels'
+import { describeLateFeeRule } from '@/components/billing/billingLabels'
 import EndChargeSheet from '@/components/billing/EndChargeSheet'
 import InvoiceRow from '@/components/billing/InvoiceRow'
 import PayerCard from '@/components/billing/PayerCard'
@@ -23,6 +23,7 @@ import type { ChargeSchedule } from '@/services/generated/api.schemas'
 import { formatDate } from '@/utils/dates'
 import { formatMoney, isPositive } from '@/utils/money'
 import { formatPercent } from '@/utils/numbers'
+import { getUnitName } from '@/utils/unitNames'
 
 const ChargeDetailScreen = ({ navigation, route }: RouteProps<'ChargeDetail'>) => {
   const { id } = route.params

@@ -1,5 +1,5 @@
 import AllocationRow from '@/components/billing/AllocationRow'
-import { getUnitName } from '@/components/billing/billingLabels'
+import { getReversalBadge } from '@/components/billing/billingLabels'
 import PayerCard from '@/components/billing/PayerCard'
 import PaymentActions from '@/components/billing/PaymentActions'
 import Button from '@/components/common/Button'
@@ -21,6 +21,7 @@ import { getReceiptDocument } from '@/services/generated/payments'
 import { formatDate } from '@/utils/dates'
 import { formatMoney, isPositive } from '@/utils/money'
 import { formatNumber } from '@/utils/numbers'
+import { getUnitName } from '@/utils/unitNames'
 
 const PaymentDetailScreen = ({ navigation, route }: RouteProps<'PaymentDetail'>) => {
   const { id, isNew } = route.params
@@ -68,12 +69,10 @@ const PaymentDetailScreen = ({ navigation, route }: RouteProps<'PaymentDetail'>)
                   : undefined
               }
               badge={
-                reversal_date
-                  ? { label: t('billing.payment.reversed'), tone: 'danger' }
-                  : {
-                      label: t(number ? 'billing.payment.received' : 'billing.account.credit'),
-                      tone: 'success',
-                    }
+                getReversalBadge(payment) ?? {
+                  label: t(number ? 'billing.payment.received' : 'billing.account.credit'),
+                  tone: 'success',
+                }
               }
             />
           </Card>

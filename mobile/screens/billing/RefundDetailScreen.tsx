@@ -1,4 +1,3 @@
-import { getUnitName } from '@/components/billing/billingLabels'
 import PayerCard from '@/components/billing/PayerCard'
 import Card from '@/components/common/Card'
 import DetailRow from '@/components/common/DetailRow'
@@ -12,6 +11,7 @@ import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import { formatDate } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 const RefundDetailScreen = ({ route }: RouteProps<'RefundDetail'>) => (
   <QueryScreen title={t('billing.refund.title')} query={useRefund(route.params.id)}>

@@ -14,7 +14,7 @@ import RowCard from '@/components/common/RowCard'
 import Screen from '@/components/common/Screen'
 import ScrollBody from '@/components/common/ScrollBody'
 import DocumentTile from '@/components/documents/DocumentTile'
-import { getDocumentLocation, isImageDocument } from '@/components/documents/documentValues'
+import { isImageDocument } from '@/components/documents/documentValues'
 import ShareLinks from '@/components/documents/ShareLinks'
 import { usePermission } from '@/context/MembershipContext'
 import { useDeleteDocument, useDocument, useShareDocument } from '@/hooks/api/documents'
@@ -25,6 +25,7 @@ import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { DocumentDetail } from '@/services/generated/api.schemas'
 import { formatDate } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const DocumentView = ({ document }: { document: DocumentDetail }) => {
   const navigation = useAppNavigation()
@@ -40,7 +41,7 @@ const DocumentView = ({ document }: { document: DocumentDetail }) => {
   return (
     <Screen
       title={t('documents.document')}
-      subtitle={getDocumentLocation(document)}
+      subtitle={getUnitName(document)}
       actions={
         canManage && (
           <>

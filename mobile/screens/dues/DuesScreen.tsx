@@ -1,4 +1,3 @@
-import { getUnitName } from '@/components/billing/billingLabels'
 import QueryView from '@/components/common/QueryView'
 import ScrollBody from '@/components/common/ScrollBody'
 import StateView from '@/components/common/StateView'
@@ -13,6 +12,7 @@ import { useDueInvoices, useOwnAccounts } from '@/hooks/api/dues'
 import { useInvoices } from '@/hooks/api/invoices'
 import { t } from '@/lang/i18n'
 import { isPositive } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 const UPCOMING_INVOICE_COUNT = 6
 

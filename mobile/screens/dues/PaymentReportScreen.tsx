@@ -1,4 +1,5 @@
-import { getPayerName, getUnitName } from '@/components/billing/billingLabels'
+import { getPayerName } from '@/components/billing/billingLabels'
+import AttachmentSection from '@/components/common/AttachmentSection'
 import Card from '@/components/common/Card'
 import DetailRow from '@/components/common/DetailRow'
 import Headline from '@/components/common/Headline'
@@ -11,7 +12,6 @@ import ScrollBody from '@/components/common/ScrollBody'
 import Tile from '@/components/common/Tile'
 import ReceiptRow from '@/components/dues/ReceiptRow'
 import { getReportBadge } from '@/components/dues/reportLabels'
-import ReportProof from '@/components/dues/ReportProof'
 import ReportReview from '@/components/dues/ReportReview'
 import WithdrawReportButton from '@/components/dues/WithdrawReportButton'
 import { usePermission } from '@/context/MembershipContext'
@@ -22,6 +22,7 @@ import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { PaymentReportDetail } from '@/services/generated/api.schemas'
 import { formatDate, formatDateTime } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
+import { getUnitName } from '@/utils/unitNames'
 
 const ReportDetails = ({ report }: { report: PaymentReportDetail }) => {
   const isPending = report.status === 'pending'
@@ -55,7 +56,7 @@ const ReportDetails = ({ report }: { report: PaymentReportDetail }) => {
           <DetailRow label={t('billing.method')} value={t(`billing.methods.${report.method}`)} />
           {report.reference !== '' && <DetailRow label={t('billing.reference')} value={report.reference} />}
         </RowCard>
-        {report.proof && <ReportProof proof={report.proof} />}
+        {report.proof && <AttachmentSection title={t('dues.report.proof')} media={report.proof} />}
         {canWithdraw && <WithdrawReportButton reportId={report.id} />}
       </ScrollBody>
     </Screen>

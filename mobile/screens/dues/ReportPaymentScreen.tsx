@@ -1,9 +1,9 @@
 import type { LocalFile } from '@/adapters/files'
-import { getPayableAmount, getUnitName } from '@/components/billing/billingLabels'
+import { getPayableAmount } from '@/components/billing/billingLabels'
 import TransferFields from '@/components/billing/TransferFields'
 import Notice from '@/components/common/Notice'
 import QueryScreen from '@/components/common/QueryScreen'
-import ProofField from '@/components/dues/ProofField'
+import AttachmentField from '@/components/forms/AttachmentField'
 import FormScreen from '@/components/forms/FormScreen'
 import MoneyField from '@/components/forms/MoneyField'
 import { useBillingAccount } from '@/hooks/api/billingAccounts'
@@ -12,10 +12,12 @@ import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { QUEUED } from '@/offline/queuedWrite'
 import type { BillingAccount, PaymentMethod } from '@/services/generated/api.schemas'
 import { getToday } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
 import { showToast } from '@/utils/toast'
+import { getUnitName } from '@/utils/unitNames'
 
 const ReportPaymentForm = ({ account }: { account: BillingAccount }) => {
   const navigation = useAppNavigation()
@@ -42,7 +44,7 @@ const ReportPaymentForm = ({ account }: { account: BillingAccount }) => {
         recordIds: [account.id],
       },
     )
-    if (result !== 'queued') {
+    if (result !== QUEUED) {
       showToast(t('dues.report.sent'))
     }
     navigation.goBack()
@@ -64,7 +66,7 @@ const ReportPaymentForm = ({ account }: { account: BillingAccount }) => {
         currency={account.currency}
       />
       <TransferFields control={form.control} maximumDate={today} />
-      <ProofField
+      <AttachmentField
         isOptional
         control={form.control}
         name="proof"

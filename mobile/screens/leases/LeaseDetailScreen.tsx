@@ -1,4 +1,3 @@
-import { getUnitName } from '@/components/billing/billingLabels'
 import ActionMenu, { type MenuAction } from '@/components/common/ActionMenu'
 import AppBarButton from '@/components/common/AppBarButton'
 import DetailRow from '@/components/common/DetailRow'
@@ -26,6 +25,7 @@ import type { LeaseDetail } from '@/services/generated/api.schemas'
 import { formatDate } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const LeaseView = ({ lease }: { lease: LeaseDetail }) => {
   const openRecord = useOpenRecord()

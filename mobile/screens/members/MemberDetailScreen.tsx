@@ -7,13 +7,14 @@ import Tile from '@/components/common/Tile'
 import AccessSummary from '@/components/members/AccessSummary'
 import InvitationCard from '@/components/members/InvitationCard'
 import MemberActions from '@/components/members/MemberActions'
-import { describeMember } from '@/components/members/memberSource'
+import { describeMember } from '@/components/members/memberSources'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useMember } from '@/hooks/api/members'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
 import { showErrorToast } from '@/utils/toast'
+import { getUnitName } from '@/utils/unitNames'
 
 const MemberDetailScreen = ({ route }: RouteProps<'MemberDetail'>) => {
   const { links } = useAdapters()
@@ -47,7 +48,7 @@ const MemberDetailScreen = ({ route }: RouteProps<'MemberDetail'>) => {
                 <ListRow
                   key={unit.id}
                   title={t('members.unit')}
-                  subtitle={`${unit.property_name} ${unit.label}`}
+                  subtitle={getUnitName(unit)}
                   leading={<Tile icon="door" />}
                   onPress={openRecord('unit', unit.id)}
                 />

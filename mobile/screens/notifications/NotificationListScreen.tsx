@@ -8,7 +8,7 @@ import {
   useMarkAllNotificationsRead,
   useMarkNotificationRead,
   useNotifications,
-  useUnreadCount,
+  useUnreadNotificationCount,
 } from '@/hooks/api/notifications'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
@@ -20,7 +20,7 @@ import { showErrorToast } from '@/utils/toast'
 
 const NotificationListScreen = ({ navigation }: RouteProps<'Notifications'>) => {
   const query = useNotifications()
-  const unreadCount = useUnreadCount()
+  const unreadCount = useUnreadNotificationCount()
   const markRead = useMarkNotificationRead()
   const markAllRead = useMarkAllNotificationsRead()
   const openRecord = useOpenRecord()

@@ -8,8 +8,9 @@ import { useMembership, usePermission } from '@/context/MembershipContext'
 import { useUnit } from '@/hooks/api/units'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
-import { formatNumber } from '@/utils/numbers'
+import { formatArea } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
+import { getUnitName } from '@/utils/unitNames'
 
 const UnitDetailScreen = ({ route }: RouteProps<'UnitDetail'>) => {
   const membership = useMembership()
@@ -22,10 +23,10 @@ const UnitDetailScreen = ({ route }: RouteProps<'UnitDetail'>) => {
     <QueryScreen title={t('properties.unit')} query={useUnit(route.params.id)}>
       {(unit) => (
         <Screen
-          title={`${unit.property_name} ${unit.label}`}
+          title={getUnitName(unit)}
           subtitle={joinDetails(
             t(`properties.unitStatuses.${unit.status}`),
-            unit.area_sqm && `${formatNumber(unit.area_sqm)} ${t('units.areaUnit')}`,
+            unit.area_sqm && formatArea(unit.area_sqm),
           )}
           actions={canManage && <UnitActions unit={unit} />}
         >

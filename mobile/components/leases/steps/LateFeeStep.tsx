@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form'
 
-import LateFeeFields, { toLateFeeRule } from '@/components/billing/LateFeeFields'
+import LateFeeFields from '@/components/billing/LateFeeFields'
+import { toLateFeeRule } from '@/components/billing/lateFeeValues'
 import AppText from '@/components/common/AppText'
 import type { LeaseStepProps } from '@/components/leases/leaseValues'
 import RegulationWarnings from '@/components/leases/RegulationWarnings'

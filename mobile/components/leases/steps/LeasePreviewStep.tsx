@@ -5,6 +5,7 @@ import { type LeaseStepProps, buildLeaseRequest } from '@/components/leases/leas
 import { t } from '@/lang/i18n'
 import { formatMoney } from '@/utils/money'
 import { requireValue } from '@/utils/requireValue'
+import { getUnitName } from '@/utils/unitNames'
 
 const LeasePreviewStep = ({ form }: LeaseStepProps) => {
   const values = form.getValues()
@@ -16,7 +17,7 @@ const LeasePreviewStep = ({ form }: LeaseStepProps) => {
         <Headline
           label={t(`charges.frequencies.${values.frequency}`)}
           value={formatMoney(values.rent, unit.currency)}
-          caption={`${unit.property_name} ${unit.label}`}
+          caption={getUnitName(unit)}
         />
       </Card>
       <LeaseTerms

@@ -5,7 +5,7 @@ import IconButton from '@/components/common/IconButton'
 import RecordField from '@/components/forms/RecordField'
 import TextField from '@/components/forms/TextField'
 import { type LeaseStepProps, getUnitTenant } from '@/components/leases/leaseValues'
-import MemberField from '@/components/properties/MemberField'
+import MemberField from '@/components/members/MemberField'
 import { unitSource } from '@/components/properties/recordSources'
 import { t } from '@/lang/i18n'
 

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form'
 
 import DueDayField from '@/components/billing/DueDayField'
+import TaxPercentField from '@/components/billing/TaxPercentField'
 import Columns from '@/components/common/Columns'
 import MoneyField from '@/components/forms/MoneyField'
-import NumberField from '@/components/forms/NumberField'
 import SegmentedField from '@/components/forms/SegmentedField'
 import SwitchField from '@/components/forms/SwitchField'
 import type { LeaseStepProps } from '@/components/leases/leaseValues'
@@ -29,15 +29,7 @@ const RentTermsStep = ({ form }: LeaseStepProps) => {
       />
       <Columns minColumnWidth={130}>
         <DueDayField control={control} name="day_of_period" />
-        <NumberField
-          isOptional
-          control={control}
-          name="tax_percent"
-          label={t('charges.tax')}
-          decimalPlaces={4}
-          range="nonNegative"
-          suffix="%"
-        />
+        <TaxPercentField control={control} name="tax_percent" />
       </Columns>
       <SwitchField control={control} name="is_prorated" label={t('charges.prorate')} />
       <MoneyField

@@ -14,8 +14,8 @@ import { type FieldProps, useField } from '@/hooks/useField'
 import { t } from '@/lang/i18n'
 import { showErrorToast } from '@/utils/toast'
 
-/** Its form value is a LocalFile, or null. A bank's confirmation is usually a screenshot or a PDF. */
-const ProofField = <Values extends FieldValues>(props: FieldProps<Values>) => {
+/** Takes one photo or PDF. Its form value is a LocalFile, or null. */
+const AttachmentField = <Values extends FieldValues>(props: FieldProps<Values>) => {
   const { files, photos } = useAdapters()
   const { value, setValue, errorMessage } = useField<Values, LocalFile | null>(props)
 
@@ -63,4 +63,4 @@ const ProofField = <Values extends FieldValues>(props: FieldProps<Values>) => {
   )
 }
 
-export default ProofField
+export default AttachmentField

@@ -3,7 +3,7 @@ import Tile from '@/components/common/Tile'
 import type { RecordSource } from '@/components/forms/RecordSheet'
 import { useMembers } from '@/hooks/api/members'
 import { t } from '@/lang/i18n'
-import type { ListMembersParams, MemberRow, MemberStatus } from '@/services/generated/api.schemas'
+import type { ListMembersParams, Member, MemberRow, MemberStatus } from '@/services/generated/api.schemas'
 import type { Tone } from '@/theme/colors'
 import { isTeamMember } from '@/utils/roles'
 import { joinDetails } from '@/utils/text'
@@ -37,5 +37,20 @@ export const memberSource: RecordSource<MemberRow, ListMembersParams> = {
     icon: 'account-group-outline',
     title: t('members.emptyTitle'),
     message: t('members.empty'),
+  }),
+}
+
+/** Shows how to reach each member, where their role is already known. */
+export const contactSource: RecordSource<Member, ListMembersParams> = {
+  useRows: useMembers,
+  describeRow: (member) => ({
+    title: member.display_name,
+    subtitle: joinDetails(member.email, member.phone),
+    leading: <Tile icon="account-outline" tone="neutral" />,
+  }),
+  getEmptyState: () => ({
+    icon: 'account-outline',
+    title: t('properties.people.noneTitle'),
+    message: t('properties.people.none'),
   }),
 }

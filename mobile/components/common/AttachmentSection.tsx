@@ -4,30 +4,34 @@ import RowCard from '@/components/common/RowCard'
 import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
 import { useShareDownload } from '@/hooks/useSharing'
-import { t } from '@/lang/i18n'
 import type { Media } from '@/services/generated/api.schemas'
 import { downloadMedia } from '@/services/generated/media'
 
-const ReportProof = ({ proof, title = t('dues.report.proof') }: { proof: Media; title?: string }) => {
+interface AttachmentSectionProps {
+  title: string
+  media: Media
+}
+
+const AttachmentSection = ({ title, media }: AttachmentSectionProps) => {
   const shareDownload = useShareDownload()
   const openFile = () =>
     shareDownload.mutate({
-      fetchFile: (options) => downloadMedia(proof.id, options),
-      fileName: proof.file_name,
-      mimeType: proof.content_type,
+      fetchFile: (options) => downloadMedia(media.id, options),
+      fileName: media.file_name,
+      mimeType: media.content_type,
     })
   return (
     <>
       <SectionHeader title={title} />
-      {proof.content_type.startsWith('image/') ? (
-        <PhotoGrid photos={[proof.id]} />
+      {media.content_type.startsWith('image/') ? (
+        <PhotoGrid photos={[media.id]} />
       ) : (
         <RowCard>
-          <ListRow title={proof.file_name} leading={<Tile icon="paperclip" />} onPress={openFile} />
+          <ListRow title={media.file_name} leading={<Tile icon="paperclip" />} onPress={openFile} />
         </RowCard>
       )}
     </>
   )
 }
 
-export default ReportProof
+export default AttachmentSection

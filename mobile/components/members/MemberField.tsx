@@ -2,34 +2,18 @@ import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
 
 import Button from '@/components/common/Button'
-import Tile from '@/components/common/Tile'
 import PickerInput from '@/components/forms/PickerInput'
-import RecordSheet, { type RecordSource } from '@/components/forms/RecordSheet'
-import NewMemberSheet from '@/components/properties/NewMemberSheet'
-import { useMembers } from '@/hooks/api/members'
+import RecordSheet from '@/components/forms/RecordSheet'
+import { contactSource } from '@/components/members/memberSources'
+import NewMemberSheet from '@/components/members/NewMemberSheet'
 import { type FieldProps, useField } from '@/hooks/useField'
 import { t } from '@/lang/i18n'
-import type { ListMembersParams, Member } from '@/services/generated/api.schemas'
-import { joinDetails } from '@/utils/text'
+import type { Member } from '@/services/generated/api.schemas'
 
 export type MemberChoice = Pick<Member, 'id' | 'display_name'>
 
 interface MemberFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   role: 'tenant' | 'unit_owner' | 'vendor'
-}
-
-export const memberSource: RecordSource<Member, ListMembersParams> = {
-  useRows: useMembers,
-  describeRow: (member) => ({
-    title: member.display_name,
-    subtitle: joinDetails(member.email, member.phone),
-    leading: <Tile icon="account-outline" tone="neutral" />,
-  }),
-  getEmptyState: () => ({
-    icon: 'account-outline',
-    title: t('properties.people.noneTitle'),
-    message: t('properties.people.none'),
-  }),
 }
 
 /** Chooses a member with `role`, or adds one by name. Its form value is a MemberChoice, or null. */
@@ -56,7 +40,7 @@ const MemberField = <Values extends FieldValues>({ role, ...props }: MemberField
       {openSheet === 'list' && (
         <RecordSheet
           title={props.label}
-          source={memberSource}
+          source={contactSource}
           params={{ role: [role] }}
           selectedIds={value ? [value.id] : []}
           footer={
