@@ -89,6 +89,14 @@ class AccountState:
             self._update_invoice(invoice, invoice.late_fee_amount, invoice.paid_amount, today)
         self._update_balances()
 
+    def has_unassessed_fee(self) -> bool:
+        """Return whether an invoice with a late-fee rule has become overdue since it was last settled."""
+        today = self.account.property.get_today()
+        return any(
+            invoice.late_fee_type and invoice.review_date and (invoice.overdue_date or date.max) <= today
+            for invoice in self.invoices.values()
+        )
+
     def _update_invoice(self, invoice: Invoice, late_fee: Decimal, paid_amount: Decimal, today: date) -> None:
         stored_values = _get_derived_values(invoice)
         due_date, overdue_date = invoice.due_date, invoice.overdue_date

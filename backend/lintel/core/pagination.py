@@ -83,7 +83,7 @@ class KeysetPagination(BasePagination):
         try:
             sort_key = key_field.run_validation(json.loads(urlsafe_base64_decode(cursor)))
             return filter_after_key(queryset, sort_key)
-        except (ValueError, ValidationError, serializers.ValidationError) as error:
+        except (ValueError, RecursionError, ValidationError, serializers.ValidationError) as error:
             raise InvalidInputError("cursor", "invalid", _("This page link is not valid.")) from error
 
     def get_paginated_response(self, data: Any) -> Response:

@@ -17,7 +17,7 @@ from lintel.billing.services.bulk_generation import bill_schedule_groups
 from lintel.billing.services.generation import bill_schedules
 from lintel.billing.services.locks import LockedAccounts, lock_accounts
 from lintel.billing.services.payers import apply_payer_change
-from lintel.billing.services.settlement import ACCOUNT_BATCH_SIZE, refresh_accounts, settle_accounts
+from lintel.billing.services.settlement import ACCOUNT_BATCH_SIZE, refresh_accounts
 from lintel.core.bulk import split_batches
 from lintel.core.dates import get_local_date
 from lintel.core.errors import InvalidInputError
@@ -43,7 +43,11 @@ def find_due_payer_changes(**scope: UUID) -> QuerySet[PayerChange]:
 def run_billing(portfolio_id: UUID) -> None:
     """Apply planned payer changes, generate invoices, and bring statuses, fees and alerts up to today."""
     for change in find_due_payer_changes(portfolio_id=portfolio_id):
-        apply_payer_change(change)
+        try:
+            apply_payer_change(change)
+        except InvalidInputError:
+            # One refused change must not stop the billing of the whole portfolio.
+            logger.exception("The job skipped payer change %s", change.id)
     generate_invoices(portfolio_id)
     review_invoices(portfolio_id)
 
@@ -60,19 +64,8 @@ def generate_invoices(portfolio_id: UUID) -> None:
 
 
 def review_invoices(portfolio_id: UUID) -> None:
-    invoices = find_invoices_to_review(portfolio_id=portfolio_id)
-
-    def review_accounts(accounts: LockedAccounts) -> None:
-        fee_invoices = invoices.filter(billing_account_id__in_ids=accounts).exclude(late_fee_type="")
-        fined_ids = {
-            account_id
-            for account_id, overdue_date in fee_invoices.values_list("billing_account_id", "overdue_date")
-            if overdue_date and overdue_date <= accounts[account_id].property.get_today()
-        }
-        settle_accounts(accounts[account_id] for account_id in fined_ids)
-        refresh_accounts(account for account in accounts.values() if account.id not in fined_ids)
-
-    _process_accounts(_list_account_ids(invoices), review_accounts)
+    account_ids = _list_account_ids(find_invoices_to_review(portfolio_id=portfolio_id))
+    _process_accounts(account_ids, lambda accounts: refresh_accounts(accounts.values()))
 
 
 def build_date_condition(column: str, scope: dict[str, UUID], lead_time: timedelta = timedelta()) -> Q:

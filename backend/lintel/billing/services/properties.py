@@ -5,7 +5,8 @@ from django.utils.translation import gettext as _
 
 from lintel.billing.calculations.periods import find_regular_due_date
 from lintel.billing.choices import VoidCause
-from lintel.billing.models import Invoice
+from lintel.billing.models import Invoice, PaymentReport
+from lintel.billing.models.payment_reports import PaymentReportStatus
 from lintel.billing.services.activity import publish_account_changes
 from lintel.billing.services.corrections import mark_invoices_void
 from lintel.billing.services.generation import rebill_schedules
@@ -51,7 +52,9 @@ def resume_billing(property: Property) -> None:
 def change_billing_currency(property: Property, currency: str) -> None:
     """Move the accounts and schedules of `property` to `currency`, unless it has money on record."""
     _lock_property_accounts(property)
-    if property.invoices.exists() or property.payments.exists() or property.ledger_entries.exists():
+    pending_reports = PaymentReport.objects.filter(property=property, status=PaymentReportStatus.PENDING)
+    money_records = (property.invoices, property.payments, property.ledger_entries, pending_reports)
+    if any(records.exists() for records in money_records):
         message = _("The currency cannot change once the property has invoices, payments or expenses.")
         raise InvalidInputError("currency", "currency_locked", message)
     schedules = property.charge_schedules.filter(currency=property.currency)

@@ -38,15 +38,22 @@ def settle_accounts(accounts: Iterable[BillingAccount]) -> None:
 
 
 def refresh_accounts(accounts: Iterable[BillingAccount]) -> None:
-    """Bring statuses, balances and alerts up to date, when no allocation or fee can have changed."""
+    """Bring statuses, fees, balances and alerts up to today, for `accounts` whose records are unchanged.
+
+    Only an account with a late fee to charge needs a replay of its history.
+    """
     states = {account.id: AccountState(account) for account in accounts}
     unpaid_invoices = Invoice.objects.filter_by_status(InvoiceStatusFilter.UNPAID).defer("parties")
-    invoices = list(unpaid_invoices.filter(billing_account_id__in=states))
-    for invoice in invoices:
+    for invoice in unpaid_invoices.filter(billing_account_id__in_ids=states):
         states[invoice.billing_account_id].invoices[invoice.id] = invoice
-    for state in states.values():
+    fee_accounts = {state.account for state in states.values() if state.has_unassessed_fee()}
+    settle_accounts(fee_accounts)
+
+    other_states = [state for state in states.values() if state.account not in fee_accounts]
+    for state in other_states:
         state.recalculate_statuses()
-    _save_derived_columns(states.values(), invoices)
+    invoices = [invoice for state in other_states for invoice in state.invoices.values()]
+    _save_derived_columns(other_states, invoices)
 
 
 def save_account_states(states: Collection[AccountState], new_payments: Iterable[Payment] = ()) -> None:

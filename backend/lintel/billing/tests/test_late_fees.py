@@ -159,3 +159,13 @@ def test_opening_arrears_cause_no_fee(unit, clock):
     pay_on_time(unit, clock, [9])
 
     assert list_invoice_values("kind", "outstanding_amount", is_open=True) == [("opening_arrears", 600)]
+
+
+def test_rename_before_the_job_runs_does_not_skip_the_fee(owner_client, unit, clock):
+    create_invoice(unit, late_fee_rule=FLAT_FEE)
+    clock.move_to("2027-07-06T00:01Z")
+
+    owner_client.patch(f"/units/{unit.id}", {"label": "3C"})
+    advance_to_date(clock, "2027-07-06")
+
+    assert list_invoice_values("late_fee_amount") == [50]

@@ -184,3 +184,13 @@ def test_saving_unit_with_same_tenant_ends_no_schedule(owner_client, unit, tenan
     patch_unit(owner_client, unit, label="3C", tenant_member=tenant.id)
 
     assert unit.charge_schedules.get().end_date is None
+
+
+def test_refused_payer_change_does_not_stop_billing(owner_client, unit, unit_owner, successor, clock):
+    patch_unit(owner_client, unit, owner_member=successor.id, effective_date="2027-07-10")
+    create_schedule(unit, kind="service", currency="USD")
+    create_schedule(unit, start_date="2027-08-01", kind="sinking")
+
+    advance_to_date(clock, "2027-07-10")
+
+    assert list_invoice_values("due_date", kind="sinking") == ["2027-08-01"]

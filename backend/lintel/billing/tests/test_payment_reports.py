@@ -3,7 +3,13 @@ from functools import partial
 import pytest
 
 from lintel.billing.models import Payment
-from lintel.billing.tests.factories import FIVE_PERCENT_FEE, advance_to_date, create_payment, create_schedule
+from lintel.billing.tests.factories import (
+    FIVE_PERCENT_FEE,
+    advance_to_date,
+    create_account,
+    create_payment,
+    create_schedule,
+)
 from lintel.documents.tests.factories import upload_photo
 from lintel.portfolios.tests.factories import MembershipFactory
 from tests.api_client import create_api_client, get_errors, get_result_values
@@ -115,3 +121,11 @@ def test_former_tenant_downloads_only_their_own_receipt(owner_client, unit, tena
     responses = [client.get(f"/payments/{payment.id}/receipt.pdf") for payment in (own_payment, next_payment)]
 
     assert [response.status_code for response in responses] == [200, 403]
+
+
+def test_reported_payment_locks_the_currency(owner_client, unit):
+    send_report(create_account(unit))
+
+    response = owner_client.patch(f"/properties/{unit.property_id}", {"currency": "JPY"})
+
+    assert get_errors(response) == [("currency", "currency_locked")]

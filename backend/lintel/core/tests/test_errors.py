@@ -17,6 +17,12 @@ def test_missing_record_gets_403(owner_client):
     assert owner_client.get(f"/units/{uuid4()}").status_code == 403
 
 
+def test_deeply_nested_json_gets_400(owner_client):
+    response = owner_client.post("/properties", "[" * 100_000, content_type="application/json")
+
+    assert get_errors(response) == [(None, "parse_error")]
+
+
 def test_unreachable_database_gets_503(owner_client, monkeypatch):
     monkeypatch.setattr("lintel.users.authentication.resume_session", Mock(side_effect=OperationalError))
     owner_client.raise_request_exception = False

@@ -19,7 +19,15 @@ def test_pages_cover_rows_with_equal_sort_values_once(portfolio, owner_client):
 
 
 @pytest.mark.parametrize(
-    "payload", [b"not json", b"{}", b'["a"]', b'["a", "not a uuid"]', b'["\\u0000", null]']
+    "payload",
+    [
+        b"not json",
+        b"{}",
+        b'["a"]',
+        b'["a", "not a uuid"]',
+        b'["\\u0000", null]',
+        pytest.param(b"[" * 20_000, id="nested"),
+    ],
 )
 def test_malformed_cursor_is_refused(owner_client, payload):
     response = owner_client.get("/properties", {"cursor": urlsafe_base64_encode(payload)})

@@ -28,7 +28,8 @@ from lintel.portfolios.services import (
     save_new_member,
 )
 from lintel.properties.models import Property, PropertyAccess, Unit
-from lintel.workflows.selectors.members import holds_unit
+from lintel.properties.services.units import reindex_units
+from lintel.workflows.selectors.members import holds_unit, list_held_units
 
 CONTACT_FIELDS = ("display_name", "email", "phone")
 
@@ -78,6 +79,7 @@ def edit_member(actor: Membership, member: Membership, **changes: Any) -> None:
     require_manageable(actor, member)
 
     if member.display_name != previous_name:
+        reindex_units(list_held_units(member))
         reindex_accounts(member.billing_accounts.all())
         reindex_member_work_orders(member)
         reindex_leases(member.leases.all())

@@ -6,6 +6,8 @@ from typing import Any
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from lintel.alerts.models import AlertType
+from lintel.alerts.services import sync_alerts
 from lintel.associations.models import Budget
 from lintel.billing.services.accounts import reindex_accounts
 from lintel.billing.services.payers import UNIT_PAYER_FIELDS, replace_payer
@@ -18,7 +20,7 @@ from lintel.ledger.funds import sync_fund_alerts
 from lintel.maintenance.services.references import reindex_work_orders, require_no_quotes
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
-from lintel.properties.services.properties import set_property_archived, update_property
+from lintel.properties.services.properties import delete_property, set_property_archived, update_property
 from lintel.properties.services.units import update_unit
 
 
@@ -51,6 +53,13 @@ def restore_property(actor: Membership, property: Property) -> None:
     if property.archived_at is not None:
         _set_archived(actor, property, is_archived=False)
         resume_billing(property)
+
+
+@transaction.atomic
+def remove_property(actor: Membership, property: Property) -> None:
+    # Every other alert belongs to a record that blocks the deletion.
+    sync_alerts([AlertType.LOW_FUND_BALANCE], [property.id], [])
+    delete_property(actor, property)
 
 
 @transaction.atomic

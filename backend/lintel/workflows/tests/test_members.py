@@ -130,6 +130,12 @@ def test_renamed_payer_is_found_in_billing(owner_client, unit):
     assert get_result_values(owner_client.get("/invoices?search=zoe"), "id") == [str(invoice.id)]
 
 
+def test_unit_is_found_by_its_renamed_tenant(owner_client, unit):
+    owner_client.patch(f"/members/{unit.tenant_member_id}", {"display_name": "Zoë Quinn"})
+
+    assert get_result_values(owner_client.get("/units?search=zoe"), "id") == [str(unit.id)]
+
+
 def test_activity_reads_as_sentences(owner_client, staff, unit):
     create_invoice(unit)
     owner_client.delete(f"/members/{staff.id}")

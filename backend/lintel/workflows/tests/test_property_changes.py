@@ -1,4 +1,4 @@
-"""What renaming, archiving and changing the currency of a property mean for its other records."""
+"""What renaming, archiving, deleting and changing the currency of a property mean for its other records."""
 
 from datetime import timedelta
 
@@ -20,10 +20,14 @@ def property_path(unit):
     return f"/properties/{unit.property_id}"
 
 
+def set_up_fund(client, unit, opening_amount):
+    body = {"opening_amount": opening_amount, "opening_date": "2025-01-01", "alert_threshold": "1000"}
+    client.put(f"/funds/{unit.property_id}", body)
+
+
 @pytest.fixture
 def low_fund(owner_client, unit):
-    body = {"opening_amount": "500", "opening_date": "2025-01-01", "alert_threshold": "1000"}
-    owner_client.put(f"/funds/{unit.property_id}", body)
+    set_up_fund(owner_client, unit, opening_amount="500")
 
 
 @pytest.fixture
@@ -73,3 +77,12 @@ def test_budget_that_has_not_billed_yet_locks_the_currency(owner_client, portfol
     response = owner_client.patch(property_path, {"currency": "JPY"})
 
     assert get_errors(response) == [("currency", "currency_locked")]
+
+
+def test_deleting_resolves_the_fund_alert(owner_client, unit, property_path):
+    set_up_fund(owner_client, unit, opening_amount="0")
+    assert list_alert_types(owner_client) == {"low_fund_balance"}
+
+    owner_client.delete(property_path)
+
+    assert list_alert_types(owner_client) == set()

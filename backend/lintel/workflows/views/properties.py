@@ -11,12 +11,14 @@ from lintel.portfolios.roles import RESIDENT_PERMISSIONS, Permission
 from lintel.properties.filters import PropertyFilter
 from lintel.properties.models import Property
 from lintel.properties.serializers import PropertyInputSerializer, PropertySerializer
-from lintel.properties.services.properties import (
-    create_property,
-    delete_property,
-)
+from lintel.properties.services.properties import create_property
 from lintel.workflows.serializers.properties import PropertyRowSerializer
-from lintel.workflows.services.properties import archive_property, edit_property, restore_property
+from lintel.workflows.services.properties import (
+    archive_property,
+    edit_property,
+    remove_property,
+    restore_property,
+)
 
 
 class PropertyViewSet(PortfolioViewSet[Property]):
@@ -59,7 +61,7 @@ class PropertyViewSet(PortfolioViewSet[Property]):
 
     @write_operation("deleteProperty", Permission.MANAGE_PROPERTIES)
     def destroy(self, request: MemberRequest, pk: UUID) -> Response:
-        delete_property(request.membership, self.get_object())
+        remove_property(request.membership, self.get_object())
         return Response(status=204)
 
     @write_operation("archiveProperty", Permission.MANAGE_PROPERTIES)
