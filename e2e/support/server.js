@@ -13,38 +13,6 @@ const getProcessOptions = () => ({
   env: { ...process.env, DATABASE_URL: process.env.TEST_DATABASE_URL },
 })
 
-const postJson = async (apiPath, body, headers) => {
-  const response = await fetch(`${process.env.TEST_SERVER_URL}/api/v1${apiPath}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
-    body: JSON.stringify(body),
-  })
-  if (!response.ok) {
-    throw new Error(`POST ${apiPath} returned ${response.status}`)
-  }
-  return response.json()
-}
-
-/** The first question imports scikit-learn, which on a busy machine outlasts the app's request timeout. */
-const loadAssistant = async () => {
-  const { token } = await postJson('/auth/register', {
-    email: `${crypto.randomUUID()}@example.com`,
-    password: crypto.randomUUID(),
-    display_name: 'Setup',
-  })
-  const headers = { Authorization: `Token ${token}` }
-  const { membership } = await postJson(
-    '/portfolios',
-    { name: 'Setup', type: 'rental', base_currency: 'EUR' },
-    headers,
-  )
-  await postJson(
-    '/assistant/messages',
-    { text: 'Which units are overdue?' },
-    { ...headers, 'X-Membership-Id': membership.id },
-  )
-}
-
 /** Starts the API and a worker on a new database, sets TEST_SERVER_URL, and returns a function that stops them. */
 exports.startServer = async (name, options = []) => {
   const databaseUrl = process.env.DATABASE_URL ?? 'postgres:///lintel'
@@ -57,7 +25,6 @@ exports.startServer = async (name, options = []) => {
 
   for await (const line of readline.createInterface(server.stdout)) {
     process.env.TEST_SERVER_URL = JSON.parse(line).url
-    await loadAssistant()
     return async () => {
       server.stdin.end()
       await exit

@@ -12,7 +12,9 @@ const CitationView = ({ citation }: { citation: AssistantCitation }) => {
   return (
     <View style={styles.citation}>
       <AppText variant="strong">{citation.title}</AppText>
-      <AppText selectable>{citation.summary}</AppText>
+      <AppText selectable accessibilityLanguage="en">
+        {citation.summary}
+      </AppText>
       <AppText variant="secondary">{citation.reference}</AppText>
       <Button
         isCompact

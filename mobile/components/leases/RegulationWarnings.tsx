@@ -25,7 +25,9 @@ const RegulationWarnings = ({ terms }: { terms: RentTermsRequest }) => {
         ))}
       <View>
         <AppText variant="control">{legal_citation}</AppText>
-        <AppText variant="secondary">{summary}</AppText>
+        <AppText variant="secondary" accessibilityLanguage="en">
+          {summary}
+        </AppText>
       </View>
       <AppText variant="caption">{t('leases.rules.notice')}</AppText>
       <Button

@@ -26,10 +26,12 @@ def describe_scope(context: Context, handler: Handler, answer: Answer) -> str:
 
 
 def list_caveats(context: Context, handler: Handler, answer: Answer) -> list[str]:
+    ignored_bounds = [
+        text for slot, text in _describe_bounds(context.query).items() if slot not in handler.slots
+    ]
     caveats = [
         _("I cannot apply “{condition}” to this question, so this answer ignores it.").format(condition=text)
-        for slot, text in _describe_bounds(context.query).items()
-        if slot not in handler.slots
+        for text in filter(None, [context.query.ignored_text, *ignored_bounds])
     ]
     if not answer.period and (period := context.get_noncurrent_period()):
         caveats.append(

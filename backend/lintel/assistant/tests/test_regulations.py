@@ -1,5 +1,6 @@
 import pytest
 
+from lintel.assistant.tests.factories import send_question
 from lintel.regulations.selectors import find_regulation
 
 
@@ -12,6 +13,19 @@ def test_rule_of_the_property_is_cited_with_its_date_and_the_notice(ask_question
     assert reply["has_legal_notice"]
     assert f"{regulation.summary} ({regulation.legal_citation} · Source dated" in reply["text"]
     assert "This is not legal advice." in reply["text"]
+
+
+@pytest.mark.parametrize(
+    ("language", "question", "expected_ending"),
+    [
+        ("de", "Wie hoch darf die Kaution in Deutschland sein?", "liegen nur auf Englisch vor."),
+        ("en", "What is the maximum deposit in Germany?", "for homes in Germany."),
+    ],
+)
+def test_summary_is_marked_as_english_in_other_languages(owner_client, language, question, expected_ending):
+    reply = send_question(owner_client, question, headers={"Accept-Language": language})
+
+    assert reply["body"].endswith(expected_ending)
 
 
 def test_named_place_overrides_that_of_the_property(ask_question, unit):

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from lintel.assistant.tests.factories import create_rented_unit
+from lintel.assistant.tests.factories import create_rented_unit, send_question
 from lintel.assistant.understanding.directory import Directory
 from lintel.assistant.understanding.parser import understand_question
 from lintel.assistant.understanding.query import Intent, UnknownName
@@ -88,6 +88,27 @@ def test_other_name_is_reported_as_unknown(owner, language, tenant_name, questio
     create_unit(owner, tenant_name=tenant_name)
 
     assert parse_question(owner, language, question) == UnknownName(expected_name, Intent.BALANCE)
+
+
+@pytest.mark.parametrize(
+    ("language", "question", "expected_text"),
+    [
+        ("zh-hans", "高金欠多少钱", "高金"),
+        ("zh-hans", "王中的押金是多少", "王中"),
+        ("zh-hans", "请问张三的房租是多少", "张三"),
+        ("zh-hans", "我们的押金是多少", ""),
+        ("ja", "金子の残高は", "金子"),
+        ("ja", "全員の残高は", ""),
+    ],
+)
+def test_possible_name_of_common_characters_is_reported(owner, language, question, expected_text):
+    assert parse_question(owner, language, question).ignored_text == expected_text
+
+
+def test_answer_starts_with_the_text_that_it_ignores(owner_client):
+    reply = send_question(owner_client, "高金欠多少钱", headers={"Accept-Language": "zh-hans"})
+
+    assert reply["body"].startswith("“高金”不适用于这个问题")
 
 
 def test_shared_surname_offers_both_people(owner):

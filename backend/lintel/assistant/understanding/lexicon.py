@@ -112,9 +112,14 @@ def _read_table(language: str, name: str) -> dict[str, Any]:
     return tomllib.loads((DATA_DIRECTORY / language / f"{name}.toml").read_text(encoding="utf-8"))
 
 
+@cache
+def list_languages() -> list[str]:
+    return sorted(path.parent.name for path in DATA_DIRECTORY.glob("*/examples.toml"))
+
+
 def choose_language(language: str) -> str:
     """Return the Django language code `language` if it has a lexicon, or else DEFAULT_LANGUAGE."""
-    return language if (DATA_DIRECTORY / language).is_dir() else DEFAULT_LANGUAGE
+    return language if language in list_languages() else DEFAULT_LANGUAGE
 
 
 @cache

@@ -3,16 +3,10 @@ from dataclasses import replace
 from datetime import date
 from typing import Any
 
-from lintel.assistant.understanding.classifier import FOLLOW_UP, load_classifier
+from lintel.assistant.understanding.classifier import FOLLOW_UP, rank_labels
 from lintel.assistant.understanding.directory import Directory, NamedRecord
 from lintel.assistant.understanding.lexicon import Lexicon, load_lexicon
-from lintel.assistant.understanding.names import (
-    PLACEHOLDERS,
-    mark_names,
-    mark_numbered_units,
-    mark_units,
-    mark_unknown_names,
-)
+from lintel.assistant.understanding.names import PLACEHOLDERS, mark_names
 from lintel.assistant.understanding.prefixes import split_prefixes
 from lintel.assistant.understanding.query import (
     Choice,
@@ -24,6 +18,8 @@ from lintel.assistant.understanding.query import (
     UnknownName,
 )
 from lintel.assistant.understanding.tokens import Token, find_value, tokenize_text
+from lintel.assistant.understanding.unit_labels import mark_numbered_units, mark_units
+from lintel.assistant.understanding.unknown_names import find_possible_name, mark_unknown_names
 from lintel.assistant.understanding.values import mark_values
 
 MAX_TOKEN_COUNT = 100
@@ -59,8 +55,9 @@ def understand_question(
         return Query(Intent.HELP)
 
     concepts = tuple(token.text for token in lexicon.mark_concepts(tokens) if token.text.isupper())
+    ignored_text = find_possible_name(tokens, lexicon)
     queries = [
-        _build_query(label, tokens, concepts, today, previous_query)
+        replace(_build_query(label, tokens, concepts, today, previous_query), ignored_text=ignored_text)
         for label in _choose_labels(tokens, lexicon)
     ]
     if queries[0].intent in (Intent.OFF_TOPIC, Intent.HELP):
@@ -95,7 +92,7 @@ def mark_placeholders(text: str, lexicon: Lexicon, directory: Directory) -> list
 
 def _choose_labels(tokens: Sequence[Token], lexicon: Lexicon) -> list[str]:
     """Return the one certain label, or the few to offer."""
-    scores = load_classifier(lexicon).rank_labels(tokens)
+    scores = rank_labels(tokens, lexicon)
     best, second = scores[:2]
     is_certain = best.value - second.value >= MIN_SCORE_MARGIN and best.value >= MIN_SCORE
     if is_certain or {best.label, second.label} == {Intent.OFF_TOPIC, Intent.HELP}:

@@ -71,6 +71,8 @@ class Query:
     row_limit: int | None = None
     # The lexicon's concepts in the question, such as TANK or NOTICE, with which a handler narrows its answer.
     concepts: tuple[str, ...] = ()
+    # Part of the question that may be a name but matches no record. The answer says that it ignores it.
+    ignored_text: str = ""
 
     def has_threshold(self) -> bool:
         bounds = (self.amount_above, self.amount_below, self.days_above, self.days_below)

@@ -8,6 +8,7 @@ from lintel.assistant.understanding.lexicon import Lexicon
 from lintel.assistant.understanding.tokens import Token, is_kana, is_unspaced, split_words
 
 MIN_PART_LENGTH = 2
+MAX_NAME_LENGTH = 6
 # Shorter runs of kana occur by chance in inflections.
 MIN_KANA_PART_LENGTH = 3
 
@@ -54,6 +55,23 @@ class SegmentedQuestion:
                     for start, end in self._find_occurrences(fragment):
                         if self._is_name_part(start, end):
                             yield NameSpan(start, end, is_whole_name=False)
+
+    def generate_unknown_spans(self) -> Iterator[tuple[int, int]]:
+        """Yield each span that could be a name around a whole run of unknown characters, shortest first."""
+        for length in range(MIN_PART_LENGTH, MAX_NAME_LENGTH + 1):
+            for start in range(len(self._tokens) - length + 1):
+                end = start + length
+                has_whole_run = any(self.unknown_flags[start:end]) and not self._continues(start, end)
+                if has_whole_run and all(map(self._may_be_in_name, range(start, end))):
+                    yield start, end
+
+    def _may_be_in_name(self, index: int) -> bool:
+        """Return True for an unknown character, and for a Han character outside every longer word."""
+        source = self._tokens[index].source
+        is_han_character = len(source) == 1 and is_unspaced(source) and not is_kana(source)
+        return self.unknown_flags[index] or (
+            is_han_character and self._has_single_character(index, index + 1)
+        )
 
     def _find_occurrences(self, characters: tuple[str, ...]) -> Iterator[tuple[int, int]]:
         for start in range(len(self._texts) - len(characters) + 1):

@@ -10,11 +10,12 @@ from lintel.assistant.answering.formatting import join_details
 from lintel.assistant.choices import AssistantActionType
 from lintel.assistant.selectors.metrics import list_active_properties
 from lintel.assistant.understanding.query import Choice
-from lintel.core.formatting import format_date
+from lintel.core.formatting import format_date, get_active_language
 from lintel.portfolios.roles import Permission
 from lintel.regulations.choices import Jurisdiction, RegulationTopic
 from lintel.regulations.selectors import Regulation, list_regulations
 
+SUMMARY_LANGUAGE = "en"
 # The first concept that the question contains selects the topic, since most topics involve a notice.
 TOPICS = {
     "DEPOSIT": RegulationTopic.SECURITY_DEPOSIT,
@@ -85,8 +86,12 @@ def _cite_regulations(context: Context, jurisdiction: Jurisdiction) -> Answer:
         summary = _("This is the rule that I have on record for homes in {place}.")
     else:
         summary = _("These are all the rules that I have on record for homes in {place}.")
+    needs_language_note = regulations and get_active_language() != SUMMARY_LANGUAGE
     return Answer(
-        [summary.format(place=jurisdiction.label)],
+        [
+            summary.format(place=jurisdiction.label),
+            _("The summaries are only in English.") if needs_language_note else "",
+        ],
         str(jurisdiction.label),
         citations=list(map(_build_citation, regulations)),
         scope=join_details(str(jurisdiction.label), str(TOPIC_NAMES[topic]) if topic else ""),

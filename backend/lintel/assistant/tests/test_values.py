@@ -14,3 +14,19 @@ def test_amount_is_parsed_with_space_separated_thousands(text, expected_amount):
     [token] = mark_values(tokenize_text(f"plus de {text}"), load_lexicon("fr"))
 
     assert token.value == {"amount_above": Decimal(expected_amount)}
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_amount"),
+    [
+        ("es", "más de 2 mil", 2000),
+        ("es", "más de cuatro mil quinientos", 4500),
+        ("it", "più di 2 mila", 2000),
+        ("it", "più di 2mila", 2000),
+        ("pt", "mais de R$ 1,5 mil", 1500),
+    ],
+)
+def test_amount_is_multiplied_by_thousand_word(language, text, expected_amount):
+    [token] = mark_values(tokenize_text(text), load_lexicon(language))
+
+    assert token.value == {"amount_above": expected_amount}
