@@ -13,6 +13,7 @@ from lintel.billing.choices import (
 )
 from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
 from lintel.billing.models.invoices import STATUS_CONDITIONS
+from lintel.billing.models.payment_reports import PaymentReportStatus
 from lintel.billing.models.schedules import build_running_condition
 from lintel.billing.selectors.accounts import build_account_search_condition
 from lintel.core.search import build_search_condition
@@ -111,3 +112,7 @@ class PaymentFilter(NumberedRecordFilter):
 
     def build_search_condition(self, query: str) -> Q:
         return super().build_search_condition(query) | build_search_condition(query, "search_text")
+
+
+class PaymentReportFilter(AccountRecordFilter):
+    status = filters.ChoiceFilter(choices=PaymentReportStatus.choices)

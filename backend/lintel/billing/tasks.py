@@ -5,7 +5,7 @@ from celery import shared_task
 from lintel.billing.models import Payment
 from lintel.billing.models.payments import LACKS_STORED_RECEIPT
 from lintel.billing.services import jobs
-from lintel.billing.services.documents import store_receipt
+from lintel.billing.services.stored_receipts import store_receipt
 from lintel.core.after_commit import enqueue_task
 from lintel.portfolios.jobs import enqueue_per_portfolio
 

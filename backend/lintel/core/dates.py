@@ -1,12 +1,18 @@
 from collections.abc import Iterator
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from lintel.core.errors import InvalidInputError
 
 MIN_DATE = date(1970, 1, 1)
 MAX_DATE = date(2199, 12, 31)
+ONE_DAY = timedelta(days=1)
+# Keyed by the values that every frequency enum shares.
+MONTHS_PER_PERIOD = {"monthly": 1, "quarterly": 3, "yearly": 12}
 
 
 def get_local_date(time_zone: str, instant: datetime | None = None) -> date:
@@ -30,3 +36,10 @@ def generate_months(start_date: date, end_date: date) -> Iterator[date]:
     while month <= end_date:
         yield month
         month = add_months(month, 1)
+
+
+def validate_end_date(start_date: date, end_date: date | None) -> None:
+    if end_date and end_date < start_date:
+        raise InvalidInputError(
+            "end_date", "before_start", _("The end date cannot be before the start date.")
+        )

@@ -1,14 +1,22 @@
 """Names for the app's pickers, since Hermes has no Intl.DisplayNames."""
 
 from functools import cache
+from typing import Any
 from zoneinfo import available_timezones
 
 from babel import Locale
 from babel.core import get_global
 from babel.dates import get_timezone_location
 from babel.numbers import get_currency_name
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.permissions import IsAuthenticated
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from lintel.core.currencies import DECIMAL_PLACES
+from lintel.core.formatting import get_locale
 
 
 @cache
@@ -25,3 +33,22 @@ def list_time_zones(locale: Locale) -> list[dict[str, str]]:
             city = get_timezone_location(code, locale, return_city=True)
             time_zones.append({"code": code, "name": f"{city}, {locale.territories[territory]}"})
     return sorted(time_zones, key=lambda time_zone: time_zone["name"])
+
+
+class NamedCodeSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField()
+    name = serializers.CharField()
+
+
+class ReferenceDataSerializer(serializers.Serializer[Any]):
+    currencies = NamedCodeSerializer(many=True)
+    time_zones = NamedCodeSerializer(many=True)
+
+
+class ReferenceDataView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(operation_id="getReferenceData", responses=ReferenceDataSerializer)
+    def get(self, request: Request) -> Response:
+        locale = get_locale()
+        return Response({"currencies": list_currencies(locale), "time_zones": list_time_zones(locale)})

@@ -1,7 +1,7 @@
 from django.urls import path
 
-from lintel.core.readiness import ReadinessView
-from lintel.core.views import HealthView, ReferenceDataView
+from lintel.core.health import HealthView, ReadinessView
+from lintel.core.reference_data import ReferenceDataView
 
 urlpatterns = [
     path("health", HealthView.as_view()),

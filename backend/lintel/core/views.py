@@ -1,17 +1,10 @@
 from typing import Any, TypeVar
 
 from django.db.models import Model, QuerySet
-from drf_spectacular.utils import extend_schema, inline_serializer
 from rest_framework import serializers
-from rest_framework.permissions import AllowAny, IsAuthenticated
-from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.routers import SimpleRouter
-from rest_framework.views import APIView
 from rest_framework.viewsets import GenericViewSet
-
-from lintel.core.formatting import get_locale
-from lintel.core.reference_data import list_currencies, list_time_zones
 
 ModelT = TypeVar("ModelT", bound=Model)
 SerializerClass = type[serializers.BaseSerializer[Any]]
@@ -51,32 +44,6 @@ class BaseViewSet(GenericViewSet[ModelT]):
     def build_response(self, record: ModelT, status: int = 200) -> Response:
         return Response(self.get_serializer(record).data, status)
 
-
-class HealthView(APIView):
-    authentication_classes = []
-    permission_classes = [AllowAny]
-
-    @extend_schema(
-        operation_id="getHealth", responses=inline_serializer("Health", {"status": serializers.CharField()})
-    )
-    def get(self, request: Request) -> Response:
-        return Response({"status": "ok"})
-
-
-class NamedCodeSerializer(serializers.Serializer[Any]):
-    code = serializers.CharField()
-    name = serializers.CharField()
-
-
-class ReferenceDataSerializer(serializers.Serializer[Any]):
-    currencies = NamedCodeSerializer(many=True)
-    time_zones = NamedCodeSerializer(many=True)
-
-
-class ReferenceDataView(APIView):
-    permission_classes = [IsAuthenticated]
-
-    @extend_schema(operation_id="getReferenceData", responses=ReferenceDataSerializer)
-    def get(self, request: Request) -> Response:
-        locale = get_locale()
-        return Response({"currencies": list_currencies(locale), "time_zones": list_time_zones(locale)})
+    def build_reloaded_response(self, record: ModelT, status: int = 200) -> Response:
+        """Respond with `record` as it is stored now, with the queryset's annotations."""
+        return self.build_response(self.get_queryset().get(pk=record.pk), status)

@@ -14,7 +14,8 @@ from lintel.billing.calculations.periods import calculate_first_due_date
 from lintel.billing.choices import ChargeFrequency, PayerRole
 from lintel.billing.models import BillingAccount
 from lintel.billing.services.accounts import get_role_holder
-from lintel.billing.services.validation import require_active_property, validate_end_date
+from lintel.billing.services.validation import require_active_property
+from lintel.core.dates import validate_end_date
 from lintel.core.errors import InvalidInputError
 from lintel.core.money import ZERO, validate_precision
 from lintel.core.tabular.table import Table

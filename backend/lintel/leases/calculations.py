@@ -2,12 +2,8 @@
 
 from datetime import date, timedelta
 
-from lintel.billing.calculations.periods import (
-    ONE_DAY,
-    Recurrence,
-    calculate_first_due_date,
-    find_regular_due_date,
-)
+from lintel.billing.calculations.periods import Recurrence, calculate_first_due_date, find_regular_due_date
+from lintel.core.dates import ONE_DAY
 from lintel.leases.choices import LeaseStatus
 from lintel.leases.models import Lease
 

@@ -4,12 +4,12 @@ from typing import NamedTuple
 
 from lintel.billing.calculations.late_fees import LateFeeRule, calculate_late_fee
 from lintel.billing.calculations.periods import (
-    MONTHS_PER_PERIOD,
     ChargeTerms,
     find_regular_due_date,
     generate_periods,
     prorate_amount,
 )
+from lintel.core.dates import MONTHS_PER_PERIOD
 from lintel.core.money import ZERO
 from lintel.leases.calculations import EXPIRY_THRESHOLD_DAYS
 from lintel.leases.choices import LeaseAction, LeaseStatus, RentFrequency

@@ -35,10 +35,3 @@ class ExpenseFrequency(models.TextChoices):
     MONTHLY = "monthly", "Every month"
     QUARTERLY = "quarterly", "Every quarter"
     YEARLY = "yearly", "Every year"
-
-
-INTERVAL_MONTHS: dict[str, int] = {
-    ExpenseFrequency.MONTHLY: 1,
-    ExpenseFrequency.QUARTERLY: 3,
-    ExpenseFrequency.YEARLY: 12,
-}

@@ -6,12 +6,12 @@ from django.db import models
 from django.db.models import F, Q
 from django.db.models.functions import Cast, TruncMonth
 
-from lintel.core.dates import add_months
+from lintel.core.dates import MONTHS_PER_PERIOD, add_months
 from lintel.core.models import MoneyField, RecordType
 from lintel.core.records import RecordReference
 from lintel.core.search import build_search_index
 from lintel.documents.models import Media
-from lintel.ledger.choices import INCOME_CATEGORIES, INTERVAL_MONTHS, ExpenseCategory, ExpenseFrequency
+from lintel.ledger.choices import INCOME_CATEGORIES, ExpenseCategory, ExpenseFrequency
 from lintel.portfolios.audience import Audience
 from lintel.portfolios.models import Membership, PortfolioModel
 from lintel.portfolios.querysets import PortfolioQuerySet
@@ -25,6 +25,9 @@ class LedgerAccount(models.TextChoices):
     DEPOSIT = "deposit"
     FUND = "fund"
     TAX = "tax"
+
+
+PROFIT_ACCOUNTS = (LedgerAccount.INCOME, LedgerAccount.EXPENSE)
 
 
 class ExchangeRateQuerySet(PortfolioQuerySet["ExchangeRate"]):
@@ -203,5 +206,5 @@ class Expense(PortfolioModel):
             return None
         # Counting from `date` returns to day 31 after a shorter month.
         month_count = (previous_date.year - self.date.year) * 12 + previous_date.month - self.date.month
-        next_date = add_months(self.date, month_count + INTERVAL_MONTHS[self.frequency])
+        next_date = add_months(self.date, month_count + MONTHS_PER_PERIOD[self.frequency])
         return None if self.end_date and next_date > self.end_date else next_date

@@ -2,19 +2,17 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet, Sum
 
-from lintel.core.dates import get_month_range
+from lintel.core.dates import ONE_DAY, get_month_range
 from lintel.core.money import ZERO
 from lintel.ledger.models import LedgerEntry, MonthlyTotal
 from lintel.portfolios.models import Membership
-
-ONE_DAY = timedelta(days=1)
 
 
 def sum_entries(

@@ -57,7 +57,7 @@ class ExpenseViewSet(PortfolioViewSet[Expense]):
     def create(self, request: MemberRequest) -> Response:
         """Records an expense or, with an income category, other income."""
         expense = record_expense(request.membership, **self.validate_body(RecordExpenseSerializer))
-        return self.build_response(self.get_queryset().get(id=expense.id), 201)
+        return self.build_reloaded_response(expense, 201)
 
     @write_operation("reverseExpense", MANAGE, moves_money=True, request=ReverseExpenseSerializer)
     @action(["post"], detail=True, url_path="reversal")

@@ -4,8 +4,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from lintel.core.reference_data import NamedCodeSerializer
 from lintel.core.search import normalize_text
-from lintel.core.views import NamedCodeSerializer
 from lintel.regulations.choices import Jurisdiction
 
 

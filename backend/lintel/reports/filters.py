@@ -3,8 +3,7 @@ from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from lintel.core.search import SearchFilter
-from lintel.ledger.models import LedgerEntry
-from lintel.reports.selectors.profit_and_loss import PROFIT_ACCOUNTS
+from lintel.ledger.models import PROFIT_ACCOUNTS, LedgerEntry
 
 
 class LedgerAccountFilter(models.TextChoices):

@@ -3,7 +3,7 @@
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
-from lintel.billing.services.postings import CATEGORY_LABELS as BILLING_LABELS
+from lintel.billing.choices import InvoiceKind
 from lintel.ledger.choices import ExpenseCategory
 from lintel.ledger.models import LedgerAccount
 
@@ -13,6 +13,13 @@ ACCOUNT_LABELS: dict[str, StrOrPromise] = {
     LedgerAccount.DEPOSIT: _("Deposits"),
     LedgerAccount.FUND: _("Sinking fund"),
     LedgerAccount.TAX: _("Tax collected"),
+}
+BILLING_LABELS = {
+    **dict(InvoiceKind.choices),
+    "prepayment": _("Paid in advance"),
+    "late_fee": _("Late fees"),
+    "tax": _("Tax"),
+    "opening": _("Opening balance"),
 }
 EXPENSE_LABELS = dict(ExpenseCategory.choices)
 

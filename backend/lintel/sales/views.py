@@ -6,7 +6,7 @@ from django.db.models.functions import Coalesce
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
-from lintel.billing.views.base import READ_PERMISSIONS, BillingViewSet
+from lintel.billing.views.permissions import READ_PERMISSIONS
 from lintel.core.money import ZERO
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
@@ -25,7 +25,7 @@ MILESTONE_STAGES = (
 )
 
 
-class PaymentPlanViewSet(BillingViewSet[PaymentPlan]):
+class PaymentPlanViewSet(PortfolioViewSet[PaymentPlan]):
     queryset = PaymentPlan.objects.annotate_names().order_by("-id")
     serializer_class = serializers.PaymentPlanDetailSerializer
     filterset_class = PaymentPlanFilter
@@ -106,7 +106,7 @@ class PaymentPlanViewSet(BillingViewSet[PaymentPlan]):
         return self.build_reloaded_response(plan)
 
 
-class MilestoneViewSet(BillingViewSet[Milestone]):
+class MilestoneViewSet(PortfolioViewSet[Milestone]):
     queryset = (
         Milestone.objects.select_related("property")
         .annotate(

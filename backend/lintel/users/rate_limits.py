@@ -36,7 +36,7 @@ class RateLimit:
         """Lock the counter of `subject` until the transaction ends. Raise if it has no attempts left."""
         now = timezone.now()
         counter, _ = AttemptCounter.objects.select_for_update().get_or_create(
-            key=hash_token(f"{self.name}:{subject}"), defaults={"expires_at": now + self.window}
+            key=self._build_key(subject), defaults={"expires_at": now + self.window}
         )
         if counter.expires_at <= now:
             counter.attempt_count = 0
@@ -56,7 +56,10 @@ class RateLimit:
         counter.save()
 
     def reset_counter(self, subject: str) -> None:
-        AttemptCounter.objects.filter(key=hash_token(f"{self.name}:{subject}")).update(attempt_count=0)
+        AttemptCounter.objects.filter(key=self._build_key(subject)).update(attempt_count=0)
+
+    def _build_key(self, subject: str) -> str:
+        return hash_token(f"{self.name}:{subject}")
 
 
 PASSWORD_FAILURES_PER_EMAIL = RateLimit("password_failures", 10, timedelta(minutes=15))

@@ -2,14 +2,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from lintel.core.dates import add_months
+from lintel.core.dates import ONE_DAY, add_months
 
 YEARS = range(1990, 2101)
 MAX_UNIT_COUNT = 1000
 MONTHS_PER_UNIT = {"month": 1, "quarter": 3, "year": 12}
 DAYS_PER_UNIT = {"day": 1, "week": 7}
 OFFSETS = {"last": -1, "this": 0, "next": 1}
-ONE_DAY = timedelta(days=1)
 
 DateRange = tuple[date, date]
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -20,20 +20,18 @@ from lintel.billing.services.locks import lock_units
 from lintel.billing.services.schedule_changes import change_schedules, end_schedules
 from lintel.billing.services.schedules import ScheduleDraft, create_schedules
 from lintel.core.bulk import insert_instances
-from lintel.core.dates import add_months
+from lintel.core.dates import MONTHS_PER_PERIOD, ONE_DAY, add_months
 from lintel.core.errors import InvalidInputError
 from lintel.core.formatting import format_date
 from lintel.core.models import RecordType
 from lintel.core.money import Money, split_amount, validate_precision
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import StoredText
-from lintel.ledger.choices import INTERVAL_MONTHS
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.properties.models import Property
 
-ONE_DAY = timedelta(days=1)
 # The column of Budget and BudgetShare that holds each kind's amount.
 AMOUNT_FIELDS = {ChargeKind.SERVICE: "operating_amount", ChargeKind.SINKING: "sinking_amount"}
 
@@ -71,7 +69,7 @@ def preview_budget(*, property: Property, start_date: date, **fields: Any) -> Bu
         BudgetShare(budget=budget, unit=unit, weight=weight)
         for unit, weight in zip(units, weights, strict=True)
     ]
-    due_dates = [add_months(start_date, index) for index in range(0, 12, INTERVAL_MONTHS[budget.frequency])]
+    due_dates = [add_months(start_date, index) for index in range(0, 12, MONTHS_PER_PERIOD[budget.frequency])]
     last_amounts = {}
     for field in AMOUNT_FIELDS.values():
         amounts, last_amounts[field] = _split_instalments(budget, field, weights, len(due_dates))

@@ -6,19 +6,19 @@ from decimal import Decimal
 from typing import Any
 
 from django.db import transaction
-from django.utils.translation import gettext as _
 
 from lintel.associations import texts
 from lintel.associations.selectors.funds import OPENING_CATEGORY, get_opening_balance
 from lintel.billing.services.locks import lock_units
 from lintel.core.bulk import update_instances
-from lintel.core.errors import AccessDeniedError, InvalidInputError
+from lintel.core.errors import AccessDeniedError
 from lintel.core.models import RecordType
 from lintel.core.money import ZERO, validate_precision
 from lintel.core.records import RecordReference
 from lintel.ledger.funds import sync_fund_alerts
 from lintel.ledger.models import LedgerAccount
 from lintel.ledger.services.postings import Posting, post_to_ledger
+from lintel.ledger.services.validation import validate_past_date
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
@@ -54,8 +54,7 @@ def update_fund(
 ) -> None:
     validate_precision(opening_amount, property.currency, "opening_amount")
     validate_precision(alert_threshold or ZERO, property.currency, "alert_threshold")
-    if opening_date > property.get_today():
-        raise InvalidInputError("opening_date", "future_date", _("The date cannot be in the future."))
+    validate_past_date(property, opening_date, "opening_date")
     # This UPDATE locks the property's row, which serialises postings of the opening balance.
     property.update_fields(fund_alert_threshold=alert_threshold)
     stored_amount, stored_date = get_opening_balance(property)

@@ -9,7 +9,7 @@ from lintel.associations.models import CostAllocation, CostShare
 from lintel.associations.serializers import cost_allocations as serializers
 from lintel.associations.services.cost_allocations import allocate_cost, cancel_allocation, split_cost
 from lintel.billing.serializers.common import BillingReasonSerializer
-from lintel.billing.views.base import READ_PERMISSIONS
+from lintel.billing.views.permissions import READ_PERMISSIONS
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission

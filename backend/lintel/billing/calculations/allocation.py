@@ -139,7 +139,7 @@ class _Replay:
     def _attracts_fee(self, principal: Receivable) -> bool:
         if principal.is_deferred or not principal.get_outstanding_amount():
             return False
-        # A shortfall that exists only because money went to deferred receivables is not fined.
+        # A shortfall that exists only because money went to deferred receivables attracts no fee.
         receivables = self.open_receivables[: self.open_receivables.index(principal) + 1]
         principals = [receivable for receivable in receivables if not receivable.is_deferred]
         shortfall = sum(receivable.get_outstanding_amount() for receivable in principals)

@@ -7,16 +7,10 @@ from typing import Any, NamedTuple
 
 from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.choices import ChargeFrequency
-from lintel.core.dates import add_months
+from lintel.core.dates import MONTHS_PER_PERIOD, ONE_DAY, add_months
 from lintel.core.money import round_money
 
-ONE_DAY = timedelta(days=1)
 GENERATION_HORIZON = timedelta(days=30)
-MONTHS_PER_PERIOD: dict[str, int] = {
-    ChargeFrequency.MONTHLY: 1,
-    ChargeFrequency.QUARTERLY: 3,
-    ChargeFrequency.YEARLY: 12,
-}
 
 
 class Recurrence(NamedTuple):

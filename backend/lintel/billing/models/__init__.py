@@ -1,5 +1,7 @@
-from lintel.billing.models.accounts import BillingAccount, NumberSequence, PayerChange
+from lintel.billing.models.accounts import BillingAccount
 from lintel.billing.models.invoices import Adjustment, Invoice
+from lintel.billing.models.number_sequences import NumberSequence
+from lintel.billing.models.payer_changes import PayerChange
 from lintel.billing.models.payment_reports import PaymentReport
 from lintel.billing.models.payments import Allocation, Payment, Refund
 from lintel.billing.models.schedules import ChargeSchedule, EarlierTerms

@@ -110,6 +110,9 @@ class BillingAccount(PortfolioModel):
     def get_payer_name(self) -> str:
         return self.payer_member.display_name if self.payer_member else ""
 
+    def get_language(self) -> str:
+        return self.payer_member.get_language() if self.payer_member else self.portfolio.language
+
     def get_parties(self) -> dict[str, str]:
         """Return the names that an invoice or receipt freezes when it is issued."""
         return {
@@ -148,38 +151,3 @@ class AccountRecord(BaseModel):
 
     class Meta:
         abstract = True
-
-
-class NumberSequence(PortfolioModel):
-    """The last number that a portfolio has used for invoices, or for receipts."""
-
-    name = models.CharField()
-    last_number = models.PositiveIntegerField()
-
-    class Meta:
-        constraints = [models.UniqueConstraint(name="one_sequence_per_name", fields=["portfolio", "name"])]
-
-
-class PayerChangeQuerySet(PortfolioQuerySet["PayerChange"]):
-    pass
-
-
-class PayerChange(PortfolioModel):
-    """A replacement of a unit's tenant or owner whose effective date has not come yet."""
-
-    property = models.ForeignKey(Property, models.CASCADE, related_name="+")
-    unit = models.ForeignKey(Unit, models.CASCADE, related_name="payer_changes", db_index=False)
-    payer_role = models.CharField(choices=PayerRole)
-    # Null when nobody follows the former payer.
-    member = models.ForeignKey(Membership, models.PROTECT, null=True, related_name="+")
-    # The former payer's last billed day.
-    effective_date = models.DateField(db_index=True)
-    # What cancelling restores: schedule id -> [end_date, prorates_last_period].
-    rollback_values = models.JSONField(default=dict)
-
-    objects = PayerChangeQuerySet.as_manager()
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(name="one_payer_change_per_role", fields=["unit", "payer_role"])
-        ]

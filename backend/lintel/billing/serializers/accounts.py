@@ -10,7 +10,7 @@ from lintel.billing.serializers.common import (
     InvoiceReferenceSerializer,
     PayerRowSerializer,
 )
-from lintel.billing.services.documents import can_email_payer
+from lintel.billing.services.emails import can_email_payer
 from lintel.core.dates import get_local_date
 from lintel.core.fields import MoneyOutputField
 from lintel.core.models import RecordType

@@ -7,7 +7,7 @@ from rest_framework import serializers
 from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, LateFeeType
 from lintel.billing.labels import format_document_number
-from lintel.billing.services.validation import validate_end_date
+from lintel.core.dates import validate_end_date
 from lintel.core.fields import DateInputField, EmailAddressField, MoneyInputField, MoneyOutputField
 
 MAX_GRACE_DAYS = 365

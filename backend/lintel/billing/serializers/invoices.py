@@ -14,7 +14,7 @@ from lintel.billing.serializers.common import (
     LateFeeRuleSerializer,
     PercentField,
 )
-from lintel.billing.services.documents import can_email_payer
+from lintel.billing.services.emails import can_email_payer
 from lintel.core.dates import get_local_date
 from lintel.core.fields import MoneyInputField, MoneyOutputField
 from lintel.portfolios.fields import RecordField

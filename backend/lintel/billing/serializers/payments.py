@@ -5,7 +5,7 @@ from rest_framework import serializers
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PaymentKind, PaymentMethod
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.serializers.common import AccountRecordSerializer, DocumentNumberField
-from lintel.billing.services.documents import can_email_payer
+from lintel.billing.services.emails import can_email_payer
 from lintel.core.fields import (
     CurrencyField,
     DateInputField,

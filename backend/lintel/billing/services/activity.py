@@ -2,15 +2,11 @@ from collections.abc import Iterable, Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from lintel.billing import texts
 from lintel.billing.models import BillingAccount
 from lintel.core.bulk import insert_instances
 from lintel.core.models import RecordType
-from lintel.core.money import Money
 from lintel.core.records import RecordReference
-from lintel.core.stored_text import StoredText, TextParameter, TextTemplate
-from lintel.notifications.models import NotificationType
-from lintel.notifications.services import build_notification, send_notifications
+from lintel.core.stored_text import TextParameter, TextTemplate
 from lintel.portfolios.activity import build_activity, publish_changes
 from lintel.portfolios.models import Membership
 
@@ -21,13 +17,6 @@ class AccountActivity(NamedTuple):
     template: TextTemplate
     # The template's parameters other than `actor` and `unit`.
     parameters: Mapping[str, TextParameter]
-
-
-class PayerMessage(NamedTuple):
-    account: BillingAccount
-    title: StoredText
-    money: Money
-    record: RecordReference
 
 
 def record_account_activities(
@@ -50,19 +39,3 @@ def record_account_activities(
 
 def publish_account_changes(record_type: RecordType, accounts: Iterable[BillingAccount]) -> None:
     publish_changes(record_type, (account.get_audience() for account in accounts))
-
-
-def notify_payer(account: BillingAccount, title: StoredText, money: Money, record: RecordReference) -> None:
-    notify_payers([PayerMessage(account, title, money, record)])
-
-
-def notify_payers(messages: Iterable[PayerMessage]) -> None:
-    notifications = []
-    for account, title, money, record in messages:
-        if account.payer_member:
-            type = (
-                NotificationType.INVOICES if record.type == RecordType.INVOICE else NotificationType.PAYMENTS
-            )
-            body = texts.AMOUNT_DETAIL.bind_parameters(amount=money, unit=account.get_unit_name())
-            notifications.append(build_notification(account.payer_member, type, title, body, record))
-    send_notifications(notifications)

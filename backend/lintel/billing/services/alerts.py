@@ -9,7 +9,7 @@ from lintel.billing import texts
 from lintel.billing.calculations.statuses import UPCOMING_INTERVAL
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PayerRole
 from lintel.billing.models import BillingAccount, Invoice
-from lintel.billing.services.activity import PayerMessage, notify_payers
+from lintel.billing.services.notifications import PayerMessage, notify_payers
 from lintel.core.models import RecordType
 from lintel.core.money import Money
 from lintel.core.records import RecordReference

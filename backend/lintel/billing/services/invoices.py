@@ -59,28 +59,28 @@ def create_invoices(actor: Membership | None, drafts: Sequence[InvoiceDraft]) ->
         validate_charge(draft.amount, draft.late_fee_rule, account.currency)
         invoices.append(build_invoice(draft, account.property.get_today(), parties=account.get_parties()))
     settle_accounts(insert_invoices(invoices, accounts))
-    return _announce_invoices(actor, texts.INVOICE_CREATED, invoices, accounts)
+    return _log_and_notify_invoices(actor, texts.INVOICE_CREATED, invoices, accounts)
 
 
 @transaction.atomic
 def issue_invoices(actor: Membership | None, due_dates: Mapping[Invoice, date]) -> list[Invoice]:
     """Give waiting invoices their due dates, and return them. An issued or void invoice is skipped."""
     accounts = lock_accounts(invoice.billing_account_id for invoice in due_dates)
-    invoices = _list_waiting_invoices(list(due_dates))
+    invoices = _list_unissued_invoices(list(due_dates))
     for invoice in invoices:
         property = accounts[invoice.billing_account_id].property
         require_active_property(property)
         _set_dates(invoice, due_dates[invoice], invoice.get_late_fee_rule(), property.get_today())
     update_instances(invoices, DATE_COLUMNS)
     settle_accounts(accounts.values())
-    return _announce_invoices(actor, texts.INVOICE_ISSUED, invoices, accounts)
+    return _log_and_notify_invoices(actor, texts.INVOICE_ISSUED, invoices, accounts)
 
 
 @transaction.atomic
 def set_expected_dates(expected_dates: Mapping[Invoice, date | None]) -> None:
     """Move waiting invoices in the forecast. An issued or void invoice is skipped."""
     lock_accounts(invoice.billing_account_id for invoice in expected_dates)
-    invoices = _list_waiting_invoices(list(expected_dates))
+    invoices = _list_unissued_invoices(list(expected_dates))
     for invoice in invoices:
         invoice.expected_date = expected_dates[invoice] or MAX_DATE
     update_instances(invoices, ["expected_date"])
@@ -149,12 +149,12 @@ def _set_dates(invoice: Invoice, due_date: date, late_fee_rule: LateFeeRule | No
     invoice.review_date = due_date - UPCOMING_INTERVAL
 
 
-def _list_waiting_invoices(invoices: Sequence[Invoice]) -> list[Invoice]:
+def _list_unissued_invoices(invoices: Sequence[Invoice]) -> list[Invoice]:
     invoice_ids = [invoice.id for invoice in invoices]
     return list(Invoice.objects.filter_live().filter(id__in=invoice_ids, due_date=None).order_by("number"))
 
 
-def _announce_invoices(
+def _log_and_notify_invoices(
     actor: Membership | None, template: TextTemplate, invoices: Sequence[Invoice], accounts: LockedAccounts
 ) -> list[Invoice]:
     """Log `invoices`, notify their payers, and return them as settlement left them."""

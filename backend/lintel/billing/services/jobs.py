@@ -28,8 +28,8 @@ logger = logging.getLogger(__name__)
 
 
 def find_due_schedules(**scope: UUID) -> QuerySet[ChargeSchedule]:
-    has_come = build_date_condition("next_due_date", scope, GENERATION_HORIZON)
-    return ChargeSchedule.objects.filter_billable().filter(has_come, **scope)
+    is_due = build_date_condition("next_due_date", scope, GENERATION_HORIZON)
+    return ChargeSchedule.objects.filter_billable().filter(is_due, **scope)
 
 
 def find_invoices_to_review(**scope: UUID) -> QuerySet[Invoice]:

@@ -8,7 +8,7 @@ from django.db.models import Q
 from django.utils.translation import gettext as _
 
 from lintel.billing import texts
-from lintel.billing.calculations.periods import ONE_DAY, find_regular_due_date
+from lintel.billing.calculations.periods import find_regular_due_date
 from lintel.billing.choices import PayerRole
 from lintel.billing.models import BillingAccount, ChargeSchedule, EarlierTerms, Invoice, PayerChange
 from lintel.billing.services.accounts import AccountRequest, get_role_holder, open_accounts, reindex_accounts
@@ -23,6 +23,7 @@ from lintel.billing.services.schedule_changes import (
 )
 from lintel.billing.services.settlement import settle_accounts
 from lintel.core.bulk import insert_instances, update_instances
+from lintel.core.dates import ONE_DAY
 from lintel.core.errors import InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference

@@ -13,17 +13,13 @@ from lintel.billing.account_state import AccountState, load_account_states
 from lintel.billing.choices import PaymentKind, PaymentMethod
 from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
 from lintel.billing.services.accounts import require_account_currency
-from lintel.billing.services.activity import (
-    AccountActivity,
-    PayerMessage,
-    notify_payers,
-    record_account_activities,
-)
-from lintel.billing.services.documents import void_receipt_document
+from lintel.billing.services.activity import AccountActivity, record_account_activities
 from lintel.billing.services.locks import lock_account, lock_accounts
+from lintel.billing.services.notifications import PayerMessage, notify_payers
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.postings import build_posting
 from lintel.billing.services.settlement import ACCOUNT_BATCH_SIZE, save_account_states, settle_accounts
+from lintel.billing.services.stored_receipts import void_receipt_document
 from lintel.billing.services.validation import validate_transfer
 from lintel.billing.tasks import store_portfolio_receipts
 from lintel.core.after_commit import enqueue_task
@@ -86,7 +82,7 @@ def record_payments(actor: Membership | None, drafts: Sequence[PaymentDraft]) ->
 
     activities = [_build_activity(payment, RECORDED_TEXTS[payment.kind]) for payment in payments]
     record_account_activities(actor, RecordType.PAYMENT, activities)
-    _announce_receipts(receipts, texts.PAYMENT_RECEIVED_TITLE)
+    _dispatch_receipts(receipts, texts.PAYMENT_RECEIVED_TITLE)
     return payments
 
 
@@ -109,7 +105,7 @@ def reverse_payment(actor: Membership | None, payment: Payment, reason: str) -> 
     record_account_activities(actor, RecordType.PAYMENT, [activity])
     if payment.kind == PaymentKind.MONEY:
         void_receipt_document(payment)
-        _announce_receipts([payment], texts.PAYMENT_REVERSED_TITLE)
+        _dispatch_receipts([payment], texts.PAYMENT_REVERSED_TITLE)
 
 
 def build_payment(actor: Membership | None, draft: PaymentDraft, account: BillingAccount) -> Payment:
@@ -171,7 +167,8 @@ def _build_activity(payment: Payment, template: TextTemplate, **parameters: str)
     return AccountActivity(payment.billing_account, payment.id, template, {"amount": amount, **parameters})
 
 
-def _announce_receipts(payments: Sequence[Payment], title: TextTemplate) -> None:
+def _dispatch_receipts(payments: Sequence[Payment], title: TextTemplate) -> None:
+    """Notify the payers of `payments`, and queue the rendering of their receipts."""
     notify_payers(
         PayerMessage(
             payment.billing_account,

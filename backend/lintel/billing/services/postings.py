@@ -6,8 +6,6 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from django.utils.translation import gettext_lazy as _
-
 from lintel.billing.calculations.allocation import AllocationValues, PaymentInput
 from lintel.billing.choices import InvoiceKind, PaymentKind
 from lintel.billing.models import BillingAccount, Invoice
@@ -28,13 +26,6 @@ OPENING_DEPOSIT: LedgerKey = (LedgerAccount.DEPOSIT, "opening")
 LEDGER_ACCOUNTS: dict[str, str] = {
     InvoiceKind.SINKING: LedgerAccount.FUND,
     InvoiceKind.DEPOSIT: LedgerAccount.DEPOSIT,
-}
-CATEGORY_LABELS = {
-    **dict(InvoiceKind.choices),
-    "prepayment": _("Paid in advance"),
-    "late_fee": _("Late fees"),
-    "tax": _("Tax"),
-    "opening": _("Opening balance"),
 }
 
 

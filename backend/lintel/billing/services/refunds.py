@@ -12,8 +12,9 @@ from lintel.billing import texts
 from lintel.billing.account_state import calculate_account_state
 from lintel.billing.choices import PaymentMethod
 from lintel.billing.models import BillingAccount, Refund
-from lintel.billing.services.activity import AccountActivity, notify_payer, record_account_activities
+from lintel.billing.services.activity import AccountActivity, record_account_activities
 from lintel.billing.services.locks import lock_account, lock_accounts
+from lintel.billing.services.notifications import PayerMessage, notify_payers
 from lintel.billing.services.postings import DEPOSIT, OPENING_DEPOSIT, PREPAYMENT, build_posting
 from lintel.billing.services.settlement import settle_accounts
 from lintel.billing.services.validation import validate_transfer
@@ -83,7 +84,7 @@ def record_refund(
     record_account_activities(
         actor, record.type, [AccountActivity(account, record.id, template, {"amount": money})]
     )
-    notify_payer(account, texts.REFUND_TITLE.bind_parameters(), money, record)
+    notify_payers([PayerMessage(account, texts.REFUND_TITLE.bind_parameters(), money, record)])
     return refund
 
 

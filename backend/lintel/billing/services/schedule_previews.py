@@ -3,18 +3,9 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from itertools import count
-from typing import Any
-
-from django.utils.translation import gettext as _
 
 from lintel.billing.account_state import load_account_states
 from lintel.billing.calculations.late_fees import calculate_overdue_date
-from lintel.billing.calculations.periods import (
-    GENERATION_HORIZON,
-    Recurrence,
-    calculate_first_due_date,
-    generate_periods,
-)
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.services.accounts import resolve_accounts
 from lintel.billing.services.generation import build_next_invoices
@@ -22,12 +13,8 @@ from lintel.billing.services.invoices import needs_settlement
 from lintel.billing.services.schedules import ScheduleDraft, build_schedule
 from lintel.billing.services.settlement import ACCOUNT_BATCH_SIZE
 from lintel.core.bulk import split_batches
-from lintel.core.errors import InvalidInputError
-from lintel.core.formatting import format_number
 from lintel.core.money import ZERO
-from lintel.properties.models import Unit
 
-MAX_INVOICES_PER_REQUEST = 10_000
 # Above every stored invoice number, so that previewed invoices sort as new ones do.
 FIRST_PREVIEW_NUMBER = 2**31
 
@@ -44,29 +31,6 @@ class SchedulePreview:
     past_invoice_count: int
     total_amount: Decimal
     late_fee_amount: Decimal
-
-
-def build_schedule_drafts(units: Sequence[Unit], **fields: Any) -> list[ScheduleDraft]:
-    """Describe one charge on each of `units`, if a single request can bill it."""
-    if not fields.get("currency"):
-        fields["currency"], *other_currencies = {unit.property.currency for unit in units}
-        if other_currencies:
-            raise InvalidInputError(
-                "units", "currency_mismatch", _("Choose units that use the same currency.")
-            )
-    drafts = [ScheduleDraft(unit=unit, **fields) for unit in units]
-    draft = drafts[0]
-    first_due_date = calculate_first_due_date(draft.frequency, draft.day_of_period, draft.start_date)
-    recurrence = Recurrence(draft.frequency, first_due_date, draft.end_date)
-    periods = generate_periods(
-        recurrence, first_due_date, draft.unit.property.get_today() + GENERATION_HORIZON
-    )
-    if len(list(periods)) * len(units) > MAX_INVOICES_PER_REQUEST:
-        message = _("This would create over {limit} invoices. Choose fewer units or a later start date.")
-        raise InvalidInputError(
-            "start_date", "too_many_invoices", message.format(limit=format_number(MAX_INVOICES_PER_REQUEST))
-        )
-    return drafts
 
 
 def preview_schedules(drafts: Sequence[ScheduleDraft]) -> SchedulePreview:

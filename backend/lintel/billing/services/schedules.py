@@ -4,12 +4,20 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
 from django.db import transaction
+from django.utils.translation import gettext as _
 
 from lintel.billing import texts
 from lintel.billing.calculations.late_fees import LateFeeRule
-from lintel.billing.calculations.periods import ChargeTerms, calculate_first_due_date
+from lintel.billing.calculations.periods import (
+    GENERATION_HORIZON,
+    ChargeTerms,
+    Recurrence,
+    calculate_first_due_date,
+    generate_periods,
+)
 from lintel.billing.choices import ChargeFrequency
 from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
 from lintel.billing.models.schedules import get_terms_columns
@@ -19,13 +27,18 @@ from lintel.billing.services.generation import build_next_invoices
 from lintel.billing.services.invoices import insert_invoices
 from lintel.billing.services.locks import LockedAccounts, lock_accounts
 from lintel.billing.services.settlement import settle_accounts
-from lintel.billing.services.validation import require_active_property, validate_charge, validate_end_date
+from lintel.billing.services.validation import require_active_property, validate_charge
 from lintel.core.bulk import insert_instances
+from lintel.core.dates import validate_end_date
+from lintel.core.errors import InvalidInputError
+from lintel.core.formatting import format_number
 from lintel.core.models import RecordType
 from lintel.core.money import ZERO, Money
 from lintel.core.stored_text import TextTemplate
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit
+
+MAX_INVOICES_PER_REQUEST = 10_000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -55,6 +68,29 @@ class ScheduleDraft:
         return AccountRequest(
             self.unit, self.kind, self.payer_role, self.payer_member, self.start_date, self.currency
         )
+
+
+def build_schedule_drafts(units: Sequence[Unit], **fields: Any) -> list[ScheduleDraft]:
+    """Describe one charge on each of `units`, if a single request can bill it."""
+    if not fields.get("currency"):
+        fields["currency"], *other_currencies = {unit.property.currency for unit in units}
+        if other_currencies:
+            raise InvalidInputError(
+                "units", "currency_mismatch", _("Choose units that use the same currency.")
+            )
+    drafts = [ScheduleDraft(unit=unit, **fields) for unit in units]
+    draft = drafts[0]
+    first_due_date = calculate_first_due_date(draft.frequency, draft.day_of_period, draft.start_date)
+    recurrence = Recurrence(draft.frequency, first_due_date, draft.end_date)
+    periods = generate_periods(
+        recurrence, first_due_date, draft.unit.property.get_today() + GENERATION_HORIZON
+    )
+    if len(list(periods)) * len(units) > MAX_INVOICES_PER_REQUEST:
+        message = _("This would create over {limit} invoices. Choose fewer units or a later start date.")
+        raise InvalidInputError(
+            "start_date", "too_many_invoices", message.format(limit=format_number(MAX_INVOICES_PER_REQUEST))
+        )
+    return drafts
 
 
 @transaction.atomic

@@ -10,7 +10,7 @@ from django.utils.translation import gettext as _
 from lintel.billing.account_state import load_account_states
 from lintel.billing.choices import InvoiceKind
 from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
-from lintel.billing.services import documents
+from lintel.billing.services import emails
 from lintel.billing.services.accounts import AccountRequest, open_accounts, resolve_accounts
 from lintel.billing.services.payments import (
     PaymentDraft,
@@ -48,8 +48,8 @@ def record_unit_payment(
     account = account or open_accounts([AccountRequest(unit, InvoiceKind.OTHER)])[0]
     [payment] = record_payments(actor, [PaymentDraft(account=account, **draft_fields)])
     payer = payment.billing_account.payer_member
-    if email_receipt and payer and documents.can_email_payer(payer.email):
-        documents.email_receipt(actor, payment)
+    if email_receipt and payer and emails.can_email_payer(payer.email):
+        emails.email_receipt(actor, payment)
     return payment
 
 

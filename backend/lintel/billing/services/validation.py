@@ -8,7 +8,7 @@ from lintel.billing.choices import LateFeeType
 from lintel.billing.models import BillingAccount
 from lintel.core.errors import InvalidInputError
 from lintel.core.money import validate_precision
-from lintel.ledger.services.validation import validate_posting_date, validate_typed_rate
+from lintel.ledger.services.validation import validate_past_date, validate_typed_rate
 from lintel.properties.models import Property
 
 
@@ -24,19 +24,12 @@ def validate_charge(amount: Decimal, late_fee_rule: LateFeeRule | None, currency
         validate_precision(late_fee_rule.value, currency, "late_fee_rule.value")
 
 
-def validate_end_date(start_date: date, end_date: date | None) -> None:
-    if end_date and end_date < start_date:
-        raise InvalidInputError(
-            "end_date", "before_start", _("The end date cannot be before the start date.")
-        )
-
-
 def validate_transfer(
     account: BillingAccount, amount: Decimal, day: date, fx_rate: Decimal | None = None
 ) -> None:
     """Check money that came into or left `account` on `day`."""
     validate_amount(amount, account.currency)
-    validate_posting_date(account.property, day)
+    validate_past_date(account.property, day)
     validate_typed_rate(account.portfolio, account.currency, fx_rate)
 
 

@@ -9,7 +9,7 @@ from lintel.documents.tests.factories import upload_photo
 from tests.permission_matrix import MANAGERS, STAFF, TEAM, TENANT, Call, register_case
 
 READERS = TEAM | TENANT
-CASHIERS = MANAGERS | STAFF
+PAYMENT_RECORDERS = MANAGERS | STAFF
 EMAIL_BODY = {"email": "accountant@example.com"}
 
 
@@ -94,7 +94,7 @@ def summarize_invoices(scenario):
 
 @register_case("GET /invoices/{pk}/document", READERS)
 @register_case("GET /invoices/{pk}/document.pdf", READERS)
-@register_case("POST /invoices/{pk}/email", CASHIERS)
+@register_case("POST /invoices/{pk}/email", PAYMENT_RECORDERS)
 @register_case("POST /invoices/{pk}/void", MANAGERS)
 @register_case("POST /invoices/{pk}/waive-fee", MANAGERS)
 def use_invoice(scenario):
@@ -113,8 +113,8 @@ def read_payment(scenario):
     return Call(payment.id, marker=payment.id)
 
 
-@register_case("POST /payments", CASHIERS)
-@register_case("POST /payments/preview", CASHIERS)
+@register_case("POST /payments", PAYMENT_RECORDERS)
+@register_case("POST /payments/preview", PAYMENT_RECORDERS)
 def record_payment(scenario):
     return Call(
         body={
@@ -128,7 +128,7 @@ def record_payment(scenario):
 
 @register_case("GET /payments/{pk}/receipt", READERS)
 @register_case("GET /payments/{pk}/receipt.pdf", READERS)
-@register_case("POST /payments/{pk}/email", CASHIERS)
+@register_case("POST /payments/{pk}/email", PAYMENT_RECORDERS)
 @register_case("POST /payments/{pk}/reversal", MANAGERS)
 def use_payment(scenario):
     return Call(create_payment(scenario.unit).id, {"reason": "Bounced cheque", **EMAIL_BODY})
@@ -163,8 +163,8 @@ def report_payment_with_proof(scenario):
 
 @register_case("GET /payment-reports", READERS)
 @register_case("GET /payment-reports/{pk}", READERS)
-@register_case("POST /payment-reports/{pk}/confirm", CASHIERS)
-@register_case("POST /payment-reports/{pk}/decline", CASHIERS)
+@register_case("POST /payment-reports/{pk}/confirm", PAYMENT_RECORDERS)
+@register_case("POST /payment-reports/{pk}/decline", PAYMENT_RECORDERS)
 @register_case("POST /payment-reports/{pk}/withdraw", TENANT)
 def use_payment_report(scenario):
     report = report_payment(

@@ -76,6 +76,14 @@ def test_receipt_stays_with_former_tenant(owner_client, unit, tenant, successor)
     assert create_api_client(successor).get(path).status_code == 403
 
 
+def test_former_tenant_cannot_download_receipt_of_next_one(owner_client, unit, tenant, successor):
+    patch_unit(owner_client, unit, tenant_member=successor.id)
+
+    assert (
+        create_api_client(tenant).get(f"/payments/{create_payment(unit).id}/receipt.pdf").status_code == 403
+    )
+
+
 def test_unit_statement_hides_former_tenant_from_next_one(owner_client, unit, successor):
     create_invoice(unit)
     patch_unit(owner_client, unit, tenant_member=successor.id)
@@ -188,6 +196,7 @@ def test_saving_unit_with_same_tenant_ends_no_schedule(owner_client, unit, tenan
 
 def test_refused_payer_change_does_not_stop_billing(owner_client, unit, unit_owner, successor, clock):
     patch_unit(owner_client, unit, owner_member=successor.id, effective_date="2027-07-10")
+    # This schedule cannot continue on the successor's account, which the next one opens in EUR.
     create_schedule(unit, kind="service", currency="USD")
     create_schedule(unit, start_date="2027-08-01", kind="sinking")
 

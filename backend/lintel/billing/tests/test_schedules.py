@@ -98,7 +98,7 @@ def test_first_period_is_prorated_by_actual_days(unit, clock):
 
 
 @pytest.mark.parametrize(("waive_past_fees", "expected_fees"), [(False, [50, 50]), (True, [0, 50])])
-def test_waiving_past_fees_spares_only_invoices_already_overdue(
+def test_waiving_past_fees_covers_only_invoices_already_overdue(
     owner_client, unit, clock, waive_past_fees, expected_fees
 ):
     post_schedule(

@@ -58,7 +58,7 @@ def sum_amounts(records):
     return records.aggregate(total=Sum("amount", default=0))["total"]
 
 
-def pick_record(records, index):
+def select_record(records, index):
     records = list(records.order_by("number" if hasattr(records.model, "number") else "id"))
     return records[index % len(records)] if records and index is not None else None
 
@@ -70,21 +70,21 @@ class AccountMachine(RuleBasedStateMachine):
         super().__init__()
         self.savepoint_id = transaction.savepoint()
         self.today = date(2027, 1, 1)
-        self.traveller = time_machine.travel(f"{self.today}T12:00Z")
-        self.clock = self.traveller.start()
+        self.time_travel = time_machine.travel(f"{self.today}T12:00Z")
+        self.clock = self.time_travel.start()
         self.owner = MembershipFactory(role="owner")
         self.unit = UnitFactory(property__portfolio=self.owner.portfolio)
         self.account = create_account(self.unit)
 
     def teardown(self):
-        self.traveller.stop()
+        self.time_travel.stop()
         transaction.savepoint_rollback(self.savepoint_id)
 
     def get_date(self, day_offset):
         return self.today + timedelta(days=day_offset)
 
-    def pick_invoice(self, index):
-        return pick_record(self.account.invoices.filter_live(), index)
+    def select_invoice(self, index):
+        return select_record(self.account.invoices.filter_live(), index)
 
     def list_payments(self):
         return self.account.payments.filter(reversal_date=None)
@@ -99,14 +99,16 @@ class AccountMachine(RuleBasedStateMachine):
 
     @rule(index=INDEXES, amount=AMOUNTS, is_reduction=strategies.booleans())
     def adjust_invoice(self, index, amount, is_reduction):
-        if invoice := self.pick_invoice(index):
+        if invoice := self.select_invoice(index):
             amount = -min(amount, invoice.get_amount_before_fee()) if is_reduction else amount
             adjust_invoice(self.owner, invoice=invoice, amount=amount or Decimal(1), reason="Correction")
 
     @rule(index=INDEXES, amount=AMOUNTS, day_offset=strategies.integers(-70, 40))
     def change_schedule(self, index, amount, day_offset):
         effective_date = self.get_date(day_offset)
-        if schedule := pick_record(self.account.charge_schedules.filter_running_from(effective_date), index):
+        if schedule := select_record(
+            self.account.charge_schedules.filter_running_from(effective_date), index
+        ):
             change_schedules(self.owner, {schedule: {"amount": amount}}, effective_date)
 
     @rule(amount=AMOUNTS)
@@ -171,7 +173,7 @@ class IrregularPayerMachine(AccountMachine):
                 amount,
                 self.get_date(-age_days),
                 self.account,
-                invoice=self.pick_invoice(invoice_index),
+                invoice=self.select_invoice(invoice_index),
             )
         return (
             set(Invoice.objects.values_list("id", "status", "late_fee_amount", "outstanding_amount")),
@@ -197,11 +199,11 @@ class IrregularPayerMachine(AccountMachine):
     @rule(index=INDEXES, day_offset=strategies.none() | strategies.integers(-40, 40))
     def set_end_date(self, index, day_offset):
         end_date = None if day_offset is None else self.get_date(day_offset)
-        end_schedules(self.owner, [pick_record(self.account.charge_schedules.all(), index)], end_date)
+        end_schedules(self.owner, [select_record(self.account.charge_schedules.all(), index)], end_date)
 
     @rule(index=INDEXES)
     def reverse_payment(self, index):
-        if payment := pick_record(self.list_payments(), index):
+        if payment := select_record(self.list_payments(), index):
             reverse_payment(self.owner, payment, "Bounced")
 
     @rule(amount=AMOUNTS)
@@ -211,12 +213,12 @@ class IrregularPayerMachine(AccountMachine):
 
     @rule(index=INDEXES)
     def waive_fee(self, index):
-        if invoice := self.pick_invoice(index):
+        if invoice := self.select_invoice(index):
             waive_late_fee(self.owner, invoice)
 
     @rule(index=INDEXES)
     def void_invoice(self, index):
-        if invoice := self.pick_invoice(index):
+        if invoice := self.select_invoice(index):
             void_invoices(self.owner, [invoice], "Mistake")
 
 
@@ -243,7 +245,7 @@ class PunctualPayerMachine(AccountMachine):
             self.move_clock(min(last_date, self.get_date(30), *due_dates))
 
     @invariant()
-    def check_payer_is_never_fined(self):
+    def check_no_late_fee_is_charged(self):
         assert not Invoice.objects.filter(late_fee_amount__gt=0).exists()
 
 

@@ -20,7 +20,7 @@ from lintel.billing.serializers.accounts import (
 )
 from lintel.billing.services.debts import apply_deposit, write_off_debt
 from lintel.billing.services.payers import cancel_payer_change
-from lintel.billing.views.base import READ_PERMISSIONS
+from lintel.billing.views.permissions import READ_PERMISSIONS
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission

@@ -19,8 +19,9 @@ from lintel.billing.serializers.invoices import (
     InvoiceSummarySerializer,
 )
 from lintel.billing.services.corrections import adjust_invoice, void_invoices, waive_late_fee
-from lintel.billing.services.documents import email_invoice, render_invoice
-from lintel.billing.views.base import READ_PERMISSIONS, SEND_PERMISSIONS, BillingViewSet
+from lintel.billing.services.documents import render_invoice
+from lintel.billing.services.emails import email_invoice
+from lintel.billing.views.permissions import READ_PERMISSIONS, SEND_PERMISSIONS
 from lintel.core.errors import InvalidInputError
 from lintel.core.pdf import render_pdf
 from lintel.documents.responses import PDF_RESPONSE, build_pdf_response
@@ -45,7 +46,7 @@ INVOICE_ROWS = (
 )
 
 
-class InvoiceViewSet(BillingViewSet[Invoice]):
+class InvoiceViewSet(PortfolioViewSet[Invoice]):
     queryset = (
         Invoice.objects.annotate_names()
         .annotate_payer_email()

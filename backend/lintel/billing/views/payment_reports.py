@@ -1,12 +1,10 @@
 from uuid import UUID
 
-from django_filters import rest_framework as filters
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
-from lintel.billing.filters import AccountRecordFilter
+from lintel.billing.filters import PaymentReportFilter
 from lintel.billing.models import PaymentReport
-from lintel.billing.models.payment_reports import PaymentReportStatus
 from lintel.billing.serializers.common import BillingReasonSerializer
 from lintel.billing.serializers.payment_reports import (
     ConfirmPaymentReportSerializer,
@@ -15,17 +13,13 @@ from lintel.billing.serializers.payment_reports import (
     ReportPaymentSerializer,
 )
 from lintel.billing.services import payment_reports as services
-from lintel.billing.views.base import READ_PERMISSIONS, BillingViewSet
-from lintel.portfolios.operations import read_operation, write_operation
+from lintel.billing.views.permissions import READ_PERMISSIONS
+from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
 
-class PaymentReportFilter(AccountRecordFilter):
-    status = filters.ChoiceFilter(choices=PaymentReportStatus.choices)
-
-
-class PaymentReportViewSet(BillingViewSet[PaymentReport]):
+class PaymentReportViewSet(PortfolioViewSet[PaymentReport]):
     queryset = PaymentReport.objects.annotate_names().order_by("-id")
     serializer_class = PaymentReportDetailSerializer
     filterset_class = PaymentReportFilter

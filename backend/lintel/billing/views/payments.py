@@ -18,22 +18,24 @@ from lintel.billing.serializers.payments import (
     RecordRefundSerializer,
     RefundSerializer,
 )
-from lintel.billing.services.documents import email_receipt, render_receipt, store_receipt
+from lintel.billing.services.documents import render_receipt
+from lintel.billing.services.emails import email_receipt
 from lintel.billing.services.payments import reverse_payment
 from lintel.billing.services.refunds import record_refund
+from lintel.billing.services.stored_receipts import store_receipt
 from lintel.billing.services.unit_payments import preview_unit_payment, record_unit_payment
-from lintel.billing.views.base import READ_PERMISSIONS, SEND_PERMISSIONS, BillingViewSet
+from lintel.billing.views.permissions import READ_PERMISSIONS, SEND_PERMISSIONS
 from lintel.documents.responses import PDF_RESPONSE, build_media_response
 from lintel.documents.serializers import PrintableDocumentSerializer
 from lintel.portfolios.models import Membership
-from lintel.portfolios.operations import read_operation, write_operation
+from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
 PAYMENTS = Payment.objects.annotate_names().defer("receipt_data", "search_text").order_by("-date", "-id")
 
 
-class PaymentViewSet(BillingViewSet[Payment]):
+class PaymentViewSet(PortfolioViewSet[Payment]):
     queryset = PAYMENTS.annotate_payer_email().annotate(recorded_by_name=F("recorded_by__display_name"))
     serializer_class = PaymentDetailSerializer
     filterset_class = PaymentFilter
@@ -112,7 +114,7 @@ class PaymentViewSet(BillingViewSet[Payment]):
         return Response({"email": email_receipt(request.membership, payment, **recipient)})
 
 
-class RefundViewSet(BillingViewSet[Refund]):
+class RefundViewSet(PortfolioViewSet[Refund]):
     queryset = Refund.objects.annotate_names().order_by("-date", "-id")
     serializer_class = RefundSerializer
     filterset_class = AccountRecordFilter

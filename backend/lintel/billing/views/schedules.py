@@ -18,15 +18,15 @@ from lintel.billing.serializers.schedules import (
     EndChargeScheduleSerializer,
 )
 from lintel.billing.services.schedule_changes import change_schedules, end_schedules
-from lintel.billing.services.schedule_previews import build_schedule_drafts, preview_schedules
-from lintel.billing.services.schedules import ScheduleDraft, create_schedules
-from lintel.billing.views.base import READ_PERMISSIONS, BillingViewSet
-from lintel.portfolios.operations import read_operation, write_operation
+from lintel.billing.services.schedule_previews import preview_schedules
+from lintel.billing.services.schedules import ScheduleDraft, build_schedule_drafts, create_schedules
+from lintel.billing.views.permissions import READ_PERMISSIONS
+from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
 
-class ChargeScheduleViewSet(BillingViewSet[ChargeSchedule]):
+class ChargeScheduleViewSet(PortfolioViewSet[ChargeSchedule]):
     queryset = ChargeSchedule.objects.annotate_names().order_by("-id")
     serializer_class = ChargeScheduleSerializer
     filterset_class = ChargeScheduleFilter

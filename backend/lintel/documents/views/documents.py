@@ -58,7 +58,7 @@ class DocumentViewSet(PortfolioViewSet[Document]):
     )
     def create(self, request: MemberRequest) -> Response:
         document = create_document(request.membership, **self.validate_body(CreateDocumentSerializer))
-        return self.build_response(self.get_queryset().get(id=document.id), 201)
+        return self.build_reloaded_response(document, 201)
 
     @write_operation("updateDocument", Permission.MANAGE_LEASES, request=DocumentFieldsSerializer)
     def partial_update(self, request: MemberRequest, pk: UUID) -> Response:

@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from lintel.billing.serializers.common import LateFeeRuleSerializer, PercentField
 from lintel.billing.serializers.schedules import PreviewedInvoiceSerializer
-from lintel.billing.views.base import READ_PERMISSIONS
+from lintel.billing.views.permissions import READ_PERMISSIONS
 from lintel.core.dates import get_local_date
 from lintel.core.fields import MoneyOutputField
 from lintel.leases.choices import LeaseAction, LeaseStatus, RentFrequency

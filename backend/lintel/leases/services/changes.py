@@ -6,12 +6,11 @@ from decimal import Decimal
 from django.db import transaction
 from django.utils.translation import gettext as _
 
-from lintel.billing.calculations.periods import ONE_DAY
 from lintel.billing.choices import ChargeKind, PayerRole
 from lintel.billing.models import ChargeSchedule, Invoice
 from lintel.billing.services.corrections import waive_late_fee
 from lintel.billing.services.schedule_changes import change_schedules, lock_schedules, save_end_dates
-from lintel.billing.services.validation import validate_end_date
+from lintel.core.dates import ONE_DAY, validate_end_date
 from lintel.core.errors import InvalidInputError
 from lintel.core.formatting import format_date
 from lintel.core.money import Money, validate_precision

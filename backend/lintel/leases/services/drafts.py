@@ -7,8 +7,9 @@ from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from lintel.billing.models.schedules import get_late_fee_columns
-from lintel.billing.services.validation import require_active_property, validate_charge, validate_end_date
+from lintel.billing.services.validation import require_active_property, validate_charge
 from lintel.core.bulk import update_instances
+from lintel.core.dates import validate_end_date
 from lintel.core.errors import InvalidInputError
 from lintel.core.money import validate_precision
 from lintel.leases import texts

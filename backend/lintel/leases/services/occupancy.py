@@ -4,11 +4,11 @@ from collections import defaultdict
 from collections.abc import Callable, Sequence
 from datetime import date
 
-from lintel.billing.calculations.periods import ONE_DAY
 from lintel.billing.choices import ChargeFrequency, ChargeKind, PayerRole
 from lintel.billing.models import ChargeSchedule, PayerChange
 from lintel.billing.services.payers import assign_payers, cancel_payer_change
 from lintel.billing.services.schedule_changes import end_schedules
+from lintel.core.dates import ONE_DAY
 from lintel.leases.choices import LeaseStatus
 from lintel.leases.models import Lease, ReplacedSchedule
 from lintel.portfolios.models import Membership

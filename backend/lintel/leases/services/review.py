@@ -8,11 +8,11 @@ from django.db.models import QuerySet
 
 from lintel.alerts.models import Alert, AlertSeverity, AlertType
 from lintel.alerts.services import build_alert, sync_alerts
-from lintel.billing.calculations.periods import ONE_DAY
 from lintel.billing.services.jobs import build_date_condition, process_batches
 from lintel.billing.services.locks import LockedUnits, lock_units_and_accounts
 from lintel.billing.texts import UNIT_AND_PAYER_DETAIL
 from lintel.core.bulk import update_instances
+from lintel.core.dates import ONE_DAY
 from lintel.leases import texts
 from lintel.leases.calculations import (
     EXPIRY_THRESHOLD_DAYS,

@@ -5,7 +5,6 @@ from django.db.models import F, Q, prefetch_related_objects
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
-from lintel.billing.views.base import BillingViewSet
 from lintel.documents.serializers import PrintableDocumentSerializer
 from lintel.leases.filters import LeaseFilter
 from lintel.leases.models import Lease
@@ -18,7 +17,7 @@ from lintel.leases.serializers.responses import (
 )
 from lintel.leases.services.documents import render_agreement
 from lintel.leases.services.drafts import create_lease, delete_lease, update_lease
-from lintel.portfolios.operations import read_operation, write_operation
+from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
@@ -43,7 +42,7 @@ ROW_COLUMNS = (
 )
 
 
-class BaseLeaseViewSet(BillingViewSet[Lease]):
+class BaseLeaseViewSet(PortfolioViewSet[Lease]):
     queryset = (
         Lease.objects.annotate_names()
         .annotate(has_changed_terms=Q(schedule__isnull=False) & HAS_CHANGED_TERMS)

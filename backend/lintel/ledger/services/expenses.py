@@ -6,6 +6,7 @@ from decimal import Decimal
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from lintel.core.dates import validate_end_date
 from lintel.core.errors import InvalidInputError
 from lintel.core.money import Money, validate_precision
 from lintel.core.stored_text import TextTemplate
@@ -14,7 +15,7 @@ from lintel.documents.services.media import attach_media
 from lintel.ledger import texts
 from lintel.ledger.models import Expense, LedgerAccount
 from lintel.ledger.services.postings import Posting, post_to_ledger
-from lintel.ledger.services.validation import validate_posting_date, validate_typed_rate
+from lintel.ledger.services.validation import validate_past_date, validate_typed_rate
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
@@ -120,14 +121,11 @@ def _lock_expense(expense: Expense) -> Expense:
 
 def _validate_expense(expense: Expense) -> None:
     validate_precision(expense.amount, expense.currency)
-    validate_posting_date(expense.property, expense.date)
+    validate_past_date(expense.property, expense.date)
     validate_typed_rate(expense.portfolio, expense.currency, expense.fx_rate)
     if expense.unit and expense.unit.property_id != expense.property_id:
         raise InvalidInputError("unit", "wrong_property", _("This unit is in another property."))
-    if expense.end_date and expense.end_date < expense.date:
-        raise InvalidInputError(
-            "end_date", "before_start", _("The end date cannot be before the start date.")
-        )
+    validate_end_date(expense.date, expense.end_date)
 
 
 def _insert_expense(actor: Membership | None, expense: Expense) -> None:
@@ -139,12 +137,11 @@ def _insert_expense(actor: Membership | None, expense: Expense) -> None:
 
 def _post_expense(expense: Expense) -> None:
     if expense.uses_fund:
-        account, amount = LedgerAccount.FUND, expense.amount if expense.is_income() else -expense.amount
+        account = LedgerAccount.FUND
+        amount = expense.amount if expense.is_income() else -expense.amount
     else:
-        account, amount = (
-            LedgerAccount.INCOME if expense.is_income() else LedgerAccount.EXPENSE,
-            expense.amount,
-        )
+        account = LedgerAccount.INCOME if expense.is_income() else LedgerAccount.EXPENSE
+        amount = expense.amount
     posting = Posting(
         source=expense.get_reference(),
         property=expense.property,

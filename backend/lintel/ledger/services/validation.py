@@ -8,9 +8,10 @@ from lintel.portfolios.models import Portfolio
 from lintel.properties.models import Property
 
 
-def validate_posting_date(property: Property, posting_date: date) -> None:
-    if posting_date > property.get_today():
-        raise InvalidInputError("date", "future_date", _("The date cannot be in the future."))
+def validate_past_date(property: Property, day: date, field: str = "date") -> None:
+    """Refuse a `day` after today in the time zone of `property`."""
+    if day > property.get_today():
+        raise InvalidInputError(field, "future_date", _("The date cannot be in the future."))
 
 
 def validate_typed_rate(portfolio: Portfolio, currency: str, fx_rate: Decimal | None) -> None:

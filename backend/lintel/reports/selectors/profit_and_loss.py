@@ -10,13 +10,11 @@ from django.db.models import Count
 
 from lintel.core.dates import add_months, generate_months, get_month_range
 from lintel.core.money import ZERO
-from lintel.ledger.models import LedgerAccount, LedgerEntry
+from lintel.ledger.models import PROFIT_ACCOUNTS, LedgerAccount, LedgerEntry
 from lintel.ledger.totals import sum_entries
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
 from lintel.reports.labels import get_category_label
-
-PROFIT_ACCOUNTS = (LedgerAccount.INCOME, LedgerAccount.EXPENSE)
 
 
 @dataclass(kw_only=True)

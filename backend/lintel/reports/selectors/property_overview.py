@@ -10,7 +10,7 @@ from django.db.models.functions import Coalesce
 from lintel.billing.selectors.properties import PropertyFigures, calculate_property_figures
 from lintel.core.dates import get_month_range
 from lintel.core.money import ZERO
-from lintel.ledger.models import LedgerAccount
+from lintel.ledger.models import PROFIT_ACCOUNTS, LedgerAccount
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
 from lintel.properties.models import Property, Unit, UnitStatus
@@ -58,9 +58,7 @@ def get_property_overview(membership: Membership, property: Property) -> Propert
 
     sign = Case(When(account=LedgerAccount.EXPENSE, then=-1), default=1)
     rows = (
-        property.ledger_entries.filter(
-            date__range=month_range, account__in=[LedgerAccount.INCOME, LedgerAccount.EXPENSE]
-        )
+        property.ledger_entries.filter(date__range=month_range, account__in=PROFIT_ACCOUNTS)
         .values("currency")
         .annotate(
             profit=Sum(sign * F("amount")),

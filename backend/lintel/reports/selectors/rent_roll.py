@@ -26,6 +26,7 @@ from django.db.models.functions import Coalesce, Greatest
 from lintel.billing.choices import ChargeFrequency, ChargeKind
 from lintel.billing.models import ChargeSchedule, EarlierTerms
 from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
+from lintel.core.dates import MONTHS_PER_PERIOD
 from lintel.portfolios.models import Membership
 from lintel.properties.models import IS_VACANT, Unit
 
@@ -124,10 +125,6 @@ def list_current_rents(membership: Membership) -> QuerySet[Any]:
         default=Coalesce(Subquery(earlier_terms.values("amount")[:1]), "amount"),
         output_field=DecimalField(),
     )
-    month_count = Case(
-        When(frequency=ChargeFrequency.YEARLY, then=12),
-        When(frequency=ChargeFrequency.QUARTERLY, then=3),
-        default=1,
-    )
+    month_count = Case(*(When(frequency=name, then=count) for name, count in MONTHS_PER_PERIOD.items()))
     current_rents = rents.filter_by_membership(membership).filter(is_current, property__archived_at=None)
     return current_rents.alias(monthly_amount=amount / month_count)

@@ -101,7 +101,7 @@ def _find_invoices(search: Search) -> Iterator[SearchResult]:
         search.query
     )
     invoices = Invoice.objects.filter_by_membership(search.request.membership).filter(condition)
-    invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "status", "amount", "currency")
+    invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount")
     for invoice in invoices.order_by("-expected_date", "-id")[: search.row_limit]:
         parties = invoice.parties
         unit_name = f"{parties['property_name']} {parties['unit_label']}"

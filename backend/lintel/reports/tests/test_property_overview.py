@@ -1,11 +1,7 @@
-from decimal import Decimal
-from uuid import uuid4
-
 import pytest
 
 from lintel.billing.tests.factories import create_invoice, create_payment
-from lintel.core.records import RecordReference
-from lintel.ledger.services.postings import Posting, post_to_ledger
+from lintel.ledger.tests.factories import create_expense
 from lintel.portfolios.tests.factories import MembershipFactory
 from lintel.properties.tests.factories import PropertyFactory, UnitFactory
 from tests.api_client import create_api_client, get_result_values
@@ -17,14 +13,14 @@ def property(portfolio, clock):
     return PropertyFactory(portfolio=portfolio)
 
 
-def create_let_unit(property, **fields):
+def create_rented_unit(property, **fields):
     return UnitFactory(
         property=property, tenant_member=MembershipFactory(portfolio=property.portfolio), **fields
     )
 
 
 def test_list_and_overview_show_occupancy_and_overdue_amount(owner_client, property):
-    create_invoice(create_let_unit(property), "630", "2027-07-01")
+    create_invoice(create_rented_unit(property), "630", "2027-07-01")
     UnitFactory(property=property)
 
     [row] = owner_client.get("/properties").json()["results"]
@@ -38,22 +34,20 @@ def test_list_and_overview_show_occupancy_and_overdue_amount(owner_client, prope
         )
 
 
-def test_profit_is_rent_received_less_expenses_without_deposit(owner_client, portfolio, property):
-    unit = create_let_unit(property)
+def test_profit_is_rent_received_less_expenses_without_deposit(owner_client, property):
+    unit = create_rented_unit(property)
     create_invoice(unit, kind="deposit")
     create_invoice(unit)
     create_payment(unit, "1400")
-    totals = {("expense", "maintenance"): Decimal(150)}
-    source = RecordReference("expense", uuid4())
-    post_to_ledger(portfolio, [Posting(source, property, None, property.get_today(), "EUR", totals)])
+    create_expense(property, "150")
 
     assert owner_client.get(f"/properties/{property.id}/overview").json()["profit_amount"] == "250.00"
 
 
 def test_grid_lists_unit_states_from_top_floor(owner_client, property):
-    create_invoice(create_let_unit(property, floor=1), due_date="2027-07-01")
-    create_invoice(create_let_unit(property, floor=2))
-    create_invoice(create_let_unit(property, floor=3), due_date="2027-08-01")
+    create_invoice(create_rented_unit(property, floor=1), due_date="2027-07-01")
+    create_invoice(create_rented_unit(property, floor=2))
+    create_invoice(create_rented_unit(property, floor=3), due_date="2027-08-01")
     UnitFactory(property=property)
 
     response = owner_client.get(f"/properties/{property.id}/unit-grid")
@@ -62,7 +56,7 @@ def test_grid_lists_unit_states_from_top_floor(owner_client, property):
 
 
 def test_member_without_billing_permission_sees_no_money(portfolio, property):
-    create_invoice(create_let_unit(property), due_date="2027-07-01")
+    create_invoice(create_rented_unit(property), due_date="2027-07-01")
     client = create_api_client(
         MembershipFactory(portfolio=portfolio, role="staff", permissions=["view_properties"])
     )

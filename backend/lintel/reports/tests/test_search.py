@@ -1,6 +1,6 @@
 import pytest
 
-from lintel.billing.services.documents import store_receipt
+from lintel.billing.services.stored_receipts import store_receipt
 from lintel.billing.tests.factories import create_invoice, create_payment
 from lintel.portfolios.tests.factories import MembershipFactory
 from lintel.properties.tests.factories import UnitFactory

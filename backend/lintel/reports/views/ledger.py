@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from lintel.billing.models import BillingAccount
 from lintel.billing.serializers.common import PeriodQuerySerializer
-from lintel.billing.views.base import READ_PERMISSIONS
+from lintel.billing.views.permissions import READ_PERMISSIONS
 from lintel.documents.responses import FILE_RESPONSE
 from lintel.documents.serializers import PrintableDocumentSerializer
 from lintel.ledger.models import LedgerEntry

@@ -10,6 +10,7 @@ from lintel.core.errors import AccessDeniedError, InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import TextTemplate
+from lintel.ledger.services.validation import validate_past_date
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import Permission
@@ -56,8 +57,7 @@ def complete_milestone(actor: Membership, milestone: Milestone, completed_date: 
     if milestone.completed_date:
         return
     today = milestone.property.get_today()
-    if completed_date and completed_date > today:
-        raise InvalidInputError("completed_date", "future_date", _("The date cannot be in the future."))
+    validate_past_date(milestone.property, completed_date or today, "completed_date")
     milestone.update_fields(completed_date=completed_date or today)
     _schedule_stages(actor, milestone)
     _log_milestone(actor, milestone, texts.MILESTONE_COMPLETED)

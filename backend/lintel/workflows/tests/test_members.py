@@ -136,30 +136,6 @@ def test_unit_is_found_by_its_renamed_tenant(owner_client, unit):
     assert get_result_values(owner_client.get("/units?search=zoe"), "id") == [str(unit.id)]
 
 
-def test_activity_reads_as_sentences(owner_client, staff, unit):
-    create_invoice(unit)
-    owner_client.delete(f"/members/{staff.id}")
-
-    response = owner_client.get("/activity?target_type=member")
-
-    assert get_result_values(response, "text") == ["Olivia Owner removed the access of Sam"]
-
-
-@pytest.mark.parametrize(
-    ("query", "expected_count"),
-    [
-        ("end_date=2027-09-30", 0),
-        ("start_date=2027-10-01", 1),
-        ("start_date=0001-01-01&end_date=9999-12-31", 1),
-    ],
-)
-def test_activity_dates_are_in_the_portfolio_time_zone(owner_client, portfolio, clock, query, expected_count):
-    clock.move_to("2027-09-30T14:30Z")
-    owner_client.patch(f"/portfolios/{portfolio.id}", {"time_zone": "Australia/Sydney"})
-
-    assert len(owner_client.get(f"/activity?{query}").json()["results"]) == expected_count
-
-
 @pytest.mark.parametrize("path", ["/members", "/activity"])
 def test_list_query_count_is_constant(owner_client, portfolio, django_assert_num_queries, path):
     for unit in UnitFactory.create_batch(3, property__portfolio=portfolio):
@@ -167,20 +143,6 @@ def test_list_query_count_is_constant(owner_client, portfolio, django_assert_num
 
     with django_assert_num_queries(3):
         owner_client.get(path)
-
-
-def test_base_currency_changes_while_the_books_are_empty(owner_client, portfolio):
-    response = owner_client.patch(f"/portfolios/{portfolio.id}", {"base_currency": "GBP"})
-
-    assert response.json()["base_currency"] == "GBP"
-
-
-def test_base_currency_locks_with_the_first_invoice(owner_client, portfolio, unit):
-    create_invoice(unit)
-
-    response = owner_client.patch(f"/portfolios/{portfolio.id}", {"base_currency": "GBP"})
-
-    assert get_errors(response) == [("base_currency", "currency_locked")]
 
 
 def test_removed_buyer_with_an_open_plan_can_be_invited_again(owner_client, portfolio, unit):

@@ -5,9 +5,9 @@ from decimal import Decimal
 from functools import partial
 from typing import Any
 
-from lintel.billing.services.documents import store_receipt
 from lintel.billing.services.payments import PaymentDraft, record_payments
-from lintel.core.dates import add_months
+from lintel.billing.services.stored_receipts import store_receipt
+from lintel.core.dates import ONE_DAY, add_months
 from lintel.documents.services.documents import create_document
 from lintel.documents.services.media import upload_media
 from lintel.documents.services.share_links import create_share_link
@@ -23,7 +23,6 @@ from lintel_dev.seed.features.billing import LATE_FEE_RULE, LEASED_UNITS, RENTS,
 from lintel_dev.seed.portfolios import SeedPortfolios
 from lintel_dev.seed.timeline import Timeline
 
-ONE_DAY = timedelta(days=1)
 RENT = Decimal(1000)
 EXPIRING_UNIT, SETTLED_UNIT = LEASED_UNITS
 EXPIRED_UNIT = "Mill Court 1D"

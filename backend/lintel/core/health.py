@@ -17,6 +17,17 @@ from lintel.core.errors import ServiceUnavailableError
 from lintel.core.schema import ErrorResponseSerializer
 
 
+class HealthView(APIView):
+    authentication_classes = []
+    permission_classes = [AllowAny]
+
+    @extend_schema(
+        operation_id="getHealth", responses=inline_serializer("Health", {"status": serializers.CharField()})
+    )
+    def get(self, request: Request) -> Response:
+        return Response({"status": "ok"})
+
+
 class ReadinessView(APIView):
     authentication_classes = []
     permission_classes = [AllowAny]
