@@ -19670,6 +19670,14 @@ components:
           nullable: true
       required:
       - reason
+    UploadLimit:
+      description: The size of the largest file that can be uploaded. A megabyte is
+        1,048,576 bytes.
+      type: integer
+      enum:
+      - 25
+      x-enumNames:
+      - megabytes
   securitySchemes:
     deviceKey:
       type: apiKey

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native'
 import { openUserStorage } from '@/offline/userStorage'
 import type { WriteQueue } from '@/offline/WriteQueue'
 import { createQueryClient } from '@/services/queryClient'
+import { FileTooLargeError, MAX_UPLOAD_BYTES } from '@/services/uploadLimit'
 
 import { buildError, stubApi } from './support/fakeApi'
 import { FakePhone } from '../../dev/app/fakes/FakePhone'
@@ -107,4 +108,23 @@ it('reports a corrupt row and still loads the others', async () => {
 
   expect(storage.hasUnreadableWrites).toBe(true)
   expect(storage.queue.writes.getValue()).toHaveLength(1)
+})
+
+it('queues no write with an oversized file', async () => {
+  const bill = phone.addFile('scan.pdf', 'application/pdf', new Uint8Array(MAX_UPLOAD_BYTES + 1))
+
+  await expect(enqueueWrite(queue, '/expenses', { bill })).rejects.toThrow(FileTooLargeError)
+
+  expect(queue.writes.getValue()).toEqual([])
+})
+
+it('rejects a stored write with an oversized file instead of uploading it', async () => {
+  const requests = stubApi({})
+  await enqueueWrite(queue, '/expenses', { bill: phone.addFile('scan.pdf', 'application/pdf', '%PDF') })
+  phone.adapters.files.getByteCount = async () => MAX_UPLOAD_BYTES + 1
+
+  await flushOnce(queue)
+
+  expect(requests).toEqual([])
+  expect(queue.writes.getValue()).toMatchObject([{ rejectionReason: expect.stringContaining('25 MB') }])
 })

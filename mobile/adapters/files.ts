@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
+import { File } from 'expo-file-system'
 
 export interface LocalFile {
   uri: string
@@ -9,6 +10,8 @@ export interface LocalFile {
 export interface FilesAdapter {
   /** Resolves to null when the user cancels. */
   pickDocument: (mimeTypes?: string[]) => Promise<LocalFile | null>
+  /** Does not read the file, which may be larger than the app's memory. */
+  getByteCount: (file: LocalFile) => Promise<number>
   createUploadPart: (file: LocalFile) => Promise<Blob>
 }
 
@@ -20,6 +23,7 @@ export const files: FilesAdapter = {
       ? { uri: asset.uri, name: asset.name, mimeType: asset.mimeType ?? 'application/octet-stream' }
       : null
   },
+  getByteCount: async ({ uri }) => new File(uri).size,
   // React Native's FormData streams a file from this descriptor, which the generated client types as a Blob.
   createUploadPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }) as unknown as Blob,
 }

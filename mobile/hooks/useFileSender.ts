@@ -1,6 +1,7 @@
 import type { LocalFile } from '@/adapters/files'
 import { useAdapters } from '@/context/AdaptersContext'
 import type { RequestOptions } from '@/services/httpClient'
+import { checkUploadSize } from '@/services/uploadLimit'
 
 export type WithLocalFile<Body> = Omit<Body, 'file'> & { file: LocalFile }
 
@@ -9,6 +10,8 @@ export const useFileSender = <Body extends { file: Blob }, Result>(
   sendFile: (body: Body, options: RequestOptions) => Promise<Result>,
 ) => {
   const { files } = useAdapters()
-  return async (body: WithLocalFile<Body>, options: RequestOptions): Promise<Result> =>
-    sendFile({ ...body, file: await files.createUploadPart(body.file) } as unknown as Body, options)
+  return async (body: WithLocalFile<Body>, options: RequestOptions): Promise<Result> => {
+    await checkUploadSize(files, body.file)
+    return sendFile({ ...body, file: await files.createUploadPart(body.file) } as unknown as Body, options)
+  }
 }

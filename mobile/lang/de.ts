@@ -375,7 +375,7 @@ export const de = {
     guideTitle: 'Zahlungen direkt aus der Bank erfassen',
     guide:
       'Laden Sie einen Kontoauszug herunter und importieren Sie ihn. Zahlungen mit Verwendungszweck oder Einheit werden samt Quittung erfasst. Den Rest prüfen Sie.',
-    fileHint: 'CSV, XLSX, CAMT.053, MT940 oder OFX, bis 25 MB und 50.000 Umsätze.',
+    fileHint: 'CSV, XLSX, CAMT.053, MT940 oder OFX, bis %{limit} MB und 50.000 Umsätze.',
     currency: 'Währung des Bankkontos',
     submit: {
       one: '%{count} Umsatz importieren',
@@ -770,6 +770,7 @@ export const de = {
       discardDraft: 'Neu beginnen',
       reason: 'Grund',
       chooseFile: 'Datei wählen',
+      fileTooLarge: 'Diese Datei ist zu groß. Wählen Sie eine mit höchstens %{limit} MB.',
     },
     states: {
       noResultsTitle: 'Nichts gefunden',
@@ -1121,7 +1122,7 @@ export const de = {
       title: 'Tabelle importieren',
       description: 'Einheiten, Mieter, Mieten und Salden',
       file: 'Tabelle',
-      fileHint: 'CSV oder XLSX, bis 25 MB und 50.000 Zeilen.',
+      fileHint: 'CSV oder XLSX, bis %{limit} MB und 50.000 Zeilen.',
       guideTitle: 'Nutzen Sie Ihre vorhandene Liste',
       guide:
         'Eine Zeile je Einheit, wahlweise mit Mieter, Eigentümer, Laufzeit, Monatsmiete, Kaution und Saldo. Sie sehen zuerst eine Vorschau.',

@@ -334,7 +334,7 @@ export const en = {
     guideTitle: 'Let the bank record your payments',
     guide:
       'Download a statement from your bank and import it. Payments that name their reference or unit are recorded, with receipts. You review the rest.',
-    fileHint: 'CSV, XLSX, CAMT.053, MT940 or OFX, up to 25 MB and 50,000 lines.',
+    fileHint: 'CSV, XLSX, CAMT.053, MT940 or OFX, up to %{limit} MB and 50,000 lines.',
     currency: 'Currency of the bank account',
     submit: { one: 'Import %{count} line', other: 'Import %{count} lines' },
     lineCount: { one: '%{count} line', other: '%{count} lines' },
@@ -680,6 +680,7 @@ export const en = {
       discardDraft: 'Start over',
       reason: 'Reason',
       chooseFile: 'Choose a file',
+      fileTooLarge: 'This file is too large. Choose one of up to %{limit} MB.',
     },
     states: {
       noResultsTitle: 'Nothing found',
@@ -981,7 +982,7 @@ export const en = {
       title: 'Import a spreadsheet',
       description: 'Units, tenants, rents and balances',
       file: 'Spreadsheet',
-      fileHint: 'CSV or XLSX, up to 25 MB and 50,000 rows.',
+      fileHint: 'CSV or XLSX, up to %{limit} MB and 50,000 rows.',
       guideTitle: 'Use the list you already have',
       guide:
         'One row for each unit, with any of its tenant, owner, lease dates, monthly rent, deposit held and balance owed. You see a preview first.',

@@ -377,7 +377,7 @@ export const es = {
     guideTitle: 'Deje que el banco registre sus cobros',
     guide:
       'Descargue un extracto de su banco e impórtelo. Los pagos que indican su referencia o unidad se registran, con recibo. Usted revisa el resto.',
-    fileHint: 'CSV, XLSX, CAMT.053, MT940 u OFX, hasta 25 MB y 50 000 líneas.',
+    fileHint: 'CSV, XLSX, CAMT.053, MT940 u OFX, hasta %{limit} MB y 50 000 líneas.',
     currency: 'Moneda de la cuenta bancaria',
     submit: {
       one: 'Importar %{count} movimiento',
@@ -772,6 +772,7 @@ export const es = {
       discardDraft: 'Empezar de nuevo',
       reason: 'Motivo',
       chooseFile: 'Elegir archivo',
+      fileTooLarge: 'Este archivo es demasiado grande. El máximo es de %{limit} MB.',
     },
     states: {
       noResultsTitle: 'Sin resultados',
@@ -1120,7 +1121,7 @@ export const es = {
       title: 'Importar hoja de cálculo',
       description: 'Unidades, inquilinos, alquileres y saldos',
       file: 'Hoja de cálculo',
-      fileHint: 'CSV o XLSX, hasta 25 MB y 50 000 filas.',
+      fileHint: 'CSV o XLSX, hasta %{limit} MB y 50 000 filas.',
       guideTitle: 'Use la lista que ya tiene',
       guide:
         'Una fila por unidad, con los datos que tenga: inquilino, propietario, fechas del contrato, alquiler mensual, fianza y deuda. Antes verá una vista previa.',

@@ -378,7 +378,7 @@ export const fr = {
     guideTitle: 'Laissez la banque saisir vos paiements',
     guide:
       'Téléchargez un relevé de votre banque et importez-le. Les paiements qui citent leur référence ou leur lot sont enregistrés, avec un reçu. Vous vérifiez le reste.',
-    fileHint: 'CSV, XLSX, CAMT.053, MT940 ou OFX, jusqu’à 25 Mo et 50 000 opérations.',
+    fileHint: 'CSV, XLSX, CAMT.053, MT940 ou OFX, jusqu’à %{limit} Mo et 50 000 opérations.',
     currency: 'Devise du compte bancaire',
     submit: {
       one: 'Importer %{count} opération',
@@ -772,6 +772,7 @@ export const fr = {
       discardDraft: 'Recommencer',
       reason: 'Motif',
       chooseFile: 'Choisir un fichier',
+      fileTooLarge: 'Ce fichier est trop volumineux. La limite est de %{limit} Mo.',
     },
     states: {
       noResultsTitle: 'Aucun résultat',
@@ -1122,7 +1123,7 @@ export const fr = {
       title: 'Importer un tableur',
       description: 'Lots, locataires, loyers et soldes',
       file: 'Tableur',
-      fileHint: 'CSV ou XLSX, jusqu’à 25 Mo et 50 000 lignes.',
+      fileHint: 'CSV ou XLSX, jusqu’à %{limit} Mo et 50 000 lignes.',
       guideTitle: 'Utilisez votre liste actuelle',
       guide:
         'Une ligne par lot, avec au choix locataire, propriétaire, dates du bail, loyer mensuel, dépôt de garantie et solde dû. Vous verrez d’abord un aperçu.',

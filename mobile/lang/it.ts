@@ -376,7 +376,7 @@ export const it = {
     guideTitle: 'Lascia che la banca registri gli incassi',
     guide:
       'Scarica un estratto conto dalla banca e importalo. I pagamenti con riferimento o unità vengono registrati, con ricevuta. Tu verifichi il resto.',
-    fileHint: 'CSV, XLSX, CAMT.053, MT940 o OFX, fino a 25 MB e 50.000 righe.',
+    fileHint: 'CSV, XLSX, CAMT.053, MT940 o OFX, fino a %{limit} MB e 50.000 righe.',
     currency: 'Valuta del conto bancario',
     submit: {
       one: 'Importa %{count} movimento',
@@ -772,6 +772,7 @@ export const it = {
       discardDraft: 'Ricomincia',
       reason: 'Motivo',
       chooseFile: 'Scegli un file',
+      fileTooLarge: 'Questo file è troppo grande. Il limite è di %{limit} MB.',
     },
     states: {
       noResultsTitle: 'Nessun risultato',
@@ -1121,7 +1122,7 @@ export const it = {
       title: 'Importa foglio di calcolo',
       description: 'Unità, inquilini, affitti e saldi',
       file: 'Foglio di calcolo',
-      fileHint: 'CSV o XLSX, fino a 25 MB e 50.000 righe.',
+      fileHint: 'CSV o XLSX, fino a %{limit} MB e 50.000 righe.',
       guideTitle: 'Usa l’elenco che hai già',
       guide:
         'Una riga per unità, con i dati che hai: inquilino, proprietario, date del contratto, affitto mensile, cauzione e saldo dovuto. Prima vedi un’anteprima.',

@@ -365,7 +365,7 @@ export const ja = {
     guideTitle: '銀行明細から入金を自動登録',
     guide:
       '銀行から明細をダウンロードして取り込みます。照合番号や部屋番号のある入金は自動で登録され、領収書も発行されます。残りはご自身で確認します。',
-    fileHint: 'CSV、XLSX、CAMT.053、MT940、OFX（25 MB、50,000件まで）。',
+    fileHint: 'CSV、XLSX、CAMT.053、MT940、OFX（%{limit} MB、50,000件まで）。',
     currency: '口座の通貨',
     submit: {
       other: '%{count}件を取り込む',
@@ -744,6 +744,7 @@ export const ja = {
       discardDraft: '最初からやり直す',
       reason: '理由',
       chooseFile: 'ファイルを選択',
+      fileTooLarge: 'ファイルが大きすぎます。%{limit} MBまでのファイルを選んでください。',
     },
     states: {
       noResultsTitle: '見つかりませんでした',
@@ -1080,7 +1081,7 @@ export const ja = {
       title: '表計算ファイルを取り込む',
       description: '部屋・入居者・賃料・残高',
       file: '表計算ファイル',
-      fileHint: 'CSVまたはXLSX（25 MB、50,000行まで）。',
+      fileHint: 'CSVまたはXLSX（%{limit} MB、50,000行まで）。',
       guideTitle: 'お手元の一覧をそのまま使えます',
       guide:
         '1室につき1行で、入居者、所有者、契約期間、月額賃料、預かり敷金、未払残高を含められます。取り込む前にプレビューを確認できます。',

@@ -375,7 +375,7 @@ export const pt = {
     guideTitle: 'Deixe o banco lançar os pagamentos',
     guide:
       'Obtenha um extrato do seu banco e importe-o. Os pagamentos com referência ou unidade são lançados, com recibo. Só tem de rever o resto.',
-    fileHint: 'CSV, XLSX, CAMT.053, MT940 ou OFX, até 25 MB e 50 000 linhas.',
+    fileHint: 'CSV, XLSX, CAMT.053, MT940 ou OFX, até %{limit} MB e 50 000 linhas.',
     currency: 'Moeda da conta bancária',
     submit: {
       one: 'Importar %{count} movimento',
@@ -767,6 +767,7 @@ export const pt = {
       discardDraft: 'Recomeçar',
       reason: 'Motivo',
       chooseFile: 'Escolher arquivo',
+      fileTooLarge: 'Este arquivo é grande demais. O limite é de %{limit} MB.',
     },
     states: {
       noResultsTitle: 'Sem resultados',
@@ -1109,7 +1110,7 @@ export const pt = {
       title: 'Importar planilha',
       description: 'Unidades, inquilinos, aluguéis e saldos',
       file: 'Planilha',
-      fileHint: 'CSV ou XLSX, até 25 MB e 50 000 linhas.',
+      fileHint: 'CSV ou XLSX, até %{limit} MB e 50 000 linhas.',
       guideTitle: 'Use a lista que já tem',
       guide:
         'Uma linha por unidade, com os dados que tiver: inquilino, proprietário, datas do contrato, aluguel mensal, caução e dívida. Antes há uma pré-visualização.',

@@ -360,7 +360,7 @@ export const zh = {
     allProperties: '显示的是所有物业的银行流水。',
     guideTitle: '用银行流水自动登记收款',
     guide: '从银行下载对账单并导入。注明了付款识别码或房号的款项会自动登记并开具收据，其余由您核对。',
-    fileHint: 'CSV、XLSX、CAMT.053、MT940或OFX，不超过25 MB和50,000笔流水。',
+    fileHint: 'CSV、XLSX、CAMT.053、MT940或OFX，不超过%{limit} MB和50,000笔流水。',
     currency: '银行账户币种',
     submit: {
       other: '导入%{count}笔流水',
@@ -734,6 +734,7 @@ export const zh = {
       discardDraft: '重新填写',
       reason: '原因',
       chooseFile: '选择文件',
+      fileTooLarge: '文件太大。请选择不超过%{limit} MB的文件。',
     },
     states: {
       noResultsTitle: '未找到结果',
@@ -1067,7 +1068,7 @@ export const zh = {
       title: '导入表格',
       description: '房屋、租户、租金和余额',
       file: '表格',
-      fileHint: 'CSV或XLSX，不超过25 MB和50,000行。',
+      fileHint: 'CSV或XLSX，不超过%{limit} MB和50,000行。',
       guideTitle: '直接使用您现有的清单',
       guide: '每套房屋一行，可包含租户、业主、租期、月租金、在管押金和欠款。导入前可先预览。',
       template: '获取模板',

@@ -7,6 +7,7 @@ import { isRejected, type NewWrite, QUEUED, type QueuedWrite, type Upload } from
 import { getErrorMessage, getErrorStatus, isTransientError } from '@/services/apiErrors'
 import { uploadMedia } from '@/services/generated/media'
 import { buildAuthHeaders, sendRequest } from '@/services/httpClient'
+import { checkUploadSize } from '@/services/uploadLimit'
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429]
 // A write that keeps causing status 500 must not block the writes after it.
@@ -63,7 +64,7 @@ export class WriteQueue {
     return this.writes.getValue().find((write) => write.id === id)
   }
 
-  /** Stores `newWrite`, replacing any write with its id. After a StorageError nothing is queued. */
+  /** Stores `newWrite`, replacing any write with its id. When it rejects, nothing is queued. */
   async enqueueWrite(newWrite: NewWrite): Promise<void> {
     const previousWrite = this.findWrite(newWrite.id)
     const uploads = listLocalFiles(newWrite.request).map(
@@ -74,6 +75,7 @@ export class WriteQueue {
           mediaId: null,
         },
     )
+    await Promise.all(uploads.map(({ file }) => checkUploadSize(this.adapters.files, file)))
     const write: QueuedWrite = {
       ...newWrite,
       uploads,
@@ -171,6 +173,7 @@ export class WriteQueue {
     for (const [index, upload] of uploads.entries()) {
       if (!upload.mediaId) {
         const localFile = await this.store.restoreFile(write.id, upload.file)
+        await checkUploadSize(this.adapters.files, localFile)
         const file = await this.adapters.files.createUploadPart(localFile)
         const media = await uploadMedia({ file }, buildOptions(upload.idempotencyKey))
         uploads[index] = { ...upload, mediaId: media.id }

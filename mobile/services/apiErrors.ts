@@ -2,7 +2,8 @@ import { isAxiosError } from 'axios'
 
 import { t } from '@/lang/i18n'
 import { StorageError } from '@/offline/StorageError'
-import type { ErrorDetail, ErrorResponse } from '@/services/generated/api.schemas'
+import { type ErrorDetail, type ErrorResponse, UploadLimit } from '@/services/generated/api.schemas'
+import { FileTooLargeError } from '@/services/uploadLimit'
 
 export const getErrorStatus = (error: unknown): number | undefined =>
   isAxiosError(error) ? error.response?.status : undefined
@@ -23,6 +24,9 @@ export const getErrorDetails = (error: unknown): ErrorDetail[] =>
 export const getErrorMessage = (error: unknown): string => {
   if (error instanceof StorageError) {
     return t(`offline.storageErrors.${error.operation}`)
+  }
+  if (error instanceof FileTooLargeError) {
+    return t('common.form.fileTooLarge', { limit: UploadLimit.megabytes })
   }
   if (isNetworkError(error)) {
     const isWrite = isAxiosError(error) && error.config?.headers.has('Idempotency-Key')

@@ -33,5 +33,6 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [
         "lintel.core.schema.name_enums",
         "lintel.core.schema.require_response_fields",
+        "lintel.core.schema.add_upload_limit",
     ],
 }

@@ -9,6 +9,8 @@ from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.settings import patched_settings
 from rest_framework import serializers
 
+from lintel.core.fields import MAX_UPLOAD_MEGABYTES
+
 
 class ErrorDetailSerializer(serializers.Serializer[Any]):
     code = serializers.CharField()
@@ -54,4 +56,15 @@ def require_response_fields(result: dict[str, Any], **kwargs: Any) -> dict[str, 
     for name, schema in result["components"]["schemas"].items():
         if "properties" in schema and not name.endswith("Request"):
             schema["required"] = sorted(schema["properties"])
+    return result
+
+
+def add_upload_limit(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Publish the limit as a one-value enum, which a client generator turns into a constant."""
+    result["components"]["schemas"]["UploadLimit"] = {
+        "description": "The size of the largest file that can be uploaded. A megabyte is 1,048,576 bytes.",
+        "type": "integer",
+        "enum": [MAX_UPLOAD_MEGABYTES],
+        "x-enumNames": ["megabytes"],
+    }
     return result

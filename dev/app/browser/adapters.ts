@@ -8,6 +8,8 @@ import { browserLayoutDirection } from './layoutDirection'
 // A field's frame already shows its focus.
 const PREVIEW_CSS = 'input, textarea { outline: none }'
 
+const fetchBlob = async (uri: string) => (await fetch(uri)).blob()
+
 const downloadFile = (content: BlobPart, fileName: string, type: string) => {
   const link = document.createElement('a')
   link.href = URL.createObjectURL(new Blob([content], { type }))
@@ -31,8 +33,9 @@ export const createBrowserAdapters = (): Partial<Adapters> => {
     device: { ...phoneAdapters.device, ...browserLayoutDirection },
     files: {
       ...phoneAdapters.files,
+      getByteCount: async ({ uri }) => (await fetchBlob(uri)).size,
       createUploadPart: async ({ uri, name, mimeType }) =>
-        new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
+        new File([await fetchBlob(uri)], name, { type: mimeType }),
     },
     fileStorage: browserFileStorage,
     photos: { ...phoneAdapters.photos, requestCameraPermission: async () => true },

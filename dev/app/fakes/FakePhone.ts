@@ -65,6 +65,7 @@ export class FakePhone {
       fileStorage: createMemoryFileStorage(this.fileContents, this.storedFiles),
       files: {
         pickDocument: async () => this.pickedDocument,
+        getByteCount: async ({ uri }) => new Blob([this.fileContents.get(uri) ?? '']).size,
         createUploadPart: async ({ uri, name, mimeType }) =>
           new File([this.fileContents.get(uri) ?? ''], name, { type: mimeType }),
       },

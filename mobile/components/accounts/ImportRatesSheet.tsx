@@ -16,7 +16,7 @@ const ImportRatesSheet = ({ onClose }: { onClose: () => void }) => {
   const form = useAppForm<ImportValues>({ draftKey: null, defaultValues: { file: null } })
 
   const importFile = async ({ file }: ImportValues) => {
-    const result = await importRates.mutateAsync(requireValue(file, 'file'))
+    const result = await importRates.mutateAsync({ file: requireValue(file, 'file') })
     showToast(t('accounts.rates.imported', { count: result.added_count }))
   }
 

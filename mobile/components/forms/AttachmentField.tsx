@@ -10,14 +10,14 @@ import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
 import FieldMessage from '@/components/forms/FieldMessage'
 import { useAdapters } from '@/context/AdaptersContext'
-import { type FieldProps, useField } from '@/hooks/useField'
+import type { FieldProps } from '@/hooks/useField'
+import { useFileField } from '@/hooks/useFileField'
 import { t } from '@/lang/i18n'
-import { showErrorToast } from '@/utils/toast'
 
 /** Takes one photo or PDF. Its form value is a LocalFile, or null. */
 const AttachmentField = <Values extends FieldValues>(props: FieldProps<Values>) => {
   const { files, photos } = useAdapters()
-  const { value, setValue, errorMessage } = useField<Values, LocalFile | null>(props)
+  const { file, errorMessage, chooseFile, clearFile } = useFileField(props)
 
   const pickPhoto = async () => {
     const [uri] = await photos.pickPhotos(1)
@@ -26,16 +26,16 @@ const AttachmentField = <Values extends FieldValues>(props: FieldProps<Values>) 
   return (
     <>
       <SectionHeader title={props.label} />
-      {value ? (
+      {file ? (
         <RowCard>
           <ListRow
-            title={value.name}
+            title={file.name}
             leading={<Tile icon="paperclip" />}
             trailing={
               <IconButton
                 icon="close"
                 label={t('common.clear', { label: props.label })}
-                onPress={() => setValue(null)}
+                onPress={clearFile}
               />
             }
           />
@@ -47,14 +47,14 @@ const AttachmentField = <Values extends FieldValues>(props: FieldProps<Values>) 
             variant="outlined"
             icon="image-outline"
             label={t('dues.report.photo')}
-            onPress={() => pickPhoto().then(setValue, showErrorToast)}
+            onPress={() => chooseFile(pickPhoto)}
           />
           <Button
             isCompact
             variant="outlined"
             icon="paperclip"
             label={t('dues.report.file')}
-            onPress={() => files.pickDocument(['application/pdf', 'image/*']).then(setValue, showErrorToast)}
+            onPress={() => chooseFile(() => files.pickDocument(['application/pdf', 'image/*']))}
           />
         </Columns>
       )}

@@ -1,32 +1,24 @@
 import type { FieldValues } from 'react-hook-form'
 
-import type { LocalFile } from '@/adapters/files'
 import PickerInput from '@/components/forms/PickerInput'
 import { useAdapters } from '@/context/AdaptersContext'
-import { type FieldProps, useField } from '@/hooks/useField'
+import type { FieldProps } from '@/hooks/useField'
+import { useFileField } from '@/hooks/useFileField'
 import { t } from '@/lang/i18n'
-import { showErrorToast } from '@/utils/toast'
-
-interface FileFieldProps<Values extends FieldValues> extends FieldProps<Values> {
-  mimeTypes?: string[]
-}
 
 /** Its form value is a LocalFile, or null. */
-const FileField = <Values extends FieldValues>({ mimeTypes, ...props }: FileFieldProps<Values>) => {
+const FileField = <Values extends FieldValues>(props: FieldProps<Values>) => {
   const { files } = useAdapters()
-  const { value, setValue, errorMessage } = useField<Values, LocalFile | null>(props, {
-    requiredMessage: t('common.form.requiredChoice'),
-  })
-  const pickFile = () => files.pickDocument(mimeTypes).then((file) => file && setValue(file), showErrorToast)
+  const { file, errorMessage, chooseFile, clearFile } = useFileField(props)
   return (
     <PickerInput
       {...props}
       icon="paperclip"
       placeholder={t('common.form.chooseFile')}
-      text={value?.name}
+      text={file?.name}
       errorMessage={errorMessage}
-      onOpen={pickFile}
-      onClear={() => setValue(null)}
+      onOpen={() => chooseFile(files.pickDocument)}
+      onClear={clearFile}
     />
   )
 }

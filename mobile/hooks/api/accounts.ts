@@ -1,9 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query'
 
-import type { LocalFile } from '@/adapters/files'
-import { useAdapters } from '@/context/AdaptersContext'
 import { useApiMutation } from '@/hooks/useApiMutation'
 import { useApiQuery } from '@/hooks/useApiQuery'
+import { useFileSender } from '@/hooks/useFileSender'
 import { usePagedQuery } from '@/hooks/usePagedQuery'
 import { useQueuedWrite } from '@/hooks/useQueuedWrite'
 import type {
@@ -106,12 +105,7 @@ export const useAddExchangeRate = () => useApiMutation(addExchangeRate)
 
 export const useDeleteExchangeRate = () => useApiMutation(deleteExchangeRate)
 
-export const useImportExchangeRates = () => {
-  const { files } = useAdapters()
-  return useApiMutation(async (file: LocalFile, options) =>
-    importExchangeRates({ file: await files.createUploadPart(file) }, options),
-  )
-}
+export const useImportExchangeRates = () => useApiMutation(useFileSender(importExchangeRates))
 
 export const useSearchResults = (query: string | undefined, type: SearchResultType | undefined) =>
   useApiQuery(

@@ -1,9 +1,9 @@
 import { useRef } from 'react'
 
 import type { LocalFile } from '@/adapters/files'
-import { useUploadMedia } from '@/hooks/api/media'
 import { useApiMutation } from '@/hooks/useApiMutation'
 import { useApiQuery } from '@/hooks/useApiQuery'
+import { useFileSender } from '@/hooks/useFileSender'
 import { usePagedQuery } from '@/hooks/usePagedQuery'
 import { useShareDownload } from '@/hooks/useSharing'
 import type {
@@ -20,6 +20,7 @@ import {
   deleteDocument,
   listDocuments,
 } from '@/services/generated/documents'
+import { uploadMedia } from '@/services/generated/media'
 import { createShareLink, revokeShareLink, listShareLinks } from '@/services/generated/share-links'
 import { fetchAllPages } from '@/services/pages'
 
@@ -31,12 +32,12 @@ export const useDocument = (id: string) =>
 
 /** Returns a function that uploads and attaches a file. A retry reuses the upload, so it adds one document. */
 export const useCreateDocument = () => {
-  const uploadFile = useUploadMedia()
+  const uploadFile = useApiMutation(useFileSender(uploadMedia))
   const attachUpload = useApiMutation(createDocument)
   const lastUpload = useRef<{ uri: string; id: string } | null>(null)
   return async (file: LocalFile, fields: Omit<CreateDocumentRequest, 'media'>) => {
     if (lastUpload.current?.uri !== file.uri) {
-      lastUpload.current = { uri: file.uri, id: (await uploadFile.mutateAsync(file)).id }
+      lastUpload.current = { uri: file.uri, id: (await uploadFile.mutateAsync({ file })).id }
     }
     return attachUpload.mutateAsync({ ...fields, media: lastUpload.current.id })
   }

@@ -13,6 +13,7 @@ import { useBankImportPreview, useCreateBankImport } from '@/hooks/api/banking'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
+import { UploadLimit } from '@/services/generated/api.schemas'
 import { requireValue } from '@/utils/requireValue'
 import { showToast } from '@/utils/toast'
 
@@ -44,7 +45,12 @@ const NewBankImportScreen = ({ navigation }: RouteProps<'NewBankImport'>) => {
       submitLabel={count ? t('banking.submit', { count }) : t('imports.submit')}
       onSubmit={importFile}
     >
-      <FileField control={control} name="file" label={t('banking.statement')} hint={t('banking.fileHint')} />
+      <FileField
+        control={control}
+        name="file"
+        label={t('banking.statement')}
+        hint={t('banking.fileHint', { limit: UploadLimit.megabytes })}
+      />
       {file ? (
         <FilePreview query={previewQuery} {...readOptions}>
           {(preview) => (

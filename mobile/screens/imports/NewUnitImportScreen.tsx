@@ -15,7 +15,7 @@ import { useCreateUnitImport, useUnitImportPreview } from '@/hooks/api/imports'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
-import type { Property } from '@/services/generated/api.schemas'
+import { type Property, UploadLimit } from '@/services/generated/api.schemas'
 import { requireValue } from '@/utils/requireValue'
 import { showToast } from '@/utils/toast'
 
@@ -67,7 +67,7 @@ const NewUnitImportScreen = ({ navigation }: RouteProps<'NewUnitImport'>) => {
         control={control}
         name="file"
         label={t('imports.units.file')}
-        hint={t('imports.units.fileHint')}
+        hint={t('imports.units.fileHint', { limit: UploadLimit.megabytes })}
       />
       {file ? (
         <FilePreview query={previewQuery} {...readOptions}>
