@@ -113,6 +113,11 @@ class WorkOrder(PortfolioModel):
             build_search_index("work_order_search"),
         ]
 
+    def set_status(self, status: str) -> None:
+        if status != self.status:
+            self.status = status
+            self.status_changed_at = timezone.now()
+
     def set_sla_hours(self, sla_hours: int) -> None:
         self.sla_hours = sla_hours
         self.sla_due_at = self.created_at + timedelta(hours=sla_hours)

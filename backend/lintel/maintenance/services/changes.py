@@ -5,8 +5,6 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.utils import timezone
-
 from lintel.core.stored_text import StoredText
 from lintel.documents.models import Media
 from lintel.documents.services.media import set_media_audience
@@ -35,10 +33,7 @@ class OrderChange:
 def begin_change(actor: Membership, order_id: UUID, action: WorkOrderAction) -> OrderChange:
     """Lock the order, check `action` against the transition table and set the new status, unsaved."""
     [order] = lock_work_orders(WorkOrder.objects.filter(id=order_id))
-    target_status = get_target_status(order, actor, action)
-    if target_status != order.status:
-        order.status = target_status
-        order.status_changed_at = timezone.now()
+    order.set_status(get_target_status(order, actor, action))
     return OrderChange(actor, order, action, frozenset(order.vendor_ids))
 
 

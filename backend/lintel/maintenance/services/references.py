@@ -5,8 +5,11 @@ from django.utils.translation import gettext as _
 
 from lintel.core.bulk import update_instances
 from lintel.core.errors import InvalidInputError
+from lintel.maintenance import texts
+from lintel.maintenance.choices import QuoteStatus, WorkOrderAction, WorkOrderStatus
 from lintel.maintenance.models import Quote, WorkOrder, WorkOrderQuerySet
 from lintel.maintenance.services.alerts import sync_work_order_alerts
+from lintel.maintenance.services.changes import OrderChange, save_change
 from lintel.maintenance.services.locks import lock_work_orders
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property
@@ -24,6 +27,29 @@ def reindex_work_orders(orders: WorkOrderQuerySet) -> None:
 
 def reindex_member_work_orders(member: Membership) -> None:
     reindex_work_orders(WorkOrder.objects.filter(Q(resident_member=member) | Q(vendor_member=member)))
+
+
+def release_vendor(actor: Membership, vendor: Membership) -> None:
+    """Take a former `vendor` off every open order. `actor` needs no maintenance permission for this."""
+    orders = WorkOrder.objects.filter_open().filter_for_vendor(vendor)
+    for order in lock_work_orders(orders):
+        previous_vendor_ids = frozenset(order.vendor_ids)
+        order.vendor_ids.remove(vendor.id)
+        order.quotes.filter(vendor_member=vendor).update(status=QuoteStatus.DECLINED)
+        if order.vendor_ids:
+            change = OrderChange(actor, order, WorkOrderAction.DECLINE_QUOTE, previous_vendor_ids)
+            title = texts.QUOTE_DECLINED.bind_parameters(vendor=vendor.display_name)
+        else:
+            order.vendor_member = None
+            order.set_status(WorkOrderStatus.SUBMITTED)
+            change = OrderChange(actor, order, WorkOrderAction.UNASSIGN, previous_vendor_ids)
+            title = texts.UNASSIGNED.bind_parameters()
+        note = (
+            _("{name} is no longer in this portfolio.").format(name=vendor.display_name)
+            if vendor.removed_at
+            else ""
+        )
+        save_change(change, title, note=note, is_note_private=True, is_shared=not order.vendor_ids)
 
 
 def require_no_quotes(property: Property) -> None:

@@ -13,17 +13,23 @@ from lintel.core.formatting import collapse_whitespace
 from lintel.core.money import validate_precision
 from lintel.documents.models import Media
 from lintel.documents.services.media import attach_media
+from lintel.ledger.choices import ExpenseCategory
 from lintel.ledger.models import LedgerAccount
 from lintel.ledger.services.postings import Posting, post_to_ledger
 from lintel.maintenance import texts
-from lintel.maintenance.choices import DEFAULT_SLA_HOURS, CommentAudience, WorkOrderAction, WorkOrderUrgency
+from lintel.maintenance.choices import (
+    DEFAULT_SLA_HOURS,
+    CommentAudience,
+    WorkOrderAction,
+    WorkOrderStatus,
+    WorkOrderUrgency,
+)
 from lintel.maintenance.models import MAX_TITLE_LENGTH, VendorCost, WorkOrder
 from lintel.maintenance.services.changes import OrderChange, begin_change, replace_vendor, save_change
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import RESIDENT_ROLES, TEAM_ROLES
+from lintel.portfolios.roles import RESIDENT_ROLES, TEAM_ROLES, Role
 from lintel.properties.models import Property, Unit
 
-EXPENSE_CATEGORY = "maintenance"
 # A full stop after a word of under four characters is taken as an abbreviation, such as "No." or "Apt.".
 SENTENCE_END = re.compile(r"(?<=\w{4})\.\s|[!?]\s|[。！？\n]")
 
@@ -108,7 +114,7 @@ def close_work_order(actor: Membership, order_id: UUID, *, cost: Decimal, note: 
         unit_id=order.unit_id,
         date=order.property.get_today(),
         currency=order.property.currency,
-        totals={(LedgerAccount.EXPENSE, EXPENSE_CATEGORY): cost},
+        totals={(LedgerAccount.EXPENSE, ExpenseCategory.MAINTENANCE): cost},
         description=f"{order.title} · {vendor.display_name}" if vendor else order.title,
     )
     entries = post_to_ledger(actor.portfolio, [posting])
@@ -136,7 +142,11 @@ def cancel_work_order(actor: Membership, order_id: UUID, *, reason: str) -> None
 @transaction.atomic
 def reopen_work_order(actor: Membership, order_id: UUID, *, reason: str) -> None:
     change = begin_change(actor, order_id, WorkOrderAction.REOPEN)
-    change.order.completed_at = None
+    order, vendor = change.order, change.order.vendor_member
+    order.completed_at = None
+    if vendor and (vendor.removed_at or vendor.role != Role.VENDOR):
+        replace_vendor(order, None)
+        order.set_status(WorkOrderStatus.SUBMITTED)
     save_change(change, texts.REOPENED.bind_parameters(), note=reason)
 
 

@@ -14,7 +14,7 @@ from lintel.core.errors import AccessDeniedError, InvalidInputError
 from lintel.documents.services.documents import reindex_documents
 from lintel.invitations.services import revoke_invitation
 from lintel.leases.services.drafts import reindex_leases
-from lintel.maintenance.services.references import reindex_member_work_orders
+from lintel.maintenance.services.references import reindex_member_work_orders, release_vendor
 from lintel.portfolios import texts
 from lintel.portfolios.grants import require_manageable, resolve_permissions
 from lintel.portfolios.models import Membership
@@ -67,6 +67,8 @@ def edit_member(actor: Membership, member: Membership, **changes: Any) -> None:
         revoke_invitation(actor, member)
 
     if role != member.role:
+        if member.role == Role.VENDOR:
+            release_vendor(actor, member)
         _change_role(member, role)
     if "permissions" in changes:
         member.permissions = resolve_permissions(role, changes["permissions"])
@@ -112,7 +114,7 @@ def remove_member(actor: Membership, member: Membership) -> None:
         message = _("{name} is still on a unit. Change the unit's tenant or owner first.")
         raise InvalidInputError(None, "holds_unit", message.format(name=member.display_name))
     revoke_invitation(actor, member)
-    end_access(member)
+    end_access(actor, member)
     record_member_activity(actor, texts.MEMBER_REMOVED.bind_parameters(name=member.display_name), member)
 
 
@@ -120,17 +122,19 @@ def remove_member(actor: Membership, member: Membership) -> None:
 def leave_portfolio(member: Membership) -> None:
     [member] = _lock_members(member)
     _require_other_owner(member)
-    end_access(member)
+    end_access(member, member)
     record_member_activity(member, texts.MEMBER_LEFT.bind_parameters(), member)
 
 
-def end_access(member: Membership) -> None:
+def end_access(actor: Membership, member: Membership) -> None:
     """A member who holds a unit loses only their login, since the unit is still billed to them."""
     member.notifications.all().delete()
     if holds_unit(member):
         member.update_fields(user=None)
     else:
         member.update_fields(removed_at=timezone.now())
+    if member.role == Role.VENDOR:
+        release_vendor(actor, member)
 
 
 def _lock_members(*members: Membership) -> list[Membership]:

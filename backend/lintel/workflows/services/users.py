@@ -28,7 +28,7 @@ def delete_user(user: User, *, password: str) -> None:
 def _end_membership(member: Membership) -> None:
     if is_last_owner(member):
         _close_portfolio(member)
-    end_access(member)
+    end_access(member, member)
     record_member_activity(member, texts.MEMBER_LEFT.bind_parameters(), member)
 
 
