@@ -51,12 +51,11 @@ def execute_plan(
 
 
 def _build_lease(item: UnitPlan) -> Lease:
-    return build_lease(
+    lease = build_lease(
         unit=item.unit,
         tenant_member=item.members[PayerRole.TENANT],
         start_date=item.row.lease_start,
         end_date=item.row.lease_end,
-        billing_start_date=_find_billing_start_date(item),
         rent=item.rent,
         day_of_period=item.row.due_day,
         deposit=item.deposit,
@@ -64,6 +63,9 @@ def _build_lease(item: UnitPlan) -> Lease:
         opening_arrears=max(item.balance, ZERO),
         opening_credit=max(-item.balance, ZERO),
     )
+    # Set after validation: it is after `end_date` when the opening balance covers the whole term.
+    lease.billing_start_date = item.billing_start_date
+    return lease
 
 
 def _assign_members(actor: Membership, items: Sequence[UnitPlan], role: PayerRole) -> None:

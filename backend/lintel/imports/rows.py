@@ -168,6 +168,7 @@ class RowReader:
         if values["rent"] and not is_let and not is_vacant:
             self.add_warning(row, "rent", _("The unit has no tenant, so this rent is not billed."))
         area_sqm = values["area_sqm"] or values["area_sqft"] * SQUARE_METRES_PER_SQUARE_FOOT
+        has_share = table.get_cell(row, "ownership_share") in numbers
         return UnitRow(
             source=row,
             property_name=self._limit_text(row, "property", property_name, MAX_NAME_LENGTH),
@@ -176,7 +177,7 @@ class RowReader:
             label=self._limit_text(row, "unit", label, MAX_LABEL_LENGTH),
             floor=self._read_floor(row),
             area_sqm=round(area_sqm, 2) or None,
-            ownership_share=round(values["ownership_share"], 6) or None,
+            ownership_share=round(values["ownership_share"], 6) if has_share else None,
             is_let=is_let,
             tenant=tenant,
             owner=owner,

@@ -61,6 +61,18 @@ def test_recent_lease_is_not_billed_on_top_of_its_balance(owner_client):
     assert BillingAccount.objects.get().balance_due == 600
 
 
+def test_recent_lease_that_ends_before_its_next_due_date_is_not_billed_again(owner_client):
+    import_file(owner_client, RENT_ROLL.replace("2025-09-01,", "2027-07-01,2027-07-31"))
+
+    assert BillingAccount.objects.get().balance_due == 600
+
+
+def test_ownership_share_of_zero_differs_from_a_blank_one(owner_client):
+    import_file(owner_client, "Unit,Owner,Share\n1,Ana Costa,0\n2,Ben Weber,")
+
+    assert dict(Unit.objects.values_list("label", "ownership_share")) == {"1": 0, "2": None}
+
+
 def test_import_sends_no_message(owner_client):
     assert import_file(owner_client, RENT_ROLL).status_code == 201
     assert not OutgoingMessage.objects.exists()
