@@ -118,13 +118,22 @@ it('discards a rejected write after confirmation', async () => {
   await waitFor(() => expect(countRows(phone, 'queue')).toBe(0))
 })
 
-it('warns on sign-out, then clears the cache and keeps the queue', async () => {
+it('warns about an unsent write before signing out', async () => {
+  await queuePayment()
+
+  await pressTab('More')
+  await pressButton('Sign out')
+
+  await expectText(/^1 change has not been sent/)
+})
+
+it('keeps only the queue after signing out', async () => {
   const phone = await queuePayment()
   await waitFor(() => expect(countRows(phone, 'cache')).toBeGreaterThan(0))
 
   await pressTab('More')
   await pressButton('Sign out')
-  await expectText(/^1 change has not been sent/)
+  await expectText('Sign out?')
   await pressButton('Sign out')
 
   await waitFor(() => expect([countRows(phone, 'cache'), countRows(phone, 'queue')]).toEqual([0, 1]))
@@ -137,4 +146,23 @@ it('says that a write outside the queue needs a connection', async () => {
   await pressButton('Add property')
 
   await expectText(/this change cannot be queued/)
+})
+
+it('deletes cached photos when the session ends', async () => {
+  const { phone } = await renderScreen('properties', { 'GET /properties': buildError(401) })
+
+  await waitFor(() => expect(phone.photos.isCacheCleared).toBe(true))
+})
+
+it.each([
+  ['keeps cached photos across a restart', [OWNER], 'Add your first property', false],
+  ['deletes cached photos after removal from a portfolio', [], 'Welcome to Lintel', true],
+])('%s', async (_, memberships, expectedText, isCacheCleared) => {
+  const { phone } = await renderScreen('', HANDLERS)
+  await expectText('Add your first property')
+
+  await restartApp(phone, undefined, { ...HANDLERS, 'GET /memberships': buildPage(memberships) })
+  await expectText(expectedText)
+
+  expect(phone.photos.isCacheCleared).toBe(isCacheCleared)
 })

@@ -91,6 +91,14 @@ it('uploads only the missing files after a restart with a purged cache directory
 
   expect(uploadedContents).toEqual(['a', 'b', 'b'])
   expect(JSON.parse(requests.at(-1)?.data)).toEqual({ photos: ['media-a', 'media-b'] })
+})
+
+it('deletes the stored files of a sent write', async () => {
+  stubApi({ 'POST /media': { data: { id: 'media-1' } }, 'POST /expenses': {} })
+  await enqueueWrite(queue, '/expenses', { bill: phone.addFile('bill.pdf', 'application/pdf', '%PDF') })
+
+  await flushOnce(queue)
+
   expect(phone.storedFiles.size).toBe(0)
 })
 

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
-import { useState } from 'react'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 
 import Button from '@/components/common/Button'
@@ -17,21 +17,38 @@ export interface DatePickerProps {
   onClose: () => void
 }
 
-/** The system's picker, open while mounted. Android shows its own dialog; iOS needs a container. */
-const DatePicker = ({ title, initialValue, onSelect, onClose, ...options }: DatePickerProps) => {
+// The library's component would reopen the dialog at each render, which discards the date being chosen.
+const AndroidDatePicker = ({
+  mode,
+  initialValue,
+  minimumDate,
+  maximumDate,
+  onSelect,
+  onClose,
+}: DatePickerProps) => {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      minimumDate,
+      maximumDate,
+      onValueChange: (_, date) => onSelect(date),
+      onDismiss: onClose,
+    }),
+  )
+
+  useEffect(() => {
+    openDialog()
+    return () => void DateTimePickerAndroid.dismiss(mode)
+  }, [mode])
+
+  return null
+}
+
+const IosDatePicker = ({ title, initialValue, onSelect, onClose, ...options }: DatePickerProps) => {
   const { colors, isDark } = useTheme()
   const [value, setValue] = useState(initialValue)
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...options}
-        value={value}
-        onValueChange={(_, date) => onSelect(date)}
-        onDismiss={onClose}
-      />
-    )
-  }
   return (
     <Sheet
       title={title}
@@ -51,6 +68,9 @@ const DatePicker = ({ title, initialValue, onSelect, onClose, ...options }: Date
     </Sheet>
   )
 }
+
+/** The system's picker, open while mounted. */
+const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker
 
 const styles = StyleSheet.create({
   picker: { alignSelf: 'center' },

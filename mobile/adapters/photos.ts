@@ -1,4 +1,5 @@
 import { Camera } from 'expo-camera'
+import { Image } from 'expo-image'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 
@@ -11,6 +12,8 @@ export interface PhotosAdapter {
   pickPhotos: (maxCount: number) => Promise<string[]>
   /** Returns a JPEG small enough to upload. It rejects when `uri` is not an image. */
   resizePhoto: (uri: string) => Promise<LocalFile>
+  /** Deletes the downloaded photos that are kept for offline viewing. */
+  clearCache: () => Promise<unknown>
 }
 
 const MAX_SIDE_PIXELS = 1600
@@ -38,4 +41,5 @@ export const photos: PhotosAdapter = {
     image.release()
     return { uri: result.uri, name: 'photo.jpg', mimeType: 'image/jpeg' }
   },
+  clearCache: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]),
 }

@@ -33,7 +33,7 @@ const parseSession = (json: string): Session | null => {
 }
 
 export const SessionProvider = ({ children }: PropsWithChildren) => {
-  const { secureStore } = useAdapters()
+  const { photos, secureStore } = useAdapters()
   const queryClient = useQueryClient()
   const [session, setSession] = useState<Session | null>(null)
   const [isRestored, setIsRestored] = useState(false)
@@ -52,8 +52,9 @@ export const SessionProvider = ({ children }: PropsWithChildren) => {
   const clearSession = useCallback(() => {
     setSession(null)
     queryClient.clear()
+    photos.clearCache().catch(showErrorToast)
     secureStore.removeItem(STORAGE_KEY).catch(showErrorToast)
-  }, [secureStore, queryClient])
+  }, [photos, secureStore, queryClient])
 
   useEffect(() => {
     secureStore

@@ -1,10 +1,12 @@
 import { NavigationRouteContext } from '@react-navigation/native'
-import { use, useCallback, useEffect, useRef, useState } from 'react'
+import { use, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form'
 
 import { MembershipContext } from '@/context/MembershipContext'
 import { useOfflineState } from '@/context/OfflineContext'
 import { showErrorToast } from '@/utils/toast'
+
+const UNEDITED_REVISION = {}
 
 export interface DraftControls {
   draftKey: string | null
@@ -54,27 +56,42 @@ export const useAppForm = <Values extends FieldValues>({
     defaultValues: { ...initialValues, ...restoredDraft } as DefaultValues<Values>,
   })
   const { getValues, subscribe } = form
-  const revision = useRef({})
+  const { isSubmitting, isSubmitted } = form.formState
+  const revision = useRef(UNEDITED_REVISION)
+  const valuesJson = useRef('')
+  const initialJson = JSON.stringify(initialValues)
 
   const saveDraft = useCallback(
     () => void drafts?.saveValue(draftId, getValues()).catch(showErrorToast),
     [drafts, draftId, getValues],
   )
   useEffect(() => {
-    let previousJson = JSON.stringify(getValues())
+    valuesJson.current = JSON.stringify(getValues())
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
         // The callback also runs when fields mount, which is not an edit.
         const json = JSON.stringify(values)
-        if (json !== previousJson) {
-          previousJson = json
+        if (json !== valuesJson.current) {
+          valuesJson.current = json
           revision.current = {}
           saveDraft()
         }
       },
     })
   }, [subscribe, getValues, saveDraft])
+
+  // The defaults often come from an outdated cache entry, so an untouched form follows their refetch.
+  // It stops at the first submit, since a retry must send the same values to keep its idempotency key.
+  const applyInitialValues = useEffectEvent(() => {
+    const isUntouched =
+      revision.current === UNEDITED_REVISION && !restoredDraft && !isSubmitting && !isSubmitted
+    if (isUntouched && initialJson !== valuesJson.current) {
+      valuesJson.current = initialJson
+      form.reset(initialValues)
+    }
+  })
+  useEffect(() => applyInitialValues(), [initialJson])
 
   const clearDraft = () => {
     drafts?.deleteValue(draftId).catch(showErrorToast)

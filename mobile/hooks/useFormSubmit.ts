@@ -6,6 +6,9 @@ import { getFieldNames } from '@/hooks/useField'
 import { t } from '@/lang/i18n'
 import { getErrorDetails, getErrorMessage } from '@/services/apiErrors'
 
+/** What `onSubmit` returns when it has saved nothing yet, because a confirmation or another step follows. */
+export const KEEP_DRAFT = 'keepDraft'
+
 interface FormSubmit {
   submitForm: () => Promise<void>
   isSubmitting: boolean
@@ -45,8 +48,9 @@ export const useFormSubmit = <Values extends FieldValues>(
     setRequestError(null)
     await form.handleSubmit(async (values) => {
       try {
-        await onSubmit(values)
-        form.clearDraft()
+        if ((await onSubmit(values)) !== KEEP_DRAFT) {
+          form.clearDraft()
+        }
       } catch (error) {
         showError(error)
       }

@@ -1,9 +1,11 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query'
+import { focusManager, type QueryFilters, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
+import { useAdapters } from '@/context/AdaptersContext'
 import { useSessionControls } from '@/context/SessionContext'
 import { useMemberships } from '@/hooks/api/portfolios'
 import type { ConnectionMonitor } from '@/offline/ConnectionMonitor'
+import { showErrorToast } from '@/utils/toast'
 
 const REFETCH_INTERVAL_MS = 60_000
 
@@ -29,16 +31,21 @@ export const useQueryRefresh = (connection: ConnectionMonitor): void => {
 /** Removes the cached data of portfolios that the user has left or was removed from. */
 export const useMembershipCacheCleanup = (): void => {
   const queryClient = useQueryClient()
+  const { photos } = useAdapters()
   const userId = useSessionControls().session?.user.id
   const memberships = useMemberships().data
 
   useEffect(() => {
     if (memberships) {
       const membershipIds: unknown[] = [null, ...memberships.map(({ id }) => id)]
-      queryClient.removeQueries({
+      const filters: QueryFilters = {
         queryKey: [userId],
         predicate: ({ queryKey }) => !membershipIds.includes(queryKey[1]),
-      })
+      }
+      if (queryClient.getQueriesData(filters).length > 0) {
+        queryClient.removeQueries(filters)
+        photos.clearCache().catch(showErrorToast)
+      }
     }
-  }, [userId, memberships, queryClient])
+  }, [userId, memberships, queryClient, photos])
 }

@@ -11,6 +11,9 @@ export class FakePhotos implements PhotosAdapter {
   cameraPhoto: LocalFile | null = null
   /** What the library picker returns. Like some Android pickers, it ignores the selection limit. */
   libraryPhotos: LocalFile[] = []
+  isCacheCleared = false
+
+  clearCache = async () => void (this.isCacheCleared = true)
 
   requestCameraPermission = async () => this.isCameraPermitted
 

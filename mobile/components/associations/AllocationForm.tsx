@@ -95,9 +95,7 @@ const AllocationForm = ({ property, units, previous }: AllocationFormProps) => {
         label={t('associations.method')}
         options={buildOptions(SplitMethod, (value) => t(`associations.methods.${value}`))}
       />
-      {method === 'meter' && (
-        <MeterFields control={control} units={chosenUnits.length > 0 ? chosenUnits : units} />
-      )}
+      {method === 'meter' && <MeterFields form={form} units={chosenUnits.length > 0 ? chosenUnits : units} />}
       <AllocationFormPreview control={control} currency={property.currency} />
     </FormScreen>
   )

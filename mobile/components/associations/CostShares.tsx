@@ -1,8 +1,6 @@
 import { describeWeight, formatConsumption } from '@/components/associations/associationLabels'
 import { getStatusBadge } from '@/components/billing/billingLabels'
-import ListRow from '@/components/common/ListRow'
-import RowCard from '@/components/common/RowCard'
-import SectionHeader from '@/components/common/SectionHeader'
+import RowSection from '@/components/common/RowSection'
 import { t } from '@/lang/i18n'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { CostShare, SplitMethod } from '@/services/generated/api.schemas'
@@ -18,23 +16,20 @@ interface CostSharesProps {
 const CostShares = ({ shares, method, currency, consumptionUnit }: CostSharesProps) => {
   const openRecord = useOpenRecord()
   return (
-    <>
-      <SectionHeader title={t('associations.unitParts')} />
-      <RowCard>
-        {shares.map(({ unit, unit_label, weight, consumption, amount, invoice, status }) => (
-          <ListRow
-            key={unit}
-            title={unit_label}
-            subtitle={
-              consumption ? formatConsumption(consumption, consumptionUnit) : describeWeight(weight, method)
-            }
-            value={formatMoney(amount, currency)}
-            badge={status ? getStatusBadge(status) : undefined}
-            onPress={invoice ? openRecord('invoice', invoice) : undefined}
-          />
-        ))}
-      </RowCard>
-    </>
+    <RowSection
+      title={t('associations.unitParts')}
+      visibleCount={20}
+      rows={shares.map(({ unit, unit_label, weight, consumption, amount, invoice, status }) => ({
+        id: unit,
+        title: unit_label,
+        subtitle: consumption
+          ? formatConsumption(consumption, consumptionUnit)
+          : describeWeight(weight, method),
+        value: formatMoney(amount, currency),
+        badge: status ? getStatusBadge(status) : undefined,
+        onPress: invoice ? openRecord('invoice', invoice) : undefined,
+      }))}
+    />
   )
 }
 

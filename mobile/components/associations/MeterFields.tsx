@@ -1,6 +1,7 @@
-import type { Control } from 'react-hook-form'
+import type { UseFormReturn } from 'react-hook-form'
 
 import type { AllocationValues } from '@/components/associations/allocationValues'
+import UnitFieldPages from '@/components/associations/UnitFieldPages'
 import Columns from '@/components/common/Columns'
 import Notice from '@/components/common/Notice'
 import SectionHeader from '@/components/common/SectionHeader'
@@ -10,23 +11,23 @@ import { t } from '@/lang/i18n'
 import type { Unit } from '@/services/generated/api.schemas'
 
 interface MeterFieldsProps {
-  control: Control<AllocationValues>
+  form: UseFormReturn<AllocationValues>
   units: Unit[]
 }
 
 const READING_PROPS = { decimalPlaces: 3, range: 'nonNegative' } as const
 
-const MeterFields = ({ control, units }: MeterFieldsProps) => (
+const MeterFields = ({ form, units }: MeterFieldsProps) => (
   <>
     <Columns>
       <NumberField
-        control={control}
+        control={form.control}
         name="total_consumption"
         label={t('associations.bills.totalConsumption')}
         decimalPlaces={3}
       />
       <TextField
-        control={control}
+        control={form.control}
         name="consumption_unit"
         label={t('associations.bills.consumptionUnit')}
         autoCapitalize="none"
@@ -35,22 +36,27 @@ const MeterFields = ({ control, units }: MeterFieldsProps) => (
     </Columns>
     <Notice message={t('associations.bills.remainderHint')} />
     <SectionHeader title={t('associations.bills.readings')} />
-    {units.map(({ id, label }) => (
-      <Columns key={id} minColumnWidth={130}>
-        <NumberField
-          {...READING_PROPS}
-          control={control}
-          name={`meters.${id}.previous`}
-          label={t('associations.bills.previousReading', { unit: label })}
-        />
-        <NumberField
-          {...READING_PROPS}
-          control={control}
-          name={`meters.${id}.current`}
-          label={t('associations.bills.currentReading', { unit: label })}
-        />
-      </Columns>
-    ))}
+    <UnitFieldPages
+      key={units.length}
+      form={form}
+      units={units}
+      renderFields={({ id, label }) => (
+        <Columns key={id} minColumnWidth={130}>
+          <NumberField
+            {...READING_PROPS}
+            control={form.control}
+            name={`meters.${id}.previous`}
+            label={t('associations.bills.previousReading', { unit: label })}
+          />
+          <NumberField
+            {...READING_PROPS}
+            control={form.control}
+            name={`meters.${id}.current`}
+            label={t('associations.bills.currentReading', { unit: label })}
+          />
+        </Columns>
+      )}
+    />
   </>
 )
 

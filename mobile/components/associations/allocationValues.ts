@@ -71,7 +71,10 @@ export const buildAllocationRequest = ({
     total_consumption: total_consumption || null,
     consumption_unit,
     readings: Object.entries(meters)
-      .filter(([unit, { current }]) => current && (unitIds.length === 0 || unitIds.includes(unit)))
+      .filter(
+        ([unit, { previous, current }]) =>
+          previous && current && (unitIds.length === 0 || unitIds.includes(unit)),
+      )
       .map(([unit, { previous, current }]) => ({
         unit,
         previous_reading: previous,

@@ -22,6 +22,7 @@ import { useMembership } from '@/context/MembershipContext'
 import { useCreateCharges, useFetchChargePreview } from '@/hooks/api/charges'
 import { useFetchPropertyUnits } from '@/hooks/api/units'
 import { useAppForm } from '@/hooks/useAppForm'
+import { KEEP_DRAFT } from '@/hooks/useFormSubmit'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { ChargeFrequency, ChargeKind, type Unit } from '@/services/generated/api.schemas'
@@ -73,15 +74,15 @@ const ChargeForm = ({ unit, propertyId }: ChargeFormProps) => {
   const submitCharges = async (values: ChargeValues) => {
     const preview = await fetchPreview(buildChargeRequest(values))
     if (preview.past_invoice_count === 0) {
-      await saveCharges()
-    } else {
-      setConfirmation(
-        t('charges.preview.past', {
-          count: preview.past_invoice_count,
-          fees: formatMoney(preview.late_fee_amount, currency),
-        }),
-      )
+      return saveCharges()
     }
+    setConfirmation(
+      t('charges.preview.past', {
+        count: preview.past_invoice_count,
+        fees: formatMoney(preview.late_fee_amount, currency),
+      }),
+    )
+    return KEEP_DRAFT
   }
 
   return (

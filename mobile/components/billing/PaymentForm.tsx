@@ -91,7 +91,6 @@ const PaymentForm = ({ account, invoiceId, initialAmount, onChangePayer }: Payme
       {!form.editedWriteId && <PendingWrites recordId={account.id} />}
       <MoneyField
         isLarge
-        selectTextOnFocus
         control={control}
         name="amount"
         label={t('billing.amount')}

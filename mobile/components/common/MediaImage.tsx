@@ -18,7 +18,7 @@ interface MediaImageProps {
   style: StyleProp<ViewStyle>
 }
 
-/** Loads `photo` as the active membership. It is cached in memory only, so no copy stays on the disk. */
+/** Loads `photo` as the active membership. The cached copy is deleted with the membership's other cached data. */
 const MediaImage = ({ photo, contentFit = 'cover', style }: MediaImageProps) => {
   const { serverUrl } = useAdapters()
   const { headers } = useRequestContext()
@@ -36,7 +36,7 @@ const MediaImage = ({ photo, contentFit = 'cover', style }: MediaImageProps) => 
       <Image
         source={source}
         contentFit={contentFit}
-        cachePolicy="memory"
+        cachePolicy="memory-disk"
         onLoad={() => setStatus('loaded')}
         onError={() => setStatus('failed')}
         style={StyleSheet.absoluteFill}

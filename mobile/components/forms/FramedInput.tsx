@@ -39,8 +39,14 @@ const FramedInput = ({
         aria-label={label}
         {...returnKeyProps}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={(event) => {
+          setIsFocused(true)
+          inputProps.onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setIsFocused(false)
+          inputProps.onBlur?.(event)
+        }}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

@@ -1,7 +1,7 @@
 import Big from 'big.js'
 import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import FramedInput, { type FramedInputProps } from '@/components/forms/FramedInput'
@@ -15,7 +15,12 @@ export interface NumberFieldProps<Values extends FieldValues> extends FieldProps
   range?: 'positive' | 'nonNegative' | 'any'
   /** A unit, such as % or m². */
   suffix?: string
+  /** Formats a valid value while the input is not being edited. */
+  formatValue?: (value: string) => string
 }
+
+// The keypads that have a minus sign.
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
 
 /** Its form value is a decimal string, or the raw text while that is not a number (see `isDecimal`). */
 const NumberField = <Values extends FieldValues>(props: NumberFieldProps<Values>) => {
@@ -27,11 +32,14 @@ const NumberField = <Values extends FieldValues>(props: NumberFieldProps<Values>
     decimalPlaces = 0,
     range = 'positive',
     suffix,
+    formatValue,
     ...inputProps
   } = props
   const { device } = useAdapters()
   const [{ decimalSeparator }] = useState(device.getLocale)
   const [typedText, setTypedText] = useState('')
+  const [isEditing, setIsEditing] = useState(false)
+  const [selection, setSelection] = useState<{ start: number; end: number }>()
 
   const validateNumber = (text: string) => {
     if (!isDecimal(text)) {
@@ -50,6 +58,19 @@ const NumberField = <Values extends FieldValues>(props: NumberFieldProps<Values>
   const { value, setValue, errorMessage, registerInput } = useField(props, { validate: validateNumber })
 
   const toFormValue = (text: string) => parseDecimal(text, decimalSeparator) ?? text.trim()
+  // The form can also set the value, as a default or from a shortcut.
+  const editableText = toFormValue(typedText) === value ? typedText : value.replace('.', decimalSeparator)
+  const isFormatted = formatValue && !isEditing && !validateNumber(value)
+
+  const startEditing = () => {
+    setIsEditing(true)
+    if (isFormatted) {
+      // Replacing the text discards the native selection, so `selectTextOnFocus` would have no effect.
+      setSelection({ start: 0, end: editableText.length })
+      requestAnimationFrame(() => setSelection(undefined))
+    }
+  }
+
   const changeText = (text: string) => {
     setTypedText(text)
     setValue(toFormValue(text))
@@ -59,12 +80,14 @@ const NumberField = <Values extends FieldValues>(props: NumberFieldProps<Values>
   return (
     <FramedInput
       ref={registerInput}
-      // The form can also set the value, as a default or from a shortcut.
-      value={toFormValue(typedText) === value ? typedText : value.replace('.', decimalSeparator)}
+      value={isFormatted ? formatValue(value) : editableText}
+      selection={selection}
+      onFocus={startEditing}
+      onBlur={() => setIsEditing(false)}
       onChangeText={changeText}
       errorMessage={errorMessage}
       readOnly={isDisabled}
-      keyboardType={range === 'any' ? 'numbers-and-punctuation' : unsignedKeyboardType}
+      keyboardType={range === 'any' ? SIGNED_KEYBOARD_TYPE : unsignedKeyboardType}
       placeholder={isOptional ? t('common.optional') : undefined}
       trailing={
         !!suffix && (

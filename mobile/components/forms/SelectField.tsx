@@ -19,14 +19,16 @@ const SelectField = <Values extends FieldValues>({ options, ...props }: SelectFi
     requiredMessage: t('common.form.requiredChoice'),
   })
   const [isOpen, setIsOpen] = useState(false)
-  const selectedOption = (Array.isArray(options) ? options : options.data)?.find(
-    (option) => option.value === value,
-  )
+  const { data, error } = Array.isArray(options) ? { data: options, error: null } : options
+  // A currency or time zone code is the best label when its name cannot be loaded.
+  const text = data?.find((option) => option.value === value)?.label ?? (error ? value : undefined)
+  const isLoadingLabel = !!value && !data && !error
   return (
     <>
       <PickerInput
         {...props}
-        text={selectedOption?.label ?? value}
+        text={text}
+        placeholder={isLoadingLabel ? t('common.loading') : props.placeholder}
         errorMessage={errorMessage}
         onOpen={() => setIsOpen(true)}
         onClear={() => setValue('')}

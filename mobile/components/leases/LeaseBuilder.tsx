@@ -19,6 +19,7 @@ import RentTermsStep from '@/components/leases/steps/RentTermsStep'
 import { useMembership } from '@/context/MembershipContext'
 import { useSaveLease } from '@/hooks/api/leases'
 import { useAppForm } from '@/hooks/useAppForm'
+import { KEEP_DRAFT } from '@/hooks/useFormSubmit'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { LeaseDetail, Unit } from '@/services/generated/api.schemas'
@@ -60,11 +61,9 @@ const LeaseBuilder = ({ unit = null, lease }: LeaseBuilderProps) => {
     navigation.dispatch(StackActions[lease ? 'popTo' : 'replace']('LeaseDetail', { id }))
   }
 
-  // Submitting an earlier step only validates its fields, so the draft must outlive it.
-  const stepForm = {
-    ...form,
-    clearDraft: isLastStep ? form.clearDraft : form.saveDraft,
-    hasRestoredDraft: form.hasRestoredDraft && stepIndex === 0,
+  const openNextStep = () => {
+    setStepIndex(stepIndex + 1)
+    return KEEP_DRAFT
   }
   return (
     <FormScreen
@@ -72,9 +71,9 @@ const LeaseBuilder = ({ unit = null, lease }: LeaseBuilderProps) => {
       title={t(lease ? 'leases.edit' : 'leases.add')}
       subtitle={progress}
       backIcon={stepIndex === 0 ? 'close' : 'arrow-left'}
-      form={stepForm}
+      form={{ ...form, hasRestoredDraft: form.hasRestoredDraft && stepIndex === 0 }}
       submitLabel={t(isLastStep ? 'leases.builder.save' : 'leases.builder.next')}
-      onSubmit={isLastStep ? submitLease : () => setStepIndex(stepIndex + 1)}
+      onSubmit={isLastStep ? submitLease : openNextStep}
     >
       <StackedBar
         summary={progress}

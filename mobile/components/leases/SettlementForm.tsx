@@ -17,6 +17,7 @@ import PreviewView from '@/components/leases/PreviewView'
 import SettlementFigures from '@/components/leases/SettlementFigures'
 import { useFetchSettlementPreview, useSettleDeposit, useSettlementPreview } from '@/hooks/api/leases'
 import { useAppForm } from '@/hooks/useAppForm'
+import { KEEP_DRAFT } from '@/hooks/useFormSubmit'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { LeaseDetail, SettleDepositRequest } from '@/services/generated/api.schemas'
@@ -56,6 +57,7 @@ const SettlementForm = ({ lease }: { lease: LeaseDetail }) => {
         name: lease.tenant_name,
       }),
     )
+    return KEEP_DRAFT
   }
 
   const saveSettlement = async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import SectionHeader from '@/components/common/SectionHeader'
@@ -14,6 +14,7 @@ import TemplateTextField from '@/components/messages/TemplateTextField'
 import { useDefaultChannels } from '@/components/messages/useDefaultChannels'
 import { usePreviewAnnouncement, useSendAnnouncement } from '@/hooks/api/messages'
 import { useAppForm } from '@/hooks/useAppForm'
+import { KEEP_DRAFT } from '@/hooks/useFormSubmit'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type {
@@ -49,15 +50,8 @@ const MessageForm = ({ initialAudience, initialProperty, initialTemplates = [] }
       sms_body: initialTemplates.find(({ channel }) => channel === 'sms')?.body ?? '',
     },
   })
-  const { control, saveDraft } = form
+  const { control } = form
   const hasSms = useWatch({ control, name: 'channels' }).includes('sms')
-
-  // Submitting for review clears the draft, but nothing has been sent yet.
-  useEffect(() => {
-    if (preview) {
-      saveDraft()
-    }
-  }, [preview, saveDraft])
 
   const applyTemplate = ({ channel, name, subject, body }: MessageTemplate) => {
     setIsChoosingTemplate(false)
@@ -69,6 +63,11 @@ const MessageForm = ({ initialAudience, initialProperty, initialTemplates = [] }
       form.setValue('sms_body', '')
     }
   }
+  const openReview = async (values: MessageValues) => {
+    setPreview(await previewAnnouncement(buildAnnouncementRequest(values)))
+    return KEEP_DRAFT
+  }
+
   const sendMessage = async (values: MessageValues) => {
     const { id } = await sendAnnouncement.mutateAsync(buildAnnouncementRequest(values))
     navigation.replace('MessageDetail', { id })
@@ -79,7 +78,7 @@ const MessageForm = ({ initialAudience, initialProperty, initialTemplates = [] }
       title={t('messages.composer.title')}
       form={form}
       submitLabel={t('messages.composer.review')}
-      onSubmit={async (values) => setPreview(await previewAnnouncement(buildAnnouncementRequest(values)))}
+      onSubmit={openReview}
     >
       <AudienceFields control={control} />
       <ChannelsField control={control} name="channels" label={t('messages.sendBy')} />

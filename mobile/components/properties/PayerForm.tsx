@@ -9,6 +9,7 @@ import { describeTakeOver } from '@/components/properties/describeTakeOver'
 import { useUnassignedAccount } from '@/hooks/api/billingAccounts'
 import { useUpdateUnit } from '@/hooks/api/units'
 import { useAppForm } from '@/hooks/useAppForm'
+import { KEEP_DRAFT } from '@/hooks/useFormSubmit'
 import { t } from '@/lang/i18n'
 import type { PayerRole, Unit } from '@/services/generated/api.schemas'
 import { getToday } from '@/utils/dates'
@@ -38,16 +39,22 @@ const PayerForm = ({ unit, role, onSaved }: PayerFormProps) => {
     onSaved()
   }
 
+  const submitPayer = ({ member }: { member: MemberChoice | null }) => {
+    const takeOver = member && describeTakeOver(unassignedAccount, member.display_name)
+    if (!takeOver) {
+      return savePayer()
+    }
+    setConfirmation(takeOver)
+    return KEEP_DRAFT
+  }
+
   return (
     <FormScreen
       title={t(formerName ? `units.changePayer.${role}` : `units.addPayer.${role}`)}
       subtitle={getUnitName(unit)}
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={({ member }) => {
-        const takeOver = member && describeTakeOver(unassignedAccount, member.display_name)
-        return takeOver ? setConfirmation(takeOver) : savePayer()
-      }}
+      onSubmit={submitPayer}
     >
       <MemberField
         isOptional={!!formerName}

@@ -2,6 +2,7 @@ import Big from 'big.js'
 import { type Control, useFieldArray, useWatch } from 'react-hook-form'
 
 import { describeWeight } from '@/components/associations/associationLabels'
+import UnitFieldPages from '@/components/associations/UnitFieldPages'
 import Columns from '@/components/common/Columns'
 import DetailRow from '@/components/common/DetailRow'
 import Notice from '@/components/common/Notice'
@@ -80,26 +81,30 @@ const UnitSharesForm = ({ propertyId, units }: { propertyId: string; units: Unit
       onSubmit={saveShares}
     >
       <Notice message={t('associations.setup.sharesHint')} />
-      {fields.map(({ id, label }, index) => (
-        <Columns key={id} minColumnWidth={120}>
-          <NumberField
-            isOptional
-            control={control}
-            name={`shares.${index}.area_sqm`}
-            label={t('associations.setup.unitArea', { unit: label })}
-            decimalPlaces={2}
-            suffix={t('units.areaUnit')}
-          />
-          <NumberField
-            isOptional
-            control={control}
-            name={`shares.${index}.ownership_share`}
-            label={t('associations.setup.unitShare', { unit: label })}
-            decimalPlaces={6}
-            range="nonNegative"
-          />
-        </Columns>
-      ))}
+      <UnitFieldPages
+        form={form}
+        units={fields}
+        renderFields={({ id, label }, index) => (
+          <Columns key={id} minColumnWidth={120}>
+            <NumberField
+              isOptional
+              control={control}
+              name={`shares.${index}.area_sqm`}
+              label={t('associations.setup.unitArea', { unit: label })}
+              decimalPlaces={2}
+              suffix={t('units.areaUnit')}
+            />
+            <NumberField
+              isOptional
+              control={control}
+              name={`shares.${index}.ownership_share`}
+              label={t('associations.setup.unitShare', { unit: label })}
+              decimalPlaces={6}
+              range="nonNegative"
+            />
+          </Columns>
+        )}
+      />
       <ShareTotals control={control} />
     </FormScreen>
   )

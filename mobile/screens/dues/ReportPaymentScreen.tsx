@@ -59,7 +59,6 @@ const ReportPaymentForm = ({ account }: { account: BillingAccount }) => {
     >
       <MoneyField
         isLarge
-        selectTextOnFocus
         control={form.control}
         name="amount"
         label={t('billing.amount')}

@@ -6,8 +6,7 @@ import type { RouteProps } from '@/navigation/types'
 
 const EditTemplateScreen = ({ route }: RouteProps<'EditTemplate'>) => (
   <QueryScreen title={t('messages.templates.edit')} query={useTemplate(route.params.id)}>
-    {/* The key replaces a form that was initialised from an outdated cache entry. */}
-    {(template) => <TemplateForm key={JSON.stringify(template)} template={template} />}
+    {(template) => <TemplateForm template={template} />}
   </QueryScreen>
 )
 
