@@ -30,8 +30,3 @@ def count_devices(membership: Membership, property_id: UUID | None = None) -> De
         device_count=Count("id"), online_count=Count("id", filter=build_online_condition())
     )
     return DeviceCounts(**counts)
-
-
-def list_offline_devices(membership: Membership, property_id: UUID | None = None) -> DeviceQuerySet:
-    """Return the devices that are silent, including those that have never reported."""
-    return list_devices(membership, property_id).exclude(build_online_condition())

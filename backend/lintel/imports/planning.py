@@ -71,6 +71,7 @@ class ImportPlan:
         property: Property | None,
         property_name: str,
         bills_current_month: bool,
+        locks_units: bool,
     ) -> None:
         self.portfolio = actor.portfolio
         self.table = table
@@ -90,7 +91,10 @@ class ImportPlan:
         properties = Property.objects.filter_by_membership(actor).order_by("archived_at", "-id")
         self.properties = {item.name.casefold(): item for item in properties}
         rows = self._merge_rows((self._resolve_property(row), row) for row in self.reader.read_rows())
-        self._load_records(actor, {item.id for item, _row in rows})
+        property_ids = {item.id for item, _row in rows}
+        if locks_units:
+            _lock_stored_units(property_ids)
+        self._load_records(actor, property_ids)
         self.units = [self._plan_unit(item, row) for item, row in rows]
 
     def list_changed_units(self) -> list[UnitPlan]:
@@ -141,12 +145,7 @@ class ImportPlan:
                 if (row.tenant and first_row.tenant) or (row.owner and first_row.owner):
                     message = _("A unit has one tenant and one owner, so this person is left out.")
                     self.reader.add_warning(row.source, "role", message)
-                for name in (
-                    item.name
-                    for item in fields(row)
-                    if not getattr(first_row, item.name) and getattr(row, item.name)
-                ):
-                    setattr(first_row, name, getattr(row, name))
+                _fill_empty_fields(first_row, row)
                 continue
             if first_row is not row:
                 message = _("{label} is also in row {row_number}.").format(
@@ -263,3 +262,16 @@ class ImportPlan:
             validate(*arguments)
         except InvalidInputError as error:
             self.table.add_error(row.source, field_name, error.message)
+
+
+def _lock_stored_units(property_ids: set[UUID]) -> None:
+    """Without the lock, the import would replace a payer who is assigned while it runs."""
+    units = Unit.objects.filter(property_id__in=property_ids).order_by("id")
+    list(units.select_for_update(no_key=True).values_list("id"))
+
+
+def _fill_empty_fields(target: UnitRow, source: UnitRow) -> None:
+    for row_field in fields(source):
+        value = getattr(source, row_field.name)
+        if value and not getattr(target, row_field.name):
+            setattr(target, row_field.name, value)

@@ -30,7 +30,7 @@ logger = logging.getLogger(__name__)
 
 
 def preview_unit_import(actor: Membership, **fields: Any) -> dict[str, Any]:
-    return describe_plan(_build_plan(_build_import(actor, **fields)))
+    return describe_plan(_build_plan(_build_import(actor, **fields), locks_units=False))
 
 
 @transaction.atomic
@@ -77,7 +77,7 @@ def _build_import(actor: Membership, *, options: ReadOptions, **fields: Any) -> 
     return UnitImport(portfolio=actor.portfolio, created_by=actor, options=asdict(options), **fields)
 
 
-def _build_plan(unit_import: UnitImport) -> ImportPlan:
+def _build_plan(unit_import: UnitImport, *, locks_units: bool) -> ImportPlan:
     actor, options = unit_import.created_by, ReadOptions(**unit_import.options)
     saved_layouts = load_saved_layouts(UnitImport.objects.filter(portfolio_id=actor.portfolio_id))
     table = Table(
@@ -89,13 +89,14 @@ def _build_plan(unit_import: UnitImport) -> ImportPlan:
         property=unit_import.property,
         property_name=unit_import.property_name,
         bills_current_month=unit_import.bills_current_month,
+        locks_units=locks_units,
     )
     _require_permissions(actor, plan)
     return plan
 
 
 def _build_valid_plan(unit_import: UnitImport) -> ImportPlan:
-    plan = _build_plan(unit_import)
+    plan = _build_plan(unit_import, locks_units=True)
     if error := plan.table.find_blocking_error():
         raise error
     unit_import.layout_digest, unit_import.layout = plan.table.layout_digest, plan.table.get_layout()

@@ -138,6 +138,11 @@ class Lease(PortfolioModel, LateFeeModel):
     def is_cancelled(self) -> bool:
         return self.end_date is not None and self.end_date < self.start_date
 
+    def set_unit(self, unit: Unit) -> None:
+        self.portfolio_id = unit.portfolio_id
+        self.property = unit.property
+        self.unit = unit
+
     def has_billed_days(self) -> bool:
         """Return False for a lease that ends before its billing starts."""
         return (self.billing_start_date or self.start_date) <= (self.end_date or date.max)

@@ -26,11 +26,11 @@ class LastRent(NamedTuple):
     amount: Decimal | None = None
 
 
-def list_expiring_leases(membership: Membership, last_date: date | None = None) -> LeaseQuerySet:
-    """Return the member's active leases that end by `last_date` (by default in 60 days), soonest first."""
+def list_expiring_leases(membership: Membership) -> LeaseQuerySet:
+    """Return the member's active leases that end within 60 days, soonest first."""
     leases = Lease.objects.filter_by_membership(membership)
     leases = leases.select_related("property", "unit__property", "tenant_member")
-    return filter_expiring(leases, membership.portfolio.get_today(), last_date)
+    return filter_expiring(leases, membership.portfolio.get_today())
 
 
 def filter_expiring(leases: LeaseQuerySet, today: date, last_date: date | None = None) -> LeaseQuerySet:

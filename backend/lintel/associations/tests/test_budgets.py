@@ -38,9 +38,13 @@ def test_budget_becomes_schedules_split_by_area(owner_client, units, body):
     }
 
 
-def test_preview_shows_instalments_and_saves_nothing(owner_client, units, body):
+def test_preview_shows_instalments(owner_client, units, body):
     share = owner_client.post("/budgets/preview", body).json()["shares"][-1]
     assert (share["operating_amount"], share["sinking_amount"]) == ("112.50", "22.50")
+
+
+def test_preview_saves_nothing(owner_client, units, body):
+    assert owner_client.post("/budgets/preview", body).status_code == 200
     assert not ChargeSchedule.objects.exists()
 
 

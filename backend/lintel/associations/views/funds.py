@@ -10,7 +10,7 @@ from lintel.associations.serializers.funds import (
     FundSerializer,
     UpdateFundSerializer,
 )
-from lintel.associations.services.setup import update_fund
+from lintel.associations.services.funds import update_fund
 from lintel.associations.statements import Statement, build_fund_statement
 from lintel.billing.serializers.common import PeriodQuerySerializer
 from lintel.core.dates import MAX_DATE, MIN_DATE

@@ -4,7 +4,7 @@ from rest_framework.decorators import action
 from rest_framework.response import Response
 
 from lintel.associations.serializers.unit_shares import UpdateUnitSharesSerializer
-from lintel.associations.services.setup import update_unit_shares
+from lintel.associations.services.unit_shares import update_unit_shares
 from lintel.portfolios.operations import PortfolioViewSet, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission

@@ -27,7 +27,7 @@ from lintel.devices.mqtt.tasmota import Tasmota
 from lintel.devices.reports import Report
 from lintel.devices.serializers.reports import parse_report
 from lintel.devices.services.commands import deliver_pending_command
-from lintel.devices.services.common import lock_device
+from lintel.devices.services.locks import lock_device
 from lintel.devices.services.reports import record_report, record_retained_state
 
 logger = logging.getLogger(__name__)

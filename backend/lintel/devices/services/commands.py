@@ -12,8 +12,10 @@ from lintel.core.stored_text import TextTemplate
 from lintel.devices import texts
 from lintel.devices.choices import CommandSource
 from lintel.devices.models import COMMAND_TIMEOUT, Device, DeviceCommand
+from lintel.devices.services.activity import log_device_activity
 from lintel.devices.services.alerts import notify_device_audience
-from lintel.devices.services.common import lock_device, log_device_activity, validate_controllable
+from lintel.devices.services.locks import lock_device
+from lintel.devices.services.validation import validate_controllable
 from lintel.portfolios.models import Membership
 
 STOP_TEXTS: dict[str, TextTemplate] = {

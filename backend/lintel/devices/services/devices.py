@@ -11,9 +11,10 @@ from lintel.core.tokens import generate_token, hash_token
 from lintel.devices import texts
 from lintel.devices.choices import DeviceKind, SensorType
 from lintel.devices.models import Device
+from lintel.devices.services.activity import log_device_activity
 from lintel.devices.services.alerts import resolve_device_alerts, sync_device_alerts
 from lintel.devices.services.commands import enforce_stops
-from lintel.devices.services.common import lock_device, log_device_activity
+from lintel.devices.services.locks import lock_device
 from lintel.devices.services.validation import validate_settings
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property

@@ -11,7 +11,7 @@ from lintel.alerts.models import AlertType
 from lintel.devices.models import OFFLINE_TIMEOUT, Device, DeviceSchedule, build_online_condition
 from lintel.devices.services.alerts import review_alerts
 from lintel.devices.services.commands import enforce_stops
-from lintel.devices.services.common import lock_devices
+from lintel.devices.services.locks import lock_devices
 from lintel.devices.services.schedules import run_due_schedules
 
 logger = logging.getLogger(__name__)

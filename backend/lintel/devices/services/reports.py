@@ -8,9 +8,10 @@ from django.utils import timezone
 
 from lintel.devices.models import Device, DeviceCommand
 from lintel.devices.reports import DeviceState, Report
+from lintel.devices.services.activity import publish_device_change
 from lintel.devices.services.alerts import review_alerts
 from lintel.devices.services.commands import deliver_pending_command, enforce_stops
-from lintel.devices.services.common import lock_device, lock_devices, publish_device_change
+from lintel.devices.services.locks import lock_device, lock_devices
 from lintel.devices.services.readings import READING_FIELDS, apply_reading
 
 STATE_FIELDS = ["is_on", "level", "switched_at", "state_measured_at"]

@@ -10,8 +10,10 @@ from lintel.core.stored_text import TextTemplate
 from lintel.devices import texts
 from lintel.devices.choices import CommandSource, DeviceAction
 from lintel.devices.models import Device, DeviceSchedule
+from lintel.devices.services.activity import log_device_activity
 from lintel.devices.services.commands import find_start_error, issue_command, request_stop
-from lintel.devices.services.common import lock_device, log_device_activity, validate_controllable
+from lintel.devices.services.locks import lock_device
+from lintel.devices.services.validation import validate_controllable
 from lintel.portfolios.models import Membership
 
 # An "on" that the job reaches later than this is missed.

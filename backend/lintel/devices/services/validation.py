@@ -53,3 +53,8 @@ def _validate_mqtt_settings(device: Device) -> None:
     elif device.sensor_type == SensorType.GENERIC:
         message = _("With Tasmota, a sensor must be a tank sensor or an energy meter.")
         raise InvalidInputError("protocol", "unsupported_sensor", message)
+
+
+def validate_controllable(device: Device) -> None:
+    if device.kind == DeviceKind.SENSOR:
+        raise InvalidInputError(None, "not_controllable", _("A sensor cannot be turned on or off."))

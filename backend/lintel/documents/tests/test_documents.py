@@ -98,12 +98,18 @@ def test_deleting_document_deletes_its_file(owner, owner_client, django_capture_
     assert not default_storage.exists(document.media.storage_path)
 
 
-def test_receipt_is_listed_for_payer_but_not_without_billing_permission(unit):
+def test_receipt_is_listed_for_payer(unit):
+    create_receipt(unit)
+
+    assert list_titles(unit.tenant_member) == ["Receipt 000001"]
+
+
+def test_receipt_is_hidden_without_billing_permission(unit):
     member = MembershipFactory(portfolio=unit.portfolio, role="staff", permissions=["view_leases"])
 
     create_receipt(unit)
 
-    assert (list_titles(unit.tenant_member), list_titles(member)) == (["Receipt 000001"], [])
+    assert list_titles(member) == []
 
 
 def test_receipt_cannot_be_deleted(owner_client, unit):

@@ -1,9 +1,13 @@
 import json
+import time
+from threading import Event
 
 import pytest
 from django.conf import settings
+from django.db import transaction
 
 from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
+from lintel.billing.services.payers import assign_payers
 from lintel.core.tests.files import build_workbook, post_file
 from lintel.imports import execution, services
 from lintel.imports.columns import TEMPLATE_FIELDS
@@ -206,6 +210,27 @@ def test_failure_in_worker_leaves_nothing(owner_client, monkeypatch):
         "failed",
         0,
     )
+
+
+@pytest.mark.django_db(transaction=True)
+def test_tenant_assigned_during_import_is_kept(owner, owner_client):
+    import_file(owner_client, HEADER + "Mill Court,1,,,,,,,")
+    tenant = MembershipFactory(portfolio=owner.portfolio, role="tenant")
+    assigned_event = Event()
+
+    @transaction.atomic
+    def assign_tenant():
+        assign_payers(owner, "tenant", {Unit.objects.get(): tenant})
+        assigned_event.set()
+        time.sleep(1)
+
+    def import_other_tenant():
+        assigned_event.wait(timeout=30)
+        import_file(owner_client, HEADER + "Mill Court,1,Ana Costa,,,,,,")
+
+    run_concurrently([assign_tenant, import_other_tenant])
+
+    assert Unit.objects.get().tenant_member == tenant
 
 
 @pytest.mark.django_db(transaction=True)

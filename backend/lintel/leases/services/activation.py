@@ -23,16 +23,13 @@ from lintel.leases import texts
 from lintel.leases.calculations import calculate_billing_start_date, calculate_status
 from lintel.leases.choices import LeaseAction, LeaseStatus
 from lintel.leases.models import Lease
-from lintel.leases.services.common import (
-    discard_writes,
-    lock_lease,
-    log_leases,
-    require_no_overlap,
-    set_unit,
-)
+from lintel.leases.services.activity import log_leases
 from lintel.leases.services.documents import store_agreement
 from lintel.leases.services.drafts import assign_fields
+from lintel.leases.services.locks import lock_lease
 from lintel.leases.services.occupancy import cancel_planned_move_outs, end_replaced_schedules
+from lintel.leases.services.overlaps import require_no_overlap
+from lintel.leases.services.previews import discard_writes
 from lintel.leases.services.review import review_leases
 from lintel.portfolios.models import Membership
 
@@ -118,7 +115,7 @@ def _activate_draft(actor: Membership, lease: Lease, fields: dict[str, Any]) -> 
 
 def _prepare_leases(leases: Sequence[Lease], units: LockedUnits) -> None:
     for lease in leases:
-        set_unit(lease, units[lease.unit_id])
+        lease.set_unit(units[lease.unit_id])
         today = lease.activation_date = lease.property.get_today()
         lease.billing_start_date = calculate_billing_start_date(lease, today)
         lease.status = calculate_status(lease, today)

@@ -18,9 +18,11 @@ from lintel.leases import texts
 from lintel.leases.choices import LeaseAction, LeaseStatus
 from lintel.leases.models import Lease
 from lintel.leases.selectors import find_rent_start_date
-from lintel.leases.services.common import lock_lease, log_leases, require_no_overlap
+from lintel.leases.services.activity import log_leases
 from lintel.leases.services.documents import RENEWAL, store_lease_document
+from lintel.leases.services.locks import lock_lease
 from lintel.leases.services.occupancy import cancel_planned_move_outs, end_tenant_schedules, move_tenants
+from lintel.leases.services.overlaps import require_no_overlap
 from lintel.leases.services.replaced_schedules import restore_replaced_schedules
 from lintel.leases.services.review import review_leases
 from lintel.leases.services.settlement import cancel_unpaid_deposit

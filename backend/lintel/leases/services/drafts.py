@@ -15,7 +15,8 @@ from lintel.core.money import validate_precision
 from lintel.leases import texts
 from lintel.leases.choices import LeaseAction
 from lintel.leases.models import Lease
-from lintel.leases.services.common import lock_lease, log_leases, set_unit
+from lintel.leases.services.activity import log_leases
+from lintel.leases.services.locks import lock_lease
 from lintel.portfolios.models import Membership
 
 AMOUNT_FIELDS = ("rent", "deposit", "opening_arrears", "opening_credit", "opening_deposit")
@@ -38,7 +39,7 @@ def assign_fields(lease: Lease, **fields: Any) -> None:
         fields |= get_late_fee_columns(fields.pop("late_fee_rule"))
     for name, value in fields.items():
         setattr(lease, Lease._meta.get_field(name).name, value)
-    set_unit(lease, lease.unit)
+    lease.set_unit(lease.unit)
     lease.currency = lease.property.currency
     lease.search_text = lease.build_search_text()
     _validate_draft(lease)

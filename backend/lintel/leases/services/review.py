@@ -22,7 +22,7 @@ from lintel.leases.calculations import (
 )
 from lintel.leases.choices import LeaseStatus
 from lintel.leases.models import Lease
-from lintel.leases.services.common import publish_lease_changes, set_unit
+from lintel.leases.services.activity import publish_lease_changes
 from lintel.leases.services.occupancy import move_tenants
 from lintel.notifications.models import NotificationType
 from lintel.notifications.services import build_notification, send_notifications
@@ -58,7 +58,7 @@ def review_leases(actor: Membership | None, units: LockedUnits) -> list[Lease]:
     continuations = {(lease.unit_id, lease.tenant_member_id, lease.start_date - ONE_DAY) for lease in leases}
     departures, arrivals, leases_at_new_threshold = [], [], []
     for lease in leases:
-        set_unit(lease, units[lease.unit_id])
+        lease.set_unit(units[lease.unit_id])
         today = lease.property.get_today()
         was_current, previous_threshold = lease.is_current, lease.alert_threshold_days
         lease.status = calculate_status(lease, today)

@@ -25,8 +25,10 @@ from lintel.core.money import ZERO, Money, validate_precision
 from lintel.leases import texts
 from lintel.leases.choices import LeaseAction, LeaseStatus
 from lintel.leases.models import DepositSettlement, Lease
-from lintel.leases.services.common import discard_writes, lock_lease, log_leases
+from lintel.leases.services.activity import log_leases
 from lintel.leases.services.documents import STATEMENT, store_lease_document
+from lintel.leases.services.locks import lock_lease
+from lintel.leases.services.previews import discard_writes
 from lintel.portfolios.models import Membership
 
 StatementLine = tuple[StrOrPromise, Decimal]

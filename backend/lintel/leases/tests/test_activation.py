@@ -95,12 +95,18 @@ def test_tenant_takes_over_account_without_payer(unit, tenant):
     assert BillingAccount.objects.get().payer_member == tenant
 
 
-def test_preview_lists_invoices_and_saves_nothing(owner_client, unit, tenant):
+def test_preview_lists_invoices(owner_client, unit, tenant):
     lease = create_draft_lease(unit, tenant, deposit="1000")
 
     preview = owner_client.post(f"/leases/{lease.id}/activate/preview", {"opening_deposit": "800"}).json()
 
     assert [invoice["amount"] for invoice in preview["invoices"]] == ["1000.00", "200.00"]
+
+
+def test_preview_saves_nothing(owner_client, unit, tenant):
+    lease = create_draft_lease(unit, tenant, deposit="1000")
+
+    assert owner_client.post(f"/leases/{lease.id}/activate/preview").status_code == 200
     assert (Lease.objects.get().status, Invoice.objects.count()) == ("draft", 0)
 
 

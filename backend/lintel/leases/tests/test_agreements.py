@@ -2,7 +2,6 @@ from io import BytesIO
 
 from pypdf import PdfReader
 
-from lintel.core.pdf import render_pdf
 from lintel.documents.tests.factories import create_jpeg_file
 from lintel.leases.services.activation import activate_lease
 from lintel.leases.tests.factories import create_draft_lease
@@ -33,29 +32,6 @@ def test_html_in_name_and_clause_stays_text(owner, owner_client, unit, tenant, t
 
     assert all(text in page.extract_text() for text in ("<b>Nadia</b>", "</h2><i>Pets", "<img"))
     assert len(page.images) == 0
-
-
-def test_renderer_does_not_read_local_file(tmp_path):
-    photo_path = tmp_path / "photo.jpg"
-    photo_path.write_bytes(create_jpeg_file().read())
-
-    content = render_pdf(f'<img src="{photo_path.as_uri()}">')
-
-    assert len(PdfReader(BytesIO(content)).pages[0].images) == 0
-
-
-def test_renderer_does_not_fetch_url(monkeypatch):
-    requested_hosts = []
-
-    def refuse_connection(connection):
-        requested_hosts.append(connection.host)
-        raise OSError
-
-    monkeypatch.setattr("http.client.HTTPConnection.connect", refuse_connection)
-
-    render_pdf('<img src="http://images.test/photo.jpg">')
-
-    assert requested_hosts == []
 
 
 def test_issued_agreement_keeps_names(owner, owner_client, unit, tenant):

@@ -38,12 +38,18 @@ def test_move_out_alone_keeps_deposit_held(end_tenancy):
     assert get_balances() == (1000, 0, 600)
 
 
-def test_preview_equals_settlement_and_saves_nothing(owner_client, end_tenancy):
+def test_preview_saves_nothing(owner_client, end_tenancy):
+    path = end_tenancy("1400")
+
+    assert owner_client.post(f"{path}/preview", DAMAGE).status_code == 200
+    assert (get_balances(), Refund.objects.count(), Document.objects.count()) == ((1000, 0, 600), 0, 0)
+
+
+def test_preview_equals_settlement(owner_client, end_tenancy):
     path = end_tenancy("1400")
 
     preview = owner_client.post(f"{path}/preview", DAMAGE).json()
 
-    assert (get_balances(), Refund.objects.count(), Document.objects.count()) == ((1000, 0, 600), 0, 0)
     assert owner_client.post(path, DAMAGE).json()["settlement"] == preview
 
 

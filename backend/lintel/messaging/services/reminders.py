@@ -26,6 +26,7 @@ from lintel.messaging.services.announcements import queue_announcement
 from lintel.portfolios.activity import record_activity
 from lintel.portfolios.models import Membership, Portfolio
 from lintel.portfolios.roles import Permission
+from lintel.portfolios.services import lock_portfolio
 from lintel.properties.models import Property
 
 DAYTIME_START = time(9)
@@ -42,7 +43,8 @@ class InvoiceRow(NamedTuple):
 @transaction.atomic
 def send_automatic_reminders(portfolio_id: UUID) -> None:
     """Queue the reminders of the present local day. Those of a missed day are never sent."""
-    portfolio = _lock_portfolio(portfolio_id)
+    # Concurrent runs would both find an invoice without a reminder for today.
+    portfolio = lock_portfolio(portfolio_id)
     rules = [rule for rule in list_reminder_rules(portfolio_id) if rule.is_enabled]
     properties = Property.objects.filter(portfolio=portfolio, archived_at=None)
     for time_zone in properties.values_list("time_zone", flat=True).distinct():
@@ -66,7 +68,7 @@ def send_invoice_reminder(actor: Membership, invoice: Invoice, channels: Sequenc
     """Remind the payer of `invoice` of all their overdue invoices that `actor` may view."""
     if not actor.has_permission(Permission.VIEW_BILLING):
         raise AccessDeniedError
-    portfolio = _lock_portfolio(actor.portfolio_id)
+    portfolio = lock_portfolio(actor.portfolio_id)
     payer = invoice.billing_account.payer_member
     today = invoice.property.get_today()
     if invoice.status != InvoiceStatus.OVERDUE:
@@ -96,11 +98,6 @@ def send_invoice_reminder(actor: Membership, invoice: Invoice, channels: Sequenc
         invoice.property.get_audience(Permission.VIEW_BILLING),
     )
     return reminder
-
-
-def _lock_portfolio(portfolio_id: UUID) -> Portfolio:
-    # Concurrent runs would both find an invoice without a reminder for today.
-    return Portfolio.objects.select_for_update(no_key=True).get(id=portfolio_id)
 
 
 def _list_invoice_rows(invoices: QuerySet[Invoice]) -> list[InvoiceRow]:

@@ -1,5 +1,5 @@
 from argparse import ArgumentParser
-from datetime import date, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -10,6 +10,7 @@ from lintel.billing.models import Adjustment, EarlierTerms
 from lintel.billing.services.jobs import run_billing
 from lintel.ledger.models import LedgerAccount
 from lintel.properties.models import Unit
+from lintel_dev.backdating import shift_dates
 
 
 class Command(BaseCommand):
@@ -42,12 +43,3 @@ class Command(BaseCommand):
             for record in queryset:
                 shift_dates(record, interval)
         run_billing(unit.portfolio_id)
-
-
-def shift_dates(record: Any, interval: timedelta) -> None:
-    for field in record._meta.concrete_fields:
-        if isinstance(field, models.DateField) and (value := getattr(record, field.name)):
-            setattr(record, field.name, value - interval)
-    for increase in getattr(record, "deferred_increases", []):
-        increase[0] = (date.fromisoformat(increase[0]) - interval).isoformat()
-    record.save()

@@ -7,7 +7,7 @@ from django.core.management import BaseCommand
 
 from lintel.devices.models import Device
 from lintel.devices.services.jobs import review_due_devices
-from lintel_dev.management.commands.backdate_billing import shift_dates
+from lintel_dev.backdating import shift_dates
 
 
 class Command(BaseCommand):

@@ -9,7 +9,7 @@ from random import Random
 
 from lintel.associations.services.budgets import create_budget
 from lintel.associations.services.cost_allocations import MeterReading, allocate_cost
-from lintel.associations.services.setup import update_fund
+from lintel.associations.services.funds import update_fund
 from lintel.billing.models import BillingAccount
 from lintel.billing.services.payments import PaymentDraft, record_payments
 from lintel.core.dates import add_months
