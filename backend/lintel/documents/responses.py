@@ -4,10 +4,10 @@ from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 
 from lintel.core.formatting import collapse_whitespace
-from lintel.documents.models import Media
+from lintel.documents.models import PDF_CONTENT_TYPE, Media
 
 # Values for the `responses` argument of an operation.
-PDF_RESPONSE = {(200, "application/pdf"): OpenApiTypes.BINARY}
+PDF_RESPONSE = {(200, PDF_CONTENT_TYPE): OpenApiTypes.BINARY}
 FILE_RESPONSE = {(200, "*/*"): OpenApiTypes.BINARY}
 
 
@@ -20,7 +20,7 @@ def build_media_response(media: Media) -> HttpResponse:
 
 
 def build_pdf_response(content: bytes, file_name: str) -> HttpResponse:
-    return build_file_response(content, file_name, "application/pdf")
+    return build_file_response(content, file_name, PDF_CONTENT_TYPE)
 
 
 def build_file_response(

@@ -34,7 +34,7 @@ def extract_features(tokens: Sequence[Token], lexicon: Lexicon) -> FeatureGroups
 
 def build_vector(groups: FeatureGroups, idf_by_feature: Mapping[str, float]) -> dict[str, float]:
     """Return the value of each feature of `groups` that `idf_by_feature` contains."""
-    vector = {}
+    vector: dict[str, float] = {}
     for group, features in groups.items():
         values = {feature: idf_by_feature[feature] for feature in sorted(features & idf_by_feature.keys())}
         norm = hypot(*values.values())
