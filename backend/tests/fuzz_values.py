@@ -56,7 +56,7 @@ class FuzzActor:
     def build_headers(self, case):
         if case.path.endswith("/readings"):
             device_key = generate_token()
-            if case.path_parameters["id"] in self.list_ids(Device):
+            if UUID_PATTERN.fullmatch(case.path_parameters["id"]):
                 Device.objects.filter(id=case.path_parameters["id"]).update(key_digest=hash_token(device_key))
             return {"Authorization": f"Device {device_key}"}
         return {"Authorization": f"Token {self.token}", "X-Membership-Id": str(self.membership.id)}
@@ -68,7 +68,7 @@ def choose_actor(actors, path, random):
     return random.choice([actor for actor in actors if model and actor.list_ids(model)] or actors)
 
 
-def apply_real_values(case, actor, random, omitted_fields):
+def apply_real_values(case, actor, random, omitted_fields=()):
     def choose_id(model, default):
         record_ids = actor.list_ids(model) if model else []
         return random.choice(record_ids) if record_ids else default

@@ -3,9 +3,12 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from uuid import uuid4
 
 from lintel.portfolios.models import Membership, Portfolio
+from lintel.portfolios.tests.factories import MembershipFactory
 from lintel.properties.models import Property, Unit
+from lintel.properties.tests.factories import PropertyFactory, UnitFactory
 
 OWNER = frozenset({"owner"})
 MANAGERS = OWNER | {"manager"}
@@ -83,3 +86,13 @@ def register_case(endpoint, roles, scope=Scope.UNIT):
         return build_call
 
     return register_builder
+
+
+def create_scenario(owner, property=None):
+    portfolio = owner.portfolio
+    property = property or PropertyFactory(portfolio=portfolio, name=f"Property {uuid4().hex[:8]}")
+    tenant, unit_owner, vendor = (
+        MembershipFactory(portfolio=portfolio, role=role) for role in ("tenant", "unit_owner", "vendor")
+    )
+    unit = UnitFactory(property=property, tenant_member=tenant, owner_member=unit_owner)
+    return Scenario(portfolio, owner, property, unit, tenant, unit_owner, vendor, member=tenant)

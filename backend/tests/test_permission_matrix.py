@@ -1,17 +1,16 @@
-from contextlib import contextmanager
 from dataclasses import replace
 from urllib.parse import urlencode
 from uuid import uuid4
 
 import pytest
-from django.db import transaction
 from django.utils.module_loading import autodiscover_modules
 from rest_framework.schemas.generators import EndpointEnumerator
 
 from lintel.portfolios.tests.factories import MembershipFactory
-from lintel.properties.tests.factories import PropertyFactory, UnitFactory, create_limited_member
+from lintel.properties.tests.factories import create_limited_member
 from tests.api_client import LintelClient, create_api_client
-from tests.permission_matrix import CASES, PUBLIC_ENDPOINTS, TEAM, USER_ENDPOINTS, Scenario, Scope
+from tests.permission_matrix import CASES, PUBLIC_ENDPOINTS, TEAM, USER_ENDPOINTS, Scope, create_scenario
+from tests.transactions import roll_back_changes
 
 autodiscover_modules("tests.permission_cases")
 
@@ -26,29 +25,12 @@ TARGETS_BY_SCOPE = {
 }
 
 
-def create_scenario(owner, property=None):
-    portfolio = owner.portfolio
-    property = property or PropertyFactory(portfolio=portfolio, name=f"Property {uuid4().hex[:8]}")
-    tenant, unit_owner, vendor = (
-        MembershipFactory(portfolio=portfolio, role=role) for role in ("tenant", "unit_owner", "vendor")
-    )
-    unit = UnitFactory(property=property, tenant_member=tenant, owner_member=unit_owner)
-    return Scenario(portfolio, owner, property, unit, tenant, unit_owner, vendor, member=tenant)
-
-
 def create_actors(scenario):
     team = [
         MembershipFactory(portfolio=scenario.portfolio, role=role) for role in ("manager", "staff", "coowner")
     ]
     limited_manager = create_limited_member(scenario.property, "manager")
     return [scenario.owner, *team, limited_manager, scenario.tenant, scenario.unit_owner, scenario.vendor]
-
-
-@contextmanager
-def roll_back_changes():
-    with transaction.atomic():
-        yield
-        transaction.set_rollback(True)
 
 
 def is_permitted(case, actor, target):
