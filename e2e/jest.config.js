@@ -8,7 +8,8 @@ module.exports = {
   })),
   globalSetup: '<rootDir>/support/startFlowServer.js',
   globalTeardown: '<rootDir>/support/stopFlowServer.js',
-  maxWorkers: '50%',
+  // The workers share one API process. One renders while the other waits for it.
+  maxWorkers: 2,
   testTimeout: 120_000,
   passWithNoTests: false,
 }

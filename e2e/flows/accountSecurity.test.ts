@@ -5,19 +5,13 @@ import { expectText, fillField, pressButton, pressSegment } from '@/__tests__/su
 import { openLink } from '@/__tests__/support/renderApp'
 import { getCurrentUser, updateCurrentUser } from '@/services/generated/auth'
 
-import { authorizeAs, createUser, launchApp, PASSWORD } from '../support/accounts'
+import { authorizeAs, createUser, launchApp, PASSWORD, submitSignIn } from '../support/accounts'
 import { readEmailCode, readSmsCode } from '../support/messages'
 
 const FIRST_SCREEN_TEXT = 'Welcome to Lintel'
 
 const emitAppState = (state: AppStateStatus) =>
   act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)))
-
-const signInWithPassword = async (email: string) => {
-  await fillField('E-mail', email)
-  await fillField('Password', PASSWORD)
-  await pressButton('Sign in')
-}
 
 const createLockedUser = async () => {
   const session = await createUser()
@@ -76,19 +70,23 @@ it('offers biometric unlock after the first sign-in', async () => {
   const phone = await launchApp()
   phone.biometrics.isEnrolled = true
 
-  await signInWithPassword(session.user.email)
+  await submitSignIn(session)
   await pressButton('Turn on')
 
   await waitFor(async () => expect((await getCurrentUser(authorizeAs(session))).biometric_enabled).toBe(true))
 })
 
-it('falls back to the password when biometric unlock fails on a cold start', async () => {
+it('stays locked after a wrong password', async () => {
   await launchApp(await createLockedUser())
 
   await fillField('Password', 'wrong password')
   await pressButton('Unlock')
   await expectText('The password is not right.')
   expect(screen.queryByText(FIRST_SCREEN_TEXT)).toBeNull()
+})
+
+it('falls back to the password when biometric unlock fails on a cold start', async () => {
+  await launchApp(await createLockedUser())
 
   await fillField('Password', PASSWORD)
   await pressButton('Unlock')
@@ -109,9 +107,9 @@ it.each([
   [30_000, FIRST_SCREEN_TEXT],
   [60_000, 'Unlock Lintel'],
 ])('after %i ms in the background shows "%s"', async (durationMs, expectedText) => {
-  const { user } = await createLockedUser()
+  const session = await createLockedUser()
   await launchApp()
-  await signInWithPassword(user.email)
+  await submitSignIn(session)
   await expectText(FIRST_SCREEN_TEXT)
 
   await emitAppState('background')

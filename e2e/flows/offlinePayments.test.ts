@@ -9,7 +9,7 @@ import { recordPayment } from '@/services/generated/payments'
 import { createPortfolio } from '@/services/generated/portfolios'
 import { getToday } from '@/utils/dates'
 
-import { authorizeAs, createOwner, createRentedUnit, PASSWORD } from '../support/accounts'
+import { authorizeAs, createOwner, createRentedUnit, PASSWORD, submitSignIn } from '../support/accounts'
 import { createDueInvoice } from '../support/billing'
 import type { Fault } from '../support/FaultProxy'
 import { createMember } from '../support/members'
@@ -53,12 +53,6 @@ const failFirstWrite = (phone: ProxiedPhone, fault: Fault) => {
 const disableLiveUpdates = (phone: ProxiedPhone) => {
   phone.proxy.forwardsWebSockets = false
   phone.proxy.dropConnections()
-}
-
-const submitSignIn = async ({ user }: Session) => {
-  await fillField('E-mail', user.email)
-  await fillField('Password', PASSWORD)
-  await pressButton('Sign in')
 }
 
 const expectOnePayment = async (phone: ProxiedPhone, owner: Session) => {

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native'
 
-import { chooseOption, expectText, fillField, pressButton } from '@/__tests__/support/interactions'
+import {
+  chooseOption,
+  expectText,
+  fillField,
+  pressButton,
+  pressSegment,
+} from '@/__tests__/support/interactions'
 import { addMember } from '@/services/generated/members'
 import { createPaymentPlan, getPaymentPlan } from '@/services/generated/payment-plans'
 import { recordPayment } from '@/services/generated/payments'
+import { createPlanTemplate } from '@/services/generated/plan-templates'
 import { createProperty } from '@/services/generated/properties'
 import { createUnit } from '@/services/generated/units'
 import { getToday } from '@/utils/dates'
@@ -61,6 +68,17 @@ it('adds a stage to a plan whose first stage is paid and locked', async () => {
   await pressButton('Save')
 
   await expectText('Snagging · 5%')
+})
+
+it('shows the percentages of a template that is chosen while entering amounts', async () => {
+  const { owner, plan } = await createSale()
+  await createPlanTemplate({ name: 'Standard', payment_plan: plan.id }, authorizeAs(owner))
+  await launchApp(owner, `payment-plans/new?unitId=${plan.unit}`)
+  await pressSegment('Amount')
+
+  await pressButton('Standard')
+
+  await expectText('Stages: 100% of 100%')
 })
 
 it('sells a unit, and shows the buyer the plan under Dues', async () => {

@@ -3,7 +3,14 @@ import { waitFor } from '@testing-library/react-native'
 import { chooseOption, expectText, fillField, pressButton, pressTab } from '@/__tests__/support/interactions'
 import { getCurrentUser } from '@/services/generated/auth'
 
-import { authorizeAs, createOwner, generateEmail, launchApp, PASSWORD } from '../support/accounts'
+import {
+  authorizeAs,
+  createOwner,
+  generateEmail,
+  launchApp,
+  PASSWORD,
+  submitSignIn,
+} from '../support/accounts'
 
 it('leads a fresh account through a new portfolio to the add-property prompt', async () => {
   await launchApp()
@@ -26,9 +33,7 @@ it('lists the portfolios after sign-in', async () => {
   const owner = await createOwner()
   await launchApp()
 
-  await fillField('E-mail', owner.user.email)
-  await fillField('Password', PASSWORD)
-  await pressButton('Sign in')
+  await submitSignIn(owner)
 
   await expectText('Owner · Rental · EUR')
 })

@@ -1,3 +1,4 @@
+import { fillField, pressButton } from '@/__tests__/support/interactions'
 import { renderApp, storeSession } from '@/__tests__/support/renderApp'
 import type { Session } from '@/context/SessionContext'
 import type { CreatePortfolioRequest } from '@/services/generated/api.schemas'
@@ -58,4 +59,10 @@ export const launchApp = async (session?: Session, path?: string): Promise<FakeP
   }
   await renderApp(phone)
   return phone
+}
+
+export const submitSignIn = async ({ user }: Session) => {
+  await fillField('E-mail', user.email)
+  await fillField('Password', PASSWORD)
+  await pressButton('Sign in')
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { buildError, renderScreen } from './support/fakeApi'
+import { buildError, createDeferredReply, renderScreen } from './support/fakeApi'
 import { expectText, fillField, pressButton } from './support/interactions'
 import { buildAccount, countRows, restartApp } from './support/offlineFixtures'
 import { openLink } from './support/renderApp'
@@ -15,9 +15,8 @@ const renderPaymentForm = () =>
 const renderOutdatedPaymentForm = async () => {
   const { phone } = await renderPaymentForm()
   await expectText('Record €1,000.00')
-  let sendReply: (reply: object) => void
-  const reply = new Promise<object>((resolve) => (sendReply = resolve))
-  await restartApp(phone, PAYMENT_PATH, { [`GET /billing-accounts/${ACCOUNT.id}`]: () => reply })
+  const { handler, sendReply } = createDeferredReply()
+  await restartApp(phone, PAYMENT_PATH, { [`GET /billing-accounts/${ACCOUNT.id}`]: handler })
   await expectText('Record €1,000.00')
   return async () => {
     sendReply({ data: { ...ACCOUNT, balance_due: '600.00' } })

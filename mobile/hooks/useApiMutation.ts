@@ -13,6 +13,7 @@ import { invalidateMembershipQueries } from '@/services/queryClient'
  */
 export const useApiMutation = <Result, Variables = void>(
   sendWrite: (variables: Variables, options: RequestOptions) => Promise<Result>,
+  { playsHaptic = true } = {},
 ): UseMutationResult<Result, Error, Variables> => {
   const { device } = useAdapters()
   const {
@@ -32,7 +33,9 @@ export const useApiMutation = <Result, Variables = void>(
     },
     onSuccess: () => {
       lastAttempt.current = null
-      device.playSuccessHaptic()
+      if (playsHaptic) {
+        device.playSuccessHaptic()
+      }
       void invalidateMembershipQueries(queryClient, membershipId)
     },
   })

@@ -9,7 +9,7 @@ import { getErrorDetails, getErrorMessage } from '@/services/apiErrors'
 /** What `onSubmit` returns when it has saved nothing yet, because a confirmation or another step follows. */
 export const KEEP_DRAFT = 'keepDraft'
 
-interface FormSubmit {
+export interface FormSubmit {
   submitForm: () => Promise<void>
   isSubmitting: boolean
   /** What to show beside the submit button. */

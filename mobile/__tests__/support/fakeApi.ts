@@ -9,7 +9,7 @@ import { FakePhone } from '../../../dev/app/fakes/FakePhone'
 type Reply = { status?: number; data?: unknown } | 'network error'
 type Handlers = Record<string, Reply | ((request: InternalAxiosRequestConfig) => Reply | Promise<Reply>)>
 
-export const USER = { id: 'user-1', email: 'ana@example.com', display_name: 'Ana', language: 'en' }
+const USER = { id: 'user-1', email: 'ana@example.com', display_name: 'Ana', language: 'en' }
 
 export const OWNER = {
   id: 'membership-1',
@@ -31,6 +31,13 @@ export const buildError = (status: number, detail = '', attr: string | null = nu
   status,
   data: { errors: [{ code: 'invalid', detail, attr }] },
 })
+
+/** Returns a handler whose requests wait until `sendReply` is called. */
+export const createDeferredReply = () => {
+  let sendReply!: (reply: Reply) => void
+  const reply = new Promise<Reply>((resolve) => (sendReply = resolve))
+  return { handler: () => reply, sendReply }
+}
 
 /** Answers requests by keys such as `GET /units`, and returns the list of requests made. Others get no response. */
 export const stubApi = (handlers: Handlers) => {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
-import AuthSubmitButton from '@/components/auth/AuthSubmitButton'
 import CurrentPasswordField from '@/components/auth/CurrentPasswordField'
 import Button from '@/components/common/Button'
 import EmailField from '@/components/forms/EmailField'
+import SubmitControls from '@/components/forms/SubmitControls'
 import { useSignIn } from '@/hooks/api/auth'
 import { useAppForm } from '@/hooks/useAppForm'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
@@ -27,7 +27,7 @@ const PasswordSignInForm = () => {
           onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         />
       </View>
-      <AuthSubmitButton label={t('auth.signIn')} submit={submit} />
+      <SubmitControls label={t('auth.signIn')} submit={submit} />
     </>
   )
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 
-import AuthSubmitButton from '@/components/auth/AuthSubmitButton'
 import PhoneCodeField from '@/components/auth/PhoneCodeField'
 import Button from '@/components/common/Button'
 import Notice from '@/components/common/Notice'
 import PhoneField from '@/components/forms/PhoneField'
+import SubmitControls from '@/components/forms/SubmitControls'
 import { useRequestSignInCode, useSignIn } from '@/hooks/api/auth'
 import { useChannelAvailability } from '@/hooks/api/notifications'
 import { useAppForm } from '@/hooks/useAppForm'
@@ -48,7 +48,7 @@ const PhoneSignInForm = () => {
           onSubmitEditing={submit.submitForm}
         />
       )}
-      <AuthSubmitButton label={t(isCodeSent ? 'auth.signIn' : 'auth.sendCode')} submit={submit} />
+      <SubmitControls label={t(isCodeSent ? 'auth.signIn' : 'auth.sendCode')} submit={submit} />
       {isCodeSent && (
         <Button
           variant="text"

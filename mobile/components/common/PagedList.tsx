@@ -17,7 +17,7 @@ import { useTheme } from '@/theme/ThemeContext'
 
 type Paging = Pick<
   PagedQuery<unknown>,
-  'hasNextPage' | 'isFetching' | 'isFetchNextPageError' | 'fetchNextPage'
+  'hasNextPage' | 'isFetching' | 'isRefetching' | 'isFetchNextPageError' | 'fetchNextPage'
 >
 
 /** A paged query, or any query whose data is the whole list. */
@@ -83,9 +83,13 @@ const PagedList = <Row extends { id: string }>({
     )
   }
 
-  const fetchNextPage = () => {
+  const fetchNextPage = async () => {
     if (query.hasNextPage) {
-      void query.fetchNextPage?.({ cancelRefetch: false })
+      // During a refetch, the first call only waits for it.
+      if (query.isRefetching) {
+        await query.fetchNextPage?.({ cancelRefetch: false })
+      }
+      await query.fetchNextPage?.({ cancelRefetch: false })
     }
   }
 
@@ -96,7 +100,7 @@ const PagedList = <Row extends { id: string }>({
         keyExtractor={(row) => row.id}
         renderItem={renderItem}
         refreshControl={usePullToRefresh()}
-        onEndReached={fetchNextPage}
+        onEndReached={() => void fetchNextPage()}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,7 +1,6 @@
 import type { FieldValues } from 'react-hook-form'
 
-import Button from '@/components/common/Button'
-import Notice from '@/components/common/Notice'
+import SubmitControls from '@/components/forms/SubmitControls'
 import type { AppForm } from '@/hooks/useAppForm'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
 
@@ -18,19 +17,8 @@ const SubmitButton = <Values extends FieldValues>({
   submitLabel,
   isDestructive,
   onSubmit,
-}: SubmitProps<Values>) => {
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit)
-  return (
-    <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button
-        label={submitLabel}
-        isDestructive={isDestructive}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
-    </>
-  )
-}
+}: SubmitProps<Values>) => (
+  <SubmitControls label={submitLabel} isDestructive={isDestructive} submit={useFormSubmit(form, onSubmit)} />
+)
 
 export default SubmitButton

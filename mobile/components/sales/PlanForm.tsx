@@ -85,7 +85,7 @@ const PlanForm = ({ unit, plan }: PlanFormProps) => {
       )}
       <MoneyField isLarge control={control} name="total_price" label={t('sales.price')} currency={currency} />
       <StageEditor
-        control={control}
+        form={form}
         propertyId={(plan ?? chosenUnit)?.property}
         currency={currency}
         bookingDate={plan ? undefined : today}

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { type Control, useFieldArray } from 'react-hook-form'
+import { useFieldArray, type UseFormReturn } from 'react-hook-form'
 
 import Button from '@/components/common/Button'
 import Chip from '@/components/common/Chip'
@@ -10,7 +10,12 @@ import SectionHeader from '@/components/common/SectionHeader'
 import Tile from '@/components/common/Tile'
 import SegmentedField from '@/components/forms/SegmentedField'
 import MilestoneSheet from '@/components/sales/MilestoneSheet'
-import { applyPlanTemplate, buildStageValues, type PlanValues } from '@/components/sales/planValues'
+import {
+  applyPlanTemplate,
+  buildStageValues,
+  type PlanValues,
+  type StageValues,
+} from '@/components/sales/planValues'
 import StageFields from '@/components/sales/StageFields'
 import { useMilestones, usePlanTemplates } from '@/hooks/api/sales'
 import { t } from '@/lang/i18n'
@@ -19,7 +24,7 @@ import { formatPercent } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 
 interface StageEditorProps {
-  control: Control<PlanValues>
+  form: UseFormReturn<PlanValues>
   /** Undefined until a unit is chosen. */
   propertyId?: string
   currency: string
@@ -27,11 +32,18 @@ interface StageEditorProps {
   bookingDate?: string
 }
 
-const StageEditor = ({ control, propertyId, currency, bookingDate }: StageEditorProps) => {
+const StageEditor = ({ form, propertyId, currency, bookingDate }: StageEditorProps) => {
+  const { control } = form
   const { fields, append, remove, replace, swap } = useFieldArray({ control, name: 'stages' })
   const milestones = useMilestones(propertyId).data?.filter(({ property }) => property === propertyId) ?? []
   const templates = usePlanTemplates().data ?? []
   const [isAddingMilestone, setIsAddingMilestone] = useState(false)
+
+  const selectTemplate = (stages: StageValues[]) => {
+    // A template's stages have no amounts.
+    form.setValue('split', 'percent')
+    replace(stages)
+  }
   return (
     <>
       <SectionHeader
@@ -47,7 +59,7 @@ const StageEditor = ({ control, propertyId, currency, bookingDate }: StageEditor
               key={template.id}
               icon="content-copy"
               label={template.name}
-              onPress={() => replace(applyPlanTemplate(template, milestones, bookingDate))}
+              onPress={() => selectTemplate(applyPlanTemplate(template, milestones, bookingDate))}
             />
           ))}
         </ChipRow>

@@ -98,6 +98,6 @@ export const useInboxMessage = (id: string) =>
 export const useUnreadMessageCount = (isEnabled = true): number =>
   useApiQuery(['unreadMessageCount'], countUnreadMessages, { enabled: isEnabled }).data?.unread_count ?? 0
 
-export const useMarkMessageRead = () => useApiMutation(markMessageRead)
+export const useMarkMessageRead = () => useApiMutation(markMessageRead, { playsHaptic: false })
 
 export const useMarkAllMessagesRead = () => useApiMutation((_: void, options) => markAllMessagesRead(options))

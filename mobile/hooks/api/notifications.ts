@@ -19,7 +19,7 @@ export const useNotifications = () =>
 export const useUnreadNotificationCount = (): number =>
   useApiQuery(['unreadCount'], countUnreadNotifications).data?.unread_count ?? 0
 
-export const useMarkNotificationRead = () => useApiMutation(markNotificationRead)
+export const useMarkNotificationRead = () => useApiMutation(markNotificationRead, { playsHaptic: false })
 
 export const useMarkAllNotificationsRead = () =>
   useApiMutation((_: void, options) => markAllNotificationsRead(options))

@@ -1,7 +1,7 @@
 import AuthLayout from '@/components/auth/AuthLayout'
-import AuthSubmitButton from '@/components/auth/AuthSubmitButton'
 import Button from '@/components/common/Button'
 import EmailField from '@/components/forms/EmailField'
+import SubmitControls from '@/components/forms/SubmitControls'
 import { useRequestPasswordReset } from '@/hooks/api/auth'
 import { useAppForm } from '@/hooks/useAppForm'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
@@ -33,7 +33,7 @@ const ForgotPasswordScreen = ({ navigation, route }: RouteProps<'ForgotPassword'
         autoComplete="email"
         onSubmitEditing={submit.submitForm}
       />
-      <AuthSubmitButton label={t('auth.sendLink')} submit={submit} />
+      <SubmitControls label={t('auth.sendLink')} submit={submit} />
       <Button
         variant="text"
         label={t('auth.reset.haveCode')}

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import AuthLayout from '@/components/auth/AuthLayout'
-import AuthSubmitButton from '@/components/auth/AuthSubmitButton'
 import CurrentPasswordField from '@/components/auth/CurrentPasswordField'
 import Button from '@/components/common/Button'
+import SubmitControls from '@/components/forms/SubmitControls'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useSession } from '@/context/SessionContext'
 import { useCheckPassword } from '@/hooks/api/account'
@@ -39,7 +39,7 @@ const LockScreen = ({ onUnlock }: LockScreenProps) => {
       alternative={{ question: t('auth.forgotPassword'), label: t('auth.signOut'), onPress: useSignOut() }}
     >
       <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submit.submitForm} />
-      <AuthSubmitButton label={t('auth.lock.unlock')} submit={submit} />
+      <SubmitControls label={t('auth.lock.unlock')} submit={submit} />
       <Button
         variant="outlined"
         icon="fingerprint"

@@ -1,7 +1,7 @@
 import AuthLayout from '@/components/auth/AuthLayout'
-import AuthSubmitButton from '@/components/auth/AuthSubmitButton'
 import LinkCodeField from '@/components/auth/LinkCodeField'
 import NewPasswordField from '@/components/auth/NewPasswordField'
+import SubmitControls from '@/components/forms/SubmitControls'
 import { useResetPassword } from '@/hooks/api/auth'
 import { useAppForm } from '@/hooks/useAppForm'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
@@ -30,7 +30,7 @@ const ResetPasswordScreen = ({ navigation, route }: RouteProps<'ResetPassword'>)
     >
       {code === '' && <LinkCodeField control={form.control} name="code" />}
       <NewPasswordField control={form.control} name="new_password" onSubmitEditing={submit.submitForm} />
-      <AuthSubmitButton label={t('auth.changePassword')} submit={submit} />
+      <SubmitControls label={t('auth.changePassword')} submit={submit} />
     </AuthLayout>
   )
 }
