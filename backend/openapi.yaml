@@ -1123,6 +1123,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/bank-imports/{id}/likely-matches:
+    get:
+      operationId: listLikelyMatches
+      description: Lists up to 500 credits in review that hold the whole name of one
+        payer and an amount they owe.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikelyMatchList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: confirmLikelyMatches
+      description: Records a payment for each of `lines` that is still a likely match.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmLikelyMatchesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankImportDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/bank-imports/preview:
     post:
       operationId: previewBankImport
@@ -4042,6 +4110,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invitations/bulk:
+    post:
+      operationId: inviteResidents
+      description: E-mails up to 1,000 present tenants or unit owners who have no
+        login and no open invitation.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteResidentsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/invitations/bulk/preview:
+    post:
+      operationId: countUninvitedResidents
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteResidentsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationCount'
           description: ''
         4XX:
           description: The request was refused.
@@ -7788,6 +7916,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/rent-increases:
+    post:
+      operationId: increaseRents
+      description: Raises those of `schedules` that are rents, started before `effective_date`
+        and still run on it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - rent-increases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IncreaseRentsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncreasedRents'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/rent-increases/preview:
+    post:
+      operationId: previewRentIncreases
+      description: Lists the rents of `property` that can be raised, with their new
+        amounts.
+      tags:
+      - rent-increases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewRentIncreasesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RentIncreasePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/reports/arrears:
     get:
       operationId: getArrears
@@ -10722,6 +10912,27 @@ components:
       - ignored
       - reversed
       type: string
+    BankPayer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        payer_name:
+          type: string
+          nullable: true
+        property_name:
+          type: string
+        unit_label:
+          type: string
+        currency:
+          type: string
+      required:
+      - currency
+      - id
+      - payer_name
+      - property_name
+      - unit_label
     BankTotal:
       type: object
       properties:
@@ -11601,6 +11812,17 @@ components:
           items:
             type: string
             format: uuid
+    ConfirmLikelyMatchesRequest:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - lines
     ConfirmPaymentReportRequest:
       type: object
       properties:
@@ -13803,6 +14025,37 @@ components:
       - read_at
       - sender_name
       - subject
+    IncreaseRentsRequest:
+      type: object
+      properties:
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+          description: Of the rent in force on the day before `effective_date`.
+        effective_date:
+          type: string
+          format: date
+        schedules:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - effective_date
+      - percent
+      - schedules
+    IncreasedRents:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - ids
     Invitation:
       type: object
       properties:
@@ -13824,6 +14077,13 @@ components:
       - expires_at
       - id
       - sent_to_email
+    InvitationCount:
+      type: object
+      properties:
+        member_count:
+          type: integer
+      required:
+      - member_count
     InvitationPreview:
       type: object
       properties:
@@ -13852,6 +14112,18 @@ components:
           maxLength: 2000
       required:
       - invitation_token
+    InviteResidentsRequest:
+      type: object
+      properties:
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          description: '`tenant` or `unit_owner`.'
+        property:
+          type: string
+          format: uuid
+      required:
+      - role
     Invoice:
       type: object
       description: One charge.
@@ -14669,6 +14941,46 @@ components:
       - closed_through_date
       - currencies
       - missing_rates
+    LikelyMatch:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Positive for money received.
+        currency:
+          type: string
+        description:
+          type: string
+        counterparty_name:
+          type: string
+        id:
+          type: string
+          format: uuid
+          description: The bank line.
+        account:
+          $ref: '#/components/schemas/BankPayer'
+      required:
+      - account
+      - amount
+      - counterparty_name
+      - currency
+      - date
+      - description
+      - id
+    LikelyMatchList:
+      type: object
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/LikelyMatch'
+      required:
+      - matches
     MarketRent:
       type: object
       properties:
@@ -16944,6 +17256,24 @@ components:
       - amount
       - method
       - property
+    PreviewRentIncreasesRequest:
+      type: object
+      properties:
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,4})?$
+          description: Of the rent in force on the day before `effective_date`.
+        effective_date:
+          type: string
+          format: date
+        property:
+          type: string
+          format: uuid
+      required:
+      - effective_date
+      - percent
+      - property
     PreviewTemplateRequest:
       type: object
       properties:
@@ -17968,6 +18298,49 @@ components:
       - quarterly
       - yearly
       type: string
+    RentIncrease:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The charge schedule.
+        unit_label:
+          type: string
+        payer_name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        new_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        has_planned_change:
+          type: boolean
+          description: Whether the rent already changes after today, or on or after
+            `effective_date`.
+      required:
+      - amount
+      - currency
+      - has_planned_change
+      - id
+      - new_amount
+      - payer_name
+      - unit_label
+    RentIncreasePreview:
+      type: object
+      properties:
+        increases:
+          type: array
+          items:
+            $ref: '#/components/schemas/RentIncrease'
+      required:
+      - increases
     RentRollRow:
       type: object
       properties:

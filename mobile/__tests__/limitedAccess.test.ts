@@ -57,3 +57,9 @@ it.each([
 
   expect(screen.queryAllByRole('button', { name: /recorded a payment/ })).toHaveLength(expectedLinkCount)
 })
+
+it('offers a caretaker a new request on Home', async () => {
+  await renderAsMember('staff', ['view_properties', 'view_maintenance', 'manage_maintenance'])
+
+  await expectText(t('maintenance.newRequest'))
+})

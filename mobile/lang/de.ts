@@ -443,6 +443,13 @@ export const de = {
       similar_line:
         'Ein Auszug in anderem Format enthält an diesem Tag die gleiche Zahlung. Ist es dieselbe, ignorieren Sie diesen Umsatz.',
     },
+    likely: {
+      title: 'Zuordnungsvorschläge',
+      count: 'Umsätze, die nach Name und Betrag zu einem Zahler passen: %{total}',
+      review: 'Prüfen',
+      hint: 'Jeder ausgewählte Umsatz wird als Zahlung mit Quittung erfasst. Tippen Sie auf einen Umsatz, um ihn auszulassen.',
+      empty: 'Kein weiterer Umsatz passt nach Name und Betrag zu einem Zahler.',
+    },
     samePayment: 'Ist es diese Zahlung?',
     newPayment: 'Oder neue Zahlung erfassen',
     transfers: {
@@ -715,6 +722,14 @@ export const de = {
     effectiveDate: 'Ab',
     changeHint: 'Frühere Rechnungen bleiben unverändert. Spätere werden neu erstellt.',
     nextChange: 'Ändert sich ab %{date} auf %{amount}.',
+    increase: {
+      title: 'Mieten erhöhen',
+      percent: 'Erhöhung',
+      planned: 'Änderung schon geplant',
+      hint: 'Rechnungen ab diesem Datum werden neu erstellt. Prüfen Sie die örtlichen Grenzen und kündigen Sie die Erhöhung vorher an.',
+      emptyTitle: 'Keine Mieten zum Erhöhen',
+      empty: 'Hier erscheinen Mieten, die vor diesem Datum beginnen und dann noch laufen.',
+    },
     end: 'Beenden',
     endTitle: 'Posten beenden',
     endMessage: 'Rechnungen für spätere Zeiträume werden storniert. Frühere bleiben geschuldet.',
@@ -741,6 +756,8 @@ export const de = {
     saved: 'Gespeichert',
     search: 'Suchen',
     seeAll: 'Alle zeigen',
+    selectAll: 'Alle auswählen',
+    selectNone: 'Keine auswählen',
     selectedCount: {
       one: '%{count} ausgewählt',
       other: '%{count} ausgewählt',
@@ -1501,6 +1518,10 @@ export const de = {
       shared: 'Der Link gilt bis %{date} oder bis Sie einen neuen erstellen.',
       expired: 'Die letzte Einladung ist am %{date} abgelaufen.',
       sendEmail: 'Per E-Mail einladen',
+      readyCount: 'Noch einzuladen: %{total}',
+      bulkMessage:
+        'Wer eine Einheit und eine E-Mail-Adresse hat und noch nicht eingeladen ist, erhält einen eigenen Link. Er gilt 7 Tage.',
+      sentCount: 'Gesendete Einladungen: %{total}',
       createLink: 'Per Link einladen',
       revoke: 'Einladung zurückziehen',
       code: 'Code',
@@ -1671,6 +1692,7 @@ export const de = {
       },
       editText: 'Den Wortlaut ändern Sie unter „Vorlagen“.',
       remindNow: 'Jetzt erinnern',
+      remindAll: 'Erinnerung senden',
       remindMessage: '%{name} erhält eine Erinnerung für alles Überfällige.',
       queued: 'Die Erinnerung ist unterwegs',
     },

@@ -445,6 +445,13 @@ export const es = {
       similar_line:
         'Un extracto en otro formato tiene el mismo pago ese día. Si es el mismo, ignore este movimiento.',
     },
+    likely: {
+      title: 'Coincidencias probables',
+      count: 'Movimientos que coinciden con un pagador por nombre e importe: %{total}',
+      review: 'Revisar',
+      hint: 'Cada movimiento seleccionado se registra como pago, con su recibo. Toque uno para excluirlo.',
+      empty: 'Ningún otro movimiento coincide con un pagador por nombre e importe.',
+    },
     samePayment: '¿Es este pago?',
     newPayment: 'O registre un pago nuevo',
     transfers: {
@@ -717,6 +724,14 @@ export const es = {
     effectiveDate: 'Desde',
     changeHint: 'Las facturas anteriores no cambian. Las posteriores se emiten de nuevo.',
     nextChange: 'Pasa a %{amount} desde el %{date}.',
+    increase: {
+      title: 'Subir los alquileres',
+      percent: 'Subida',
+      planned: 'Cambio ya previsto',
+      hint: 'Las facturas desde esta fecha se emiten de nuevo. Compruebe los límites locales y avise antes a los inquilinos.',
+      emptyTitle: 'No hay alquileres que subir',
+      empty: 'Aquí aparecen los alquileres que empiezan antes de esta fecha y siguen vigentes en ella.',
+    },
     end: 'Finalizar',
     endTitle: 'Finalizar el cargo',
     endMessage: 'Las facturas de periodos posteriores se anulan. Las anteriores se siguen debiendo.',
@@ -743,6 +758,8 @@ export const es = {
     saved: 'Guardado',
     search: 'Buscar',
     seeAll: 'Ver todo',
+    selectAll: 'Seleccionar todo',
+    selectNone: 'Quitar selección',
     selectedCount: {
       one: '%{count} seleccionado',
       other: '%{count} seleccionados',
@@ -1496,6 +1513,10 @@ export const es = {
       shared: 'El enlace vale hasta el %{date} o hasta que cree otro.',
       expired: 'La última invitación caducó el %{date}.',
       sendEmail: 'Invitar por correo',
+      readyCount: 'Por invitar: %{total}',
+      bulkMessage:
+        'Quien tenga una unidad y un correo, y aún no esté invitado, recibe su propio enlace. Es válido 7 días.',
+      sentCount: 'Invitaciones enviadas: %{total}',
       createLink: 'Invitar con un enlace',
       revoke: 'Cancelar la invitación',
       code: 'Código',
@@ -1666,6 +1687,7 @@ export const es = {
       },
       editText: 'Puede cambiar el texto en Plantillas.',
       remindNow: 'Recordar ahora',
+      remindAll: 'Enviar recordatorio',
       remindMessage: '%{name} recibe un solo recordatorio por todo lo vencido.',
       queued: 'El recordatorio va de camino',
     },

@@ -446,6 +446,13 @@ export const fr = {
       similar_line:
         'Un relevé d’un autre format contient un paiement identique ce jour-là. Si c’est le même, ignorez cette opération.',
     },
+    likely: {
+      title: 'Rapprochements probables',
+      count: 'Opérations dont le nom et le montant désignent un payeur : %{total}',
+      review: 'Vérifier',
+      hint: 'Chaque opération sélectionnée devient un paiement, avec son reçu. Touchez une opération pour l’exclure.',
+      empty: 'Aucune autre opération ne désigne un payeur par le nom et le montant.',
+    },
     samePayment: 'Est-ce ce paiement ?',
     newPayment: 'Ou saisir un nouveau paiement',
     transfers: {
@@ -717,6 +724,14 @@ export const fr = {
     effectiveDate: 'À partir du',
     changeHint: 'Les factures antérieures ne changent pas. Les suivantes sont réémises.',
     nextChange: 'Passe à %{amount} le %{date}.',
+    increase: {
+      title: 'Augmenter les loyers',
+      percent: 'Hausse',
+      planned: 'Changement déjà prévu',
+      hint: 'Les factures à partir de cette date sont réémises. Vérifiez les plafonds locaux et prévenez d’abord les locataires.',
+      emptyTitle: 'Aucun loyer à augmenter',
+      empty: 'Les loyers commencés avant cette date et encore en cours à cette date apparaissent ici.',
+    },
     end: 'Arrêter',
     endTitle: 'Arrêter l’échéancier',
     endMessage: 'Les factures des périodes suivantes sont annulées. Les précédentes restent dues.',
@@ -743,6 +758,8 @@ export const fr = {
     saved: 'Enregistré',
     search: 'Rechercher',
     seeAll: 'Tout voir',
+    selectAll: 'Tout sélectionner',
+    selectNone: 'Tout désélectionner',
     selectedCount: {
       one: '%{count} sélectionné',
       other: '%{count} sélectionnés',
@@ -1503,6 +1520,10 @@ export const fr = {
       shared: 'Le lien est valable jusqu’au %{date}, ou jusqu’à ce que vous en créiez un autre.',
       expired: 'Le %{date}, la dernière invitation a expiré.',
       sendEmail: 'Inviter par e-mail',
+      readyCount: 'À inviter : %{total}',
+      bulkMessage:
+        'Chaque personne qui a un lot et un e-mail, et n’est pas encore invitée, reçoit son propre lien. Il est valable 7 jours.',
+      sentCount: 'Invitations envoyées : %{total}',
       createLink: 'Inviter par lien',
       revoke: 'Annuler l’invitation',
       code: 'Code',
@@ -1674,6 +1695,7 @@ export const fr = {
       },
       editText: 'Vous pouvez modifier le texte dans « Modèles ».',
       remindNow: 'Relancer',
+      remindAll: 'Envoyer une relance',
       remindMessage: '%{name} reçoit une seule relance pour tous ses impayés.',
       queued: 'La relance est en cours d’envoi',
     },

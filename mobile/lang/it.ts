@@ -444,6 +444,13 @@ export const it = {
       similar_line:
         'Un estratto in un altro formato ha lo stesso pagamento in questo giorno. Se è lo stesso, ignora il movimento.',
     },
+    likely: {
+      title: 'Abbinamenti probabili',
+      count: 'Movimenti che corrispondono a un pagante per nome e importo: %{total}',
+      review: 'Verifica',
+      hint: 'Ogni movimento selezionato è registrato come pagamento, con ricevuta. Toccane uno per escluderlo.',
+      empty: 'Nessun altro movimento corrisponde a un pagante per nome e importo.',
+    },
     samePayment: 'È questo pagamento?',
     newPayment: 'Oppure registra un nuovo pagamento',
     transfers: {
@@ -717,6 +724,14 @@ export const it = {
     effectiveDate: 'Dal',
     changeHint: 'Le fatture precedenti non cambiano. Le successive vengono riemesse.',
     nextChange: 'Passa a %{amount} dal %{date}.',
+    increase: {
+      title: 'Aumenta gli affitti',
+      percent: 'Aumento',
+      planned: 'Modifica già prevista',
+      hint: 'Le fatture da questa data vengono riemesse. Controlla i limiti locali e avvisa prima gli inquilini.',
+      emptyTitle: 'Nessun affitto da aumentare',
+      empty: 'Qui compaiono gli affitti iniziati prima di questa data e ancora in corso in quel giorno.',
+    },
     end: 'Termina',
     endTitle: 'Termina l’addebito',
     endMessage: 'Le fatture dei periodi successivi vengono annullate. Le precedenti restano dovute.',
@@ -743,6 +758,8 @@ export const it = {
     saved: 'Salvato',
     search: 'Cerca',
     seeAll: 'Vedi tutto',
+    selectAll: 'Seleziona tutto',
+    selectNone: 'Deseleziona tutto',
     selectedCount: {
       one: '%{count} selezionato',
       other: '%{count} selezionati',
@@ -1500,6 +1517,10 @@ export const it = {
       shared: 'Il link vale fino al %{date} o finché non ne crei un altro.',
       expired: 'L’ultimo invito è scaduto il %{date}.',
       sendEmail: 'Invita per e-mail',
+      readyCount: 'Da invitare: %{total}',
+      bulkMessage:
+        'Chi ha un’unità e un’e-mail, e non è ancora stato invitato, riceve un link personale. Vale 7 giorni.',
+      sentCount: 'Inviti inviati: %{total}',
       createLink: 'Invita con un link',
       revoke: 'Annulla l’invito',
       code: 'Codice',
@@ -1670,6 +1691,7 @@ export const it = {
       },
       editText: 'Puoi cambiare il testo in Modelli.',
       remindNow: 'Sollecita ora',
+      remindAll: 'Invia un sollecito',
       remindMessage: '%{name} riceve un solo promemoria per tutto lo scaduto.',
       queued: 'Il promemoria è in arrivo',
     },

@@ -442,6 +442,13 @@ export const pt = {
       similar_line:
         'Um extrato em outro formato tem o mesmo pagamento neste dia. Se for o mesmo, ignore este movimento.',
     },
+    likely: {
+      title: 'Correspondências prováveis',
+      count: 'Movimentos que correspondem a um pagador por nome e valor: %{total}',
+      review: 'Rever',
+      hint: 'Cada movimento selecionado é lançado como pagamento, com recibo. Toque num movimento para o excluir.',
+      empty: 'Nenhum outro movimento corresponde a um pagador por nome e valor.',
+    },
     samePayment: 'É este pagamento?',
     newPayment: 'Ou lance um novo pagamento',
     transfers: {
@@ -712,6 +719,14 @@ export const pt = {
     effectiveDate: 'A partir de',
     changeHint: 'As faturas anteriores não mudam. As seguintes são emitidas de novo.',
     nextChange: 'Passa a %{amount} a partir de %{date}.',
+    increase: {
+      title: 'Aumentar os aluguéis',
+      percent: 'Aumento',
+      planned: 'Alteração já prevista',
+      hint: 'As faturas a partir desta data são emitidas de novo. Verifique os limites locais e avise antes os inquilinos.',
+      emptyTitle: 'Nenhum aluguel a aumentar',
+      empty: 'Aqui aparecem os aluguéis que começam antes desta data e ainda vigoram nela.',
+    },
     end: 'Encerrar',
     endTitle: 'Encerrar o encargo',
     endMessage: 'As faturas dos períodos seguintes são anuladas. As anteriores continuam devidas.',
@@ -738,6 +753,8 @@ export const pt = {
     saved: 'Guardado',
     search: 'Pesquisar',
     seeAll: 'Ver tudo',
+    selectAll: 'Selecionar tudo',
+    selectNone: 'Limpar seleção',
     selectedCount: {
       one: '%{count} selecionado',
       other: '%{count} selecionados',
@@ -1488,6 +1505,10 @@ export const pt = {
       shared: 'O link vale até %{date} ou até criar outro.',
       expired: 'O último convite expirou em %{date}.',
       sendEmail: 'Convidar por e-mail',
+      readyCount: 'Por convidar: %{total}',
+      bulkMessage:
+        'Quem tem uma unidade e um e-mail, e ainda não foi convidado, recebe o seu próprio link. Ele vale por 7 dias.',
+      sentCount: 'Convites enviados: %{total}',
       createLink: 'Convidar com link',
       revoke: 'Cancelar o convite',
       code: 'Código',
@@ -1658,6 +1679,7 @@ export const pt = {
       },
       editText: 'Pode alterar o texto em Modelos.',
       remindNow: 'Lembrar agora',
+      remindAll: 'Enviar lembrete',
       remindMessage: '%{name} recebe um só lembrete por tudo o que está em atraso.',
       queued: 'O lembrete está a caminho',
     },

@@ -6,11 +6,13 @@ from rest_framework.decorators import action
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.settings import api_settings
 
 from lintel.banking import selectors, serializers
 from lintel.banking.choices import BankLineGroup
+from lintel.banking.likely_match_serializers import ConfirmLikelyMatchesSerializer, LikelyMatchListSerializer
 from lintel.banking.models import BankImport, BankLine, BankLineQuerySet
-from lintel.banking.services import imports, review
+from lintel.banking.services import imports, likely_matches, review
 from lintel.core.errors import AccessDeniedError
 from lintel.core.search import SearchFilter
 from lintel.portfolios.operations import ModelT, PortfolioViewSet, read_operation, write_operation
@@ -76,6 +78,30 @@ class BankImportViewSet(BankViewSet[BankImport]):
     def ignore_debits(self, request: MemberRequest, pk: UUID) -> Response:
         bank_import = self.get_object()
         review.ignore_debits(request.membership, bank_import)
+        return self.build_response(bank_import)
+
+    @read_operation("listLikelyMatches", Permission.MANAGE_FINANCES, responses=LikelyMatchListSerializer)
+    @action(
+        ["get"], detail=True, url_path="likely-matches", parser_classes=api_settings.DEFAULT_PARSER_CLASSES
+    )
+    def list_likely_matches(self, request: MemberRequest, pk: UUID) -> Response:
+        """Lists up to 500 credits in review that hold the whole name of one payer and an amount they owe."""
+        matches = likely_matches.find_likely_matches(self.get_object())
+        rows = [{**vars(line), "account": account} for line, account in matches.items()]
+        return Response(LikelyMatchListSerializer({"matches": rows}).data)
+
+    @write_operation(
+        "confirmLikelyMatches",
+        Permission.MANAGE_FINANCES,
+        moves_money=True,
+        request=ConfirmLikelyMatchesSerializer,
+    )
+    @list_likely_matches.mapping.post
+    def confirm_likely_matches(self, request: MemberRequest, pk: UUID) -> Response:
+        """Records a payment for each of `lines` that is still a likely match."""
+        bank_import = self.get_object()
+        body = self.validate_body(ConfirmLikelyMatchesSerializer)
+        likely_matches.confirm_likely_matches(request.membership, bank_import, **body)
         return self.build_response(bank_import)
 
 

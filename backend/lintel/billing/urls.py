@@ -7,6 +7,7 @@ from lintel.billing.views.accounts import (
 from lintel.billing.views.invoices import AdjustmentViewSet, InvoiceViewSet
 from lintel.billing.views.payment_reports import PaymentReportViewSet
 from lintel.billing.views.payments import PaymentViewSet, RefundViewSet
+from lintel.billing.views.rent_increases import RentIncreaseViewSet
 from lintel.billing.views.schedules import ChargeScheduleViewSet
 from lintel.core.views import create_router
 
@@ -16,6 +17,7 @@ router.register("billing-accounts", AccountStatementViewSet, "account-movement")
 router.register("units", UnitStatementViewSet, "unit-movement")
 router.register("payer-changes", PayerChangeViewSet, "payer-change")
 router.register("charge-schedules", ChargeScheduleViewSet, "charge-schedule")
+router.register("rent-increases", RentIncreaseViewSet, "rent-increase")
 router.register("invoices", InvoiceViewSet, "invoice")
 router.register("adjustments", AdjustmentViewSet, "adjustment")
 router.register("payments", PaymentViewSet, "payment")

@@ -4,8 +4,10 @@ from rest_framework import serializers
 
 from lintel.invitations.models import Invitation
 from lintel.invitations.services import IssuedInvitation
+from lintel.portfolios.fields import RecordField
 from lintel.portfolios.models import PortfolioType
-from lintel.portfolios.roles import Role
+from lintel.portfolios.roles import RESIDENT_ROLES, Role
+from lintel.properties.models import Property
 
 
 class InvitationSerializer(serializers.ModelSerializer[Invitation]):
@@ -24,6 +26,20 @@ class IssuedInvitationSerializer(serializers.Serializer[IssuedInvitation]):
     url = serializers.CharField(allow_null=True)
     sent_to_email = serializers.CharField(source="invitation.sent_to_email")
     expires_at = serializers.DateTimeField(source="invitation.expires_at")
+
+
+class InviteResidentsSerializer(serializers.Serializer[Any]):
+    role = serializers.ChoiceField(Role.choices, help_text="`tenant` or `unit_owner`.")
+    property = RecordField(Property.objects.all(), required=False)
+
+    def validate_role(self, role: str) -> str:
+        if role not in RESIDENT_ROLES:
+            raise serializers.ValidationError("role must be tenant or unit_owner.", "invalid_choice")
+        return role
+
+
+class InvitationCountSerializer(serializers.Serializer[Any]):
+    member_count = serializers.IntegerField()
 
 
 class InvitationTokenSerializer(serializers.Serializer[Any]):

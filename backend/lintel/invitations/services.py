@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -8,13 +9,14 @@ from django.utils.translation import gettext as _
 from lintel.core.errors import InvalidInputError
 from lintel.invitations import texts
 from lintel.invitations.models import Invitation
-from lintel.invitations.selectors import get_open_invitation
-from lintel.outbox.models import DeliveryChannel
+from lintel.invitations.selectors import get_open_invitation, list_uninvited_residents
+from lintel.outbox.models import DeliveryChannel, OutgoingMessage
 from lintel.outbox.selectors import is_channel_available
-from lintel.outbox.services import EmailLink, build_email, enqueue_messages
+from lintel.outbox.services import EmailLink, build_email, enqueue_messages, require_email_channel
 from lintel.portfolios.grants import require_manageable
 from lintel.portfolios.models import Membership
-from lintel.portfolios.services import lock_member, record_member_activity
+from lintel.portfolios.services import lock_member, record_member_activities, record_member_activity
+from lintel.properties.models import Property
 from lintel.users.link_codes import LinkAction, build_link_url, generate_link_code, hash_link_code
 from lintel.users.models import User
 
@@ -35,25 +37,54 @@ def issue_invitation(actor: Membership, member: Membership, *, send_email: bool 
     require_manageable(actor, member)
     if member.user_id:
         raise InvalidInputError(None, "already_claimed", _("This member has already joined."))
+    sends_email = send_email and is_channel_available(DeliveryChannel.EMAIL)
+    return _replace_invitations(actor, [member], sends_email=sends_email)[0]
 
-    token = generate_link_code()
-    Invitation.objects.filter(member=member).delete()
-    invitation = Invitation.objects.create(
-        member=member,
-        issued_by=actor,
-        digest=hash_link_code(token),
-        sent_to_email=member.email if send_email and is_channel_available(DeliveryChannel.EMAIL) else "",
-        expires_at=timezone.now() + INVITATION_LIFETIME,
+
+@transaction.atomic
+def invite_residents(actor: Membership, *, role: str, property: Property | None = None) -> int:
+    """E-mail an invitation to each member of `list_uninvited_residents`, and return their count."""
+    require_email_channel()
+    member_ids = {member.id for member in list_uninvited_residents(actor, role=role, property=property)}
+    list(Membership.objects.filter(id__in=member_ids).order_by("id").select_for_update(no_key=True))
+    # List them again under the lock: a concurrent request can have invited or edited them.
+    members = [
+        member
+        for member in list_uninvited_residents(actor, role=role, property=property)
+        if member.id in member_ids
+    ]
+    return len(_replace_invitations(actor, members, sends_email=True))
+
+
+def _replace_invitations(
+    actor: Membership, members: Sequence[Membership], *, sends_email: bool
+) -> list[IssuedInvitation]:
+    results, messages = [], []
+    for member in members:
+        token = generate_link_code()
+        url = build_link_url(LinkAction.JOIN, token)
+        invitation = Invitation(
+            member=member,
+            issued_by=actor,
+            digest=hash_link_code(token),
+            sent_to_email=member.email if sends_email else "",
+            expires_at=timezone.now() + INVITATION_LIFETIME,
+        )
+        results.append(IssuedInvitation(invitation, token, url))
+        if invitation.sent_to_email:
+            with translation.override(member.get_language()):
+                messages.append(_build_invitation_email(invitation, url, is_bulk=len(members) > 1))
+    Invitation.objects.filter(member__in=members).delete()
+    Invitation.objects.bulk_create(result.invitation for result in results)
+    enqueue_messages(messages)
+    record_member_activities(
+        actor,
+        {member: texts.INVITATION_ISSUED.bind_parameters(name=member.display_name) for member in members},
     )
-    result = IssuedInvitation(invitation, token, build_link_url(LinkAction.JOIN, token))
-    if invitation.sent_to_email:
-        with translation.override(member.get_language()):
-            _send_invitation(invitation, result.url)
-    record_member_activity(actor, texts.INVITATION_ISSUED.bind_parameters(name=member.display_name), member)
-    return result
+    return results
 
 
-def _send_invitation(invitation: Invitation, url: str) -> None:
+def _build_invitation_email(invitation: Invitation, url: str, *, is_bulk: bool) -> OutgoingMessage:
     member = invitation.member
     parameters = {
         "inviter": invitation.issued_by.display_name,
@@ -61,7 +92,7 @@ def _send_invitation(invitation: Invitation, url: str) -> None:
         "day_count": INVITATION_LIFETIME.days,
     }
     body = _("{inviter} has invited you to {portfolio} on Lintel. The link works once, for {day_count} days.")
-    message = build_email(
+    return build_email(
         member.email,
         _("Join {portfolio} on Lintel").format_map(parameters),
         body.format_map(parameters),
@@ -69,9 +100,9 @@ def _send_invitation(invitation: Invitation, url: str) -> None:
         link=EmailLink(_("Accept the invitation"), url),
         recipient_name=member.display_name,
         has_secret=True,
+        is_bulk=is_bulk,
         expires_at=invitation.expires_at,
     )
-    enqueue_messages([message])
 
 
 @transaction.atomic

@@ -8,16 +8,18 @@ from rest_framework.response import Response
 from lintel.core.views import BaseViewSet
 from lintel.invitations import services
 from lintel.invitations.models import Invitation
-from lintel.invitations.selectors import get_open_invitation
+from lintel.invitations.selectors import get_open_invitation, list_uninvited_residents
 from lintel.invitations.serializers import (
+    InvitationCountSerializer,
     InvitationPreviewSerializer,
     InvitationTokenSerializer,
+    InviteResidentsSerializer,
     IssuedInvitationSerializer,
     IssueInvitationSerializer,
 )
 from lintel.portfolios.grants import require_manageable
 from lintel.portfolios.models import Membership
-from lintel.portfolios.operations import PortfolioViewSet, write_operation
+from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 from lintel.portfolios.serializers import MembershipSerializer
@@ -48,6 +50,32 @@ class MemberInvitationViewSet(PortfolioViewSet[Membership]):
         require_manageable(request.membership, member)
         services.revoke_invitation(request.membership, member)
         return Response(status=204)
+
+
+class BulkInvitationViewSet(PortfolioViewSet[Membership]):
+    queryset = Membership.objects.filter_active()
+
+    @write_operation(
+        "inviteResidents",
+        Permission.MANAGE_MEMBERS,
+        request=InviteResidentsSerializer,
+        responses={201: InvitationCountSerializer},
+    )
+    def create(self, request: MemberRequest) -> Response:
+        """E-mails up to 1,000 present tenants or unit owners who have no login and no open invitation."""
+        body = self.validate_body(InviteResidentsSerializer)
+        return Response({"member_count": services.invite_residents(request.membership, **body)}, 201)
+
+    @read_operation(
+        "countUninvitedResidents",
+        Permission.MANAGE_MEMBERS,
+        request=InviteResidentsSerializer,
+        responses=InvitationCountSerializer,
+    )
+    @action(["post"], detail=False, url_path="preview")
+    def count_residents(self, request: MemberRequest) -> Response:
+        body = self.validate_body(InviteResidentsSerializer)
+        return Response({"member_count": len(list_uninvited_residents(request.membership, **body))})
 
 
 class InvitationViewSet(BaseViewSet[Invitation]):

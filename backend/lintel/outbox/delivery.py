@@ -21,10 +21,13 @@ MAX_RETRY_SECONDS = 3600
 
 @transaction.atomic
 def deliver_next_message(email_connection: SharedEmailConnection) -> bool:
-    """Attempt one due message, secrets first and bulk messages last. Return False when none is due."""
+    """Attempt one due message, in the order: single secrets, other single messages, bulk messages.
+
+    Return False when none is due.
+    """
     message = (
         OutgoingMessage.objects.filter(status=DeliveryStatus.PENDING, next_attempt_at__lte=timezone.now())
-        .order_by("-has_secret", "is_bulk", "next_attempt_at")
+        .order_by("is_bulk", "-has_secret", "next_attempt_at")
         .select_for_update(skip_locked=True)
         .first()
     )

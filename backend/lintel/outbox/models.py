@@ -53,7 +53,7 @@ class OutgoingMessage(BaseModel):
         indexes = [
             models.Index(
                 name="outbox_pending",
-                fields=["-has_secret", "is_bulk", "next_attempt_at"],
+                fields=["is_bulk", "-has_secret", "next_attempt_at"],
                 condition=models.Q(status="pending"),
             )
         ]

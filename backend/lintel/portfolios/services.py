@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from uuid import UUID
 
 from django.db import transaction
@@ -7,10 +8,10 @@ from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import StoredText
 from lintel.portfolios import texts
-from lintel.portfolios.activity import record_activity
+from lintel.portfolios.activity import build_activity, publish_changes, record_activity
 from lintel.portfolios.audience import Audience
 from lintel.portfolios.grants import require_manageable
-from lintel.portfolios.models import Membership, Portfolio
+from lintel.portfolios.models import ActivityLog, Membership, Portfolio
 from lintel.portfolios.roles import ROLE_PRESETS, TEAM_ROLES, Permission, Role
 from lintel.users.models import User
 
@@ -82,12 +83,19 @@ def lock_member(member_id: UUID) -> Membership:
 
 
 def record_member_activity(actor: Membership, text: StoredText, member: Membership) -> None:
-    record_activity(
-        actor,
-        text,
-        RecordReference(RecordType.MEMBER, member.id),
-        Audience(member.portfolio_id, Permission.MANAGE_MEMBERS, member_ids=[member.id]),
+    record_member_activities(actor, {member: text})
+
+
+def record_member_activities(actor: Membership, member_texts: Mapping[Membership, StoredText]) -> None:
+    audiences = {
+        member: Audience(member.portfolio_id, Permission.MANAGE_MEMBERS, member_ids=[member.id])
+        for member in member_texts
+    }
+    ActivityLog.objects.bulk_create(
+        build_activity(actor, text, RecordReference(RecordType.MEMBER, member.id), audiences[member])
+        for member, text in member_texts.items()
     )
+    publish_changes(RecordType.MEMBER, audiences.values())
 
 
 def record_portfolio_activity(actor: Membership, text: StoredText) -> None:

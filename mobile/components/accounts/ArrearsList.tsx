@@ -10,6 +10,7 @@ import PagedList from '@/components/common/PagedList'
 import ProgressSummary from '@/components/common/ProgressSummary'
 import { getVisibleData } from '@/components/common/QueryView'
 import Tile from '@/components/common/Tile'
+import { useArrearsReminderAction } from '@/components/messages/useArrearsReminderAction'
 import { useMembership } from '@/context/MembershipContext'
 import { type ReportScope, useArrears, usePayerArrears } from '@/hooks/api/accounts'
 import { t } from '@/lang/i18n'
@@ -49,9 +50,12 @@ const ArrearsList = ({ scope, header }: { scope: ReportScope; header: ReactNode 
   const today = getToday(useMembership().time_zone)
   const openRecord = useOpenRecord()
   const summary = getVisibleData(useArrears(scope))
+  const query = usePayerArrears(scope)
+  const reminderAction = useArrearsReminderAction(scope.property)
   return (
     <PagedList
-      query={usePayerArrears(scope)}
+      query={query}
+      floatingAction={!!query.data?.length && reminderAction}
       header={
         <>
           {header}

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import LikelyMatchesNotice from '@/components/banking/LikelyMatchesNotice'
 import Card from '@/components/common/Card'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
 import Headline from '@/components/common/Headline'
@@ -53,6 +54,7 @@ const BankImportHeader = ({ bankImport }: BankImportHeaderProps) => {
       </Card>
       {bankImport.has_balance_mismatch && <Notice tone="warning" message={t('banking.balanceMismatch')} />}
       {duplicate_count > 0 && <Notice message={t('banking.duplicates', { count: duplicate_count })} />}
+      <LikelyMatchesNotice importId={bankImport.id} />
       {canMatch && unmatched_debit_count > 1 && (
         <Notice
           tone="neutral"

@@ -1,4 +1,5 @@
 import BankLineList from '@/components/banking/BankLineList'
+import LikelyMatchesNotice from '@/components/banking/LikelyMatchesNotice'
 import StatementGuide from '@/components/banking/StatementGuide'
 import type { BillingListProps } from '@/components/billing/billingSegments'
 import ListRow from '@/components/common/ListRow'
@@ -41,6 +42,7 @@ const BankOverview = ({ header, filter, floatingAction }: BillingListProps) => {
               onPress={() => navigation.push('BankImports')}
             />
           </RowCard>
+          {imports?.[0] && <LikelyMatchesNotice importId={imports[0].id} />}
         </>
       }
     />

@@ -15,6 +15,7 @@ const MAX_DESCRIPTION_LENGTH = 200
 interface BookLineSheetProps {
   line: BankLine
   kind: EntryKind
+  defaultProperty?: Property
   onBook: () => void
   onClose: () => void
 }
@@ -25,12 +26,12 @@ interface BookingValues {
   description: string
 }
 
-const BookLineSheet = ({ line, kind, onBook, onClose }: BookLineSheetProps) => {
+const BookLineSheet = ({ line, kind, defaultProperty, onBook, onClose }: BookLineSheetProps) => {
   const bookLine = useBookBankLine(line.id)
   const form = useAppForm<BookingValues>({
     draftKey: `bankLineExpense:${line.id}`,
     defaultValues: {
-      property: null,
+      property: defaultProperty ?? null,
       category: '',
       description: (line.counterparty_name || line.description).slice(0, MAX_DESCRIPTION_LENGTH),
     },

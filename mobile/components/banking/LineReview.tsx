@@ -7,6 +7,7 @@ import Notice from '@/components/common/Notice'
 import RowCard from '@/components/common/RowCard'
 import Tile from '@/components/common/Tile'
 import { useIgnoreBankLine } from '@/hooks/api/banking'
+import { useProperties } from '@/hooks/api/properties'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { BankLineDetail, BankLineStatus } from '@/services/generated/api.schemas'
@@ -20,6 +21,7 @@ interface LineReviewProps {
 const LineReview = ({ line }: LineReviewProps) => {
   const navigation = useAppNavigation()
   const ignoreLine = useIgnoreBankLine(line.id)
+  const properties = useProperties({}).data
   const [isBooking, setIsBooking] = useState(false)
   const kind = isPositive(line.amount) ? 'income' : 'expense'
 
@@ -54,6 +56,7 @@ const LineReview = ({ line }: LineReviewProps) => {
         <BookLineSheet
           line={line}
           kind={kind}
+          defaultProperty={properties?.length === 1 ? properties[0] : undefined}
           onBook={() => finishReview('booked')}
           onClose={() => setIsBooking(false)}
         />

@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { type AccessRule, hasAccess } from '@/utils/roles'
 
 const MIN_ACTION_WIDTH = 64
+const MAX_ACTION_COUNT = 4
 
 interface QuickAction extends AccessRule {
   route: PlainRouteName
@@ -39,13 +40,20 @@ const ACTIONS: QuickAction[] = [
     permission: 'manage_finances',
   },
   { route: 'NewMessage', label: 'messages.send', icon: 'bullhorn-outline', permission: 'send_messages' },
+  {
+    route: 'NewWorkOrder',
+    label: 'maintenance.newRequest',
+    icon: 'wrench-outline',
+    permission: 'manage_maintenance',
+  },
+  { route: 'Devices', label: 'devices.title', icon: 'pump', permission: 'view_devices' },
 ]
 
 const QuickActions = () => {
   const navigation = useAppNavigation()
   const membership = useMembership()
   const { fontScale } = useWindowDimensions()
-  const actions = ACTIONS.filter((action) => hasAccess(membership, action))
+  const actions = ACTIONS.filter((action) => hasAccess(membership, action)).slice(0, MAX_ACTION_COUNT)
   if (actions.length === 0) {
     return null
   }

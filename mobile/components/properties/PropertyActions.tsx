@@ -63,6 +63,12 @@ const PropertyActions = ({ property }: PropertyActionsProps) => {
               icon: 'calendar-sync-outline',
               onPress: () => navigation.navigate('NewCharge', { propertyId: id }),
             },
+          canBill &&
+            isActive && {
+              label: t('charges.increase.title'),
+              icon: 'trending-up',
+              onPress: () => navigation.navigate('RaiseRents', { propertyId: id }),
+            },
           canManage &&
             isActive && {
               label: t('properties.changes.archive'),

@@ -7,14 +7,17 @@ import { usePreviewQuery } from '@/hooks/usePreviewQuery'
 import type {
   BankFileRequest,
   BookBankLineRequest,
+  ConfirmLikelyMatchesRequest,
   ListBankLinesParams,
   MatchBankLineRequest,
 } from '@/services/generated/api.schemas'
 import {
+  confirmLikelyMatches,
   createBankImport,
   getBankImport,
   ignoreBankDebits,
   listBankImports,
+  listLikelyMatches,
   previewBankImport,
 } from '@/services/generated/bank-imports'
 import {
@@ -38,6 +41,12 @@ export const useCreateBankImport = () => useApiMutation(useFileSender(createBank
 
 export const useIgnoreBankDebits = (id: string) =>
   useApiMutation((_: void, options) => ignoreBankDebits(id, options))
+
+export const useLikelyMatches = (id: string) =>
+  useApiQuery(['likelyMatches', id], async (options) => (await listLikelyMatches(id, options)).matches)
+
+export const useConfirmLikelyMatches = (id: string) =>
+  useApiMutation((body: ConfirmLikelyMatchesRequest, options) => confirmLikelyMatches(id, body, options))
 
 export const useBankLines = (params: ListBankLinesParams) =>
   usePagedQuery(['bankLines', params], (cursor, options) => listBankLines({ ...params, cursor }, options))

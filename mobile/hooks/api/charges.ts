@@ -8,6 +8,7 @@ import type {
   CreateChargeSchedulesRequest,
   EndChargeScheduleRequest,
   ListChargeSchedulesParams,
+  PreviewRentIncreasesRequest,
 } from '@/services/generated/api.schemas'
 import {
   changeChargeSchedule,
@@ -17,6 +18,7 @@ import {
   listChargeSchedules,
   previewChargeSchedules,
 } from '@/services/generated/charge-schedules'
+import { increaseRents, previewRentIncreases } from '@/services/generated/rent-increases'
 
 export const useCharges = (params: ListChargeSchedulesParams) =>
   usePagedQuery(['charges', params], (cursor, options) => listChargeSchedules({ ...params, cursor }, options))
@@ -40,3 +42,12 @@ export const useChangeCharge = (id: string) =>
 
 export const useEndCharge = (id: string) =>
   useApiMutation((body: EndChargeScheduleRequest, options) => endChargeSchedule(id, body, options))
+
+export const useRentIncreasePreview = (request: PreviewRentIncreasesRequest) =>
+  usePreviewQuery(
+    'rentIncrease',
+    request,
+    async (body, options) => (await previewRentIncreases(body, options)).increases,
+  )
+
+export const useIncreaseRents = () => useApiMutation(increaseRents)

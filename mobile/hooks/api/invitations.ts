@@ -1,8 +1,13 @@
 import { useAdapters } from '@/context/AdaptersContext'
 import { useApiMutation } from '@/hooks/useApiMutation'
 import { useApiQuery } from '@/hooks/useApiQuery'
-import type { IssueInvitationRequest } from '@/services/generated/api.schemas'
-import { acceptInvitation, previewInvitation } from '@/services/generated/invitations'
+import type { InviteResidentsRequest, IssueInvitationRequest } from '@/services/generated/api.schemas'
+import {
+  acceptInvitation,
+  countUninvitedResidents,
+  inviteResidents,
+  previewInvitation,
+} from '@/services/generated/invitations'
 import { issueInvitation, revokeInvitation } from '@/services/generated/members'
 
 export const useIssueInvitation = () => {
@@ -12,6 +17,11 @@ export const useIssueInvitation = () => {
     issueInvitation(memberId, body, { headers: { ...headers, 'Idempotency-Key': device.createUuid() } }),
   )
 }
+
+export const useUninvitedCount = (body: InviteResidentsRequest) =>
+  useApiQuery(['uninvitedCount', body], (options) => countUninvitedResidents(body, options))
+
+export const useInviteResidents = () => useApiMutation(inviteResidents)
 
 export const useRevokeInvitation = () => useApiMutation(revokeInvitation)
 

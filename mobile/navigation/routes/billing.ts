@@ -7,6 +7,7 @@ import ChargeDetailScreen from '@/screens/billing/ChargeDetailScreen'
 import InvoiceDetailScreen from '@/screens/billing/InvoiceDetailScreen'
 import NewChargeScreen from '@/screens/billing/NewChargeScreen'
 import PaymentDetailScreen from '@/screens/billing/PaymentDetailScreen'
+import RaiseRentsScreen from '@/screens/billing/RaiseRentsScreen'
 import RecordPaymentScreen from '@/screens/billing/RecordPaymentScreen'
 import RefundDetailScreen from '@/screens/billing/RefundDetailScreen'
 import UnitLedgerScreen from '@/screens/billing/UnitLedgerScreen'
@@ -23,6 +24,7 @@ export type BillingParams = {
   NewCharge: { unitId?: string; propertyId?: string } | undefined
   ChargeDetail: { id: string }
   ChangeCharge: { id: string }
+  RaiseRents: { propertyId: string }
 }
 
 export const billingRoutes: RouteTable<BillingParams> = {
@@ -51,4 +53,9 @@ export const billingRoutes: RouteTable<BillingParams> = {
   NewCharge: { component: NewChargeScreen, path: 'charges/new', presentation: 'form' },
   ChargeDetail: { component: ChargeDetailScreen, path: 'charges/:id', recordType: 'charge_schedule' },
   ChangeCharge: { component: ChangeChargeScreen, path: 'charges/:id/change', presentation: 'form' },
+  RaiseRents: {
+    component: RaiseRentsScreen,
+    path: 'properties/:propertyId/raise-rents',
+    presentation: 'form',
+  },
 }

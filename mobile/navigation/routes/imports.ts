@@ -3,6 +3,7 @@ import BankImportListScreen from '@/screens/banking/BankImportListScreen'
 import BankImportScreen from '@/screens/banking/BankImportScreen'
 import BankLineScreen from '@/screens/banking/BankLineScreen'
 import BankScreen from '@/screens/banking/BankScreen'
+import LikelyMatchesScreen from '@/screens/banking/LikelyMatchesScreen'
 import NewBankImportScreen from '@/screens/banking/NewBankImportScreen'
 import SplitBankLineScreen from '@/screens/banking/SplitBankLineScreen'
 import NewUnitImportScreen from '@/screens/imports/NewUnitImportScreen'
@@ -15,6 +16,7 @@ export type ImportParams = {
   BankImports: undefined
   NewBankImport: undefined
   BankImport: { id: string }
+  LikelyMatches: { id: string }
   NewUnitImport: undefined
   UnitImport: { id: string }
 }
@@ -26,6 +28,11 @@ export const importRoutes: RouteTable<ImportParams> = {
   BankImports: { component: BankImportListScreen, path: 'bank-imports' },
   NewBankImport: { component: NewBankImportScreen, path: 'bank-imports/new', presentation: 'form' },
   BankImport: { component: BankImportScreen, path: 'bank-imports/:id', recordType: 'bank_import' },
+  LikelyMatches: {
+    component: LikelyMatchesScreen,
+    path: 'bank-imports/:id/likely-matches',
+    presentation: 'fullScreen',
+  },
   NewUnitImport: { component: NewUnitImportScreen, path: 'unit-imports/new', presentation: 'form' },
   UnitImport: { component: UnitImportScreen, path: 'unit-imports/:id', presentation: 'fullScreen' },
 }

@@ -12,6 +12,7 @@ import MoneyField from '@/components/forms/MoneyField'
 import SegmentedField from '@/components/forms/SegmentedField'
 import { useBudgets, useCreateBudget } from '@/hooks/api/associations'
 import { useProperty } from '@/hooks/api/properties'
+import { useAllUnits } from '@/hooks/api/units'
 import { useAppForm } from '@/hooks/useAppForm'
 import { t } from '@/lang/i18n'
 import type { RouteProps } from '@/navigation/types'
@@ -21,16 +22,23 @@ import {
   BudgetSplitMethod,
   ExpenseFrequency,
   type Property,
+  type Unit,
 } from '@/services/generated/api.schemas'
 import { buildOptions } from '@/utils/options'
 import { showToast } from '@/utils/toast'
 
-const BudgetForm = ({ property, latestBudget }: { property: Property; latestBudget?: Budget }) => {
+interface BudgetFormProps {
+  property: Property
+  units: Unit[]
+  latestBudget?: Budget
+}
+
+const BudgetForm = ({ property, units, latestBudget }: BudgetFormProps) => {
   const navigation = useAppNavigation()
   const creation = useCreateBudget()
   const form = useAppForm({
     draftKey: `budget:${property.id}`,
-    defaultValues: buildBudgetValues(property, latestBudget),
+    defaultValues: buildBudgetValues(property, units, latestBudget),
   })
   const { control } = form
   const { currency } = property
@@ -86,11 +94,16 @@ const BudgetForm = ({ property, latestBudget }: { property: Property; latestBudg
 const NewBudgetScreen = ({ route }: RouteProps<'NewBudget'>) => {
   const title = t('associations.budget.add')
   const budgets = useBudgets(route.params.propertyId)
+  const unitsQuery = useAllUnits(route.params.propertyId)
   return (
     <QueryScreen title={title} query={useProperty(route.params.propertyId)}>
       {(property) => (
         <QueryScreen title={title} query={budgets}>
-          {([latestBudget]) => <BudgetForm property={property} latestBudget={latestBudget} />}
+          {([latestBudget]) => (
+            <QueryScreen title={title} query={unitsQuery}>
+              {(units) => <BudgetForm property={property} units={units} latestBudget={latestBudget} />}
+            </QueryScreen>
+          )}
         </QueryScreen>
       )}
     </QueryScreen>

@@ -6,6 +6,7 @@ import PagedList from '@/components/common/PagedList'
 import Screen from '@/components/common/Screen'
 import SearchBar from '@/components/common/SearchBar'
 import { describeMember, memberSource } from '@/components/members/memberSources'
+import UninvitedNotice from '@/components/members/UninvitedNotice'
 import { usePermission } from '@/context/MembershipContext'
 import { useMembers } from '@/hooks/api/members'
 import { useSearch } from '@/hooks/useSearch'
@@ -39,6 +40,9 @@ const MemberListScreen = ({ navigation }: RouteProps<'Members'>) => {
                 value={group}
                 onChange={setGroup}
               />
+            )}
+            {!search.query && canManageMembers && (group === 'tenant' || group === 'unit_owner') && (
+              <UninvitedNotice role={group} />
             )}
           </>
         }

@@ -25,6 +25,7 @@ from lintel.core.money import round_money
 from lintel.core.tabular.choices import ImportStatus
 from lintel.core.tabular.jobs import IMPORT_BATCH_SIZE
 from lintel.portfolios.activity import publish_change
+from lintel.portfolios.models import Membership
 
 TransferT = TypeVar("TransferT", Payment, PaymentReport)
 
@@ -63,11 +64,12 @@ def _match_lines(bank_import: BankImport, lines: Sequence[BankLine], index: Acco
         line: accounts[account_id] for line, account_id in account_ids.items() if account_id in accounts
     }
     if line_accounts:
-        _set_review_reasons(bank_import, line_accounts)
+        for line, reason in find_review_reasons(bank_import, line_accounts).items():
+            line.review_reason = reason
     if postable_accounts := {
         line: account for line, account in line_accounts.items() if not line.review_reason
     }:
-        _post_lines(bank_import, postable_accounts)
+        post_lines(bank_import.created_by, postable_accounts)
     for line, match in matches.items():
         if line in postable_accounts:
             line.status, line.match_reason = BankLineStatus.MATCHED, match.reason
@@ -79,7 +81,10 @@ def _match_lines(bank_import: BankImport, lines: Sequence[BankLine], index: Acco
     update_instances(lines, ["status", "match_reason", "review_reason", "suggestions"])
 
 
-def _set_review_reasons(bank_import: BankImport, accounts: Mapping[BankLine, BillingAccount]) -> None:
+def find_review_reasons(
+    bank_import: BankImport, accounts: Mapping[BankLine, BillingAccount]
+) -> dict[BankLine, ReviewReason]:
+    """Return the reason for each line that must not be posted to its account."""
     payments = _group_transfers(
         list_unmatched_payments(list(accounts))
         .filter(billing_account__in=accounts.values())
@@ -98,25 +103,27 @@ def _set_review_reasons(bank_import: BankImport, accounts: Mapping[BankLine, Bil
         .filter(line__bank_import__in=list(other_imports.values_list("id", flat=True)))
         .values_list("payment__billing_account_id", "line__amount", "line__date")
     )
+    reasons = {}
     for line, account in accounts.items():
         if line.currency != account.currency or line.amount != round_money(line.amount, account.currency):
-            line.review_reason = ReviewReason.OTHER_CURRENCY
+            reasons[line] = ReviewReason.OTHER_CURRENCY
         elif line.date > account.property.get_today():
-            line.review_reason = ReviewReason.FUTURE_DATE
+            reasons[line] = ReviewReason.FUTURE_DATE
         elif not line.find_references() and _predates_account(line, account):
-            line.review_reason = ReviewReason.BEFORE_FIRST_CHARGE
+            reasons[line] = ReviewReason.BEFORE_FIRST_CHARGE
         elif line.is_reversal:
-            line.review_reason = ReviewReason.BANK_REVERSAL
+            reasons[line] = ReviewReason.BANK_REVERSAL
         elif any(
             abs(payment.date - line.date) <= SIMILARITY_WINDOW
             for payment in payments[account.id, line.amount]
         ):
-            line.review_reason = ReviewReason.SIMILAR_PAYMENT
+            reasons[line] = ReviewReason.SIMILAR_PAYMENT
         elif (account.id, line.amount, line.date) in other_format_keys:
-            line.review_reason = ReviewReason.SIMILAR_LINE
+            reasons[line] = ReviewReason.SIMILAR_LINE
+    return reasons
 
 
-def _post_lines(bank_import: BankImport, accounts: Mapping[BankLine, BillingAccount]) -> None:
+def post_lines(actor: Membership, accounts: Mapping[BankLine, BillingAccount]) -> None:
     reports = _group_transfers(list_pending_reports(list(accounts)).order_by("date"))
     matches, drafts = [], {}
     for line, account in accounts.items():
@@ -126,12 +133,12 @@ def _post_lines(bank_import: BankImport, accounts: Mapping[BankLine, BillingAcco
         )
         if report:
             account_reports.remove(report)
-            confirm_payment_report(bank_import.created_by, report)
+            confirm_payment_report(actor, report)
             assert report.payment is not None
             matches.append(BankMatch(line=line, payment=report.payment))
         else:
             drafts[line] = build_payment_draft(line, account, line.amount)
-    payments = record_payments(bank_import.created_by, list(drafts.values()))
+    payments = record_payments(actor, list(drafts.values()))
     matches += [BankMatch(line=line, payment=payment) for line, payment in zip(drafts, payments, strict=True)]
     insert_instances(matches)
 

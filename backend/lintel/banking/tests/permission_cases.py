@@ -27,6 +27,13 @@ def access_import(scenario):
     return Call(import_id, marker=import_id, format="multipart")
 
 
+@register_case("GET /bank-imports/{pk}/likely-matches", MANAGERS, Scope.ALL_PROPERTIES)
+@register_case("POST /bank-imports/{pk}/likely-matches", MANAGERS, Scope.ALL_PROPERTIES)
+def access_likely_matches(scenario):
+    line = create_line(scenario)
+    return Call(line.bank_import_id, {"lines": [line.id]})
+
+
 @register_case("GET /bank-lines", MANAGERS, Scope.ALL_PROPERTIES)
 @register_case("GET /bank-lines/{pk}", MANAGERS, Scope.ALL_PROPERTIES)
 @register_case("POST /bank-lines/{pk}/ignore", MANAGERS, Scope.ALL_PROPERTIES)

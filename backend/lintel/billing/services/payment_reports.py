@@ -131,7 +131,7 @@ def _alert_staff(report: PaymentReport) -> None:
         record,
         audience,
         title=title,
-        detail=detail,
+        detail=texts.UNIT_DETAIL.bind_parameters(unit=account.get_unit_name()),
         money=money,
     )
     sync_alerts([AlertType.PAYMENT_REPORTED], [report.id], [alert])

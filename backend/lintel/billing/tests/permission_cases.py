@@ -6,7 +6,7 @@ from lintel.billing.services.payment_reports import report_payment
 from lintel.billing.services.refunds import record_refund
 from lintel.billing.tests.factories import create_account, create_invoice, create_payment, create_schedule
 from lintel.documents.tests.factories import upload_photo
-from tests.permission_matrix import MANAGERS, STAFF, TEAM, TENANT, Call, register_case
+from tests.permission_matrix import MANAGERS, STAFF, TEAM, TENANT, Call, Scope, register_case
 
 READERS = TEAM | TENANT
 PAYMENT_RECORDERS = MANAGERS | STAFF
@@ -68,6 +68,15 @@ def add_schedule(scenario):
         "start_date": scenario.property.get_today(),
     }
     return Call(body={"unit": scenario.unit.id, "units": [scenario.unit.id], **fields})
+
+
+@register_case("POST /rent-increases", MANAGERS)
+@register_case("POST /rent-increases/preview", MANAGERS, Scope.PROPERTY)
+def increase_rents(scenario):
+    fields = {"percent": "3", "effective_date": scenario.property.get_today() + timedelta(days=1)}
+    return Call(
+        body={"property": scenario.property.id, "schedules": [create_schedule(scenario.unit).id], **fields}
+    )
 
 
 @register_case("POST /charge-schedules/{pk}/change", MANAGERS)

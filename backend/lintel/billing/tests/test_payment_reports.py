@@ -44,6 +44,10 @@ def test_report_raises_an_alert(owner_client, report_path):
     assert "payment_reported" in get_result_values(owner_client.get("/alerts"), "type")
 
 
+def test_alert_detail_does_not_repeat_the_amount(owner_client, report_path):
+    assert get_result_values(owner_client.get("/alerts?type=payment_reported"), "detail") == ["Mill Court 3B"]
+
+
 @pytest.mark.parametrize("action", ["confirm", "decline"])
 def test_review_resolves_the_alert(owner_client, report_path, action):
     owner_client.post(f"{report_path}/{action}", {"reason": "Not received"})

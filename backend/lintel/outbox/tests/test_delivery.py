@@ -54,3 +54,11 @@ def test_line_break_in_subject_does_not_start_a_header(mailoutbox):
     send_email(subject="Receipt\r\nBcc: eve@example.com")
 
     assert mailoutbox[0].subject == "Receipt Bcc: eve@example.com"
+
+
+def test_bulk_secret_is_sent_after_single_messages(mailoutbox):
+    enqueue_messages([build_email("ana@example.com", "Invitation", "Join", has_secret=True, is_bulk=True)])
+
+    send_email("Receipt")
+
+    assert [email.subject for email in mailoutbox] == ["Receipt", "Invitation"]
