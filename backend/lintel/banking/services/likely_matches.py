@@ -10,8 +10,8 @@ from django.db import transaction
 from lintel.banking import texts
 from lintel.banking.choices import BankLineStatus, MatchReason
 from lintel.banking.models import BankImport, BankLine
-from lintel.banking.services.common import lock_bank_import, sync_unmatched_alert
-from lintel.banking.services.posting import find_review_reasons, post_lines
+from lintel.banking.services.alerts import sync_unmatched_alert
+from lintel.banking.services.posting import find_review_reasons, lock_bank_import, post_lines
 from lintel.billing.models import BillingAccount, Invoice
 from lintel.billing.services.locks import lock_accounts
 from lintel.core.bulk import insert_instances

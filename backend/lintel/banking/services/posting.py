@@ -12,12 +12,13 @@ from lintel.banking.choices import BankLineStatus, ReviewReason
 from lintel.banking.matching.accounts import AccountIndex
 from lintel.banking.models import BankImport, BankLine, BankMatch
 from lintel.banking.selectors import SIMILARITY_WINDOW, list_pending_reports, list_unmatched_payments
-from lintel.banking.services.common import build_payment_draft, lock_bank_import, sync_unmatched_alert
+from lintel.banking.services.alerts import sync_unmatched_alert
+from lintel.billing.choices import PaymentMethod
 from lintel.billing.models import BillingAccount, Payment, PaymentReport
 from lintel.billing.selectors.payment_reports import MATCH_WINDOW
 from lintel.billing.services.locks import lock_accounts
 from lintel.billing.services.payment_reports import confirm_payment_report
-from lintel.billing.services.payments import record_payments
+from lintel.billing.services.payments import PaymentDraft, record_payments
 from lintel.core.bulk import insert_instances, update_instances
 from lintel.core.dates import get_local_date
 from lintel.core.models import RecordType
@@ -155,3 +156,21 @@ def _predates_account(line: BankLine, account: BillingAccount) -> bool:
     if line.date >= get_local_date(account.property.time_zone, account.created_at):
         return False
     return not account.invoices.filter(due_date__lte=line.date).exists()
+
+
+def lock_bank_import(import_id: UUID) -> BankImport:
+    return BankImport.objects.select_for_update(no_key=True).get(id=import_id)
+
+
+def build_payment_draft(line: BankLine, account: BillingAccount, amount: Decimal) -> PaymentDraft:
+    # A payer reads the receipt, and the text of a split line can name other payers.
+    is_whole_line = amount == line.amount
+    return PaymentDraft(
+        account=account,
+        amount=amount,
+        currency=line.currency,
+        date=line.date,
+        method=PaymentMethod.BANK,
+        reference=line.description[:200] if is_whole_line else "",
+        paid_by_name=line.counterparty_name[:120] if is_whole_line else "",
+    )

@@ -9,7 +9,8 @@ from django.utils.translation import gettext as _
 from lintel.banking import texts
 from lintel.banking.choices import BankLineStatus
 from lintel.banking.models import BankImport, BankLine, BankMatch
-from lintel.banking.services.common import build_payment_draft, lock_bank_import, sync_unmatched_alert
+from lintel.banking.services.alerts import sync_unmatched_alert
+from lintel.banking.services.posting import build_payment_draft, lock_bank_import
 from lintel.billing.choices import PaymentKind
 from lintel.billing.models import Payment, PaymentReport
 from lintel.billing.services.accounts import require_account_currency
