@@ -5,6 +5,7 @@ import { phoneAdapters } from '@/adapters'
 import { createApp } from '@/App'
 
 import { createBrowserAdapters } from './browser/adapters'
+import { reportFontScale } from './browser/fontScale'
 import { applyLayoutDirection } from './browser/layoutDirection'
 import { createFakeSubscriptions } from './fakes/fakeSubscriptions'
 import { getDevServerUrl } from './serverUrl'
@@ -16,5 +17,9 @@ const App = createApp({
   subscriptions: createFakeSubscriptions(),
   serverUrl: getDevServerUrl(),
 })
+
+if (Platform.OS === 'web') {
+  reportFontScale()
+}
 
 registerRootComponent(Platform.OS === 'web' ? applyLayoutDirection(App) : App)

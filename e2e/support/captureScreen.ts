@@ -2,15 +2,17 @@ import { expect, type Page, test } from '@playwright/test'
 
 import { LANGUAGE } from './locale'
 import { Preview } from './Preview'
+import { installTextScaling, setFontScale } from './scaleText'
 
 const LANGUAGE_SUFFIX = LANGUAGE === 'en' ? '' : `-${LANGUAGE}`
 const SETTLE_TIME_MS = 200
 
 const VARIANTS = {
-  light: { width: 390, height: 844, colorScheme: 'light' },
-  dark: { width: 390, height: 844, colorScheme: 'dark' },
-  narrow: { width: 320, height: 640, colorScheme: 'dark' },
-  tablet: { width: 820, height: 1180, colorScheme: 'light' },
+  light: { width: 390, height: 844, colorScheme: 'light', fontScale: 1 },
+  dark: { width: 390, height: 844, colorScheme: 'dark', fontScale: 1 },
+  narrow: { width: 320, height: 640, colorScheme: 'dark', fontScale: 1 },
+  tablet: { width: 820, height: 1180, colorScheme: 'light', fontScale: 1 },
+  'large-text': { width: 390, height: 844, colorScheme: 'light', fontScale: 2 },
 } as const
 
 const variantNames = (process.env.SCREENSHOT_VARIANTS ?? 'light,narrow').split(
@@ -62,10 +64,12 @@ export const captureScreen = (name: string, showScreen: (preview: Preview) => Pr
     if (!name.endsWith('-loading')) {
       await expect(page.locator('[aria-busy="true"]:not([aria-hidden="true"] *)')).toHaveCount(0)
     }
+    await installTextScaling(page)
     for (const variantName of variantNames) {
-      const { colorScheme, ...viewport } = VARIANTS[variantName]
+      const { colorScheme, fontScale, ...viewport } = VARIANTS[variantName]
       await page.emulateMedia({ colorScheme })
       await page.setViewportSize(viewport)
+      await setFontScale(page, fontScale)
       await page.waitForTimeout(SETTLE_TIME_MS)
       await page.screenshot({ path: `var/screenshots/${variantName}${LANGUAGE_SUFFIX}/${name}.png` })
       await expect.poll(() => findOverflowingTexts(page)).toEqual([])
