@@ -7,7 +7,7 @@ import { useColorScheme } from 'react-native'
 import type { AppearanceMode } from '@/adapters/appearance'
 import { useAdapters } from '@/context/AdaptersContext'
 import { type Colors, darkColors, lightColors } from '@/theme/colors'
-import { FONT_ASSETS } from '@/theme/typography'
+import { INTER_FAMILY } from '@/theme/typography'
 import { requireValue } from '@/utils/requireValue'
 import { showErrorToast } from '@/utils/toast'
 
@@ -62,9 +62,11 @@ const useStoredAppearance = (): AppearanceControls | null => {
 export const ThemeProvider = ({ children }: PropsWithChildren) => {
   const systemScheme = useColorScheme()
   const controls = useStoredAppearance()
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font })
+  const [isTextFontLoaded, textFontError] = useFonts([INTER_FAMILY])
+  const [isIconFontLoaded, iconFontError] = useFonts(MaterialCommunityIcons.font)
+  const areFontsPending = (!isTextFontLoaded && !textFontError) || (!isIconFontLoaded && !iconFontError)
 
-  if (!controls || (!areFontsLoaded && !fontError)) {
+  if (!controls || areFontsPending) {
     return null
   }
   const colorScheme = controls.mode === 'auto' ? systemScheme : controls.mode

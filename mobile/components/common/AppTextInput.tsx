@@ -26,7 +26,7 @@ const AppTextInput = ({ style, ...props }: AppTextInputProps) => {
 const styles = StyleSheet.create({
   // Unlike Text, an input does not mirror its alignment.
   rightAligned: { textAlign: 'right' },
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0, fontFamily: FONTS.regular, fontSize: 16 },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0, ...FONTS.regular, fontSize: 16 },
 })
 
 export default AppTextInput

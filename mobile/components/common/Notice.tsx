@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   inlineAction: { maxWidth: '38%' },
   // The negative margin absorbs the height that the touch target needs.
   stackedAction: { marginTop: -20 },
-  actionLabel: { fontFamily: FONTS.semibold },
+  actionLabel: FONTS.semibold,
 })
 
 export default Notice

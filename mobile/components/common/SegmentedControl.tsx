@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: 8 },
   narrowThumb: { paddingHorizontal: 4 },
   narrowLabel: { fontSize: 12 },
-  selectedLabel: { fontFamily: FONTS.semibold },
+  selectedLabel: FONTS.semibold,
 })
 
 export default SegmentedControl

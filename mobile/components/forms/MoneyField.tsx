@@ -34,7 +34,7 @@ const MoneyField = <Values extends FieldValues>({ currency, isLarge, ...props }:
 }
 
 const styles = StyleSheet.create({
-  large: { marginEnd: 4, fontFamily: FONTS.bold, fontSize: 28 },
+  large: { marginEnd: 4, ...FONTS.bold, fontSize: 28 },
 })
 
 export default MoneyField
