@@ -48,10 +48,15 @@ export const addLocaleListener = languageTag.subscribe
 /** Returns the app's language with the device's region, such as en-GB. */
 export const getLanguageTag = languageTag.getValue
 
+export const getLanguage = (): Language => i18n.locale as Language
+
 export const isRightToLeftLanguage = (): boolean => i18n.locale === 'ar'
 
 /** Returns the locale for `Intl`, with the Gregorian dates and Latin digits that the PDFs use. */
 export const getFormatLocale = (): string => `${getLanguageTag()}-u-ca-gregory-nu-latn`
 
+// A value such as "100 kr." or "5. Jan." brings its own full stop to the end of a sentence.
+const DOUBLED_FULL_STOP = /([^.])\.\.(?= |$)/g
+
 export const t = (key: TranslationKey, values?: Record<string, string | number>): string =>
-  i18n.t(key, values)
+  i18n.t(key, values).replace(DOUBLED_FULL_STOP, '$1.')

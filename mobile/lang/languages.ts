@@ -16,6 +16,8 @@ interface LanguageDefinition {
   name: string
   translations: object
   getPluralCategory: (count: number) => string
+  /** The default is a Latin comma and a space. */
+  listSeparator?: string
 }
 
 export const LANGUAGES: Record<Language, LanguageDefinition> = {
@@ -25,7 +27,7 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
   fr: { name: 'Français', translations: fr, getPluralCategory: pluralRules.fr },
   it: { name: 'Italiano', translations: it, getPluralCategory: pluralRules.it },
   pt: { name: 'Português', translations: pt, getPluralCategory: pluralRules.pt },
-  ar: { name: 'العربية', translations: ar, getPluralCategory: pluralRules.ar },
-  'zh-hans': { name: '简体中文', translations: zh, getPluralCategory: pluralRules.zh },
-  ja: { name: '日本語', translations: ja, getPluralCategory: pluralRules.ja },
+  ar: { name: 'العربية', translations: ar, getPluralCategory: pluralRules.ar, listSeparator: '، ' },
+  'zh-hans': { name: '简体中文', translations: zh, getPluralCategory: pluralRules.zh, listSeparator: '、' },
+  ja: { name: '日本語', translations: ja, getPluralCategory: pluralRules.ja, listSeparator: '、' },
 }

@@ -5,6 +5,8 @@ import { getNumberFormat } from '@/utils/numbers'
 
 // In a right-to-left amount, "US$" displays as "$US" unless direction marks enclose it.
 const RIGHT_TO_LEFT_LATIN_SYMBOL = /^(\u200f.*\s)([A-Z]+\S?)$/
+// The last dot of an Arabic currency symbol would double the full stop of a sentence.
+const ARABIC_SYMBOL_FINAL_DOT = /\.(?=\u200f$)/
 
 const formatCurrency = (amount: string, currency: string, places: number): string =>
   getNumberFormat({
@@ -14,6 +16,7 @@ const formatCurrency = (amount: string, currency: string, places: number): strin
     maximumFractionDigits: places,
   })
     .format(Big(amount).round(places, Big.roundHalfUp).toNumber())
+    .replace(ARABIC_SYMBOL_FINAL_DOT, '')
     .replace(RIGHT_TO_LEFT_LATIN_SYMBOL, '$1\u200f$2\u200e\u200f')
 
 export const formatMoney = (amount: string, currency: string): string =>

@@ -1,3 +1,10 @@
+import { getLanguage } from '@/lang/i18n'
+import { LANGUAGES } from '@/lang/languages'
+
+/** Joins `items` with the comma of the app's language. Hermes has no Intl.ListFormat. */
+export const joinList = (items: string[]): string =>
+  items.join(LANGUAGES[getLanguage()].listSeparator ?? ', ')
+
 /** Joins the parts that are present, as in "Mill Court · 3B". */
 export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ')

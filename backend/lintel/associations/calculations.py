@@ -7,6 +7,7 @@ from django.utils.translation import gettext as _
 
 from lintel.associations.choices import SplitMethod
 from lintel.core.errors import InvalidInputError
+from lintel.core.formatting import join_list
 from lintel.core.money import round_money
 from lintel.properties.models import Unit
 
@@ -39,6 +40,6 @@ def calculate_instalments(total: Decimal, instalment_count: int, currency: str) 
 
 
 def format_labels(units: Sequence[Unit]) -> str:
-    labels = ", ".join(unit.label for unit in units[:MAX_NAMED_UNIT_COUNT])
+    labels = join_list(unit.label for unit in units[:MAX_NAMED_UNIT_COUNT])
     remaining_count = len(units) - MAX_NAMED_UNIT_COUNT
     return f"{labels} (+{remaining_count})" if remaining_count > 0 else labels

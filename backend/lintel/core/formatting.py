@@ -1,6 +1,7 @@
 """Formats values for people, in the active language."""
 
 import re
+from collections.abc import Iterable
 from copy import copy
 from datetime import date
 from decimal import Decimal
@@ -15,6 +16,9 @@ from lintel.core.money import round_money
 
 # In a right-to-left amount, "US$" displays as "$US" unless direction marks enclose it.
 RIGHT_TO_LEFT_LATIN_SYMBOL = re.compile(r"^(\u200f.*\s)([A-Z]+\S?)$")
+# The last dot of an Arabic currency symbol would double the full stop of a sentence.
+ARABIC_SYMBOL_FINAL_DOT = re.compile(r"\.(?=\u200f$)")
+LIST_SEPARATORS = {"ar": "، ", "ja": "、", "zh": "、"}
 
 
 @cache
@@ -37,6 +41,7 @@ def format_money(amount: Decimal, currency: str) -> str:
     text = numbers.format_currency(
         round_money(amount, currency), currency, pattern, get_locale(), currency_digits=False
     )
+    text = ARABIC_SYMBOL_FINAL_DOT.sub("", text)
     return RIGHT_TO_LEFT_LATIN_SYMBOL.sub("\\1\u200f\\2\u200e\u200f", text)
 
 
@@ -53,6 +58,10 @@ def format_date(value: date) -> str:
 
 def format_month(value: date) -> str:
     return dates.format_skeleton("yMMMM", value, locale=get_locale())
+
+
+def join_list(items: Iterable[str]) -> str:
+    return LIST_SEPARATORS.get(get_locale().language, ", ").join(items)
 
 
 def collapse_whitespace(text: str) -> str:

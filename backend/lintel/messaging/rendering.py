@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 
-from lintel.core.formatting import collapse_whitespace, format_date, format_money
+from lintel.core.formatting import collapse_whitespace, format_date, format_money, join_list
 from lintel.core.money import ZERO
 from lintel.messaging.default_templates import find_translatable_text
 
@@ -38,7 +38,7 @@ class TemplateValues:
             case "unit":
                 names = sorted(self.unit_names)
                 suffix = "…" if len(names) > MAX_UNIT_NAME_COUNT else ""
-                return collapse_whitespace(", ".join(names[:MAX_UNIT_NAME_COUNT])) + suffix
+                return collapse_whitespace(join_list(names[:MAX_UNIT_NAME_COUNT])) + suffix
             case "due_amount":
                 amounts = sorted(self.amounts_by_currency.items())
                 return " + ".join(format_money(amount, currency) for currency, amount in amounts)

@@ -14,6 +14,7 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { DocumentDetail, Property, Unit } from '@/services/generated/api.schemas'
 import { requireValue } from '@/utils/requireValue'
+import { joinList } from '@/utils/text'
 import { showToast } from '@/utils/toast'
 
 interface DocumentValues {
@@ -40,7 +41,7 @@ const DocumentForm = ({ document, property = null, unit = null }: DocumentFormPr
     defaultValues: {
       file: null,
       title: document?.title ?? '',
-      tags: document?.tags.join(', ') ?? '',
+      tags: joinList(document?.tags ?? []),
       property,
       unit,
       is_visible_to_payer: !!document?.payer_name,

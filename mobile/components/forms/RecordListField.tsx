@@ -7,6 +7,7 @@ import type { RecordFieldProps } from '@/components/forms/RecordField'
 import RecordSheet from '@/components/forms/RecordSheet'
 import { useField } from '@/hooks/useField'
 import { t } from '@/lang/i18n'
+import { joinList } from '@/utils/text'
 
 const MAX_NAMED_ROW_COUNT = 3
 
@@ -26,7 +27,7 @@ const RecordListField = <Values extends FieldValues, Row extends { id: string },
   const text =
     rows.length > MAX_NAMED_ROW_COUNT
       ? t('common.selectedCount', { count: rows.length })
-      : rows.map((row) => source.describeRow(row).title).join(', ')
+      : joinList(rows.map((row) => source.describeRow(row).title))
 
   const toggleRow = (row: Row) =>
     setValue(selectedIds.includes(row.id) ? rows.filter(({ id }) => id !== row.id) : [...rows, row])

@@ -4,6 +4,7 @@ import ListRow from '@/components/common/ListRow'
 import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import Tile from '@/components/common/Tile'
 import { describeAudience, getAnnouncementBadge, getMessageIcon } from '@/components/messages/messageLabels'
+import { labelVariables } from '@/components/messages/templateVariables'
 import { useAnnouncements } from '@/hooks/api/messages'
 import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -29,7 +30,7 @@ const AnnouncementList = ({ header, floatingAction }: AnnouncementListProps) => 
       }}
       renderRow={(announcement) => (
         <ListRow
-          title={announcement.subject}
+          title={labelVariables(announcement.subject)}
           subtitle={joinDetails(
             describeAudience(announcement),
             t('messages.recipientCount', { count: announcement.recipient_count }),

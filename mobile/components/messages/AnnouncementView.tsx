@@ -14,6 +14,7 @@ import {
   getChannelLabel,
   getDeliveryBadge,
 } from '@/components/messages/messageLabels'
+import { labelVariables } from '@/components/messages/templateVariables'
 import { usePermission } from '@/context/MembershipContext'
 import { useAnnouncement, useDeliveries } from '@/hooks/api/messages'
 import { t } from '@/lang/i18n'
@@ -50,11 +51,11 @@ const AnnouncementView = ({ id }: AnnouncementViewProps) => {
             announcement.sender_name ?? t('messages.sent.automatic'),
             formatDateTime(announcement.created_at),
           )}
-          subject={announcement.subject}
-          body={announcement.body}
+          subject={labelVariables(announcement.subject)}
+          body={labelVariables(announcement.body)}
         />
         {announcement.channels.includes('sms') && !!announcement.sms_body && (
-          <MessageCard caption={t('messages.smsBody')} body={announcement.sms_body} />
+          <MessageCard caption={t('messages.smsBody')} body={labelVariables(announcement.sms_body)} />
         )}
         <FilterChips
           options={buildOptions(['all', ...statuses], (value) =>

@@ -13,7 +13,7 @@ import { useMembership } from '@/context/MembershipContext'
 import { useReminderRules } from '@/hooks/api/messages'
 import { t } from '@/lang/i18n'
 import type { ReminderKind, ReminderRule } from '@/services/generated/api.schemas'
-import { joinDetails } from '@/utils/text'
+import { joinDetails, joinList } from '@/utils/text'
 
 const RULE_ICONS: Record<ReminderKind, IconName> = {
   before_due: 'calendar-clock-outline',
@@ -32,7 +32,7 @@ const describeRule = ({ kind, day_count, channels }: ReminderRule) =>
       t(kind === 'before_due' ? 'messages.reminders.before' : 'messages.reminders.after', {
         count: day_count,
       }),
-    channels.map(getChannelLabel).join(', '),
+    joinList(channels.map(getChannelLabel)),
   )
 
 const ReminderRuleList = ({ header }: ReminderRuleListProps) => {

@@ -9,7 +9,7 @@ import { CHANNEL_ICONS, getChannelLabel } from '@/components/messages/messageLab
 import type { MessageValues } from '@/components/messages/messageValues'
 import { t } from '@/lang/i18n'
 import type { AnnouncementPreview, RecipientWarning } from '@/services/generated/api.schemas'
-import { joinDetails } from '@/utils/text'
+import { joinDetails, joinList } from '@/utils/text'
 
 const COLLAPSED_NAME_COUNT = 3
 
@@ -24,7 +24,7 @@ const describeWarning = (
 ) => {
   const visibleNames = isExpanded ? names : names.slice(0, COLLAPSED_NAME_COUNT)
   const hiddenCount = recipient_count - visibleNames.length
-  const nameList = visibleNames.join(', ')
+  const nameList = joinList(visibleNames)
   return [
     joinDetails(code === 'opted_out' && channel && getChannelLabel(channel), description),
     hiddenCount > 0 ? t('messages.composer.moreNames', { names: nameList, count: hiddenCount }) : nameList,

@@ -4,6 +4,7 @@ import ListRow from '@/components/common/ListRow'
 import PagedList, { type FloatingActionProps } from '@/components/common/PagedList'
 import Tile from '@/components/common/Tile'
 import { buildExcerpt, CHANNEL_ICONS, getChannelLabel } from '@/components/messages/messageLabels'
+import { labelVariables } from '@/components/messages/templateVariables'
 import { useTemplates } from '@/hooks/api/messages'
 import { t } from '@/lang/i18n'
 import type { MessageTemplate } from '@/services/generated/api.schemas'
@@ -27,7 +28,7 @@ const TemplateList = ({ header, onSelect, floatingAction }: TemplateListProps) =
     renderRow={(template) => (
       <ListRow
         title={getChannelLabel(template.channel)}
-        subtitle={template.subject || buildExcerpt(template.body)}
+        subtitle={labelVariables(template.subject || buildExcerpt(template.body))}
         leading={<Tile icon={CHANNEL_ICONS[template.channel]} tone="info" />}
         badge={template.is_edited ? { label: t('messages.templates.edited'), tone: 'neutral' } : undefined}
         onPress={onSelect && (() => onSelect(template))}

@@ -4,12 +4,14 @@ import Notice from '@/components/common/Notice'
 import PickerInput from '@/components/forms/PickerInput'
 import RecordSheet from '@/components/forms/RecordSheet'
 import MessageCard from '@/components/messages/MessageCard'
+import { getVariableLabel } from '@/components/messages/templateVariables'
 import { unitSource } from '@/components/properties/recordSources'
 import { useTemplatePreview } from '@/hooks/api/messages'
 import { useUnits } from '@/hooks/api/units'
 import { t } from '@/lang/i18n'
 import { getErrorMessage } from '@/services/apiErrors'
 import type { MessageTemplate, Unit } from '@/services/generated/api.schemas'
+import { joinList } from '@/utils/text'
 
 const TemplatePreview = ({
   channel,
@@ -24,7 +26,7 @@ const TemplatePreview = ({
   const { data: preview, error } = useTemplatePreview(
     unit && body.trim() ? { unit: unit.id, subject: isSms ? '' : subject, body } : null,
   )
-  const missingVariables = preview?.missing_variables.map((variable) => `{{${variable}}}`).join(', ')
+  const missingVariables = joinList(preview?.missing_variables.map(getVariableLabel) ?? [])
 
   const selectUnit = (selectedUnit: Unit) => {
     setChosenUnit(selectedUnit)

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native'
 
 import Chip from '@/components/common/Chip'
 import FramedInput from '@/components/forms/FramedInput'
+import { getVariableLabel, VARIABLES } from '@/components/messages/templateVariables'
 import { type FieldProps, useField } from '@/hooks/useField'
 import { t } from '@/lang/i18n'
-
-const VARIABLES = ['name', 'unit', 'due_amount', 'due_date'] as const
 
 interface Selection {
   start: number
@@ -50,11 +49,7 @@ const TemplateTextField = <Values extends FieldValues>(props: FieldProps<Values>
       />
       <View style={styles.chips}>
         {VARIABLES.map((variable) => (
-          <Chip
-            key={variable}
-            label={t(`messages.variables.${variable}`)}
-            onPress={() => insertVariable(variable)}
-          />
+          <Chip key={variable} label={getVariableLabel(variable)} onPress={() => insertVariable(variable)} />
         ))}
       </View>
     </View>

@@ -14,6 +14,7 @@ from lintel.assistant.answering.context import Context
 from lintel.assistant.answering.formatting import format_subtotals, join_details
 from lintel.assistant.understanding.query import Ranking
 from lintel.billing.selectors.conversion import Subtotal
+from lintel.core.formatting import join_list
 from lintel.core.models import RecordType
 from lintel.ledger.selectors import find_exchange_rate
 
@@ -101,7 +102,7 @@ def _build_cards(records: QuerySet[Any], column: str, details: dict[UUID, str]) 
         return RecordCard(
             RecordType.UNIT,
             unit_id,
-            title=", ".join(sorted(filter(None, payer_names[unit_id]))) or label,
+            title=join_list(sorted(filter(None, payer_names[unit_id]))) or label,
             subtitle=join_details(property_name, details[unit_id]),
             value=format_subtotals(Subtotal(*item, 1) for item in sorted(amounts[unit_id].items())),
             unit_label=label,

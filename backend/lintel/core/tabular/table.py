@@ -9,6 +9,7 @@ from typing import Any, NamedTuple, TypeVar
 from django.utils.translation import gettext as _
 
 from lintel.core.errors import InvalidInputError
+from lintel.core.formatting import join_list
 from lintel.core.tabular.choices import DateOrder, DecimalSeparator, FormatOption
 from lintel.core.tabular.dates import parse_date
 from lintel.core.tabular.files import Cell, Row, build_file_error, format_cell
@@ -139,7 +140,7 @@ class Table:
     def list_notices(self) -> list[str]:
         if not self.skipped_row_numbers:
             return []
-        numbers = ", ".join(map(str, self.skipped_row_numbers[:20])) + (
+        numbers = join_list(map(str, self.skipped_row_numbers[:20])) + (
             "…" if self.skipped_row_numbers[20:] else ""
         )
         return [_("Rows left out as totals or notes: {row_numbers}").format(row_numbers=numbers)]

@@ -1,0 +1,30 @@
+import { labelVariables } from '@/components/messages/templateVariables'
+import { setLocale, t } from '@/lang/i18n'
+import { formatMoney } from '@/utils/money'
+import { joinList } from '@/utils/text'
+
+afterEach(() => setLocale({ languageCode: 'en', regionCode: 'GB' }))
+
+it.each([
+  ['de', '1A, 2B'],
+  ['ar', '1A، 2B'],
+  ['ja', '1A、2B'],
+])('joins a list with the comma of %s', (languageCode, expected) => {
+  setLocale({ languageCode, regionCode: null })
+
+  expect(joinList(['1A', '2B'])).toBe(expected)
+})
+
+it('leaves the final dot off an Arabic currency symbol', () => {
+  setLocale({ languageCode: 'ar', regionCode: 'AE' })
+
+  expect(formatMoney('5', 'AED')).toMatch(/د\.إ\u200f$/)
+})
+
+it('ends a sentence with one full stop after an abbreviation', () => {
+  expect(t('members.takesCredit', { amount: '100 kr.' })).toMatch(/ 100 kr\.$/)
+})
+
+it('shows template variables by their labels', () => {
+  expect(labelVariables('Dear {{name}}, pay {{ due_amount }}')).toBe('Dear [Name], pay [Amount due]')
+})
