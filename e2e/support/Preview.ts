@@ -46,7 +46,11 @@ export class Preview {
   async signIn(login: string, portfolioIndex: number | null = 0) {
     const session =
       sessionsByLogin.get(login) ??
-      (await this.callApi('/auth/login', { email: `${login}@lintel.test`, password: SEED_PASSWORD }))
+      (await this.callApi('/auth/login', {
+        email: `${login}@lintel.test`,
+        password: SEED_PASSWORD,
+        device_name: 'Pixel 9',
+      }))
     sessionsByLogin.set(login, session)
     this.session = session
     const { results } = await this.callApi('/memberships')

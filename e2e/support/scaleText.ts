@@ -34,13 +34,13 @@ export const installTextScaling = (page: Page) =>
     const shrinkToFit = (element: Element) => {
       let fontSize = parseFloat(getComputedStyle(element).fontSize)
       const minFontSize = fontSize * (getProp(element, 'minimumFontScale') ?? 0.25)
+      const content = document.createRange()
+      content.selectNodeContents(element)
       const isClipped = () =>
-        element.scrollWidth > element.clientWidth ||
-        element.scrollHeight > element.clientHeight + fontSize / 2
+        content.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.02
       while (isClipped() && fontSize > minFontSize) {
         fontSize -= 0.5
-        // scrollWidth is rounded, so an exact fit can still draw an ellipsis.
-        overrideStyle(element, { fontSize: `${fontSize - 0.1}px` })
+        overrideStyle(element, { fontSize: `${fontSize}px` })
       }
     }
 

@@ -36,7 +36,9 @@ const TabNavigator = () => {
   }
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon' }}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarAllowFontScaling: false }}
+    >
       {listTabs(membership).map((tab) => (
         <Tabs.Screen
           key={tab.route}

@@ -39,3 +39,8 @@ export const textStyles = StyleSheet.create({
 })
 
 export type TextVariant = keyof typeof textStyles
+
+// Type that is already large grows less, as it does in the text styles of iOS and Android.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { headline: 1.5, title: 1.7, appBar: 1.4 }
+
+export const getMaxFontScale = (variant: TextVariant): number => MAX_FONT_SCALES[variant] ?? 2

@@ -38,14 +38,15 @@ export const countDays = (startDate: string, endDate: string): number =>
 export const formatDateParts = (value: string, options: Intl.DateTimeFormatOptions): string =>
   getDateFormat(options).format(parseISO(value))
 
-export const formatDate = (value: string): string =>
-  formatDateParts(value, { day: 'numeric', month: 'short', year: 'numeric' })
+/** A no-break space keeps the day and the month on one line. */
+const formatDayAndMonth = (value: string, year?: 'numeric'): string =>
+  formatDateParts(value, { day: 'numeric', month: 'short', ...(year && { year }) }).replace(' ', '\u00a0')
+
+export const formatDate = (value: string): string => formatDayAndMonth(value, 'numeric')
 
 /** Leaves out the current year. */
 export const formatShortDate = (value: string): string =>
-  parseISO(value).getFullYear() === new Date().getFullYear()
-    ? formatDateParts(value, { day: 'numeric', month: 'short' })
-    : formatDate(value)
+  parseISO(value).getFullYear() === new Date().getFullYear() ? formatDayAndMonth(value) : formatDate(value)
 
 export const formatMonthName = (value: string): string => formatDateParts(value, { month: 'long' })
 

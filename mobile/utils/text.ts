@@ -9,6 +9,9 @@ export const joinList = (items: string[]): string =>
 export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ')
 
+/** Adds a word joiner, without which a line can break between "-" and "€5". */
+export const attachMinusSigns = (text: string): string => text.replace(/ -(?=\S)/g, ' -\u2060')
+
 /** Lowers the case and removes accents, for searching. */
 export const normalizeText = (text: string): string =>
   text

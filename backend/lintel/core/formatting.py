@@ -18,6 +18,8 @@ from lintel.core.money import round_money
 RIGHT_TO_LEFT_LATIN_SYMBOL = re.compile(r"^(\u200f.*\s)([A-Z]+\S?)$")
 # The last dot of an Arabic currency symbol would double the full stop of a sentence.
 ARABIC_SYMBOL_FINAL_DOT = re.compile(r"\.(?=\u200f$)")
+# Babel omits the space that CLDR puts between a currency code and the digits.
+CURRENCY_CODE_END = re.compile(r"(?<=[A-Za-z])(?=\d)")
 LIST_SEPARATORS = {"ar": "، ", "ja": "、", "zh": "、"}
 
 
@@ -41,6 +43,7 @@ def format_money(amount: Decimal, currency: str) -> str:
     text = numbers.format_currency(
         round_money(amount, currency), currency, pattern, get_locale(), currency_digits=False
     )
+    text = CURRENCY_CODE_END.sub("\u00a0", text)
     text = ARABIC_SYMBOL_FINAL_DOT.sub("", text)
     return RIGHT_TO_LEFT_LATIN_SYMBOL.sub("\\1\u200f\\2\u200e\u200f", text)
 

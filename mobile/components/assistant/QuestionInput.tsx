@@ -40,6 +40,7 @@ const QuestionInput = ({ isBusy, onAsk }: QuestionInputProps) => {
           onChangeText={onChange}
           onSubmitEditing={sendQuestion}
           maxLength={MAX_QUESTION_LENGTH}
+          maxFontSizeMultiplier={1.4}
           returnKeyType="send"
         />
       </View>

@@ -22,8 +22,8 @@ interface AuthLayoutProps extends PropsWithChildren {
 const AuthLayout = ({ title, message, children, alternative }: AuthLayoutProps) => {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const { height } = useWindowDimensions()
-  const isShortScreen = height < MIN_REGULAR_HEIGHT
+  const { height, fontScale } = useWindowDimensions()
+  const isShortScreen = height / fontScale < MIN_REGULAR_HEIGHT
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
       <View style={{ height: insets.top, backgroundColor: colors.appBar }} />
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
+    columnGap: 2,
     padding: 16,
   },
 })

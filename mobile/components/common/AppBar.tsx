@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import AppBarButton from '@/components/common/AppBarButton'
 import AppText from '@/components/common/AppText'
+import Divider from '@/components/common/Divider'
 import Icon from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
@@ -12,6 +13,7 @@ import { t } from '@/lang/i18n'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { SCREEN_PADDING, TOUCH_TARGET } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
+import { getMaxFontScale } from '@/theme/typography'
 
 export interface AppBarProps {
   title: string
@@ -23,7 +25,7 @@ export interface AppBarProps {
 }
 
 const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePress }: AppBarProps) => {
-  const { colors } = useTheme()
+  const { colors, isDark } = useTheme()
   const isNarrow = useIsNarrow()
   const navigation = useAppNavigation()
   const route = useRoute()
@@ -36,8 +38,8 @@ const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePres
           role="heading"
           variant={isNarrow ? 'section' : 'appBar'}
           color="onAppBar"
-          numberOfLines={onTitlePress ? 1 : 2}
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={2}
+          maxFontSizeMultiplier={getMaxFontScale('appBar')}
           style={styles.title}
         >
           {title}
@@ -45,7 +47,12 @@ const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePres
         {onTitlePress && <Icon name="chevron-down" size={20} color="onAppBar" />}
       </View>
       {!!subtitle && (
-        <AppText variant="caption" color="onAppBar" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="caption"
+          color="onAppBar"
+          numberOfLines={2}
+          maxFontSizeMultiplier={getMaxFontScale('appBar')}
+        >
           {subtitle}
         </AppText>
       )}
@@ -54,7 +61,7 @@ const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePres
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: colors.appBar }}>
-      <View style={[styles.bar, isFirstScreen && styles.firstScreenBar]}>
+      <View style={[styles.bar, isNarrow && styles.narrowBar, isFirstScreen && styles.firstScreenBar]}>
         {!isFirstScreen && (
           <AppBarButton
             icon={backIcon}
@@ -75,15 +82,18 @@ const AppBar = ({ title, subtitle, actions, backIcon = 'arrow-left', onTitlePres
         )}
         {actions}
       </View>
+      {/* The dark bar has the colour of the cards that scroll under it. */}
+      {isDark && <Divider />}
     </SafeAreaView>
   )
 }
 
 const styles = StyleSheet.create({
   bar: { minHeight: 58, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
+  narrowBar: { paddingHorizontal: 2 },
   firstScreenBar: { paddingStart: SCREEN_PADDING - 4 },
-  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', padding: 4 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 4, paddingStart: 4 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   title: { flexShrink: 1 },
 })
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native'
 import { useAdapters } from '@/context/AdaptersContext'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeContext'
-import { textStyles, type TextVariant } from '@/theme/typography'
+import { getMaxFontScale, textStyles, type TextVariant } from '@/theme/typography'
 import { addDirectionMarks } from '@/utils/textDirection'
 
 interface AppTextProps extends TextProps {
@@ -28,7 +28,7 @@ const AppText = ({
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text'
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         textStyles[variant],

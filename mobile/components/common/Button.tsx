@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Icon, { type IconName } from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { CONTROL_RADIUS, TOUCH_TARGET } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
@@ -16,6 +17,7 @@ export interface ButtonProps {
   isCompact?: boolean
   isLoading?: boolean
   isDisabled?: boolean
+  isFloating?: boolean
 }
 
 const Button = ({
@@ -27,9 +29,12 @@ const Button = ({
   isCompact,
   isLoading,
   isDisabled,
+  isFloating,
 }: ButtonProps) => {
   const { colors } = useTheme()
   const isNarrow = useIsNarrow()
+  // Large text needs the icon's space. A floating button limits its text instead, since it covers content.
+  const visibleIcon = useIsLargeText() && !isFloating ? undefined : icon
   const accentColor = isDestructive ? 'danger' : 'primary'
   const contentColor = variant === 'filled' ? 'onPrimary' : accentColor
   const variantStyles = {
@@ -46,19 +51,20 @@ const Button = ({
       style={[
         styles.button,
         isCompact && styles.compact,
-        isNarrow && !icon && styles.narrow,
+        isNarrow && !visibleIcon && styles.narrow,
         variantStyles[variant],
       ]}
     >
       {isLoading ? (
         <ActivityIndicator size="small" color={colors[contentColor]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={contentColor} />
+        visibleIcon && <Icon name={visibleIcon} size={20} color={contentColor} />
       )}
       <AppText
         isCentered
         variant={isCompact || isNarrow || variant === 'text' ? 'strong' : 'section'}
         color={contentColor}
+        maxFontSizeMultiplier={isFloating ? 1.4 : 2}
         style={styles.label}
       >
         {label}

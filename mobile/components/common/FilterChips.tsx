@@ -2,8 +2,17 @@ import Chip from '@/components/common/Chip'
 import ChipRow from '@/components/common/ChipRow'
 import type { ChoiceProps } from '@/utils/options'
 
-const FilterChips = <Value extends string>({ options, value, onChange }: ChoiceProps<Value>) => (
-  <ChipRow>
+interface FilterChipsProps<Value extends string> extends ChoiceProps<Value> {
+  isWrapping?: boolean
+}
+
+const FilterChips = <Value extends string>({
+  options,
+  value,
+  onChange,
+  isWrapping,
+}: FilterChipsProps<Value>) => (
+  <ChipRow isWrapping={isWrapping}>
     {options.map((option) => (
       <Chip
         key={option.value}

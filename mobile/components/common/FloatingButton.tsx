@@ -21,7 +21,7 @@ const FloatingButton = ({ icon = 'plus', ...props }: FloatingButtonProps) => {
         },
       ]}
     >
-      <Button icon={icon} {...props} />
+      <Button isFloating icon={icon} {...props} />
     </View>
   )
 }

@@ -5,6 +5,7 @@ import AppText from '@/components/common/AppText'
 import Badge, { type BadgeProps } from '@/components/common/Badge'
 import Icon from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { ColorName } from '@/theme/colors'
 
@@ -39,15 +40,16 @@ const ListRow = ({
 }: ListRowProps) => {
   const hasSummary = !!(value || badge)
   const hasChevron = !!onPress && !hasSummary && trailing === undefined && isSelected === undefined
-  const isStacked = useIsNarrow() && hasSummary && !!subtitle
+  const isLargeText = useIsLargeText()
+  const isStacked = useIsNarrow() && !isLargeText && hasSummary && !!subtitle
 
   const titleText = (
-    <AppText variant="strong" numberOfLines={3} style={isStacked && styles.stackedTitle}>
+    <AppText variant="strong" numberOfLines={isLargeText ? 6 : 3} style={isStacked && styles.stackedTitle}>
       {title}
     </AppText>
   )
   const subtitleText = !!subtitle && (
-    <AppText variant="secondary" numberOfLines={4} style={styles.text}>
+    <AppText variant="secondary" numberOfLines={isLargeText ? 8 : 4} style={styles.text}>
       {subtitle}
     </AppText>
   )
@@ -56,8 +58,7 @@ const ListRow = ({
       isTabular
       variant="strong"
       color={valueColor}
-      maxFontSizeMultiplier={1.5}
-      style={styles.endAligned}
+      style={isLargeText ? styles.text : styles.endAligned}
     >
       {value}
     </AppText>
@@ -71,6 +72,12 @@ const ListRow = ({
       )}
       {badge && <Badge {...badge} />}
     </>
+  )
+  const summary = hasSummary && (
+    <View style={isLargeText ? styles.line : styles.summary}>
+      {valueText}
+      {valueDetails}
+    </View>
   )
   const stackedDetails = <View style={[styles.line, styles.text, styles.endAligned]}>{valueDetails}</View>
   const hasOnlyBadge = !value && !valueCaption
@@ -93,14 +100,10 @@ const ListRow = ({
         <View style={styles.texts}>
           {titleText}
           {subtitleText}
+          {isLargeText && summary}
         </View>
       )}
-      {hasSummary && !isStacked && (
-        <View style={styles.summary}>
-          {valueText}
-          {valueDetails}
-        </View>
-      )}
+      {!isStacked && !isLargeText && summary}
       {trailing}
       {isSelected && <Icon name="check-circle" color="primary" />}
       {hasChevron && <Icon name="chevron-right" />}

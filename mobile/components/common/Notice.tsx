@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   inlineAction: { maxWidth: '38%' },
   // The negative margin absorbs the height that the touch target needs.
-  stackedAction: { marginTop: -20 },
+  stackedAction: { marginTop: -20, paddingVertical: 12 },
   actionLabel: FONTS.semibold,
 })
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import AppTextInput from '@/components/common/AppTextInput'
 import Icon from '@/components/common/Icon'
 import IconButton from '@/components/common/IconButton'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import type { Search } from '@/hooks/useSearch'
 import { t } from '@/lang/i18n'
 import { CONTROL_RADIUS } from '@/theme/layout'
@@ -16,13 +17,14 @@ interface SearchBarProps {
 
 const SearchBar = ({ search, placeholder = t('common.search'), autoFocus }: SearchBarProps) => {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   const label = t('common.search')
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
       <Icon name="magnify" />
       <AppTextInput
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isLargeText ? label : placeholder}
         value={search.text}
         onChangeText={search.setText}
         autoFocus={autoFocus}
@@ -30,6 +32,7 @@ const SearchBar = ({ search, placeholder = t('common.search'), autoFocus }: Sear
         autoCorrect={false}
         maxLength={200}
         returnKeyType="search"
+        style={styles.input}
       />
       {search.text !== '' && (
         <IconButton
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
+  input: { paddingVertical: 8 },
 })
 
 export default SearchBar

@@ -21,7 +21,7 @@ interface SheetProps extends PropsWithChildren {
 
 /** A bottom sheet that is open while mounted. */
 const Sheet = ({ title, onClose, footer, layout = 'rows', children }: SheetProps) => {
-  const { colors } = useTheme()
+  const { colors, isDark } = useTheme()
   const insets = useSafeAreaInsets()
   const backgroundColor = layout === 'list' ? colors.background : colors.surface
 
@@ -46,7 +46,8 @@ const Sheet = ({ title, onClose, footer, layout = 'rows', children }: SheetProps
           style={[
             styles.sheet,
             layout === 'list' && styles.tall,
-            { backgroundColor, paddingBottom: insets.bottom },
+            isDark && styles.outlined,
+            { backgroundColor, borderColor: colors.divider, paddingBottom: insets.bottom },
           ]}
         >
           <View style={styles.header}>
@@ -82,6 +83,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 22,
     overflow: 'hidden',
   },
+  // A dark sheet is close to the colour of the scrim.
+  outlined: { borderWidth: 1, borderBottomWidth: 0 },
   tall: { flex: 1 },
   header: {
     flexDirection: 'row',

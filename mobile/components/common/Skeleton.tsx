@@ -56,7 +56,9 @@ const Skeleton = ({ hasSummary, rowCount = 5 }: SkeletonProps) => {
       {isSlow && (
         <View style={styles.slowNotice}>
           <ActivityIndicator color={colors.primary} />
-          <AppText variant="secondary">{t('common.stillLoading')}</AppText>
+          <AppText isCentered variant="secondary">
+            {t('common.stillLoading')}
+          </AppText>
         </View>
       )}
     </View>

@@ -1,8 +1,8 @@
-import { useState } from 'react'
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import LegendItem from '@/components/common/LegendItem'
+import { useWrapDetection } from '@/hooks/useWrapDetection'
 import type { ColorName } from '@/theme/colors'
 
 export interface Stat {
@@ -19,32 +19,25 @@ interface StatRowProps {
 
 /** A few labelled figures side by side, or one per line when they do not fit. */
 const StatRow = ({ stats, isLarge }: StatRowProps) => {
-  const { width, fontScale } = useWindowDimensions()
-  const layoutKey = [width, fontScale, ...stats.map(({ label, value }) => label + value)].join()
-  const [wrappedLayoutKey, setWrappedLayoutKey] = useState<string>()
-  const isStacked = wrappedLayoutKey === layoutKey
-
-  const detectWrapping = ({ nativeEvent }: LayoutChangeEvent) => {
-    if (nativeEvent.layout.y > 0) {
-      setWrappedLayoutKey(layoutKey)
-    }
-  }
-
+  const { isWrapped, layoutKey, detectWrapping } = useWrapDetection(
+    stats.map(({ label, value }) => label + value),
+  )
   return (
-    <View key={layoutKey} style={isStacked ? styles.stack : styles.row}>
+    <View key={layoutKey} style={isWrapped ? styles.stack : styles.row}>
       {stats.map(({ label, value, valueColor, legendColor }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}, ${value}`}
           onLayout={detectWrapping}
-          style={isStacked && styles.row}
+          style={isWrapped && styles.row}
         >
           <LegendItem label={label} color={legendColor} />
           <AppText
-            isTabular={isStacked}
-            variant={isLarge && !isStacked ? 'title' : 'strong'}
+            isTabular={isWrapped}
+            variant={isLarge && !isWrapped ? 'title' : 'strong'}
             color={valueColor}
+            style={isWrapped && styles.endAligned}
           >
             {value}
           </AppText>
@@ -57,6 +50,7 @@ const StatRow = ({ stats, isLarge }: StatRowProps) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   stack: { gap: 6 },
+  endAligned: { marginStart: 'auto' },
 })
 
 export default StatRow

@@ -5,6 +5,7 @@ import AppText from '@/components/common/AppText'
 import Badge, { type BadgeProps } from '@/components/common/Badge'
 import Card from '@/components/common/Card'
 import Icon, { type IconName } from '@/components/common/Icon'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeContext'
 
@@ -28,6 +29,7 @@ interface TimelineProps {
 /** A card of steps joined by a line. It renders nothing without items. */
 const Timeline = ({ items }: TimelineProps) => {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   if (items.length === 0) {
     return null
   }
@@ -42,15 +44,15 @@ const Timeline = ({ items }: TimelineProps) => {
               {!isLast && <View style={[styles.line, { backgroundColor: colors.divider }]} />}
             </View>
             <View style={[styles.body, !isLast && styles.spacedBody]}>
-              <View accessible style={styles.row}>
-                <View style={styles.texts}>
+              <View accessible style={!isLargeText && styles.row}>
+                <View style={!isLargeText && styles.texts}>
                   <AppText variant="strong">{title}</AppText>
                   {!!subtitle && <AppText variant="secondary">{subtitle}</AppText>}
                 </View>
                 {!!(value || badge) && (
-                  <View style={styles.summary}>
+                  <View style={isLargeText ? styles.summaryLine : styles.summary}>
                     {!!value && (
-                      <AppText isTabular variant="strong" maxFontSizeMultiplier={1.5}>
+                      <AppText isTabular variant="strong">
                         {value}
                       </AppText>
                     )}
@@ -76,6 +78,13 @@ const styles = StyleSheet.create({
   spacedBody: { paddingBottom: 14 },
   texts: { flex: 1, gap: 1 },
   summary: { maxWidth: '48%', alignItems: 'flex-end', gap: 2 },
+  summaryLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
 })
 
 export default Timeline

@@ -1,3 +1,4 @@
+import Button from '@/components/common/Button'
 import ListRow from '@/components/common/ListRow'
 import QueryView from '@/components/common/QueryView'
 import RowCard from '@/components/common/RowCard'
@@ -41,7 +42,11 @@ const RecentDocuments = ({ count, ...scope }: RecentDocumentsProps) => {
               />
             )}
             {query.hasNextPage && (
-              <ListRow title={t('common.seeAll')} onPress={() => navigation.push('Documents', scope)} />
+              <Button
+                variant="text"
+                label={t('common.seeAll')}
+                onPress={() => navigation.push('Documents', scope)}
+              />
             )}
           </RowCard>
         )}

@@ -13,6 +13,7 @@ interface TermChipsProps {
 
 const TermChips = ({ startDate, endDate, onChange }: TermChipsProps) => (
   <FilterChips
+    isWrapping
     options={[
       { value: '', label: t('charges.noEnd') },
       ...TERM_MONTHS.map((count) => ({

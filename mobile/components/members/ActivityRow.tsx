@@ -7,6 +7,7 @@ import { ACTIVITY_SUBJECTS } from '@/components/members/activitySubjects'
 import { useOpenRecord } from '@/navigation/useOpenRecord'
 import type { ActivityEntry } from '@/services/generated/api.schemas'
 import { formatTime } from '@/utils/dates'
+import { attachMinusSigns } from '@/utils/text'
 
 /** Unlike a ListRow, it never shortens its sentence. */
 const ActivityRow = ({ entry }: { entry: ActivityEntry }) => {
@@ -16,7 +17,7 @@ const ActivityRow = ({ entry }: { entry: ActivityEntry }) => {
     <View style={styles.row}>
       <Tile icon={subject?.icon ?? 'history'} tone={entry.member ? 'info' : 'neutral'} />
       <View style={styles.texts}>
-        <AppText>{entry.text}</AppText>
+        <AppText>{attachMinusSigns(entry.text)}</AppText>
         <AppText variant="secondary">{formatTime(entry.created_at)}</AppText>
       </View>
     </View>

@@ -30,7 +30,7 @@ const ChannelsField = <Values extends FieldValues>(props: FieldProps<Values>) =>
   return (
     <View role="group" aria-label={props.label} style={styles.field}>
       <AppText variant="secondary">{props.label}</AppText>
-      <ChipRow>
+      <ChipRow isWrapping>
         {CHANNELS.filter((channel) => value.includes(channel) || !unavailableChannels.includes(channel)).map(
           (channel) => (
             <Chip

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import StateView from '@/components/common/StateView'
 import { useAdapters } from '@/context/AdaptersContext'
 import { t } from '@/lang/i18n'
+import { SCREEN_PADDING } from '@/theme/layout'
 import { useTheme } from '@/theme/ThemeContext'
 
 interface StorageErrorViewProps {
@@ -15,7 +16,7 @@ const StorageErrorView = ({ onRetry }: StorageErrorViewProps) => {
   const { colors } = useTheme()
   useEffect(() => device.hideSplashScreen(), [device])
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <StateView
         icon="alert-circle-outline"
         tone="danger"
@@ -28,7 +29,7 @@ const StorageErrorView = ({ onRetry }: StorageErrorViewProps) => {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  screen: { flex: 1, padding: SCREEN_PADDING },
 })
 
 export default StorageErrorView

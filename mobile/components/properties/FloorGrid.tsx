@@ -12,6 +12,7 @@ import { useTheme } from '@/theme/ThemeContext'
 
 // The longest label that fits a cell in a row of four.
 const MAX_SHORT_LABEL_LENGTH = 4
+const CELL_PADDING = 3
 
 interface FloorGridProps {
   units: UnitGridCell[]
@@ -47,9 +48,9 @@ const FloorGrid = ({ units, onSelect }: FloorGridProps) => {
     <View style={styles.grid}>
       {floors.map((floor) => (
         <View key={floor ?? 'none'} style={styles.floor}>
-          <AppText variant="secondary" style={styles.floorNumber}>
-            {floor ?? '–'}
-          </AppText>
+          <View style={styles.floorNumber}>
+            <AppText variant="secondary">{floor ?? '–'}</AppText>
+          </View>
           <View style={styles.cells}>{units.filter((unit) => unit.floor === floor).map(renderCell)}</View>
         </View>
       ))}
@@ -71,9 +72,9 @@ const FloorGrid = ({ units, onSelect }: FloorGridProps) => {
 const styles = StyleSheet.create({
   grid: { padding: 12, paddingStart: 14 },
   floor: { flexDirection: 'row' },
-  floorNumber: { minWidth: 20, paddingTop: 16 },
+  floorNumber: { minWidth: 20, height: TOUCH_TARGET + 2 * CELL_PADDING, justifyContent: 'center' },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  slot: { width: '25%', padding: 3 },
+  slot: { width: '25%', padding: CELL_PADDING },
   wideSlot: { width: '33.3%' },
   cell: {
     minHeight: TOUCH_TARGET,

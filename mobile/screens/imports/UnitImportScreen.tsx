@@ -20,13 +20,15 @@ const UnitImportScreen = ({ navigation, route }: RouteProps<'UnitImport'>) => (
       >
         {job.status === 'running' && <ImportProgress job={job} />}
         {job.status === 'failed' && (
-          <StateView
-            icon="alert-circle-outline"
-            tone="danger"
-            title={t('imports.units.failed')}
-            message={job.error_message}
-            actions={[{ label: t('common.retry'), onPress: () => navigation.replace('NewUnitImport') }]}
-          />
+          <ScrollBody>
+            <StateView
+              icon="alert-circle-outline"
+              tone="danger"
+              title={t('imports.units.failed')}
+              message={job.error_message}
+              actions={[{ label: t('common.retry'), onPress: () => navigation.replace('NewUnitImport') }]}
+            />
+          </ScrollBody>
         )}
         {job.status === 'completed' && (
           <ScrollBody>

@@ -29,7 +29,7 @@ def test_serialize_money_keeps_two_places_for_huf():
 
 
 def test_format_money_uses_iso_places():
-    assert format_money(Decimal("1500.5"), "IQD") == "IQD1,500.500"
+    assert format_money(Decimal("1500.5"), "IQD") == "IQD\u00a01,500.500"
 
 
 def test_format_money_encloses_latin_symbol_in_direction_marks_in_arabic():

@@ -16,6 +16,14 @@
       a { margin-bottom: 24px; background: #0d63c9; color: #fff; text-decoration: none }
       button { border: 1px solid #8792a2; background: none; color: #0d63c9 }
       code { display: block; margin-bottom: 12px; padding: 14px 4px; border-radius: 10px; background: #eaedf2; font-size: 16px; font-weight: 600; text-align: center; user-select: all }
+      @media (prefers-color-scheme: dark) {
+        body { background: #0b111a; color: #f0f3f8 }
+        article { border-color: #253043; background: #141c29 }
+        p { color: #9aa7b9 }
+        a { background: #6faeff; color: #06213f }
+        button { border-color: #66758c; color: #6faeff }
+        code { background: #212b3b }
+      }
     </style>
   </head>
   <body>
