@@ -1,7 +1,8 @@
 import { labelVariables } from '@/components/messages/templateVariables'
 import { setLocale, t } from '@/lang/i18n'
+import { formatDate } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
-import { joinList } from '@/utils/text'
+import { attachMinusSigns, joinList } from '@/utils/text'
 
 afterEach(() => setLocale({ languageCode: 'en', regionCode: 'GB' }))
 
@@ -23,6 +24,16 @@ it('leaves the final dot off an Arabic currency symbol', () => {
 
 it('ends a sentence with one full stop after an abbreviation', () => {
   expect(t('members.takesCredit', { amount: '100 kr.' })).toMatch(/ 100 kr\.$/)
+})
+
+it('keeps the day and the month of a date on one line', () => {
+  setLocale({ languageCode: 'en', regionCode: 'GB' })
+
+  expect(formatDate('2026-11-13')).toBe('13\u00a0Nov 2026')
+})
+
+it('attaches a minus sign to its amount', () => {
+  expect(attachMinusSigns('A - B of -€5')).toBe('A - B of -\u2060€5')
 })
 
 it('shows template variables by their labels', () => {

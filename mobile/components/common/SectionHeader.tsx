@@ -16,7 +16,7 @@ export interface SectionHeaderProps {
 const SectionHeader = ({ title, value, action, trailing }: SectionHeaderProps) => {
   const isLargeText = useIsLargeText()
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.largeTextHeader]}>
       <AppText role="heading" variant="section" style={[styles.title, !isLargeText && styles.inlineTitle]}>
         {title}
       </AppText>
@@ -43,9 +43,10 @@ const styles = StyleSheet.create({
     marginBottom: -12,
     paddingHorizontal: 2,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 11 },
+  largeTextHeader: { paddingVertical: 11 },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The title wraps beside the action, down to this width. Otherwise the action moves below it.
-  inlineTitle: { flexBasis: 100 },
+  inlineTitle: { flexBasis: 100, paddingVertical: 11 },
 })
 
 export default SectionHeader
