@@ -122,6 +122,12 @@ it('still validates a form whose defaults were replaced', async () => {
   await expectText('Fill this in.')
 })
 
+it('groups the digits of an amount that is not being edited', async () => {
+  await renderPaymentForm()
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('1,000.00')
+})
+
 it('removes the grouping from an amount that is being edited', async () => {
   await renderPaymentForm()
 

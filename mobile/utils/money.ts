@@ -26,6 +26,13 @@ export const formatMoney = (amount: string, currency: string): string =>
 export const formatShortMoney = (amount: string, currency: string): string =>
   Big(amount).mod(1).eq(0) ? formatCurrency(amount, currency, 0) : formatMoney(amount, currency)
 
+/** Leaves out the currency symbol: 1,000.00. */
+export const formatMoneyDigits = (amount: string, currency: string): string =>
+  getNumberFormat({
+    minimumFractionDigits: getDecimalPlaces(currency),
+    maximumFractionDigits: getDecimalPlaces(currency),
+  }).format(Number(amount))
+
 export const getCurrencySymbol = (currency: string): string =>
   formatCurrency('0', currency, 0).replace('0', '').trim()
 

@@ -1,6 +1,5 @@
 import type { FieldValues } from 'react-hook-form'
 
-import type { LocalFile } from '@/adapters/files'
 import Button from '@/components/common/Button'
 import Columns from '@/components/common/Columns'
 import IconButton from '@/components/common/IconButton'

@@ -5,7 +5,7 @@ import AppText from '@/components/common/AppText'
 import NumberField, { type NumberFieldProps } from '@/components/forms/NumberField'
 import { getDecimalPlaces } from '@/config/currencies'
 import { FONTS } from '@/theme/typography'
-import { getCurrencySymbol } from '@/utils/money'
+import { formatMoneyDigits, getCurrencySymbol } from '@/utils/money'
 
 interface MoneyFieldProps<Values extends FieldValues> extends NumberFieldProps<Values> {
   currency: string
@@ -18,6 +18,7 @@ const MoneyField = <Values extends FieldValues>({ currency, isLarge, ...props }:
   return (
     <NumberField
       decimalPlaces={getDecimalPlaces(currency)}
+      formatValue={(amount) => formatMoneyDigits(amount, currency)}
       leading={
         <AppText
           variant={isLarge ? 'headline' : 'body'}
