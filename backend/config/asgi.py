@@ -1,3 +1,4 @@
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -5,6 +6,9 @@ from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 os.environ["IS_API_PROCESS"] = "true"
+
+# At the default threshold of 700, the rows of one page or export batch trigger many collections.
+gc.set_threshold(20_000)
 
 http_application = get_asgi_application()
 

@@ -3,9 +3,10 @@ from rest_framework import serializers
 from lintel.alerts.models import Alert, AlertSeverity, AlertType
 from lintel.alerts.selectors import AlertGroup
 from lintel.core.fields import MoneyOutputField, StoredTextField
+from lintel.core.serializers import AttributeSerializer
 
 
-class AlertSerializer(serializers.ModelSerializer[Alert]):
+class AlertSerializer(serializers.ModelSerializer[Alert], AttributeSerializer):
     title = StoredTextField()
     detail = StoredTextField()
     amount = MoneyOutputField(allow_null=True)

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
 from lintel.assistant import serializers
-from lintel.assistant.answering.context import RECORD_PAGE_SIZE, Context
+from lintel.assistant.answering.context import Context
 from lintel.assistant.answering.dispatcher import answer_query
 from lintel.assistant.answering.handlers.guidance import list_suggestions
 from lintel.assistant.models import AssistantMessage
@@ -16,6 +16,7 @@ from lintel.assistant.services.conversation import ask_question, clear_history
 from lintel.assistant.services.market_rents import set_market_rent
 from lintel.assistant.understanding.query import decode_query
 from lintel.billing.serializers.common import PeriodQuerySerializer
+from lintel.core.pagination import DEFAULT_PAGE_SIZE
 from lintel.core.pdf import render_pdf
 from lintel.documents.responses import PDF_RESPONSE, build_pdf_response
 from lintel.documents.serializers import PrintableDocumentSerializer
@@ -65,7 +66,7 @@ class AssistantViewSet(PortfolioViewSet[AssistantMessage]):
         if not message.content["record_count"]:
             return Response({"results": [], "next": None})
         answer = answer_query(Context(request.membership, decode_query(message.query), offset))
-        next_offset, next_url = offset + RECORD_PAGE_SIZE, None
+        next_offset, next_url = offset + DEFAULT_PAGE_SIZE, None
         if next_offset < answer.record_count:
             next_url = replace_query_param(request.build_absolute_uri(), "cursor", next_offset)
         page = {"results": answer.records, "next": next_url}

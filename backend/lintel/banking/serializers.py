@@ -5,6 +5,7 @@ from rest_framework import serializers
 from lintel.banking.choices import BankLineStatus, MatchReason, ReviewReason, StatementFormat
 from lintel.billing.models import BillingAccount, Payment, PaymentReport
 from lintel.core.fields import CurrencyField, MoneyInputField, MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.core.tabular.serializers import ImportFileSerializer, ImportJobSerializer, ImportPreviewSerializer
 from lintel.ledger.choices import ExpenseCategory
 from lintel.portfolios.fields import RecordField
@@ -90,7 +91,7 @@ class BookedExpenseSerializer(serializers.Serializer[Any]):
     description = serializers.CharField()
 
 
-class BankLineSerializer(BankTransactionSerializer):
+class BankLineSerializer(BankTransactionSerializer, AttributeSerializer):
     id = serializers.UUIDField()
     bank_import = serializers.UUIDField(source="bank_import_id")
     date = serializers.DateField()

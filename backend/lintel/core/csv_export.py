@@ -27,7 +27,14 @@ def build_csv_response(
     file_name: str, header: Sequence[str], batches: Iterable[Iterable[CsvRow]]
 ) -> StreamingHttpResponse:
     """Stream `header` and each batch of rows. `batches` is read lazily, and may query the database."""
-    return build_download_response(generate_csv(header, batches), file_name, "text/csv; charset=utf-8")
+    return stream_csv_chunks(file_name, header, (format_csv_rows(batch).encode() for batch in batches))
+
+
+def stream_csv_chunks(
+    file_name: str, header: Sequence[str], chunks: Iterable[bytes]
+) -> StreamingHttpResponse:
+    content = chain([format_csv_header(header)], chunks)
+    return build_download_response(content, file_name, "text/csv; charset=utf-8")
 
 
 def generate_batches(queryset: QuerySet[Any, Any], batch_size: int = BATCH_SIZE) -> Iterator[list[Any]]:
@@ -57,7 +64,5 @@ def format_csv_rows(rows: Iterable[CsvRow]) -> str:
     return output.getvalue()
 
 
-def generate_csv(header: Sequence[str], batches: Iterable[Iterable[CsvRow]]) -> Iterator[bytes]:
-    yield (BYTE_ORDER_MARK + format_csv_rows([header])).encode()
-    for batch in batches:
-        yield format_csv_rows(batch).encode()
+def format_csv_header(header: Sequence[str]) -> bytes:
+    return (BYTE_ORDER_MARK + format_csv_rows([header])).encode()

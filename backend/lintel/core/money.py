@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 from fractions import Fraction
+from functools import cache
 
 from django.utils.translation import gettext as _
 
@@ -18,6 +19,7 @@ class Money:
     currency: str
 
 
+@cache
 def get_minor_unit(currency: str) -> Decimal:
     """Return the smallest amount of `currency`, such as 0.01 for EUR."""
     return Decimal(1).scaleb(-DECIMAL_PLACES[currency])

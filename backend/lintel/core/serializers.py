@@ -1,18 +1,46 @@
+"""A fast path for the rows of lists.
+
+For each value, DRF checks for mappings and missing attributes, and looks up its format settings and the
+active time zone. That takes most of the time of a wide list.
+"""
+
 from collections.abc import Callable
+from copy import copy, deepcopy
+from datetime import UTC, date, datetime
 from functools import cached_property
 from operator import attrgetter
-from typing import Any
+from typing import Any, TypeAlias
 
 from rest_framework import serializers
 
+AnyField: TypeAlias = "serializers.Field[Any, Any, Any, Any]"
 ValueFunction = Callable[[Any], Any]
 
 
-class AttributeSerializer(serializers.Serializer[Any]):
-    """Writes objects that have every field's source as an attribute or a method.
+def _format_instant(instant: datetime) -> str:
+    return instant.astimezone(UTC).isoformat().replace("+00:00", "Z")
 
-    It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
-    """
+
+# What each DRF method does under this project's settings.
+FORMATTERS: dict[Callable[..., Any], ValueFunction] = {
+    serializers.CharField.to_representation: str,
+    serializers.UUIDField.to_representation: str,
+    serializers.IntegerField.to_representation: int,
+    serializers.BooleanField.to_representation: bool,
+    serializers.DateField.to_representation: date.isoformat,
+    serializers.DateTimeField.to_representation: _format_instant,
+}
+
+
+# Writes objects that have every field's source as an attribute or a method.
+# It has no docstring, which the OpenAPI schema of a subclass would inherit.
+class AttributeSerializer(serializers.Serializer[Any]):
+    def get_fields(self) -> dict[str, AnyField]:
+        # A deep copy runs the constructor again, which only a nested serializer needs.
+        return {
+            name: deepcopy(field) if isinstance(field, serializers.BaseSerializer) else copy(field)
+            for name, field in self._declared_fields.items()
+        }
 
     def to_representation(self, instance: Any) -> dict[str, Any]:
         row = {}
@@ -25,9 +53,17 @@ class AttributeSerializer(serializers.Serializer[Any]):
 
     @cached_property
     def _columns(self) -> list[tuple[str, ValueFunction, ValueFunction]]:
-        return [(name, _build_getter(field), field.to_representation) for name, field in self.fields.items()]
+        return [
+            (
+                name,
+                _build_getter(field),
+                FORMATTERS.get(type(field).to_representation, field.to_representation),
+            )
+            for name, field in self.fields.items()
+        ]
 
 
-def _build_getter(field: "serializers.Field[Any, Any, Any, Any]") -> ValueFunction:
+def _build_getter(field: AnyField) -> ValueFunction:
     has_own_getter = field.source == "*" or type(field).get_attribute is not serializers.Field.get_attribute
-    return field.get_attribute if has_own_getter else attrgetter(str(field.source))
+    has_nullable_path = field.allow_null and len(field.source_attrs) > 1
+    return field.get_attribute if has_own_getter or has_nullable_path else attrgetter(str(field.source))

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from lintel.core.fields import UploadField
 from lintel.core.models import RecordType
+from lintel.core.serializers import AttributeSerializer
 from lintel.documents.models import Document, DocumentKind, Media, ShareLink
 from lintel.documents.services.share_links import build_share_url
 from lintel.portfolios.fields import RecordField
@@ -28,7 +29,7 @@ class PrintableDocumentSerializer(serializers.Serializer[Any]):
     html = serializers.CharField()
 
 
-class DocumentRowSerializer(serializers.Serializer[Any]):
+class DocumentRowSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(DocumentKind.choices)
     title = serializers.CharField()

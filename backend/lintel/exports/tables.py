@@ -1,17 +1,18 @@
 """The tables of an export. Every model that belongs to a portfolio is one, unless it is excluded here."""
 
-import json
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import islice
 from typing import Any
 from uuid import UUID
 
 from django.apps import apps
-from django.core.serializers.json import DjangoJSONEncoder
-from django.db.models import ForeignKey, Model
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import BooleanField, CharField, F, Field, ForeignKey, Func, Model, TextField
+from django.db.models.expressions import Combinable
+from django.db.models.functions import Cast
 
-from lintel.core.csv_export import BATCH_SIZE, CsvRow, generate_csv
+from lintel.core.csv_copy import build_text_cell, copy_csv_rows
+from lintel.core.csv_export import format_csv_header
 from lintel.portfolios.models import Portfolio
 
 # These hold credentials, rows that are private to one member, or totals of other tables.
@@ -29,9 +30,9 @@ class ExportTable:
     def get_file_name(self) -> str:
         return f"{self.model._meta.app_label}/{self.model._meta.object_name}.csv"
 
-    def list_columns(self) -> list[str]:
+    def list_fields(self) -> list[Field[Any, Any]]:
         return [
-            field.attname
+            field
             for field in self.model._meta.concrete_fields
             if field.name not in EXCLUDED_COLUMNS
             and not field.name.startswith("audience_")
@@ -39,13 +40,10 @@ class ExportTable:
         ]
 
     def generate_csv(self, portfolio_id: UUID) -> Iterator[bytes]:
-        return generate_csv(self.list_columns(), self._generate_batches(portfolio_id))
-
-    def _generate_batches(self, portfolio_id: UUID) -> Iterator[list[CsvRow]]:
+        fields = self.list_fields()
         records = self.model._default_manager.filter(**{self.portfolio_path: portfolio_id})
-        rows = records.order_by("pk").values_list(*self.list_columns()).iterator(BATCH_SIZE)
-        while batch := list(islice(rows, BATCH_SIZE)):
-            yield [[_format_cell(value) for value in row] for row in batch]
+        yield format_csv_header([field.attname for field in fields])
+        yield from copy_csv_rows(records.order_by("pk").values_list(*map(_build_cell, fields)))
 
 
 def list_export_tables() -> list[ExportTable]:
@@ -69,7 +67,11 @@ def _find_portfolio_path(model: type[Model]) -> str | None:
     return None
 
 
-def _format_cell(value: Any) -> Any:
-    if isinstance(value, (dict, list)):
-        return json.dumps(value, cls=DjangoJSONEncoder, ensure_ascii=False)
-    return value
+def _build_cell(field: Field[Any, Any]) -> Combinable:
+    if isinstance(field, (CharField, TextField)):
+        return build_text_cell(field.attname)
+    if isinstance(field, ArrayField):
+        return Func(field.attname, function="to_jsonb", output_field=TextField())
+    if isinstance(field, BooleanField):
+        return Func(Cast(field.attname, TextField()), function="initcap")
+    return F(field.attname)

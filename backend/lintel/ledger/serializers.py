@@ -9,6 +9,7 @@ from lintel.core.fields import (
     MoneyInputField,
     MoneyOutputField,
 )
+from lintel.core.serializers import AttributeSerializer
 from lintel.documents.models import Media
 from lintel.documents.serializers import MediaSerializer
 from lintel.ledger.choices import ExpenseCategory, ExpenseFrequency
@@ -43,7 +44,7 @@ class ExpenseRecurrenceSerializer(serializers.Serializer[Expense]):
     end_date = serializers.DateField(allow_null=True)
 
 
-class ExpenseSerializer(serializers.Serializer[Expense]):
+class ExpenseSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     property = serializers.UUIDField(source="property_id")
     property_name = serializers.CharField()

@@ -3,10 +3,11 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.core.fields import StoredTextField
+from lintel.core.serializers import AttributeSerializer
 from lintel.notifications.models import Notification, NotificationChannel, NotificationType
 
 
-class NotificationSerializer(serializers.ModelSerializer[Notification]):
+class NotificationSerializer(serializers.ModelSerializer[Notification], AttributeSerializer):
     title = StoredTextField()
     body = StoredTextField()
 

@@ -4,7 +4,8 @@ from rest_framework import serializers
 
 from lintel.core.fields import CurrencyField, StoredTextField, TimeZoneField
 from lintel.core.models import RecordType
-from lintel.portfolios.models import ActivityLog, Membership, PortfolioType
+from lintel.core.serializers import AttributeSerializer
+from lintel.portfolios.models import Membership, PortfolioType
 from lintel.portfolios.roles import Permission, Role
 
 
@@ -74,7 +75,7 @@ class RoleRulesSerializer(serializers.Serializer[Any]):
     prerequisites = PermissionPrerequisiteSerializer(many=True)
 
 
-class ActivityEntrySerializer(serializers.Serializer[ActivityLog]):
+class ActivityEntrySerializer(AttributeSerializer):
     id = serializers.UUIDField()
     text = StoredTextField(source="get_text")
     action = serializers.CharField()

@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from lintel.core.fields import CurrencyField, TimeZoneField
+from lintel.core.serializers import AttributeSerializer
 from lintel.portfolios.fields import RecordField
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import RESIDENT_ROLES
@@ -63,7 +64,7 @@ class PropertyInputSerializer(serializers.Serializer[Any]):
     payment_instructions = serializers.CharField(max_length=2000, required=False, allow_blank=True)
 
 
-class UnitSerializer(serializers.ModelSerializer[Unit]):
+class UnitSerializer(serializers.ModelSerializer[Unit], AttributeSerializer):
     property_name = serializers.CharField(source="property.name")
     currency = serializers.CharField(source="property.currency")
     time_zone = serializers.CharField(source="property.time_zone")

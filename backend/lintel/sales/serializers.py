@@ -11,6 +11,7 @@ from lintel.billing.serializers.common import (
     PercentField,
 )
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Property, Unit
 from lintel.properties.serializers import ResidentField
@@ -61,7 +62,7 @@ class CancelSaleSerializer(BillingReasonSerializer):
     reference = serializers.CharField(max_length=200, required=False, allow_blank=True)
 
 
-class SaleCollectionsSerializer(serializers.Serializer[Any]):
+class SaleCollectionsSerializer(AttributeSerializer):
     currency = serializers.CharField()
     collected_amount = MoneyOutputField()
     due_amount = MoneyOutputField()

@@ -15,12 +15,11 @@ from lintel.assistant.understanding.parser import MAX_NAME_CHOICE_COUNT
 from lintel.assistant.understanding.periods import DateRange
 from lintel.assistant.understanding.query import Choice, Query
 from lintel.core.dates import add_months, get_month_range
+from lintel.core.pagination import DEFAULT_PAGE_SIZE
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property, Unit
 
 ValueT = TypeVar("ValueT")
-
-RECORD_PAGE_SIZE = 100
 
 
 @dataclass
@@ -93,7 +92,7 @@ class Context:
         return self.get_period() or (add_months(start_date, -11), end_date)
 
     def get_page(self) -> "slice[int, int, Any]":
-        end = self.offset + RECORD_PAGE_SIZE
+        end = self.offset + DEFAULT_PAGE_SIZE
         return slice(self.offset, max(self.offset, min(end, self.query.row_limit or end)))
 
     def get_subject_name(self) -> str:

@@ -77,12 +77,18 @@ def list_measured_rents(membership: Membership) -> QuerySet[Any]:
 
 def calculate_area_rents(rents: QuerySet[Any]) -> Ratios:
     """Return monthly rent over square metres, for a subset of `list_measured_rents`."""
-    amounts = dict(rents.values_list("property_id").annotate(total=Sum("monthly_amount")))
-    # A unit can have several rents, so its area is summed separately.
-    areas = Unit.objects.filter(id__in=rents.values("unit_id")).values_list("property_id")
-    return defaultdict(
-        Ratio, {key: Ratio(amounts.get(key, ZERO), area) for key, area in areas.annotate(Sum("area_sqm"))}
+    rows = rents.values_list("property_id").annotate(
+        total=Sum("monthly_amount"),
+        area=Sum("unit__area_sqm"),
+        repeat_count=Count("*") - Count("unit_id", distinct=True),
     )
+    ratios = defaultdict(Ratio, {key: Ratio(total, area) for key, total, area, _ in rows})
+    # `area` counts a unit once for each of its rents, so these properties sum their units separately.
+    if repeating_ids := [key for key, *_, repeat_count in rows if repeat_count]:
+        units = Unit.objects.filter(id__in=rents.filter(property_id__in=repeating_ids).values("unit_id"))
+        for key, area in units.values_list("property_id").annotate(Sum("area_sqm")):
+            ratios[key] = Ratio(ratios[key].numerator, area)
+    return ratios
 
 
 def find_market_rents(membership: Membership, **scope: UUID) -> dict[UUID, MarketRent]:

@@ -2,6 +2,7 @@ import re
 import unicodedata
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 
 from lintel.core.search import normalize_text
@@ -60,6 +61,8 @@ def _normalize_word(word: str) -> str:
     return re.sub(r"\d", lambda match: str(int(match.group())), normalize_text(word))
 
 
+# Every question splits the name of every property.
+@lru_cache(maxsize=4096)
 def split_words(text: str) -> tuple[str, ...]:
     return tuple(token.text for token in tokenize_text(text))
 

@@ -45,7 +45,7 @@ class CreateCostAllocationSerializer(PreviewCostAllocationSerializer):
     payer_role = serializers.ChoiceField(PayerRole.choices, required=False)
 
 
-class CostShareSerializer(serializers.Serializer[Any]):
+class CostShareSerializer(AttributeSerializer):
     unit = serializers.UUIDField(source="unit_id")
     unit_label = serializers.CharField()
     weight = serializers.DecimalField(14, 6, normalize_output=True)
@@ -89,7 +89,7 @@ class CostAllocationDetailSerializer(CostAllocationSerializer):
     shares = CostShareSerializer(many=True, source="share_list")
 
 
-class CostShareDetailSerializer(CostShareSerializer, AttributeSerializer):
+class CostShareDetailSerializer(CostShareSerializer):
     metered_amount = MoneyOutputField()
     shared_amount = MoneyOutputField()
     allocation = CostAllocationSerializer()

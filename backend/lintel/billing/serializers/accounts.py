@@ -4,7 +4,6 @@ from rest_framework import serializers
 
 from lintel.billing.choices import MovementType, PayerRole
 from lintel.billing.models import Invoice, PayerChange
-from lintel.billing.selectors.statements import Movement
 from lintel.billing.serializers.common import (
     BillingReasonSerializer,
     InvoiceReferenceSerializer,
@@ -14,6 +13,7 @@ from lintel.billing.services.emails import can_email_payer
 from lintel.core.dates import get_local_date
 from lintel.core.fields import MoneyOutputField
 from lintel.core.models import RecordType
+from lintel.core.serializers import AttributeSerializer
 from lintel.portfolios.fields import RecordField
 
 
@@ -57,7 +57,7 @@ class WriteOffDebtSerializer(BillingReasonSerializer):
     invoice = RecordField(Invoice.objects.all(), required=False, allow_null=True)
 
 
-class MovementSerializer(serializers.Serializer[Movement]):
+class MovementSerializer(AttributeSerializer):
     """One line of a statement. A positive amount or balance is owed by the payer."""
 
     id = serializers.CharField(source="get_key")

@@ -9,6 +9,7 @@ from lintel.billing.choices import InvoiceKind, InvoiceStatus, LateFeeType
 from lintel.billing.labels import format_document_number
 from lintel.core.dates import validate_end_date
 from lintel.core.fields import DateInputField, EmailAddressField, MoneyInputField, MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 
 MAX_GRACE_DAYS = 365
 
@@ -35,7 +36,7 @@ class LateFeeRuleSerializer(serializers.Serializer[LateFeeRule]):
         return LateFeeRule(**attrs)
 
 
-class PayerRowSerializer(serializers.Serializer[Any]):
+class PayerRowSerializer(AttributeSerializer):
     """The fields that a row gets from `annotate_names`, and its keys."""
 
     id = serializers.UUIDField()
@@ -51,7 +52,7 @@ class AccountRecordSerializer(PayerRowSerializer):
     billing_account = serializers.UUIDField(source="billing_account_id")
 
 
-class InvoiceReferenceSerializer(serializers.Serializer[Any]):
+class InvoiceReferenceSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     number = DocumentNumberField()
     kind = serializers.ChoiceField(InvoiceKind.choices)

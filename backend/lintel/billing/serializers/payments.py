@@ -32,7 +32,7 @@ class AllocationSerializer(AttributeSerializer):
     outstanding_amount = MoneyOutputField("invoice.currency", source="invoice.outstanding_amount")
 
 
-class TransferSerializer(AccountRecordSerializer, AttributeSerializer):
+class TransferSerializer(AccountRecordSerializer):
     amount = MoneyOutputField()
     date = serializers.DateField()
     method = serializers.ChoiceField(PaymentMethod.choices)

@@ -3,6 +3,7 @@ from typing import Any
 from django.conf import settings
 from rest_framework import serializers
 
+from lintel.core.serializers import AttributeSerializer
 from lintel.devices.choices import (
     CommandSource,
     CommandStatus,
@@ -12,7 +13,7 @@ from lintel.devices.choices import (
     SensorType,
 )
 from lintel.devices.history import History, HistoryPoint
-from lintel.devices.models import Device, DeviceCommand
+from lintel.devices.models import Device
 from lintel.devices.selectors import DeviceCounts
 from lintel.devices.serializers.reports import (
     MAX_READING_VALUE,
@@ -27,7 +28,7 @@ MAX_DISTANCE_CM = 10_000
 OPTIONAL: dict[str, Any] = {"required": False, "allow_null": True}
 
 
-class DeviceCommandSerializer(serializers.Serializer[DeviceCommand]):
+class DeviceCommandSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     on = serializers.BooleanField()
     level = serializers.IntegerField(allow_null=True)
@@ -49,7 +50,7 @@ class CommandQuerySerializer(serializers.Serializer[Any]):
     )
 
 
-class DeviceRowSerializer(serializers.Serializer[Device]):
+class DeviceRowSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     kind = serializers.ChoiceField(DeviceKind.choices)

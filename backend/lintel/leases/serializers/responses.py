@@ -8,13 +8,14 @@ from lintel.billing.serializers.schedules import PreviewedInvoiceSerializer
 from lintel.billing.views.permissions import READ_PERMISSIONS
 from lintel.core.dates import get_local_date
 from lintel.core.fields import MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.leases.choices import LeaseAction, LeaseStatus, RentFrequency
 from lintel.leases.models import DepositSettlement
 from lintel.leases.selectors import list_permitted_actions, list_rent_history
 from lintel.leases.serializers.requests import ClauseTextSerializer
 
 
-class LeaseSerializer(serializers.Serializer[Any]):
+class LeaseSerializer(AttributeSerializer):
     """A lease, with the rent that is in force today."""
 
     id = serializers.UUIDField()

@@ -4,6 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from lintel.core.fields import MoneyOutputField, StoredTextField
+from lintel.core.serializers import AttributeSerializer
 from lintel.maintenance.choices import CommentAudience, QuoteStatus, WorkOrderAction
 from lintel.maintenance.models import Quote, WorkOrder
 from lintel.maintenance.services.work_orders import list_comment_audiences
@@ -37,7 +38,7 @@ class TimelineEntrySerializer(serializers.Serializer[TimelineEntry]):
     created_at = serializers.DateTimeField()
 
 
-class WorkOrderSerializer(serializers.ModelSerializer[WorkOrder]):
+class WorkOrderSerializer(serializers.ModelSerializer[WorkOrder], AttributeSerializer):
     """A work order. Fields that the member may not see are null."""
 
     property_name = serializers.CharField()

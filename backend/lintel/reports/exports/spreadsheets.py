@@ -1,29 +1,27 @@
 """Reports as CSV downloads, in the active language."""
 
-from collections.abc import Iterator
 from datetime import date
 from decimal import Decimal
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, CharField, DecimalField, Func, Q, QuerySet, Value, When
+from django.db.models import Case, CharField, DecimalField, F, Func, Q, QuerySet, Value, When
+from django.db.models.expressions import Combinable
 from django.db.models.functions import Abs, Cast, Coalesce, Round
 from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
 
 from lintel.billing.models import BillingAccount
-from lintel.core.csv_export import CsvRow, build_csv_response, generate_batches
+from lintel.core.csv_copy import build_text_cell, copy_csv_batches
+from lintel.core.csv_export import CsvRow, build_csv_response, generate_batches, stream_csv_chunks
 from lintel.core.currencies import DECIMAL_PLACES
 from lintel.core.money import round_money
 from lintel.ledger.models import LedgerAccount
 from lintel.portfolios.models import Membership
-from lintel.reports.labels import ACCOUNT_LABELS, get_category_label
+from lintel.reports.labels import ACCOUNT_LABELS, BILLING_LABELS, EXPENSE_LABELS, get_category_label
 from lintel.reports.selectors.arrears import list_payer_arrears
 from lintel.reports.selectors.rent_roll import RentRollRow, build_rent_roll_rows, list_rent_roll_units
 from lintel.reports.selectors.statements import build_account_statement
-
-LEDGER_BATCH_SIZE = 5000
 
 
 def export_ledger(entries: QuerySet[Any], base_currency: str) -> StreamingHttpResponse:
@@ -41,7 +39,10 @@ def export_ledger(entries: QuerySet[Any], base_currency: str) -> StreamingHttpRe
         _("Money in ({currency})").format(currency=base_currency),
         _("Money out ({currency})").format(currency=base_currency),
     ]
-    return build_csv_response(f"{_('Ledger')}.csv", header, _generate_ledger_batches(entries, base_currency))
+    cells = [*_build_description_cells(), *_build_amount_cells(base_currency)]
+    return stream_csv_chunks(
+        f"{_('Ledger')}.csv", header, copy_csv_batches(entries.order_by("date", "id"), cells)
+    )
 
 
 def export_account_statement(
@@ -102,39 +103,33 @@ def export_rent_roll(membership: Membership, **scope: UUID) -> StreamingHttpResp
     return build_csv_response(f"{_('Rent roll')}.csv", header, batches)
 
 
-def _generate_ledger_batches(entries: QuerySet[Any], base_currency: str) -> Iterator[list[CsvRow]]:
-    @cache
-    def get_labels(account: str, category: str) -> tuple[str, str]:
-        return str(ACCOUNT_LABELS[account]), get_category_label(account, category)
-
-    format_day = cache(date.isoformat)
-
-    def build_row(row: Any) -> CsvRow:
-        _id, day, property_name, unit_label, account, category, description, amount = row[:8]
-        account_label, category_label = get_labels(account, category)
-        # As text, a negative amount would be escaped like a formula.
-        amount = Decimal(amount) if amount[0] == "-" else amount
-        cells = (
-            format_day(day),
-            property_name,
-            unit_label,
-            account_label,
-            category_label,
-            description,
-            amount,
-        )
-        return cells + tuple(row[8:])
-
-    columns = ("id", "date", "property_name", "unit_label", "account", "category", "description")
-    rows = entries.order_by("date", "id").values_list(
-        *columns, *_build_amount_columns(base_currency), named=True
+def _build_description_cells() -> list[Combinable]:
+    account_labels = [
+        When(account=account, then=Value(str(label))) for account, label in ACCOUNT_LABELS.items()
+    ]
+    category_label = Case(
+        When(account=LedgerAccount.INCOME, then=_build_category_cell(LedgerAccount.INCOME)),
+        default=_build_category_cell(LedgerAccount.EXPENSE),
     )
-    for batch in generate_batches(rows, LEDGER_BATCH_SIZE):
-        yield [build_row(row) for row in batch]
+    return [
+        F("date"),
+        build_text_cell("property_name"),
+        build_text_cell("unit_label"),
+        Case(*account_labels),
+        category_label,
+        build_text_cell("description"),
+    ]
 
 
-def _build_amount_columns(base_currency: str) -> list[Any]:
-    """Return the last five columns as SQL, since rounding each row in Python would dominate the export."""
+def _build_category_cell(account: str) -> Case:
+    labels = [
+        When(category=category, then=Value(get_category_label(account, category)))
+        for category in {**BILLING_LABELS, **EXPENSE_LABELS}
+    ]
+    return Case(*labels, default="category")
+
+
+def _build_amount_cells(base_currency: str) -> list[Combinable]:
     decimal_places = Case(
         *(
             When(currency__in=[code for code in DECIMAL_PLACES if DECIMAL_PLACES[code] == count], then=count)
@@ -144,10 +139,10 @@ def _build_amount_columns(base_currency: str) -> list[Any]:
     )
     is_expense = Q(account=LedgerAccount.EXPENSE)
     is_money_out = Q(is_expense, amount__gt=0) | Q(~is_expense, amount__lt=0)
-    base_amount = Cast(Round(Abs("base_amount"), DECIMAL_PLACES[base_currency]), CharField())
+    base_amount = Round(Abs("base_amount"), DECIMAL_PLACES[base_currency])
     return [
-        Cast(Func("amount", decimal_places, function="round", output_field=DecimalField()), CharField()),
-        "currency",
+        Func("amount", decimal_places, function="round", output_field=DecimalField()),
+        F("currency"),
         Coalesce(Cast(Func("fx_rate", function="trim_scale"), CharField()), Value(_("Rate pending"))),
         Case(When(~is_money_out, then=base_amount)),
         Case(When(is_money_out, then=base_amount)),

@@ -28,7 +28,7 @@ from lintel.billing.models import ChargeSchedule, EarlierTerms
 from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
 from lintel.core.dates import MONTHS_PER_PERIOD
 from lintel.portfolios.models import Membership
-from lintel.properties.models import IS_VACANT, Unit
+from lintel.properties.models import IS_VACANT, Property, Unit
 
 UNIT_COLUMNS = {"property_id": "property_id", "unit_id": "id"}
 
@@ -126,5 +126,11 @@ def list_current_rents(membership: Membership) -> QuerySet[Any]:
         output_field=DecimalField(),
     )
     month_count = Case(*(When(frequency=name, then=count) for name, count in MONTHS_PER_PERIOD.items()))
-    current_rents = rents.filter_by_membership(membership).filter(is_current, property__archived_at=None)
+    # A join would read the property again for each rent.
+    archived_properties = Property.objects.filter(
+        portfolio_id=membership.portfolio_id, archived_at__isnull=False
+    )
+    current_rents = rents.filter_by_membership(membership).filter(
+        is_current, ~Q(property__in=archived_properties)
+    )
     return current_rents.alias(monthly_amount=amount / month_count)

@@ -6,13 +6,14 @@ from rest_framework import serializers
 from lintel.core.fields import ExchangeRateField, MoneyOutputField
 from lintel.core.models import RecordType
 from lintel.core.money import serialize_money
+from lintel.core.serializers import AttributeSerializer
 from lintel.ledger.models import LedgerAccount, LedgerEntry
 from lintel.properties.models import PropertyKind
 from lintel.reports.labels import get_category_label
 from lintel.reports.serializers.common import ConvertedReportSerializer
 
 
-class LedgerEntrySerializer(serializers.Serializer[LedgerEntry]):
+class LedgerEntrySerializer(AttributeSerializer):
     """A positive amount raises its account, and a correction is negative."""
 
     id = serializers.UUIDField()

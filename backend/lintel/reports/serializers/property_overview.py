@@ -1,9 +1,10 @@
 from rest_framework import serializers
 
 from lintel.core.fields import MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.properties.models import UnitStatus
 from lintel.properties.serializers import PropertySerializer
-from lintel.reports.selectors.property_overview import PropertyOverview, UnitGridCell, UnitGridState
+from lintel.reports.selectors.property_overview import PropertyOverview, UnitGridState
 
 
 class PropertyOverviewSerializer(serializers.Serializer[PropertyOverview]):
@@ -19,7 +20,7 @@ class PropertyOverviewSerializer(serializers.Serializer[PropertyOverview]):
     rate_pending_count = serializers.IntegerField()
 
 
-class UnitGridCellSerializer(serializers.Serializer[UnitGridCell]):
+class UnitGridCellSerializer(AttributeSerializer):
     id = serializers.UUIDField(source="unit.id")
     label = serializers.CharField(source="unit.label")  # type: ignore[assignment]
     floor = serializers.IntegerField(source="unit.floor", allow_null=True)

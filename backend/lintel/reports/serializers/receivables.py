@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.core.fields import MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.properties.models import UnitStatus
 from lintel.reports.serializers.common import ConvertedReportSerializer
 
@@ -39,7 +40,7 @@ class RentRollSummarySerializer(ConvertedReportSerializer):
     occupied_unit_count = serializers.IntegerField()
 
 
-class RentRollRowSerializer(UnitRowSerializer):
+class RentRollRowSerializer(UnitRowSerializer, AttributeSerializer):
     tenant_name = serializers.CharField(allow_null=True)
     status = serializers.ChoiceField(UnitStatus.choices)
     monthly_rent = MoneyOutputField(allow_null=True)
