@@ -7,7 +7,7 @@ active time zone. That takes most of the time of a wide list.
 from collections.abc import Callable
 from copy import copy, deepcopy
 from datetime import UTC, date, datetime
-from functools import cached_property
+from functools import cached_property, partial
 from operator import attrgetter
 from typing import Any, TypeAlias
 
@@ -32,7 +32,7 @@ FORMATTERS: dict[Callable[..., Any], ValueFunction] = {
 }
 
 
-# Writes objects that have every field's source as an attribute or a method.
+# Writes objects, not mappings. As in DRF, a nullable field whose source is missing is null.
 # It has no docstring, which the OpenAPI schema of a subclass would inherit.
 class AttributeSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, AnyField]:
@@ -65,5 +65,14 @@ class AttributeSerializer(serializers.Serializer[Any]):
 
 def _build_getter(field: AnyField) -> ValueFunction:
     has_own_getter = field.source == "*" or type(field).get_attribute is not serializers.Field.get_attribute
-    has_nullable_path = field.allow_null and len(field.source_attrs) > 1
-    return field.get_attribute if has_own_getter or has_nullable_path else attrgetter(str(field.source))
+    if has_own_getter:
+        return field.get_attribute
+    get_value = attrgetter(str(field.source))
+    return partial(_get_optional_value, get_value) if field.allow_null else get_value
+
+
+def _get_optional_value(get_value: ValueFunction, instance: Any) -> Any:
+    try:
+        return get_value(instance)
+    except AttributeError:
+        return None
