@@ -9,7 +9,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["lintel.core.parsers.JsonBodyParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "lintel.core.negotiation.JsonNegotiation",
-    "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
+    "DEFAULT_FILTER_BACKENDS": ["lintel.core.filtering.RequestedFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "lintel.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "lintel.core.schema.ApiSchema",
     "DEFAULT_METADATA_CLASS": None,

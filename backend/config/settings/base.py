@@ -65,9 +65,10 @@ MAX_REQUESTS_PER_MINUTE = env.int("MAX_REQUESTS_PER_MINUTE", 60_000)
 DATA_UPLOAD_MAX_MEMORY_SIZE = int(2.5 * 1024 * 1024)
 
 # The default random_page_cost assumes a rotating disk, and prefers a table scan to a partial index.
-PLANNER_OPTIONS = "-c jit=off -c random_page_cost=1.1"
+# Every search scans the pending list of its GIN index, which by default grows to 4 MB.
+SESSION_OPTIONS = "-c jit=off -c random_page_cost=1.1 -c gin_pending_list_limit=128kB"
 DATABASES = {"default": env.db("DATABASE_URL", "postgres:///lintel")}
-DATABASES["default"].setdefault("OPTIONS", {}).update(connect_timeout=5, options=PLANNER_OPTIONS)
+DATABASES["default"].setdefault("OPTIONS", {}).update(connect_timeout=5, options=SESSION_OPTIONS)
 
 REDIS_URL = env.str("REDIS_URL", "redis://localhost:6379/0")
 # Redis pub/sub ignores the database number, so installations that share a Redis need distinct prefixes.
@@ -88,7 +89,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
 if env.bool("IS_API_PROCESS", False):
     DATABASES["default"]["OPTIONS"].update(
         pool={"min_size": 2, "max_size": 10, "timeout": 10, "reconnect_timeout": 5},
-        options=f"{PLANNER_OPTIONS} -c lock_timeout=2s",
+        options=f"{SESSION_OPTIONS} -c lock_timeout=2s",
     )
     CELERY_TASK_PUBLISH_RETRY = False
     CELERY_BROKER_TRANSPORT_OPTIONS.update(socket_timeout=0.25, socket_connect_timeout=0.25, max_retries=0)

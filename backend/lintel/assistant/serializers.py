@@ -12,6 +12,7 @@ from lintel.assistant.choices import (
 from lintel.assistant.models import AssistantMessage
 from lintel.core.fields import MoneyInputField, MoneyOutputField
 from lintel.core.models import RecordType
+from lintel.core.serializers import AttributeSerializer
 
 MAX_QUESTION_LENGTH = 1000
 MAX_RECORD_OFFSET = 10**6
@@ -21,7 +22,7 @@ class AskAssistantSerializer(serializers.Serializer[Any]):
     text = serializers.CharField(max_length=MAX_QUESTION_LENGTH)
 
 
-class AssistantRecordSerializer(serializers.Serializer[Any]):
+class AssistantRecordSerializer(AttributeSerializer):
     type = serializers.ChoiceField(RecordType.choices)
     id = serializers.UUIDField()
     title = serializers.CharField()

@@ -60,7 +60,7 @@ class BankImportDetailSerializer(BankImportSerializer):
     unmatched_debit_count = serializers.IntegerField()
 
 
-class BankPayerSerializer(serializers.Serializer[Any]):
+class BankPayerSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     payer_name = serializers.CharField(allow_null=True)
     property_name = serializers.CharField()

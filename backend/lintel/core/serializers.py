@@ -9,6 +9,7 @@ from copy import copy, deepcopy
 from datetime import UTC, date, datetime
 from functools import cached_property, partial
 from operator import attrgetter
+from types import SimpleNamespace
 from typing import Any, TypeAlias
 
 from rest_framework import serializers
@@ -32,7 +33,7 @@ FORMATTERS: dict[Callable[..., Any], ValueFunction] = {
 }
 
 
-# Writes objects, not mappings. As in DRF, a nullable field whose source is missing is null.
+# Writes objects or flat dicts. As in DRF, a nullable field whose source is missing is null.
 # It has no docstring, which the OpenAPI schema of a subclass would inherit.
 class AttributeSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, AnyField]:
@@ -43,6 +44,8 @@ class AttributeSerializer(serializers.Serializer[Any]):
         }
 
     def to_representation(self, instance: Any) -> dict[str, Any]:
+        if isinstance(instance, dict):
+            instance = SimpleNamespace(**instance)
         row = {}
         for field_name, get_value, format_value in self._columns:
             value = get_value(instance)

@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
-from lintel.billing.choices import MovementType, PaymentKind
+from lintel.billing.choices import MovementType, PaymentKind, PaymentMethod
 from lintel.billing.models import Adjustment, BillingAccount, Invoice, Payment, Refund
 from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
 from lintel.core.models import RecordType
@@ -102,8 +102,8 @@ def _list_invoice_movements(
 
 
 def _list_payment_movements(payment: Payment, account: BillingAccount) -> Iterator[Movement]:
-    record, title = RecordReference(RecordType.PAYMENT, payment.id), payment.get_kind_display()
-    method = payment.get_method_display() if payment.kind == PaymentKind.MONEY else ""
+    record, title = RecordReference(RecordType.PAYMENT, payment.id), str(PaymentKind(payment.kind).label)
+    method = str(PaymentMethod(payment.method).label) if payment.kind == PaymentKind.MONEY else ""
     detail = " · ".join(filter(None, [method, payment.reference]))
     yield Movement(account, record, MovementType.PAYMENT, payment.date, -payment.amount, title, detail)
     if day := payment.reversal_date:

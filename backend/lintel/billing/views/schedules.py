@@ -45,7 +45,8 @@ class ChargeScheduleViewSet(PortfolioViewSet[ChargeSchedule]):
         # Only a schedule with a planned change reads its earlier terms. Time zones differ by up to two days.
         earliest_today = request.membership.portfolio.get_today() - timedelta(days=2)
         prefetch_related_objects(
-            [item for item in schedules if item.effective_date > earliest_today], "earlier_terms"
+            [item for item in schedules if item.effective_date > max(earliest_today, item.start_date)],
+            "earlier_terms",
         )
         return self.get_paginated_response(self.get_serializer(schedules, many=True).data)
 

@@ -30,6 +30,29 @@ from lintel.portfolios.operations import PortfolioViewSet, read_operation, write
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
+ROW_COLUMNS = (
+    "name",
+    "sort_text",
+    "kind",
+    "sensor_type",
+    "property__name",
+    "last_seen",
+    "is_on",
+    "level",
+    "switched_at",
+    "is_locked",
+    "last_command",
+    "reading_value",
+    "reading_unit",
+    "usage_baseline",
+    "daily_usage",
+    "recent_distances",
+    "empty_distance_cm",
+    "full_distance_cm",
+    "capacity_litres",
+    "low_level_percent",
+)
+
 
 class DeviceViewSet(PortfolioViewSet[Device]):
     queryset = Device.objects.select_related("property")
@@ -44,9 +67,8 @@ class DeviceViewSet(PortfolioViewSet[Device]):
     )
     def list(self, request: MemberRequest) -> Response:
         devices = list_devices(request.membership, **self.validate_query(DeviceScopeSerializer))
-        return self.build_page_response(
-            self.filter_queryset(devices.select_related("last_command")), DeviceRowSerializer
-        )
+        rows = devices.select_related("last_command").only(*ROW_COLUMNS)
+        return self.build_page_response(self.filter_queryset(rows), DeviceRowSerializer)
 
     @read_operation(
         "getDeviceSummary",
