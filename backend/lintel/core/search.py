@@ -9,7 +9,9 @@ from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
-from django.db.models import Func, Q, QuerySet, TextField
+from django.db.models import Func, Q, QuerySet, TextField, Value
+from django.db.models.functions import StrIndex
+from django.db.models.lookups import Exact
 from django_filters import rest_framework as filters
 
 TRIGRAM_LENGTH = 3
@@ -58,6 +60,8 @@ class ShortWordSearchFilter(SearchFilter):
 
     def filter(self, qs: QuerySet[Any], value: str | None) -> QuerySet[Any]:
         words = normalize_text(value or "").split()
-        if words and max(map(len, words)) < TRIGRAM_LENGTH:
-            qs = qs.alias(characters=SEARCH_CHARACTERS).filter(characters__contains=list("".join(words)))
-        return super().filter(qs, value)
+        if not words or max(map(len, words)) >= TRIGRAM_LENGTH:
+            return super().filter(qs, value)
+        qs = qs.alias(characters=SEARCH_CHARACTERS).filter(characters__contains=list("".join(words)))
+        # With LIKE, the planner would count each word twice, expect few rows and sort them all.
+        return qs.filter(*(~Q(Exact(StrIndex("search_text", Value(word)), 0)) for word in words))

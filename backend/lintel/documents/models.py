@@ -2,6 +2,7 @@ import re
 from typing import Self
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -87,6 +88,7 @@ class Document(AudienceModel):
             models.Index(name="document_list", fields=["portfolio", "created_at", "id"]),
             models.Index(name="document_kind_list", fields=["portfolio", "kind", "created_at", "id"]),
             models.Index(name="document_property_list", fields=["property", "created_at", "id"]),
+            GinIndex(name="document_named_members", fields=["audience_member_ids"]),
             build_search_index("document_search"),
             build_character_index("document_characters"),
         ]

@@ -96,6 +96,7 @@ class Membership(PortfolioModel):
     class Meta:
         indexes = [
             models.Index(name="membership_list", fields=["portfolio", "search_text", "id"]),
+            models.Index(name="membership_role", fields=["portfolio", "role"]),
             build_search_index("membership_search"),
         ]
 

@@ -5,7 +5,7 @@ from typing import TYPE_CHECKING, ClassVar, Self, TypeVar
 from django.db import models
 from django.db.models import Q
 
-from lintel.portfolios.roles import RESIDENT_ROLES, Role
+from lintel.portfolios.roles import RESIDENT_ROLES, TEAM_PERMISSIONS, Role
 
 if TYPE_CHECKING:
     from lintel.portfolios.models import Membership
@@ -45,7 +45,10 @@ class AudienceQuerySet(PortfolioQuerySet[ModelT]):
     """Rows of an AudienceModel. This is `Audience.includes_member` as a row filter."""
 
     def filter_by_membership(self, membership: "Membership") -> Self:
-        has_permission = Q(audience_permission__in=membership.permissions)
+        # An audience names only team permissions. Without any, the index of named members applies.
+        has_permission = Q(
+            audience_permission__in=sorted(TEAM_PERMISSIONS.intersection(membership.permissions))
+        )
         if membership.is_property_limited:
             has_permission &= Q(audience_property_id__in=membership.permitted_property_ids)
         is_named = Q(audience_member_ids__contains=[membership.id])

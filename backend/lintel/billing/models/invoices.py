@@ -12,6 +12,7 @@ from lintel.billing.models.schedules import ChargeSchedule, LateFeeModel
 from lintel.core.models import BaseModel, MoneyField
 from lintel.core.money import ZERO
 from lintel.portfolios.models import Membership
+from lintel.properties.models import Property
 
 STATUS_CONDITIONS: dict[str, Q] = {
     **{status: Q(status=status) for status in InvoiceStatus.values},
@@ -37,6 +38,7 @@ class InvoiceQuerySet(PayerQuerySet["Invoice"]):
 class Invoice(AccountRecord, LateFeeModel):
     """One charge."""
 
+    property = models.ForeignKey(Property, models.PROTECT, db_constraint=False, db_index=False)
     number = models.PositiveIntegerField()
     kind = models.CharField(choices=InvoiceKind)
     description = models.CharField(blank=True)
@@ -119,6 +121,14 @@ class Invoice(AccountRecord, LateFeeModel):
                 )
                 for status in ("unpaid", "partial", "void")
             ),
+            # The included columns let a report total the paid invoices without reading the table.
+            models.Index(
+                name="invoice_paid_list",
+                fields=["portfolio", "expected_date", "id"],
+                include=["kind", "currency", "paid_amount"],
+                condition=STATUS_CONDITIONS["paid"],
+            ),
+            models.Index(name="invoice_property_list", fields=["property", "expected_date", "id"]),
             models.Index(
                 name="invoice_open_list",
                 fields=["portfolio", "overdue_date", "id"],

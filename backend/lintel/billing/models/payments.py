@@ -8,6 +8,7 @@ from lintel.core.models import BaseModel, MoneyField
 from lintel.core.search import build_search_index
 from lintel.documents.models import Media
 from lintel.portfolios.models import Membership
+from lintel.properties.models import Property
 
 LACKS_STORED_RECEIPT = Q(kind="money", receipt_media=None)
 
@@ -19,6 +20,7 @@ class PaymentQuerySet(PayerQuerySet["Payment"]):
 class Payment(AccountRecord):
     """Money received, or a credit that settles invoices as money does. It is reversed, never edited."""
 
+    property = models.ForeignKey(Property, models.PROTECT, db_constraint=False, db_index=False)
     kind = models.CharField(choices=PaymentKind, default=PaymentKind.MONEY)
     # The receipt number. Only money has a receipt.
     number = models.PositiveIntegerField(null=True)
@@ -53,6 +55,7 @@ class Payment(AccountRecord):
         ]
         indexes = [
             models.Index(name="payment_list", fields=["portfolio", "date", "id"]),
+            models.Index(name="payment_property_list", fields=["property", "date", "id"]),
             models.Index(
                 name="payment_without_receipt", fields=["portfolio", "number"], condition=LACKS_STORED_RECEIPT
             ),

@@ -111,7 +111,7 @@ class ChargeSchedule(AccountRecord, TermsModel):
         default_related_name = "charge_schedules"
         constraints = [models.CheckConstraint(name="schedule_amount_positive", condition=Q(amount__gt=0))]
         indexes = [
-            models.Index(name="schedule_list", fields=["portfolio", "id"]),
+            models.Index(name="schedule_list", fields=["portfolio", "created_at", "id"]),
             models.Index(
                 name="schedule_continuation",
                 fields=["previous_schedule"],

@@ -6,12 +6,13 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import cache, partial
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
 
 from lintel.billing.calculations.periods import Recurrence, generate_periods, prorate_amount
-from lintel.billing.choices import InvoiceKind
+from lintel.billing.choices import InvoiceKind, InvoiceStatus
 from lintel.billing.models import Allocation, ChargeSchedule, Invoice
 from lintel.billing.models.schedules import HAS_REGULAR_NEXT_PERIOD
 from lintel.billing.selectors.conversion import ConvertedTotal, CurrencyConverter, Subtotal
@@ -35,6 +36,15 @@ class MonthSummary:
     rate_pending_count: int = 0
 
 
+class DayTotal(NamedTuple):
+    expected_date: date
+    currency: str
+    is_open: bool
+    paid_amount: Decimal
+    outstanding_amount: Decimal
+    unpaid_count: int
+
+
 def summarize_months(
     membership: Membership, start_date: date, end_date: date, **scope: UUID
 ) -> list[MonthSummary]:
@@ -45,15 +55,10 @@ def summarize_months(
     base_currency = membership.portfolio.base_currency
     summaries = {month: MonthSummary(month) for month in generate_months(start_date, end_date)}
     invoices = list_charge_invoices(membership, scope).filter(expected_date__range=(start_date, end_date))
-    rows = invoices.values_list("expected_date", "currency", "is_open").annotate(
-        Sum("paid_amount"),
-        Sum("outstanding_amount"),
-        unpaid_count=Count("id", filter=Q(outstanding_amount__gt=0)),
-    )
     due_subtotals: dict[date, list[Subtotal]] = defaultdict(list)
     forecast_subtotals: dict[date, list[Subtotal]] = defaultdict(list)
     has_foreign_payments = False
-    for day, currency, is_open, paid_amount, outstanding_amount, unpaid_count in rows:
+    for day, currency, is_open, paid_amount, outstanding_amount, unpaid_count in _sum_by_day(invoices):
         subtotals = due_subtotals if is_open else forecast_subtotals
         subtotals[day.replace(day=1)].append(Subtotal(currency, outstanding_amount, unpaid_count))
         if currency == base_currency:
@@ -93,6 +98,19 @@ def list_charge_invoices(membership: Membership, scope: dict[str, UUID]) -> Quer
     """Return the live invoices, except those for deposits."""
     invoices = Invoice.objects.filter_by_membership(membership).filter_live()
     return invoices.filter(~Q(kind=InvoiceKind.DEPOSIT), **scope)
+
+
+def _sum_by_day(invoices: QuerySet[Invoice]) -> Iterator[DayTotal]:
+    """Total the paid and the unpaid `invoices` separately, since each have a partial index."""
+    paid_rows = invoices.filter(status=InvoiceStatus.PAID).values_list("expected_date", "currency")
+    for day, currency, paid_amount in paid_rows.annotate(Sum("paid_amount")):
+        yield DayTotal(day, currency, False, paid_amount, ZERO, 0)
+    unpaid_rows = invoices.filter(outstanding_amount__gt=0).values_list(
+        "expected_date", "currency", "is_open"
+    )
+    yield from map(
+        DayTotal._make, unpaid_rows.annotate(Sum("paid_amount"), Sum("outstanding_amount"), Count("id"))
+    )
 
 
 def _add_foreign_payments(

@@ -27,7 +27,7 @@ from lintel.portfolios.roles import Permission
 
 
 class ChargeScheduleViewSet(PortfolioViewSet[ChargeSchedule]):
-    queryset = ChargeSchedule.objects.annotate_names().order_by("-id")
+    queryset = ChargeSchedule.objects.annotate_names().order_by("-created_at", "-id")
     serializer_class = ChargeScheduleSerializer
     filterset_class = ChargeScheduleFilter
 
