@@ -68,7 +68,7 @@ def summarize_sales(membership: Membership, property_id: UUID | None = None) -> 
 def calculate_collections(plans: Iterable[PaymentPlan]) -> dict[UUID, Collections]:
     """Return the collections of each of `plans`, keyed by its billing account id."""
     invoices = Invoice.objects.filter(
-        billing_account_id__in=[plan.billing_account_id for plan in plans], kind=InvoiceKind.STAGE
+        billing_account_id__in_ids=[plan.billing_account_id for plan in plans], kind=InvoiceKind.STAGE
     )
     rows = invoices.values_list("billing_account_id", "currency").annotate(**COLLECTION_SUMS)
     return {account_id: Collections(*values) for account_id, *values in rows}

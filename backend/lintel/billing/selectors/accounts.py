@@ -10,11 +10,11 @@ from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
 from lintel.core.search import build_search_condition
 
 
-def build_account_search_condition(query: str) -> Q:
+def build_account_search_condition(query: str, lookup_prefix: str = "") -> Q:
     """Match accounts by a whole payment reference, or by words of the payer's name and the unit."""
     if iso11649.is_valid(query):
-        return Q(payment_reference=iso11649.compact(query))
-    return build_search_condition(query, "search_text")
+        return Q((f"{lookup_prefix}payment_reference", iso11649.compact(query)))
+    return build_search_condition(query, f"{lookup_prefix}search_text")
 
 
 def find_next_invoices(account_ids: Iterable[UUID]) -> dict[UUID, Invoice]:

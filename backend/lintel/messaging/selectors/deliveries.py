@@ -7,6 +7,8 @@ from lintel.messaging.choices import RecipientStatus
 from lintel.messaging.models import Announcement, Delivery
 
 COUNT_COLUMNS = ("pending_count", "sent_count", "failed_count", "skipped_count")
+# The app polls the counts. Above this size it gets those that the worker stored last.
+MAX_LIVE_RECIPIENT_COUNT = 1000
 
 
 def refresh_counts(announcements: Iterable[Announcement]) -> None:
@@ -24,6 +26,10 @@ def refresh_counts(announcements: Iterable[Announcement]) -> None:
         announcement.pending_count = (
             announcement.recipient_count * len(announcement.channels) - finished_count
         )
+
+
+def refresh_small_announcements(announcements: Iterable[Announcement]) -> None:
+    refresh_counts(item for item in announcements if item.recipient_count <= MAX_LIVE_RECIPIENT_COUNT)
 
 
 def list_deliveries(announcement: Announcement, status: str | None = None) -> QuerySet[Delivery]:

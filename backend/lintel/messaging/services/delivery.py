@@ -32,7 +32,7 @@ EXCERPT_LENGTH = 140
 def deliver_next_batch(announcement_id: UUID) -> bool:
     """Create the deliveries of up to BATCH_SIZE recipients, and return whether any recipients remain.
 
-    When none remain, it stores the announcement's counts.
+    It also stores the announcement's counts.
     """
     announcement = Announcement.objects.select_for_update().get(id=announcement_id)
     member_ids = announcement.queued_member_ids[:BATCH_SIZE]
@@ -40,9 +40,8 @@ def deliver_next_batch(announcement_id: UUID) -> bool:
     if member_ids:
         _create_deliveries(announcement, member_ids)
         announcement.update_fields(queued_member_ids=announcement.queued_member_ids[BATCH_SIZE:])
-    if not announcement.queued_member_ids:
-        refresh_counts([announcement])
-        announcement.save(update_fields=COUNT_COLUMNS)
+    refresh_counts([announcement])
+    announcement.save(update_fields=COUNT_COLUMNS)
     if member_ids or announcement.pending_count != stored_pending_count:
         publish_change(
             RecordType.ANNOUNCEMENT, replace(announcement.get_team_audience(), member_ids=member_ids)

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from lintel.billing.models import Invoice
 from lintel.messaging.models import Announcement
 from lintel.messaging.selectors.audiences import find_audience_members
-from lintel.messaging.selectors.deliveries import list_deliveries, refresh_counts
+from lintel.messaging.selectors.deliveries import list_deliveries, refresh_small_announcements
 from lintel.messaging.selectors.previews import preview_announcement
 from lintel.messaging.serializers.announcements import (
     AnnouncementPreviewSerializer,
@@ -36,13 +36,13 @@ class AnnouncementViewSet(PortfolioViewSet[Announcement]):
     @read_operation("listAnnouncements", Permission.SEND_MESSAGES)
     def list(self, request: MemberRequest) -> Response:
         page = self.paginate_queryset(self.get_queryset()) or []
-        refresh_counts(page)
+        refresh_small_announcements(page)
         return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     @read_operation("getAnnouncement", Permission.SEND_MESSAGES)
     def retrieve(self, request: MemberRequest, pk: UUID) -> Response:
         announcement = self.get_object()
-        refresh_counts([announcement])
+        refresh_small_announcements([announcement])
         return self.build_response(announcement)
 
     @write_operation(
