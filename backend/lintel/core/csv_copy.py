@@ -15,7 +15,7 @@ from lintel.core.csv_export import FORMULA_PREFIXES
 from lintel.core.pagination import filter_after_key, get_sort_columns
 from lintel.core.snapshots import open_snapshot
 
-BATCH_SIZE = 20_000
+BATCH_SIZE = 10_000
 FORMULA_PATTERN = rf"^\s*[{re.escape(''.join(sorted(FORMULA_PREFIXES)))}]"
 
 
