@@ -3,7 +3,7 @@
 import json
 from collections.abc import Iterator, Sequence
 from operator import attrgetter
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from django.db import connection
 from django.db.models import JSONField, Model
@@ -17,26 +17,35 @@ def split_batches(items: Sequence[ItemT], batch_size: int) -> Iterator[Sequence[
 
 
 def insert_instances(instances: Sequence[Model]) -> None:
-    """Insert `instances` with COPY. Their fields must hold plain values, primary keys included."""
+    """Insert `instances`. Their fields must hold plain values, primary keys included."""
     if not instances:
         return
     options = instances[0]._meta
-    fields = options.concrete_fields
-    columns = ", ".join(f'"{field.column}"' for field in fields)
+    columns = ", ".join(f'"{field.column}"' for field in options.concrete_fields)
+    target = f'"{options.db_table}" ({columns})'
+    with connection.cursor() as cursor:
+        # COPY is faster for each row, but takes two more round trips.
+        if len(instances) == 1:
+            [row] = _generate_rows(instances)
+            cursor.execute(f"INSERT INTO {target} VALUES ({', '.join(['%s'] * len(row))})", row)
+        else:
+            with connection.wrap_database_errors, cursor.copy(f"COPY {target} FROM STDIN") as copy:
+                for row in _generate_rows(instances):
+                    copy.write_row(row)
+    for instance in instances:
+        instance._state.adding = False
+        instance._state.db = cursor.db.alias
+
+
+def _generate_rows(instances: Sequence[Model]) -> Iterator[list[Any]]:
+    fields = instances[0]._meta.concrete_fields
     get_values = attrgetter(*(field.attname for field in fields))
     json_indexes = [index for index, field in enumerate(fields) if isinstance(field, JSONField)]
-    with (
-        connection.cursor() as cursor,
-        connection.wrap_database_errors,
-        cursor.copy(f'COPY "{options.db_table}" ({columns}) FROM STDIN') as copy,
-    ):
-        for instance in instances:
-            row = list(get_values(instance))
-            for index in json_indexes:
-                row[index] = None if row[index] is None else json.dumps(row[index])
-            copy.write_row(row)
-            instance._state.adding = False
-            instance._state.db = cursor.db.alias
+    for instance in instances:
+        row = list(get_values(instance))
+        for index in json_indexes:
+            row[index] = None if row[index] is None else json.dumps(row[index])
+        yield row
 
 
 def update_instances(instances: Sequence[Model], columns: Sequence[str]) -> None:
