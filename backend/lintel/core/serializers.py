@@ -9,7 +9,7 @@ from copy import copy, deepcopy
 from datetime import UTC, date, datetime
 from functools import cached_property, partial
 from operator import attrgetter
-from types import SimpleNamespace
+from types import MethodType, SimpleNamespace
 from typing import Any, TypeAlias
 
 from rest_framework import serializers
@@ -49,7 +49,7 @@ class AttributeSerializer(serializers.Serializer[Any]):
         row = {}
         for field_name, get_value, format_value in self._columns:
             value = get_value(instance)
-            if callable(value):
+            if isinstance(value, MethodType):
                 value = value()
             row[field_name] = None if value is None else format_value(value)
         return row

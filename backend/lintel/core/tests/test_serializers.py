@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from pathlib import PurePath
 from types import SimpleNamespace
 from uuid import uuid4
 from zoneinfo import ZoneInfo
@@ -24,7 +25,7 @@ def serialize_value(base_class, field, value):
         (serializers.DateField(allow_null=True), None),
         (serializers.DateTimeField(), datetime(2027, 3, 1, 9, 30, 0, 250, ZoneInfo("Asia/Dubai"))),
         (serializers.CharField(source="value.name", allow_null=True), None),
-        (serializers.CharField(source="value.upper"), "3b"),
+        (serializers.CharField(source="value.as_posix"), PurePath("a/b")),
     ],
     ids=["text", "uuid", "integer", "boolean", "date", "null", "instant", "null_path", "method"],
 )
