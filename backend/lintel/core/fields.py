@@ -29,14 +29,14 @@ class MoneyOutputField(serializers.Field[Any, Any, str, Any]):
     """Writes an amount with the decimal places of the currency found at `currency_source`."""
 
     def __init__(self, currency_source: str = "currency", **kwargs: Any) -> None:
-        self.currency_attributes = currency_source.split(".")
+        self.currency_source = currency_source
         super().__init__(read_only=True, **kwargs)
 
     def get_attribute(self, instance: Any) -> Money | None:
         amount = super().get_attribute(instance)
         if amount is None:
             return None
-        return Money(Decimal(amount), get_attribute(instance, self.currency_attributes))
+        return Money(Decimal(amount), get_attribute(instance, self.currency_source.split(".")))
 
     def to_representation(self, value: Money) -> str:
         return serialize_money(value.amount, value.currency)

@@ -7,12 +7,16 @@ active time zone. That takes most of the time of a wide list.
 from collections.abc import Callable
 from copy import copy, deepcopy
 from datetime import UTC, date, datetime
-from functools import cached_property, partial
+from decimal import Decimal
+from functools import cached_property
 from operator import attrgetter
 from types import MethodType, SimpleNamespace
 from typing import Any, TypeAlias
 
 from rest_framework import serializers
+
+from lintel.core.fields import MoneyOutputField
+from lintel.core.money import serialize_money
 
 AnyField: TypeAlias = "serializers.Field[Any, Any, Any, Any]"
 ValueFunction = Callable[[Any], Any]
@@ -46,36 +50,38 @@ class AttributeSerializer(serializers.Serializer[Any]):
     def to_representation(self, instance: Any) -> dict[str, Any]:
         if isinstance(instance, dict):
             instance = SimpleNamespace(**instance)
-        row = {}
-        for field_name, get_value, format_value in self._columns:
-            value = get_value(instance)
-            if isinstance(value, MethodType):
-                value = value()
-            row[field_name] = None if value is None else format_value(value)
-        return row
+        return {name: write_value(instance) for name, write_value in self._writers.items()}
 
     @cached_property
-    def _columns(self) -> list[tuple[str, ValueFunction, ValueFunction]]:
-        return [
-            (
-                name,
-                _build_getter(field),
-                FORMATTERS.get(type(field).to_representation, field.to_representation),
-            )
-            for name, field in self.fields.items()
-        ]
+    def _writers(self) -> dict[str, ValueFunction]:
+        return {name: _build_writer(field) for name, field in self.fields.items()}
+
+
+def _build_writer(field: AnyField) -> ValueFunction:
+    """Return a function from an instance to the output of `field`."""
+    get_value = _build_getter(field)
+    format_value = FORMATTERS.get(type(field).to_representation, field.to_representation)
+    get_currency = attrgetter(field.currency_source) if isinstance(field, MoneyOutputField) else None
+
+    def write_value(instance: Any) -> Any:
+        try:
+            value = get_value(instance)
+        except AttributeError:
+            if field.allow_null:
+                return None
+            raise
+        if isinstance(value, MethodType):
+            value = value()
+        if value is None:
+            return None
+        return (
+            serialize_money(Decimal(value), get_currency(instance)) if get_currency else format_value(value)
+        )
+
+    return write_value
 
 
 def _build_getter(field: AnyField) -> ValueFunction:
-    has_own_getter = field.source == "*" or type(field).get_attribute is not serializers.Field.get_attribute
-    if has_own_getter:
+    if field.source == "*" or isinstance(field, (serializers.RelatedField, serializers.ManyRelatedField)):
         return field.get_attribute
-    get_value = attrgetter(str(field.source))
-    return partial(_get_optional_value, get_value) if field.allow_null else get_value
-
-
-def _get_optional_value(get_value: ValueFunction, instance: Any) -> Any:
-    try:
-        return get_value(instance)
-    except AttributeError:
-        return None
+    return attrgetter(str(field.source))

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from pathlib import PurePath
 from types import SimpleNamespace
 from uuid import uuid4
@@ -7,6 +8,8 @@ from zoneinfo import ZoneInfo
 import pytest
 from rest_framework import serializers
 
+from lintel.core.fields import MoneyOutputField
+from lintel.core.money import Money
 from lintel.core.serializers import AttributeSerializer
 
 
@@ -26,8 +29,9 @@ def serialize_value(base_class, field, value):
         (serializers.DateTimeField(), datetime(2027, 3, 1, 9, 30, 0, 250, ZoneInfo("Asia/Dubai"))),
         (serializers.CharField(source="value.name", allow_null=True), None),
         (serializers.CharField(source="value.as_posix"), PurePath("a/b")),
+        (MoneyOutputField("value.currency", source="value.amount"), Money(Decimal("1.5"), "KWD")),
     ],
-    ids=["text", "uuid", "integer", "boolean", "date", "null", "instant", "null_path", "method"],
+    ids=["text", "uuid", "integer", "boolean", "date", "null", "instant", "null_path", "method", "money"],
 )
 def test_attribute_serializer_writes_what_drf_writes(field, value):
     expected_data = serialize_value(serializers.Serializer, field, value)
