@@ -7513,6 +7513,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /api/v1/properties/{id}/rent-late-fee:
+    post:
+      operationId: setRentLateFee
+      description: Replaces the late-fee rule of the property's rents, for periods
+        from `effective_date`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetRentLateFeeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangedRentCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /api/v1/properties/{id}/restore:
     post:
       operationId: restoreProperty
@@ -11496,6 +11536,13 @@ components:
       required:
       - effective_date
       - rent
+    ChangedRentCount:
+      type: object
+      properties:
+        schedule_count:
+          type: integer
+      required:
+      - schedule_count
     ChannelAvailability:
       type: object
       properties:
@@ -18823,6 +18870,19 @@ components:
       - day_count
       - is_enabled
       - kind
+    SetRentLateFeeRequest:
+      type: object
+      properties:
+        effective_date:
+          type: string
+          format: date
+        late_fee_rule:
+          allOf:
+          - $ref: '#/components/schemas/LateFeeRuleRequest'
+          nullable: true
+      required:
+      - effective_date
+      - late_fee_rule
     SettleDepositRequest:
       type: object
       properties:

@@ -94,3 +94,14 @@ captureScreen('charges-new-preview', async (preview) => {
   await preview.fillField(t('charges.lateFee.value'), '5')
   await preview.showText(t('charges.preview.title'))
 })
+
+captureScreen('charges-raise-rents', async (preview) => {
+  await openFirstRow(preview, '/properties?search=mill', 'properties/:id/raise-rents')
+  await preview.fillField(t('charges.increase.percent'), '3')
+})
+
+captureScreen('charges-property-late-fee', async (preview) => {
+  await openFirstRow(preview, '/properties?search=mill', 'properties/:id')
+  await preview.pressControl(t('common.moreActions'))
+  await preview.pressControl(t('charges.lateFee.setForAll'))
+})

@@ -50,6 +50,11 @@ captureScreen('imports-bank-statement', async (preview) => {
   await preview.openPath(`bank-imports/${(await preview.findFirstRow('/bank-imports')).id}`)
 })
 
+captureScreen('imports-bank-likely-matches', async (preview) => {
+  await preview.signIn('owner')
+  await preview.openPath(`bank-imports/${(await preview.findFirstRow('/bank-imports')).id}/likely-matches`)
+})
+
 captureScreen('imports-bank-preview', (preview) => chooseFile(preview, 'bank', STATEMENT))
 captureScreen('imports-bank-questions', (preview) =>
   chooseFile(preview, 'bank', 'Date;Amount\n03/04/2026;1,234'),

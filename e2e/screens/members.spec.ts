@@ -44,6 +44,25 @@ captureScreen('members-team-edit', (preview) =>
   openFirstRow(preview, 'owner', 'members', 'search=pavel', '/edit'),
 )
 
+captureScreen('members-team-invite-all', async (preview) => {
+  await preview.signUp()
+  const tenant = await preview.callApi('/members', {
+    display_name: 'Mei Lin',
+    role: 'tenant',
+    email: 'mei@example.com',
+  })
+  const property = await preview.callApi('/properties', {
+    name: 'Mill Court',
+    kind: 'residential',
+    currency: 'EUR',
+  })
+  const unit = await preview.callApi('/units', { property: property.id, label: '1A' })
+  await preview.callApi(`/units/${unit.id}`, { tenant_member: tenant.id }, 'PATCH')
+  await preview.openPath('members')
+  await preview.pressControl(t('members.filters.tenant'))
+  await preview.pressControl(t('members.invitation.sendEmail'))
+})
+
 captureScreen('members-team-new-tenant', async (preview) => {
   await preview.signIn('owner')
   await preview.openPath(`members/new?unit=${(await preview.findFirstRow('/units')).id}`)

@@ -60,6 +60,21 @@ it('leaves a rent with a planned change out of an increase', async () => {
   await expectPostedBody(requests, '/rent-increases', { percent: '3', schedules: ['schedule-1'] })
 })
 
+it('sets a late fee for the rents of a property', async () => {
+  const path = '/properties/property-1/rent-late-fee'
+  const { requests } = await renderScreen('properties/property-1', {
+    'GET /properties/property-1/overview': { data: { property: { ...PROPERTY, kind: 'residential' } } },
+    [`POST ${path}`]: { data: { schedule_count: 12 } },
+  })
+
+  await pressButton('More actions')
+  await pressButton('Late fee for all rents')
+  await fillField('Fee', '5')
+  await pressButton('Save')
+
+  await expectPostedBody(requests, path, { late_fee_rule: { type: 'percent', value: '5', grace_days: 5 } })
+})
+
 it('invites the uninvited members of the listed role', async () => {
   const { requests } = await renderScreen('members', {
     'GET /members': buildPage([]),

@@ -737,6 +737,9 @@ export const ar = {
         many: '%{fee} بعد %{count} يومًا',
         other: '%{fee} بعد %{count} يوم',
       },
+      setForAll: 'غرامة التأخير لكل الإيجارات',
+      setForAllMessage:
+        'يستبدل هذا غرامة التأخير لكل إيجار في %{name}، للفواتير المستحقة من التاريخ أدناه. راجع عقودك والحدود المحلية أولًا.',
       capSummary: 'بحد أقصى %{percent}',
     },
     preview: {
@@ -765,6 +768,7 @@ export const ar = {
     changeTitle: 'تغيير الرسم',
     effectiveDate: 'اعتبارًا من',
     changeHint: 'تبقى الفواتير السابقة كما هي، ويُعاد إصدار اللاحقة.',
+    changedCount: 'الإيجارات المعدّلة: %{total}',
     nextChange: 'يصبح %{amount} اعتبارًا من %{date}.',
     increase: {
       title: 'زيادة الإيجارات',

@@ -700,6 +700,9 @@ export const de = {
         one: '%{fee} nach %{count} Tag',
         other: '%{fee} nach %{count} Tagen',
       },
+      setForAll: 'Mahngebühr für alle Mieten',
+      setForAllMessage:
+        'Das ersetzt die Mahngebühr jeder Miete in %{name}, für Rechnungen, die ab dem Datum unten fällig sind. Prüfen Sie vorher Ihre Verträge und die örtlichen Grenzen.',
       capSummary: 'höchstens %{percent}',
     },
     preview: {
@@ -721,6 +724,7 @@ export const de = {
     changeTitle: 'Posten ändern',
     effectiveDate: 'Ab',
     changeHint: 'Frühere Rechnungen bleiben unverändert. Spätere werden neu erstellt.',
+    changedCount: 'Geänderte Mieten: %{total}',
     nextChange: 'Ändert sich ab %{date} auf %{amount}.',
     increase: {
       title: 'Mieten erhöhen',

@@ -616,6 +616,9 @@ export const en = {
       cap: 'At most, of the charge',
       none: 'None',
       summary: { one: '%{fee} after %{count} day', other: '%{fee} after %{count} days' },
+      setForAll: 'Late fee for all rents',
+      setForAllMessage:
+        'This replaces the late fee of every rent in %{name}, for invoices due from the date below. Check your leases and local limits first.',
       capSummary: 'at most %{percent}',
     },
     preview: {
@@ -634,6 +637,7 @@ export const en = {
     changeTitle: 'Change the charge',
     effectiveDate: 'From',
     changeHint: 'Earlier invoices stay as they are. Later ones are issued again.',
+    changedCount: 'Rents changed: %{total}',
     nextChange: 'Changes to %{amount} from %{date}.',
     increase: {
       title: 'Raise rents',

@@ -702,6 +702,9 @@ export const es = {
         one: '%{fee} tras %{count} día',
         other: '%{fee} tras %{count} días',
       },
+      setForAll: 'Recargo para todos los alquileres',
+      setForAllMessage:
+        'Sustituye el recargo por mora de cada alquiler de %{name}, en las facturas que venzan desde la fecha indicada. Revise antes sus contratos y los límites locales.',
       capSummary: 'máximo %{percent}',
     },
     preview: {
@@ -723,6 +726,7 @@ export const es = {
     changeTitle: 'Cambiar el cargo',
     effectiveDate: 'Desde',
     changeHint: 'Las facturas anteriores no cambian. Las posteriores se emiten de nuevo.',
+    changedCount: 'Alquileres modificados: %{total}',
     nextChange: 'Pasa a %{amount} desde el %{date}.',
     increase: {
       title: 'Subir los alquileres',

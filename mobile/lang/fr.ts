@@ -702,6 +702,9 @@ export const fr = {
         one: '%{fee} après %{count} jour',
         other: '%{fee} après %{count} jours',
       },
+      setForAll: 'Pénalité pour tous les loyers',
+      setForAllMessage:
+        'Cela remplace la pénalité de retard de chaque loyer de %{name}, pour les factures dues à partir de la date ci-dessous. Vérifiez d’abord vos baux et les plafonds locaux.',
       capSummary: '%{percent} au plus',
     },
     preview: {
@@ -723,6 +726,7 @@ export const fr = {
     changeTitle: 'Modifier l’échéancier',
     effectiveDate: 'À partir du',
     changeHint: 'Les factures antérieures ne changent pas. Les suivantes sont réémises.',
+    changedCount: 'Loyers modifiés : %{total}',
     nextChange: 'Passe à %{amount} le %{date}.',
     increase: {
       title: 'Augmenter les loyers',

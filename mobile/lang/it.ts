@@ -702,6 +702,9 @@ export const it = {
         one: '%{fee} dopo %{count} giorno',
         other: '%{fee} dopo %{count} giorni',
       },
+      setForAll: 'Penale per tutti gli affitti',
+      setForAllMessage:
+        'Sostituisce la penale di mora di ogni affitto di %{name}, per le fatture in scadenza dalla data indicata. Controlla prima i contratti e i limiti locali.',
       capSummary: 'massimo %{percent}',
     },
     preview: {
@@ -723,6 +726,7 @@ export const it = {
     changeTitle: 'Modifica l’addebito',
     effectiveDate: 'Dal',
     changeHint: 'Le fatture precedenti non cambiano. Le successive vengono riemesse.',
+    changedCount: 'Affitti modificati: %{total}',
     nextChange: 'Passa a %{amount} dal %{date}.',
     increase: {
       title: 'Aumenta gli affitti',

@@ -679,6 +679,9 @@ export const ja = {
       summary: {
         other: '%{count}日後に%{fee}',
       },
+      setForAll: 'すべての賃料の延滞金',
+      setForAllMessage:
+        '%{name}のすべての賃料について、下の日付以降が期日の請求書の延滞金を置き換えます。先に契約と地域の上限を確認してください。',
       capSummary: '上限%{percent}',
     },
     preview: {
@@ -697,6 +700,7 @@ export const ja = {
     changeTitle: '請求項目を変更',
     effectiveDate: '適用開始日',
     changeHint: 'それより前の請求書は変わりません。以降の請求書は再発行されます。',
+    changedCount: '変更した賃料：%{total}件',
     nextChange: '%{date}から%{amount}に変わります。',
     increase: {
       title: '賃料を値上げ',

@@ -697,6 +697,9 @@ export const pt = {
         one: '%{fee} após %{count} dia',
         other: '%{fee} após %{count} dias',
       },
+      setForAll: 'Multa para todos os aluguéis',
+      setForAllMessage:
+        'Substitui a multa por atraso de cada aluguel de %{name}, nas faturas que vencem a partir da data abaixo. Verifique antes os contratos e os limites locais.',
       capSummary: 'no máximo %{percent}',
     },
     preview: {
@@ -718,6 +721,7 @@ export const pt = {
     changeTitle: 'Alterar o encargo',
     effectiveDate: 'A partir de',
     changeHint: 'As faturas anteriores não mudam. As seguintes são emitidas de novo.',
+    changedCount: 'Aluguéis alterados: %{total}',
     nextChange: 'Passa a %{amount} a partir de %{date}.',
     increase: {
       title: 'Aumentar os aluguéis',

@@ -669,6 +669,9 @@ export const zh = {
       summary: {
         other: '%{count}天后收取%{fee}',
       },
+      setForAll: '为全部租金设置滞纳金',
+      setForAllMessage:
+        '这将替换%{name}每笔租金的滞纳金规则，适用于自下方日期起到期的账单。请先核对租约和当地限制。',
       capSummary: '最高%{percent}',
     },
     preview: {
@@ -687,6 +690,7 @@ export const zh = {
     changeTitle: '变更收费项目',
     effectiveDate: '生效日期',
     changeHint: '此前的账单不变，此后的账单将重新生成。',
+    changedCount: '已调整租金：%{total}笔',
     nextChange: '自%{date}起变更为%{amount}。',
     increase: {
       title: '上调租金',

@@ -5,6 +5,7 @@ from lintel.billing.views.accounts import (
     UnitStatementViewSet,
 )
 from lintel.billing.views.invoices import AdjustmentViewSet, InvoiceViewSet
+from lintel.billing.views.late_fee_rules import PropertyLateFeeViewSet
 from lintel.billing.views.payment_reports import PaymentReportViewSet
 from lintel.billing.views.payments import PaymentViewSet, RefundViewSet
 from lintel.billing.views.rent_increases import RentIncreaseViewSet
@@ -17,6 +18,7 @@ router.register("billing-accounts", AccountStatementViewSet, "account-movement")
 router.register("units", UnitStatementViewSet, "unit-movement")
 router.register("payer-changes", PayerChangeViewSet, "payer-change")
 router.register("charge-schedules", ChargeScheduleViewSet, "charge-schedule")
+router.register("properties", PropertyLateFeeViewSet, "property-late-fee")
 router.register("rent-increases", RentIncreaseViewSet, "rent-increase")
 router.register("invoices", InvoiceViewSet, "invoice")
 router.register("adjustments", AdjustmentViewSet, "adjustment")

@@ -18,7 +18,7 @@ import type { Property, RentIncrease } from '@/services/generated/api.schemas'
 import { getMonthRange } from '@/utils/dateRanges'
 import { getToday } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
-import { isDecimal } from '@/utils/numbers'
+import { formatNumber, isDecimal } from '@/utils/numbers'
 import { joinDetails } from '@/utils/text'
 import { showToast } from '@/utils/toast'
 
@@ -65,8 +65,8 @@ const RentIncreaseForm = ({ property, onSaved }: RentIncreaseFormProps) => {
             form={form}
             submitLabel={t('charges.increase.title')}
             onSubmit={async (values) => {
-              await increaseRents.mutateAsync({ ...values, schedules })
-              showToast(t('common.saved'))
+              const { ids } = await increaseRents.mutateAsync({ ...values, schedules })
+              showToast(t('charges.changedCount', { total: formatNumber(ids.length) }))
               onSaved()
             }}
           />

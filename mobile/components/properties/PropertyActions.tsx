@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import RentLateFeeSheet from '@/components/billing/RentLateFeeSheet'
 import ActionMenu from '@/components/common/ActionMenu'
 import AppBarButton from '@/components/common/AppBarButton'
 import ConfirmDialog from '@/components/common/ConfirmDialog'
@@ -25,6 +26,7 @@ const PropertyActions = ({ property }: PropertyActionsProps) => {
     delete: useDeleteProperty(),
   }
   const [pendingChange, setPendingChange] = useState<Change | null>(null)
+  const [isSettingLateFee, setIsSettingLateFee] = useState(false)
   const { id } = property
   const isActive = !property.archived_at
 
@@ -69,6 +71,12 @@ const PropertyActions = ({ property }: PropertyActionsProps) => {
               icon: 'trending-up',
               onPress: () => navigation.navigate('RaiseRents', { propertyId: id }),
             },
+          canBill &&
+            isActive && {
+              label: t('charges.lateFee.setForAll'),
+              icon: 'clock-alert-outline',
+              onPress: () => setIsSettingLateFee(true),
+            },
           canManage &&
             isActive && {
               label: t('properties.changes.archive'),
@@ -89,6 +97,9 @@ const PropertyActions = ({ property }: PropertyActionsProps) => {
           },
         ]}
       />
+      {isSettingLateFee && (
+        <RentLateFeeSheet property={property} onClose={() => setIsSettingLateFee(false)} />
+      )}
       {pendingChange && (
         <ConfirmDialog
           title={t(`properties.changeTitles.${pendingChange}`, { name: property.name })}

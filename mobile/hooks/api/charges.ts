@@ -9,6 +9,7 @@ import type {
   EndChargeScheduleRequest,
   ListChargeSchedulesParams,
   PreviewRentIncreasesRequest,
+  SetRentLateFeeRequest,
 } from '@/services/generated/api.schemas'
 import {
   changeChargeSchedule,
@@ -18,6 +19,7 @@ import {
   listChargeSchedules,
   previewChargeSchedules,
 } from '@/services/generated/charge-schedules'
+import { setRentLateFee } from '@/services/generated/properties'
 import { increaseRents, previewRentIncreases } from '@/services/generated/rent-increases'
 
 export const useCharges = (params: ListChargeSchedulesParams) =>
@@ -51,3 +53,6 @@ export const useRentIncreasePreview = (request: PreviewRentIncreasesRequest) =>
   )
 
 export const useIncreaseRents = () => useApiMutation(increaseRents)
+
+export const useSetRentLateFee = (propertyId: string) =>
+  useApiMutation((body: SetRentLateFeeRequest, options) => setRentLateFee(propertyId, body, options))

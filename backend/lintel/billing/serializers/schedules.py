@@ -78,6 +78,15 @@ class ChangeChargeScheduleSerializer(serializers.Serializer[Any]):
     late_fee_rule = LateFeeRuleSerializer(required=False, allow_null=True)
 
 
+class SetRentLateFeeSerializer(serializers.Serializer[Any]):
+    effective_date = DateInputField()
+    late_fee_rule = LateFeeRuleSerializer(allow_null=True)
+
+
+class ChangedRentCountSerializer(serializers.Serializer[Any]):
+    schedule_count = serializers.IntegerField()
+
+
 class EndChargeScheduleSerializer(serializers.Serializer[Any]):
     end_date = DateInputField(allow_null=True, help_text="The last billed day. Null removes the end.")
     is_prorated = serializers.BooleanField(required=False)

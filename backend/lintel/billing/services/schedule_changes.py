@@ -8,8 +8,9 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from lintel.billing import texts
+from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.calculations.periods import ChargeTerms, change_terms
-from lintel.billing.choices import ChargeFrequency
+from lintel.billing.choices import ChargeFrequency, ChargeKind
 from lintel.billing.models import ChargeSchedule, EarlierTerms
 from lintel.billing.models.schedules import TermsModel, get_terms_columns
 from lintel.billing.services.generation import rebill_schedules
@@ -20,6 +21,7 @@ from lintel.core.bulk import insert_instances, update_instances
 from lintel.core.errors import InvalidInputError
 from lintel.core.formatting import format_date
 from lintel.portfolios.models import Membership
+from lintel.properties.models import Property
 
 
 @transaction.atomic
@@ -44,6 +46,16 @@ def change_schedules(
     update_instances(schedules, [field.name for field in TermsModel._meta.fields])
     rebill_schedules(schedules, accounts)
     log_schedules(actor, texts.SCHEDULE_CHANGED, schedules, accounts, effective_date)
+
+
+def set_rent_late_fee(
+    actor: Membership, property: Property, *, late_fee_rule: LateFeeRule | None, effective_date: date
+) -> int:
+    """Apply `late_fee_rule` to each rent of `property` that has not ended, and return their count."""
+    rents = ChargeSchedule.objects.filter(property=property, kind=ChargeKind.RENT)
+    changes = {rent: {"late_fee_rule": late_fee_rule} for rent in rents.filter_running_from(effective_date)}
+    change_schedules(actor, changes, effective_date)
+    return len(changes)
 
 
 @transaction.atomic

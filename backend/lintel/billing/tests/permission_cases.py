@@ -70,6 +70,13 @@ def add_schedule(scenario):
     return Call(body={"unit": scenario.unit.id, "units": [scenario.unit.id], **fields})
 
 
+@register_case("POST /properties/{pk}/rent-late-fee", MANAGERS, Scope.PROPERTY)
+def set_rent_late_fee(scenario):
+    return Call(
+        scenario.property.id, {"effective_date": scenario.property.get_today(), "late_fee_rule": None}
+    )
+
+
 @register_case("POST /rent-increases", MANAGERS)
 @register_case("POST /rent-increases/preview", MANAGERS, Scope.PROPERTY)
 def increase_rents(scenario):
