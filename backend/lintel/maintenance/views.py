@@ -15,7 +15,7 @@ from lintel.maintenance.serializers.responses import (
     WorkOrderDetailSerializer,
     WorkOrderSerializer,
 )
-from lintel.maintenance.services import vendors, work_orders
+from lintel.maintenance.services import comments, vendors, work_orders
 from lintel.portfolios.operations import PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
@@ -152,7 +152,7 @@ class WorkOrderViewSet(PortfolioViewSet[WorkOrder]):
     )
     @action(["post"], detail=True, url_path="comments")
     def add_comment(self, request: MemberRequest, pk: UUID) -> Response:
-        return self.run_action(work_orders.add_comment, requests.WorkOrderCommentSerializer)
+        return self.run_action(comments.add_comment, requests.WorkOrderCommentSerializer)
 
 
 class QuoteViewSet(PortfolioViewSet[Quote]):

@@ -7,7 +7,7 @@ from lintel.core.fields import MoneyOutputField, StoredTextField
 from lintel.core.serializers import AttributeSerializer
 from lintel.maintenance.choices import CommentAudience, QuoteStatus, WorkOrderAction
 from lintel.maintenance.models import Quote, WorkOrder
-from lintel.maintenance.services.work_orders import list_comment_audiences
+from lintel.maintenance.services.comments import list_comment_audiences
 from lintel.maintenance.transitions import list_allowed_actions
 from lintel.maintenance.visibility import (
     TimelineEntry,

@@ -19,7 +19,6 @@ from lintel.ledger.services.postings import Posting, post_to_ledger
 from lintel.maintenance import texts
 from lintel.maintenance.choices import (
     DEFAULT_SLA_HOURS,
-    CommentAudience,
     WorkOrderAction,
     WorkOrderStatus,
     WorkOrderUrgency,
@@ -27,7 +26,7 @@ from lintel.maintenance.choices import (
 from lintel.maintenance.models import MAX_TITLE_LENGTH, VendorCost, WorkOrder
 from lintel.maintenance.services.changes import OrderChange, begin_change, replace_vendor, save_change
 from lintel.portfolios.models import Membership
-from lintel.portfolios.roles import RESIDENT_ROLES, TEAM_ROLES, Role
+from lintel.portfolios.roles import RESIDENT_ROLES, Role
 from lintel.properties.models import Property, Unit
 
 # A full stop after a word of under four characters is taken as an abbreviation, such as "No." or "Apt.".
@@ -168,40 +167,6 @@ def change_sla(actor: Membership, order_id: UUID, *, urgency: str = "", sla_hour
     else:
         return
     save_change(change, title, is_shared=False, vendor_ids=order.vendor_ids)
-
-
-def list_comment_audiences(order: WorkOrder, member: Membership) -> list[CommentAudience]:
-    """Return the audiences to which `member` may write, narrowest first."""
-    if member.role in RESIDENT_ROLES:
-        return [CommentAudience.SHARED]
-    is_team = member.role in TEAM_ROLES
-    is_available = {
-        CommentAudience.TEAM: is_team,
-        CommentAudience.VENDORS: bool(order.vendor_ids),
-        CommentAudience.SHARED: bool(order.resident_member_id)
-        and (is_team or member.id == order.vendor_member_id),
-    }
-    return [audience for audience in CommentAudience if is_available[audience]]
-
-
-@transaction.atomic
-def add_comment(actor: Membership, order_id: UUID, *, text: str, audience: str = "") -> None:
-    """Append a comment. `audience` defaults to the narrowest one that `actor` may use."""
-    change = begin_change(actor, order_id, WorkOrderAction.COMMENT)
-    audiences = list_comment_audiences(change.order, actor)
-    audience = audience or audiences[0]
-    if audience not in audiences:
-        raise InvalidInputError("audience", "invalid_choice", _("You cannot write to these people here."))
-    vendor_ids = []
-    if audience == CommentAudience.VENDORS:
-        vendor_ids = change.order.vendor_ids if actor.role in TEAM_ROLES else [actor.id]
-    save_change(
-        change,
-        texts.COMMENTED.bind_parameters(),
-        note=text,
-        is_shared=audience == CommentAudience.SHARED,
-        vendor_ids=vendor_ids,
-    )
 
 
 def _attach_photos(order: WorkOrder, photos: Sequence[Media]) -> list[UUID]:

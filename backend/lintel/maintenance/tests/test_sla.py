@@ -10,7 +10,8 @@ from lintel.maintenance.selectors import (
     list_stalled_work_orders,
 )
 from lintel.maintenance.services.alerts import find_unreported_delays
-from lintel.maintenance.services.work_orders import add_comment, complete_work, start_work
+from lintel.maintenance.services.comments import add_comment
+from lintel.maintenance.services.work_orders import complete_work, start_work
 
 
 @pytest.fixture

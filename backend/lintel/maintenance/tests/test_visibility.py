@@ -4,8 +4,9 @@ import pytest
 
 from lintel.core.stored_text import render_text
 from lintel.documents.tests.factories import upload_photo
+from lintel.maintenance.services.comments import add_comment
 from lintel.maintenance.services.vendors import approve_quote, request_quotes, submit_quote
-from lintel.maintenance.services.work_orders import add_comment, close_work_order
+from lintel.maintenance.services.work_orders import close_work_order
 from lintel.maintenance.tests.factories import submit_order
 from lintel.portfolios.tests.factories import MembershipFactory
 from lintel.properties.tests.factories import PropertyFactory, create_limited_member

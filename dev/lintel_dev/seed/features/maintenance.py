@@ -7,7 +7,7 @@ from typing import Any
 
 from lintel.documents.services.media import upload_media
 from lintel.maintenance.models import WorkOrder
-from lintel.maintenance.services import vendors, work_orders
+from lintel.maintenance.services import comments, vendors, work_orders
 from lintel.maintenance.services.alerts import report_delays
 from lintel.portfolios.models import Membership
 from lintel.portfolios.services import add_member
@@ -145,8 +145,8 @@ class RepairHistory:
         radiator.add_approved_quote(26, self.manager, self.plumber, 95)
         radiator.add_step(8.4, work_orders.start_work, self.plumber)
         comment = "The valve has seized. I will bring a new one tomorrow at 9."
-        radiator.add_step(7.6, work_orders.add_comment, self.plumber, text=comment, audience="shared")
-        radiator.add_step(7.1, work_orders.add_comment, self.tenant, text="Thanks, I will be home.")
+        radiator.add_step(7.6, comments.add_comment, self.plumber, text=comment, audience="shared")
+        radiator.add_step(7.1, comments.add_comment, self.tenant, text="Thanks, I will be home.")
 
         drain = self.plan_request(
             60, "Mill Court 1A", "plumbing", "Basin drains slowly", "The basin takes ten minutes to empty."
