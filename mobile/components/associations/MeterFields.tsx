@@ -40,12 +40,13 @@ const MeterFields = ({ form, units }: MeterFieldsProps) => (
       key={units.length}
       form={form}
       units={units}
-      renderFields={({ id, label }) => (
+      renderFields={({ id, label }, { autoFocus }) => (
         <Columns key={id} minColumnWidth={130}>
           <NumberField
             {...READING_PROPS}
             control={form.control}
             name={`meters.${id}.previous`}
+            autoFocus={autoFocus}
             label={t('associations.bills.previousReading', { unit: label })}
           />
           <NumberField

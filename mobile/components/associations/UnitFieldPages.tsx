@@ -10,7 +10,8 @@ const PAGE_SIZE = 20
 interface UnitFieldPagesProps<Values extends FieldValues, Row> {
   form: UseFormReturn<Values>
   units: Row[]
-  renderFields: (unit: Row, index: number) => ReactNode
+  /** `autoFocus` belongs on the unit's first input, which scrolls a new page's start into view. */
+  renderFields: (unit: Row, row: { index: number; autoFocus: boolean }) => ReactNode
 }
 
 /** Mounts the fields of one page of `units`, since hundreds of inputs stall a phone. The form keeps every value. */
@@ -44,7 +45,9 @@ const UnitFieldPages = <Values extends FieldValues, Row extends { label: string 
           onChange={(value) => void openPage(Number(value))}
         />
       )}
-      {pages[pageIndex]?.map((unit, index) => renderFields(unit, pageIndex * PAGE_SIZE + index))}
+      {pages[pageIndex]?.map((unit, index) =>
+        renderFields(unit, { index: pageIndex * PAGE_SIZE + index, autoFocus: pageIndex > 0 && index === 0 }),
+      )}
       {!!nextLabel && (
         <Button
           isCompact

@@ -84,12 +84,13 @@ const UnitSharesForm = ({ propertyId, units }: { propertyId: string; units: Unit
       <UnitFieldPages
         form={form}
         units={fields}
-        renderFields={({ id, label }, index) => (
+        renderFields={({ id, label }, { index, autoFocus }) => (
           <Columns key={id} minColumnWidth={120}>
             <NumberField
               isOptional
               control={control}
               name={`shares.${index}.area_sqm`}
+              autoFocus={autoFocus}
               label={t('associations.setup.unitArea', { unit: label })}
               decimalPlaces={2}
               suffix={t('units.areaUnit')}
