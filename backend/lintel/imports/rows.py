@@ -12,6 +12,7 @@ from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 from django.utils.translation import gettext as _
 
+from lintel.billing.calculations.periods import MAX_DAY_OF_PERIOD
 from lintel.core.money import ZERO
 from lintel.core.tabular.files import Cell, Row, format_cell
 from lintel.core.tabular.numbers import find_currency_code
@@ -26,7 +27,6 @@ MAX_NAME_LENGTH = 120
 MAX_ADDRESS_LENGTH = 300
 MAX_EMAIL_LENGTH = 254
 MAX_MEASURE = 10**7
-LAST_DUE_DAY = 28
 SQUARE_METRES_PER_SQUARE_FOOT = Decimal("0.09290304")
 FLOAT_SUFFIX_PATTERN = re.compile(r"^(\+?\d+)[.,]0$")
 
@@ -229,10 +229,10 @@ class RowReader:
 
     def _read_due_day(self, row: Row) -> int:
         match = re.fullmatch(r"(\d{1,2})(?:[.,]0+|\D*)", self.table.get_text(row, "due_day") or "1")
-        if match and 1 <= int(match[1]) <= LAST_DUE_DAY:
+        if match and 1 <= int(match[1]) <= MAX_DAY_OF_PERIOD:
             return int(match[1])
         self.table.add_error(
-            row, "due_day", _("Enter a day from 1 to {last_day}.").format(last_day=LAST_DUE_DAY)
+            row, "due_day", _("Enter a day from 1 to {last_day}.").format(last_day=MAX_DAY_OF_PERIOD)
         )
         return 1
 

@@ -5,14 +5,13 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from lintel.associations.choices import BudgetSplitMethod
+from lintel.billing.calculations.periods import MAX_DAY_OF_PERIOD
 from lintel.billing.serializers.common import LateFeeRuleSerializer
 from lintel.core.fields import DateInputField, MoneyInputField, MoneyOutputField
 from lintel.core.serializers import AttributeSerializer
 from lintel.ledger.choices import ExpenseFrequency
 from lintel.portfolios.fields import RecordField
 from lintel.properties.models import Property
-
-LAST_DUE_DAY = 28
 
 
 class PreviewBudgetSerializer(serializers.Serializer[Any]):
@@ -24,7 +23,7 @@ class PreviewBudgetSerializer(serializers.Serializer[Any]):
     frequency = serializers.ChoiceField(ExpenseFrequency.choices)
 
     def validate_start_date(self, start_date: date) -> date:
-        if start_date.day > LAST_DUE_DAY:
+        if start_date.day > MAX_DAY_OF_PERIOD:
             raise serializers.ValidationError(_("Choose a day from the 1st to the 28th."), "invalid_day")
         return start_date
 

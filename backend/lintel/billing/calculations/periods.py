@@ -11,6 +11,7 @@ from lintel.core.dates import MONTHS_PER_PERIOD, ONE_DAY, add_months
 from lintel.core.money import round_money
 
 GENERATION_HORIZON = timedelta(days=30)
+MAX_DAY_OF_PERIOD = 28
 
 
 class Recurrence(NamedTuple):

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from lintel.billing.calculations.periods import MAX_DAY_OF_PERIOD
 from lintel.billing.choices import ChargeFrequency, ChargeKind, InvoiceStatus, PayerRole
 from lintel.billing.serializers.common import AccountRecordSerializer, LateFeeRuleSerializer, PercentField
 from lintel.core.dates import get_local_date
@@ -9,8 +10,6 @@ from lintel.core.fields import CurrencyField, DateInputField, MoneyInputField, M
 from lintel.portfolios.fields import RecordField, RecordListField
 from lintel.properties.models import Unit
 from lintel.properties.unit_labels import MAX_BULK_UNIT_COUNT
-
-MAX_DAY_OF_PERIOD = 28
 
 
 class ChargeScheduleSerializer(AccountRecordSerializer):

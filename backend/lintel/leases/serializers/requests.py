@@ -2,9 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
+from lintel.billing.calculations.periods import MAX_DAY_OF_PERIOD
 from lintel.billing.choices import PaymentMethod
 from lintel.billing.serializers.common import LateFeeRuleSerializer, PercentField
-from lintel.billing.serializers.schedules import MAX_DAY_OF_PERIOD
 from lintel.core.fields import DateInputField, MoneyInputField
 from lintel.leases.choices import RentFrequency
 from lintel.portfolios.fields import RecordField
