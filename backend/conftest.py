@@ -4,6 +4,8 @@ from django.utils import timezone
 from lintel.portfolios.tests.factories import MembershipFactory
 from tests.api_client import create_api_client
 
+pytest.register_assert_rewrite("lintel.billing.tests.account_machines")
+
 
 @pytest.fixture
 def clock(time_machine):

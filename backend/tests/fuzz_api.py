@@ -16,13 +16,11 @@ from schemathesis.specs.openapi.checks import response_schema_conformance, statu
 from lintel.portfolios.models import Membership
 from lintel.portfolios.tests.factories import MembershipFactory
 from tests.fuzz_calls import ENDPOINTS, create_valid_case, generate_mutations, get_operation
-from tests.fuzz_values import FuzzActor, apply_real_values, choose_actor
+from tests.fuzz_values import EXAMPLE_COUNT, SEED, FuzzActor, apply_real_values, choose_actor
 from tests.permission_matrix import create_scenario
 from tests.scratch_database import RELEASES, use_stored_data
 from tests.transactions import roll_back_changes
 
-SEED = int(os.environ.get("FUZZ_SEED", "1"))
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", "2"))
 # Generating an example costs more than sending it, so each is sent with several choices of real values.
 VARIANT_COUNT = int(os.environ.get("FUZZ_VARIANTS", "2"))
 CHECKS = [not_a_server_error, response_schema_conformance, status_code_conformance]

@@ -1,5 +1,6 @@
 """Replaces most generated ids, dates and amounts with real ones, so that requests pass validation."""
 
+import os
 import re
 from datetime import timedelta
 from functools import cache
@@ -12,6 +13,9 @@ from lintel.core.tokens import generate_token, hash_token
 from lintel.devices.models import Device
 from lintel.portfolios.models import Portfolio
 from lintel.users.sessions import create_session
+
+SEED = int(os.environ.get("FUZZ_SEED", "1"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", "2"))
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
