@@ -6,6 +6,7 @@ from lintel.banking.choices import BankLineStatus, MatchReason, ReviewReason, St
 from lintel.billing.models import BillingAccount, Payment, PaymentReport
 from lintel.core.fields import CurrencyField, MoneyInputField, MoneyOutputField
 from lintel.core.serializers import AttributeSerializer
+from lintel.core.tabular.jobs import IMPORT_BATCH_SIZE
 from lintel.core.tabular.serializers import ImportFileSerializer, ImportJobSerializer, ImportPreviewSerializer
 from lintel.ledger.choices import ExpenseCategory
 from lintel.portfolios.fields import RecordField
@@ -131,3 +132,19 @@ class BookBankLineSerializer(serializers.Serializer[Any]):
     unit = RecordField(Unit.objects.all(), required=False, allow_null=True)
     category = serializers.ChoiceField(ExpenseCategory.choices)
     description = serializers.CharField(max_length=200, required=False, allow_blank=True)
+
+
+class LikelyMatchSerializer(BankTransactionSerializer):
+    id = serializers.UUIDField(help_text="The bank line.")
+    date = serializers.DateField()
+    account = BankPayerSerializer()
+
+
+class LikelyMatchListSerializer(serializers.Serializer[Any]):
+    matches = LikelyMatchSerializer(many=True)
+
+
+class ConfirmLikelyMatchesSerializer(serializers.Serializer[Any]):
+    lines = serializers.ListField(
+        child=serializers.UUIDField(), allow_empty=False, max_length=IMPORT_BATCH_SIZE
+    )

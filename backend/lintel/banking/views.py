@@ -10,7 +10,6 @@ from rest_framework.settings import api_settings
 
 from lintel.banking import selectors, serializers
 from lintel.banking.choices import BankLineGroup
-from lintel.banking.likely_match_serializers import ConfirmLikelyMatchesSerializer, LikelyMatchListSerializer
 from lintel.banking.models import BankImport, BankLine, BankLineQuerySet
 from lintel.banking.services import imports, likely_matches, review
 from lintel.core.errors import AccessDeniedError
@@ -80,7 +79,9 @@ class BankImportViewSet(BankViewSet[BankImport]):
         review.ignore_debits(request.membership, bank_import)
         return self.build_response(bank_import)
 
-    @read_operation("listLikelyMatches", Permission.MANAGE_FINANCES, responses=LikelyMatchListSerializer)
+    @read_operation(
+        "listLikelyMatches", Permission.MANAGE_FINANCES, responses=serializers.LikelyMatchListSerializer
+    )
     @action(
         ["get"], detail=True, url_path="likely-matches", parser_classes=api_settings.DEFAULT_PARSER_CLASSES
     )
@@ -88,19 +89,19 @@ class BankImportViewSet(BankViewSet[BankImport]):
         """Lists up to 500 credits in review that hold the whole name of one payer and an amount they owe."""
         matches = likely_matches.find_likely_matches(self.get_object())
         rows = [{**vars(line), "account": account} for line, account in matches.items()]
-        return Response(LikelyMatchListSerializer({"matches": rows}).data)
+        return Response(serializers.LikelyMatchListSerializer({"matches": rows}).data)
 
     @write_operation(
         "confirmLikelyMatches",
         Permission.MANAGE_FINANCES,
         moves_money=True,
-        request=ConfirmLikelyMatchesSerializer,
+        request=serializers.ConfirmLikelyMatchesSerializer,
     )
     @list_likely_matches.mapping.post
     def confirm_likely_matches(self, request: MemberRequest, pk: UUID) -> Response:
         """Records a payment for each of `lines` that is still a likely match."""
         bank_import = self.get_object()
-        body = self.validate_body(ConfirmLikelyMatchesSerializer)
+        body = self.validate_body(serializers.ConfirmLikelyMatchesSerializer)
         likely_matches.confirm_likely_matches(request.membership, bank_import, **body)
         return self.build_response(bank_import)
 

@@ -8,11 +8,11 @@ from decimal import Decimal
 from django.db import transaction
 from django.db.models import prefetch_related_objects
 
-from lintel.billing.calculations.periods import ONE_DAY
 from lintel.billing.choices import ChargeKind
 from lintel.billing.models import ChargeSchedule
 from lintel.billing.models.schedules import ChargeScheduleQuerySet
 from lintel.billing.services.schedule_changes import change_schedules, lock_schedules
+from lintel.core.dates import ONE_DAY
 from lintel.core.money import calculate_percentage
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Property
