@@ -45,7 +45,7 @@ def describe_lines(lines: Sequence[BankLine]) -> list[dict[str, Any]]:
     }
     matched_ids = [line.id for line in lines if line.status == BankLineStatus.MATCHED]
     payments: Any = (
-        Payment.objects.filter(bank_match__line_id__in=matched_ids).annotate_names().order_by("id")
+        Payment.objects.filter(bank_match__line_id__in_ids=matched_ids).annotate_names().order_by("id")
     )
     for payment in payments.values(
         *TRANSFER_COLUMNS, "reversal_date", "bank_match__line_id", "bank_match__is_linked"

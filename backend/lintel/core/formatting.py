@@ -36,12 +36,19 @@ def get_locale() -> Locale:
     return _parse_locale(get_active_language())
 
 
-def format_money(amount: Decimal, currency: str) -> str:
+@cache
+def _build_money_pattern(language: str, decimal_places: int) -> numbers.NumberPattern:
     # Babel's own decimal places differ from ISO 4217 for some currencies.
-    pattern = copy(get_locale().currency_formats["standard"])
-    pattern.frac_prec = (DECIMAL_PLACES[currency], DECIMAL_PLACES[currency])
+    pattern: numbers.NumberPattern = copy(_parse_locale(language).currency_formats["standard"])
+    pattern.frac_prec = (decimal_places, decimal_places)
+    return pattern
+
+
+def format_money(amount: Decimal, currency: str) -> str:
+    language = get_active_language()
+    pattern = _build_money_pattern(language, DECIMAL_PLACES[currency])
     text = numbers.format_currency(
-        round_money(amount, currency), currency, pattern, get_locale(), currency_digits=False
+        round_money(amount, currency), currency, pattern, _parse_locale(language), currency_digits=False
     )
     text = CURRENCY_CODE_END.sub("\u00a0", text)
     text = ARABIC_SYMBOL_FINAL_DOT.sub("", text)

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Case, Count, DecimalField, F, Max, Min, Q, QuerySet, Sum, When
+from django.db.models import Case, Count, DecimalField, F, Func, Max, Min, Q, QuerySet, Sum, When
 from django.db.models.expressions import Combinable
 
 from lintel.assistant.answering.answer import RecordCard
@@ -25,6 +25,12 @@ class UnitTotals(NamedTuple):
     unit_count: int
     total: str
     cards: list[RecordCard]
+
+
+class _OverAllGroups(Func):
+    """Aggregates an aggregate over the groups before LIMIT applies, which Window does not allow."""
+
+    template = "%(function)s(%(expressions)s) OVER ()"
 
 
 def sum_by_currency(records: QuerySet[Any], column: str) -> list[Subtotal]:
@@ -57,13 +63,16 @@ def sum_by_unit(
             "unit_total" if query.ranking == Ranking.LOWEST else "-unit_total", "unit_id"
         )
 
-    details = {group["unit_id"]: describe_group(group) for group in groups[context.get_page()]}
-    totals = groups.annotate(first_currency=Min("currency"), last_currency=Max("currency")).aggregate(
-        unit_count=Count("unit_total"),
-        total=Sum("unit_total"),
-        min_currency=Min("first_currency"),
-        max_currency=Max("last_currency"),
-    )
+    page = groups.annotate(
+        unit_count=_OverAllGroups(Count("*"), function="COUNT"),
+        total=_OverAllGroups(Sum(amount), function="SUM"),
+        min_currency=_OverAllGroups(Min("currency"), function="MIN"),
+        max_currency=_OverAllGroups(Max("currency"), function="MAX"),
+    )[context.get_page()]
+    if not page:
+        return UnitTotals(0, "", [])
+    details = {group["unit_id"]: describe_group(group) for group in page}
+    totals = page[0]
     if totals["min_currency"] == totals["max_currency"] and amount == F(column):
         subtotals = [Subtotal(totals["min_currency"], totals["total"], totals["unit_count"])]
     else:
@@ -86,7 +95,7 @@ def _build_comparable_amount(context: Context, records: QuerySet[Any], column: s
 
 
 def _build_cards(records: QuerySet[Any], column: str, details: dict[UUID, str]) -> list[RecordCard]:
-    rows = records.filter(unit_id__in=details).values_list(
+    rows = records.filter(unit_id__in_ids=details).values_list(
         "unit_id", "unit__label", "property__name", f"{PAYER_PATH}__display_name", "currency", F(column)
     )
     locations = {}
