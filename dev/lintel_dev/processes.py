@@ -38,7 +38,10 @@ def start_api_process() -> Iterator[tuple[int, subprocess.Popen[bytes]]]:
         with start_module(
             "uvicorn", "config.asgi:application", *options, pass_fds=[listener.fileno()]
         ) as process:
-            yield listener.getsockname()[1], process
+            port = listener.getsockname()[1]
+            # If the API exits, requests must be refused instead of waiting in the backlog.
+            listener.close()
+            yield port, process
 
 
 def start_worker() -> AbstractContextManager[subprocess.Popen[bytes]]:
