@@ -8,6 +8,7 @@ from decimal import Decimal
 from lintel.core.formatting import collapse_whitespace, format_date, format_money, join_list
 from lintel.core.money import ZERO
 from lintel.messaging.default_templates import find_translatable_text
+from lintel.outbox.sms import replace_no_break_spaces
 
 PLACEHOLDER_PATTERN = re.compile(r"\{\{([^{}]*)\}\}")
 BILLING_VARIABLES = frozenset({"due_amount", "due_date"})
@@ -71,8 +72,7 @@ class MessageText:
         return _fill_placeholders(str(self._body), values)
 
     def render_sms(self, values: TemplateValues) -> str:
-        # The no-break spaces of formatted amounts are outside the GSM alphabet, which doubles the cost.
-        return re.sub("[\u00a0\u202f]", " ", _fill_placeholders(str(self._sms_body), values))
+        return replace_no_break_spaces(_fill_placeholders(str(self._sms_body), values))
 
     def list_missing_variables(self, values: TemplateValues) -> list[str]:
         return [variable for variable in self.variables if not values.has_value(variable)]

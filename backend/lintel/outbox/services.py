@@ -9,7 +9,7 @@ from lintel.core.after_commit import enqueue_task
 from lintel.core.errors import InvalidInputError
 from lintel.outbox.models import DeliveryChannel, FailureReason, OutgoingMessage
 from lintel.outbox.selectors import is_channel_available
-from lintel.outbox.sms import is_sms_region_supported
+from lintel.outbox.sms import is_sms_region_supported, replace_no_break_spaces
 from lintel.outbox.tasks import send_due_messages
 
 
@@ -41,6 +41,7 @@ def build_email(
 
 
 def build_sms(phone: str, body: str, **message_fields: Any) -> OutgoingMessage:
+    body = replace_no_break_spaces(body)
     return OutgoingMessage(channel=DeliveryChannel.SMS, recipient_address=phone, body=body, **message_fields)
 
 

@@ -40,6 +40,11 @@ def is_sms_region_supported(phone: str) -> bool:
     return not settings.SMS_REGIONS or region in settings.SMS_REGIONS
 
 
+def replace_no_break_spaces(body: str) -> str:
+    """The no-break spaces of formatted amounts are outside the GSM alphabet, which doubles the cost."""
+    return body.replace("\u00a0", " ").replace("\u202f", " ")
+
+
 def count_sms_segments(body: str) -> int:
     """Return the number of messages that a carrier bills for `body`."""
     if set(body) <= GSM_BASIC_CHARACTERS | GSM_EXTENSION_CHARACTERS:

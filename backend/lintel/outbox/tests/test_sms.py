@@ -77,3 +77,7 @@ def test_count_sms_segments(character, length, expected_count):
 
 def test_channels_without_a_backend_are_reported_as_unavailable():
     assert LintelClient().get("/channels").json() == {"email": True, "sms": False, "push": False}
+
+
+def test_build_sms_replaces_no_break_spaces():
+    assert build_sms("+447400123456", "AED\u00a05.00 is due").body == "AED 5.00 is due"
