@@ -2,7 +2,7 @@ import { test } from '@playwright/test'
 
 import { t } from '@/lang/i18n'
 
-import { QUESTION_LOCALE, QUESTIONS } from '../support/assistantQuestions'
+import { getQuestionLocale, QUESTIONS } from '../support/assistantQuestions'
 import { captureScreen } from '../support/captureScreen'
 import { escapeRegExp, type Preview } from '../support/Preview'
 
@@ -22,7 +22,7 @@ const openConversation = async (
   await preview.signIn(login)
   await preview.callApi('/assistant/messages', undefined, 'DELETE')
   for (const text of questions) {
-    await preview.callApi('/assistant/messages', { text }, 'POST', QUESTION_LOCALE)
+    await preview.callApi('/assistant/messages', { text }, 'POST', getQuestionLocale(text))
   }
   await preview.openPath('assistant')
   for (const label of controls) {

@@ -17,7 +17,7 @@ const ENGLISH_QUESTIONS = {
   ranking: 'Which property is the most profitable?',
 }
 
-const TRANSLATED_QUESTIONS: Record<string, typeof ENGLISH_QUESTIONS> = {
+const TRANSLATED_QUESTIONS: Record<string, Partial<typeof ENGLISH_QUESTIONS>> = {
   de: {
     overdue: 'Welche Einheiten sind im Rückstand?',
     occupancy: 'Wie hoch ist die Belegung?',
@@ -50,9 +50,16 @@ const TRANSLATED_QUESTIONS: Record<string, typeof ENGLISH_QUESTIONS> = {
     sales: 'كم دفع المشترون؟',
     ranking: 'ما العقار الأكثر ربحا؟',
   },
+  es: { summary: 'Resumen de este mes' },
+  fr: { summary: 'Résumé de ce mois' },
+  it: { summary: 'Riepilogo di questo mese' },
+  pt: { summary: 'Resumo deste mês' },
+  'zh-hans': { summary: '总结本月情况' },
+  ja: { summary: '今月の状況をまとめて' },
 }
 
-/** The questions in the run's language, or in English when it has none. */
-export const QUESTIONS = TRANSLATED_QUESTIONS[LANGUAGE] ?? ENGLISH_QUESTIONS
+/** Each question in the run's language, or in English when it has no translation. */
+export const QUESTIONS = { ...ENGLISH_QUESTIONS, ...TRANSLATED_QUESTIONS[LANGUAGE] }
 
-export const QUESTION_LOCALE = LANGUAGE in TRANSLATED_QUESTIONS ? LOCALE : 'en-GB'
+export const getQuestionLocale = (text: string): string =>
+  Object.values(ENGLISH_QUESTIONS).includes(text) ? 'en-GB' : LOCALE

@@ -3,6 +3,7 @@ import { setLocale, t } from '@/lang/i18n'
 import { formatDate } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
 import { attachMinusSigns, joinList } from '@/utils/text'
+import { addDirectionMarks } from '@/utils/textDirection'
 
 afterEach(() => setLocale({ languageCode: 'en', regionCode: 'GB' }))
 
@@ -38,4 +39,10 @@ it('attaches a minus sign to its amount', () => {
 
 it('shows template variables by their labels', () => {
   expect(labelVariables('Dear {{name}}, pay {{ due_amount }}')).toBe('Dear [Name], pay [Amount due]')
+})
+
+it('keeps an English template left to right around Arabic labels', () => {
+  setLocale({ languageCode: 'ar', regionCode: 'AE' })
+
+  expect(addDirectionMarks(labelVariables('Dear {{name}}'))).toBe('\u200e\u200eDear [الاسم]')
 })

@@ -164,7 +164,7 @@ export const it = {
     title: 'Assistente',
     description: 'Chiedi di affitti, inquilini e riparazioni',
     subtitle: 'Solo con i dati di %{name}',
-    placeholder: 'Chiedi del tuo portafoglio',
+    placeholder: 'Fai una domanda',
     send: 'Invia domanda',
     answering: 'Controllo i tuoi dati…',
     emptyTitle: 'Cosa vuoi sapere?',
@@ -519,7 +519,7 @@ export const it = {
       due: 'Da pagare',
       partial: 'Parziale',
       paid: 'Pagata',
-      overdue: 'Scaduta',
+      overdue: 'In mora',
       void: 'Annullata',
     },
     daysLate: {
@@ -1733,7 +1733,7 @@ export const it = {
     preferences: 'Impostazioni notifiche',
     preferencesIntro:
       'Scegli come ricevere le notifiche per ogni argomento. Vale per tutti i tuoi portafogli.',
-    off: 'Disattivate',
+    off: 'Disattivato',
     unavailable: 'Non configurato su questo server',
     needsEmail: 'Prima conferma l’e-mail nelle Impostazioni.',
     needsPhone: 'Prima aggiungi il telefono nelle Impostazioni.',

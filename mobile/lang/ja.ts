@@ -158,7 +158,7 @@ export const ja = {
     title: 'アシスタント',
     description: '賃料・入居者・修繕について質問',
     subtitle: '%{name}のデータのみで回答',
-    placeholder: 'ポートフォリオについて質問',
+    placeholder: '質問を入力',
     send: '質問を送信',
     answering: '記録を確認しています…',
     emptyTitle: '何をお調べしますか？',

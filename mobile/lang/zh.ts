@@ -817,8 +817,8 @@ export const zh = {
     control: {
       state: '当前状态',
       lastState: '最后已知状态',
-      turnOn: '开启',
-      turnOff: '关闭',
+      turnOn: '开启设备',
+      turnOff: '关闭设备',
       level: '档位',
       setLevel: '调至%{level}',
       phoneOffline: '恢复联网前无法控制设备。设备状态可能已有变化。',

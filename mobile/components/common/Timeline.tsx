@@ -5,7 +5,7 @@ import AppText from '@/components/common/AppText'
 import Badge, { type BadgeProps } from '@/components/common/Badge'
 import Card from '@/components/common/Card'
 import Icon, { type IconName } from '@/components/common/Icon'
-import { useIsLargeText } from '@/hooks/useIsLargeText'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeContext'
 
@@ -29,7 +29,7 @@ interface TimelineProps {
 /** A card of steps joined by a line. It renders nothing without items. */
 const Timeline = ({ items }: TimelineProps) => {
   const { colors } = useTheme()
-  const isLargeText = useIsLargeText()
+  const isNarrow = useIsNarrow()
   if (items.length === 0) {
     return null
   }
@@ -44,13 +44,13 @@ const Timeline = ({ items }: TimelineProps) => {
               {!isLast && <View style={[styles.line, { backgroundColor: colors.divider }]} />}
             </View>
             <View style={[styles.body, !isLast && styles.spacedBody]}>
-              <View accessible style={!isLargeText && styles.row}>
-                <View style={!isLargeText && styles.texts}>
+              <View accessible style={!isNarrow && styles.row}>
+                <View style={!isNarrow && styles.texts}>
                   <AppText variant="strong">{title}</AppText>
                   {!!subtitle && <AppText variant="secondary">{subtitle}</AppText>}
                 </View>
                 {!!(value || badge) && (
-                  <View style={isLargeText ? styles.summaryLine : styles.summary}>
+                  <View style={isNarrow ? styles.summaryLine : styles.summary}>
                     {!!value && (
                       <AppText isTabular variant="strong">
                         {value}

@@ -1,16 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Card from '@/components/common/Card'
 import Icon, { type IconName } from '@/components/common/Icon'
 import Touchable from '@/components/common/Touchable'
 import { useMembership } from '@/context/MembershipContext'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { t, type TranslationKey } from '@/lang/i18n'
 import type { PlainRouteName } from '@/navigation/types'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { type AccessRule, hasAccess } from '@/utils/roles'
 
-const MIN_ACTION_WIDTH = 64
 const MAX_ACTION_COUNT = 4
 
 interface QuickAction extends AccessRule {
@@ -52,7 +52,7 @@ const ACTIONS: QuickAction[] = [
 const QuickActions = () => {
   const navigation = useAppNavigation()
   const membership = useMembership()
-  const { fontScale } = useWindowDimensions()
+  const isNarrow = useIsNarrow()
   const actions = ACTIONS.filter((action) => hasAccess(membership, action)).slice(0, MAX_ACTION_COUNT)
   if (actions.length === 0) {
     return null
@@ -64,7 +64,7 @@ const QuickActions = () => {
           key={route}
           aria-label={t(label)}
           onPress={() => navigation.navigate(route)}
-          style={[styles.action, { flexBasis: MIN_ACTION_WIDTH * fontScale }]}
+          style={[styles.action, isNarrow && styles.halfWidth]}
         >
           <Card style={styles.card}>
             <Icon name={icon} color="primary" />
@@ -80,7 +80,8 @@ const QuickActions = () => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexBasis: 0 },
+  halfWidth: { flexBasis: '40%' },
   card: { flexGrow: 1, alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 10 },
   label: { fontSize: 12, lineHeight: 16 },
 })

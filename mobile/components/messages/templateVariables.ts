@@ -1,4 +1,5 @@
 import { t } from '@/lang/i18n'
+import { keepDirection } from '@/utils/textDirection'
 
 export const VARIABLES = ['name', 'unit', 'due_amount', 'due_date'] as const
 
@@ -12,4 +13,7 @@ export const getVariableLabel = (name: string): string => {
 
 /** Prepares a template for reading: "Dear {{name}}" becomes "Dear [Name]". */
 export const labelVariables = (text: string): string =>
-  text.replace(PLACEHOLDER_PATTERN, (_, name: string) => `[${getVariableLabel(name.trim())}]`)
+  keepDirection(
+    text,
+    text.replace(PLACEHOLDER_PATTERN, (_, name: string) => `[${getVariableLabel(name.trim())}]`),
+  )
