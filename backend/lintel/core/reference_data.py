@@ -16,7 +16,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from lintel.core.currencies import DECIMAL_PLACES
-from lintel.core.formatting import get_locale
+from lintel.core.formatting import get_locale, join_list
 
 
 @cache
@@ -31,7 +31,7 @@ def list_time_zones(locale: Locale) -> list[dict[str, str]]:
     for code, territory in get_global("zone_territories").items():
         if code in known_codes and "/" in code and not code.startswith("Etc/"):
             city = get_timezone_location(code, locale, return_city=True)
-            time_zones.append({"code": code, "name": f"{city}, {locale.territories[territory]}"})
+            time_zones.append({"code": code, "name": join_list([city, locale.territories[territory]])})
     return sorted(time_zones, key=lambda time_zone: time_zone["name"])
 
 
