@@ -65,7 +65,9 @@ class AssistantViewSet(PortfolioViewSet[AssistantMessage]):
         offset = self.validate_query(serializers.AssistantRecordQuerySerializer)["cursor"]
         if not message.content["record_count"]:
             return Response({"results": [], "next": None})
-        answer = answer_query(Context(request.membership, decode_query(message.query), offset))
+        answer = answer_query(
+            Context(request.membership, decode_query(message.query), offset, needs_text=False)
+        )
         next_offset, next_url = offset + DEFAULT_PAGE_SIZE, None
         if next_offset < answer.record_count:
             next_url = replace_query_param(request.build_absolute_uri(), "cursor", next_offset)

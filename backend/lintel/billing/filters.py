@@ -11,17 +11,19 @@ from lintel.billing.choices import (
     PaymentKind,
     PaymentMethod,
 )
-from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
+from lintel.billing.models import ChargeSchedule, Invoice
 from lintel.billing.models.invoices import STATUS_CONDITIONS
 from lintel.billing.models.payment_reports import PaymentReportStatus
 from lintel.billing.models.schedules import build_running_condition
-from lintel.billing.selectors.accounts import build_account_search_condition
+from lintel.billing.selectors.search import (
+    build_account_search_condition,
+    build_numbered_search_condition,
+    build_payer_search_condition,
+)
 from lintel.core.search import build_search_condition
 from lintel.portfolios.models import Membership
 from lintel.portfolios.permissions import MemberRequest
 
-MAX_LISTED_ACCOUNT_COUNT = 200
-MAX_NUMBER_LENGTH = 9
 OPEN_FILTERS = (
     InvoiceStatusFilter.OPEN,
     InvoiceStatusFilter.OVERDUE,
@@ -58,21 +60,12 @@ class AccountRecordFilter(UnitRecordFilter):
         return records.filter(self.build_search_condition(query))
 
     def build_search_condition(self, query: str) -> Q:
-        accounts = BillingAccount.objects.filter_by_membership(self.get_membership())
-        accounts = accounts.filter(build_account_search_condition(query))
-        # A short list of ids lets PostgreSQL use the account index. With more, a scan soon fills a page.
-        account_ids = list(accounts.values_list("id", flat=True)[: MAX_LISTED_ACCOUNT_COUNT + 1])
-        if len(account_ids) > MAX_LISTED_ACCOUNT_COUNT:
-            return Q(billing_account__in=accounts)
-        return Q(billing_account__in_ids=account_ids)
+        return build_payer_search_condition(self.get_membership(), query)
 
 
 class NumberedRecordFilter(AccountRecordFilter):
     def build_search_condition(self, query: str) -> Q:
-        condition = super().build_search_condition(query)
-        if query.isdecimal() and len(query) <= MAX_NUMBER_LENGTH:
-            condition |= Q(number=int(query))
-        return condition
+        return build_numbered_search_condition(self.get_membership(), query)
 
 
 class ChargeScheduleFilter(AccountRecordFilter):

@@ -1,30 +1,35 @@
 """CSV rows that PostgreSQL formats itself, for exports too long to format in Python."""
 
-import re
-from collections.abc import Iterator, Sequence
+import string
+from collections.abc import Iterator, Mapping, Sequence
 from typing import Any
 
 from django.core.exceptions import EmptyResultSet
 from django.db import connection
-from django.db.models import Case, F, QuerySet, TextField, Value, When
+from django.db.models import Case, Func, JSONField, QuerySet, TextField, Value, When
 from django.db.models.expressions import Combinable
-from django.db.models.functions import Concat
-from django.db.models.lookups import Regex
+from django.db.models.functions import Coalesce, Concat, Left
+from django.db.models.lookups import In
 
 from lintel.core.csv_export import FORMULA_PREFIXES
 from lintel.core.pagination import filter_after_key, get_sort_columns
 from lintel.core.snapshots import open_snapshot
 
 BATCH_SIZE = 10_000
-FORMULA_PATTERN = rf"^\s*[{re.escape(''.join(sorted(FORMULA_PREFIXES)))}]"
 
 
 def build_text_cell(column: str) -> Case:
     """Return `column`, with an apostrophe before any text that a spreadsheet would evaluate."""
+    stripped_text = Func(column, Value(string.whitespace), function="ltrim", output_field=TextField())
+    is_formula = In(Left(stripped_text, 1), sorted(FORMULA_PREFIXES))
     escaped_text = Concat(Value("'"), column, output_field=TextField())
-    return Case(
-        When(Regex(F(column), FORMULA_PATTERN), then=escaped_text), default=column, output_field=TextField()
-    )
+    return Case(When(is_formula, then=escaped_text), default=column, output_field=TextField())
+
+
+def build_label_cell(column: str, labels: Mapping[str, str]) -> Coalesce:
+    """Return the label for the value of `column`, or the value itself if it has none."""
+    label = Func(Value(labels, JSONField()), column, function="jsonb_object_field_text")
+    return Coalesce(label, column, output_field=TextField())
 
 
 def copy_csv_rows(rows: QuerySet[Any, Any]) -> Iterator[bytes]:

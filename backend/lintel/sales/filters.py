@@ -3,7 +3,7 @@ from django_filters import rest_framework as filters
 
 from lintel.billing.filters import AccountRecordFilter
 from lintel.billing.models import BillingAccount
-from lintel.billing.selectors.accounts import build_account_search_condition
+from lintel.billing.selectors.search import build_account_search_condition
 from lintel.sales.choices import SaleStatus
 from lintel.sales.models import PaymentPlan
 

@@ -29,6 +29,8 @@ class Context:
     membership: Membership
     query: Query
     offset: int = 0
+    # False when only the records are read, so a handler may skip a query that only its text needs.
+    needs_text: bool = True
 
     @cached_property
     def today(self) -> date:

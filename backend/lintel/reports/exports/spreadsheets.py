@@ -12,7 +12,7 @@ from django.http import StreamingHttpResponse
 from django.utils.translation import gettext as _
 
 from lintel.billing.models import BillingAccount
-from lintel.core.csv_copy import build_text_cell, copy_csv_batches
+from lintel.core.csv_copy import build_label_cell, build_text_cell, copy_csv_batches
 from lintel.core.csv_export import CsvRow, build_csv_response, generate_batches, stream_csv_chunks
 from lintel.core.currencies import DECIMAL_PLACES
 from lintel.core.money import round_money
@@ -104,29 +104,22 @@ def export_rent_roll(membership: Membership, **scope: UUID) -> StreamingHttpResp
 
 
 def _build_description_cells() -> list[Combinable]:
-    account_labels = [
-        When(account=account, then=Value(str(label))) for account, label in ACCOUNT_LABELS.items()
-    ]
-    category_label = Case(
-        When(account=LedgerAccount.INCOME, then=_build_category_cell(LedgerAccount.INCOME)),
-        default=_build_category_cell(LedgerAccount.EXPENSE),
-    )
     return [
         F("date"),
         build_text_cell("property_name"),
         build_text_cell("unit_label"),
-        Case(*account_labels),
-        category_label,
+        build_label_cell("account", {account: str(label) for account, label in ACCOUNT_LABELS.items()}),
+        Case(
+            When(account=LedgerAccount.INCOME, then=_build_category_cell(LedgerAccount.INCOME)),
+            default=_build_category_cell(LedgerAccount.EXPENSE),
+        ),
         build_text_cell("description"),
     ]
 
 
-def _build_category_cell(account: str) -> Case:
-    labels = [
-        When(category=category, then=Value(get_category_label(account, category)))
-        for category in {**BILLING_LABELS, **EXPENSE_LABELS}
-    ]
-    return Case(*labels, default="category")
+def _build_category_cell(account: str) -> Combinable:
+    categories = {*BILLING_LABELS, *EXPENSE_LABELS}
+    return build_label_cell("category", {item: get_category_label(account, item) for item in categories})
 
 
 def _build_amount_cells(base_currency: str) -> list[Combinable]:

@@ -126,11 +126,7 @@ def list_current_rents(membership: Membership) -> QuerySet[Any]:
         output_field=DecimalField(),
     )
     month_count = Case(*(When(frequency=name, then=count) for name, count in MONTHS_PER_PERIOD.items()))
-    # A join would read the property again for each rent.
-    archived_properties = Property.objects.filter(
-        portfolio_id=membership.portfolio_id, archived_at__isnull=False
-    )
-    current_rents = rents.filter_by_membership(membership).filter(
-        is_current, ~Q(property__in=archived_properties)
-    )
+    # A join with the active properties would read the property again for each rent.
+    archived_property = Property.objects.filter(id=OuterRef("property_id"), archived_at__isnull=False)
+    current_rents = rents.filter_by_membership(membership).filter(is_current, ~Exists(archived_property))
     return current_rents.alias(monthly_amount=amount / month_count)

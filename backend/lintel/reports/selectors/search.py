@@ -11,14 +11,13 @@ from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from lintel.billing.choices import InvoiceStatus
-from lintel.billing.filters import InvoiceFilter
 from lintel.billing.models import Invoice
 from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.billing.selectors.search import build_numbered_search_condition
 from lintel.core.search import build_search_condition
 from lintel.documents.models import Document
 from lintel.maintenance.models import WorkOrder
 from lintel.portfolios.models import Membership
-from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.querysets import PortfolioQuerySet
 from lintel.portfolios.roles import CONTACT_PERMISSIONS, TEAM_PERMISSIONS, Permission, Role
 from lintel.properties.models import Property, Unit
@@ -50,25 +49,25 @@ class SearchGroup:
 
 @dataclass(frozen=True)
 class Search:
-    request: MemberRequest
+    membership: Membership
     query: str
     row_limit: int
 
     def find_rows(self, records: PortfolioQuerySet[Any], *columns: str) -> QuerySet[Any, Any]:
         """Return the id and `columns` of the readable `records` whose `search_text` matches."""
-        records = records.filter_by_membership(self.request.membership)
+        records = records.filter_by_membership(self.membership)
         matches = records.filter(build_search_condition(self.query, "search_text"))
         return matches.values_list("id", *columns)[: self.row_limit]
 
 
 def search_records(
-    request: MemberRequest, query: str, types: Collection[str], limit: int
+    membership: Membership, query: str, types: Collection[str], limit: int
 ) -> list[SearchGroup]:
     """Return up to `limit` results for each of `types` that has any."""
-    search = Search(request, query, limit + 1)
+    search = Search(membership, query, limit + 1)
     groups = []
     for type, (permissions, find_results) in SOURCES.items():
-        is_permitted = any(map(request.membership.has_permission, permissions))
+        is_permitted = any(map(membership.has_permission, permissions))
         if type in types and is_permitted and (results := list(find_results(search))):
             groups.append(SearchGroup(type, results[:limit], len(results) > limit))
     return groups
@@ -91,16 +90,15 @@ def _find_units(search: Search) -> Iterator[SearchResult]:
 
 
 def _find_members(search: Search) -> Iterator[SearchResult]:
-    members = Membership.objects.filter_active().order_by("search_text", "id")
+    # In an indexed order, the planner would scan that index up to the name instead of using the trigrams.
+    members = Membership.objects.filter_active().order_by("display_name", "id")
     for member_id, name, role, email in search.find_rows(members, "display_name", "role", "email"):
         yield SearchResult(member_id, name, _join_details(str(Role(role).label), email))
 
 
 def _find_invoices(search: Search) -> Iterator[SearchResult]:
-    condition = InvoiceFilter(queryset=Invoice.objects.none(), request=search.request).build_search_condition(
-        search.query
-    )
-    invoices = Invoice.objects.filter_by_membership(search.request.membership).filter(condition)
+    condition = build_numbered_search_condition(search.membership, search.query)
+    invoices = Invoice.objects.filter_by_membership(search.membership).filter(condition)
     invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount")
     for invoice in invoices.order_by("-expected_date", "-id")[: search.row_limit]:
         parties = invoice.parties

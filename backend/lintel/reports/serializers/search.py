@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.core.fields import MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.reports.selectors.search import SearchResultType
 
 
@@ -13,7 +14,7 @@ class SearchQuerySerializer(serializers.Serializer[Any]):
     )
 
 
-class SearchResultSerializer(serializers.Serializer[Any]):
+class SearchResultSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     title = serializers.CharField()
     subtitle = serializers.CharField()

@@ -23,7 +23,9 @@ class SearchViewSet(PortfolioViewSet[Any]):
             raise AccessDeniedError
         fields = self.validate_query(SearchQuerySerializer)
         if type := fields.get("type"):
-            groups = search_records(request, fields["query"], [type], RESULTS_OF_ONE_TYPE)
+            groups = search_records(request.membership, fields["query"], [type], RESULTS_OF_ONE_TYPE)
         else:
-            groups = search_records(request, fields["query"], SearchResultType.values, RESULTS_PER_GROUP)
+            groups = search_records(
+                request.membership, fields["query"], SearchResultType.values, RESULTS_PER_GROUP
+            )
         return Response(SearchResultsSerializer({"groups": groups}).data)

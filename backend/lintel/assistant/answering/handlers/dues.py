@@ -47,7 +47,7 @@ def answer_overdue_units(context: Context) -> Answer:
     ).format(count=count, amount=total)
     sentences = [summary if count else _("No units are overdue.")]
     answer = Answer(sentences, total, cards, count, period=period)
-    if not query.has_threshold():
+    if context.needs_text and not query.has_threshold():
         sentences.append(_describe_grace(invoices))
     # The composer addresses everyone in arrears, in the portfolio or in one property.
     matches_audience = not (context.has_payer() or period or query.has_threshold() or query.row_limit)
