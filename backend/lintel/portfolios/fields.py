@@ -2,7 +2,6 @@
 
 from typing import Any
 
-from django.core.exceptions import ObjectDoesNotExist
 from rest_framework import serializers
 
 from lintel.core.errors import AccessDeniedError
@@ -15,11 +14,7 @@ class RecordField(serializers.UUIDField):
         super().__init__(**kwargs)
 
     def to_internal_value(self, data: Any) -> Any:
-        records = self.queryset.filter_by_membership(self.context["request"].membership)
-        try:
-            return records.get(id=super().to_internal_value(data))
-        except ObjectDoesNotExist as error:
-            raise AccessDeniedError from error
+        return self.queryset.get_readable(self.context["request"].membership, super().to_internal_value(data))
 
 
 class RecordListField(serializers.ListField):

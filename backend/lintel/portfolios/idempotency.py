@@ -12,6 +12,7 @@ from django.utils.datastructures import MultiValueDict
 from django.utils.translation import gettext as _
 from rest_framework.response import Response
 
+from lintel.core.bulk import update_instances
 from lintel.core.errors import ConflictError, InvalidInputError
 from lintel.portfolios.models import IdempotencyRecord
 from lintel.users.authentication import UserRequest
@@ -45,9 +46,8 @@ def run_write_once(
 
     response = perform_write()
     stored_body = {**response.data, **dict.fromkeys(secret_fields)} if secret_fields else response.data
-    IdempotencyRecord.objects.filter(id=record.id).update(
-        response_status=response.status_code, response_body=stored_body
-    )
+    record.response_status, record.response_body = response.status_code, stored_body
+    update_instances([record], ["response_status", "response_body"])
     publish_write_result(request.user.id, key)
     return response
 

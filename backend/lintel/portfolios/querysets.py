@@ -1,10 +1,13 @@
 """The read rules. Lists, details, writable foreign keys, exports and search all use them."""
 
 from typing import TYPE_CHECKING, ClassVar, Self, TypeVar
+from uuid import UUID
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db import models
 from django.db.models import Q
 
+from lintel.core.errors import AccessDeniedError
 from lintel.portfolios.roles import RESIDENT_ROLES, TEAM_PERMISSIONS, Role
 
 if TYPE_CHECKING:
@@ -28,6 +31,13 @@ class PortfolioQuerySet(models.QuerySet[ModelT]):
         if membership.is_property_limited:
             return rows.filter_for_limited_member(membership)
         return rows
+
+    def get_readable(self, membership: "Membership", record_id: UUID) -> ModelT:
+        """Return the row with `record_id`, or raise AccessDeniedError if `membership` may not read it."""
+        try:
+            return self.filter_by_membership(membership).get(id=record_id)
+        except ObjectDoesNotExist as error:
+            raise AccessDeniedError from error
 
     def filter_for_resident(self, membership: "Membership") -> Self:
         return self.none()

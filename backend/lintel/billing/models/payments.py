@@ -1,3 +1,6 @@
+from decimal import Decimal
+from typing import NamedTuple
+
 from django.db import models
 from django.db.models import Q
 
@@ -11,6 +14,14 @@ from lintel.portfolios.models import Membership
 from lintel.properties.models import Property
 
 LACKS_STORED_RECEIPT = Q(kind="money", receipt_media=None)
+
+
+class AllocationLine(NamedTuple):
+    """An allocation as a payment's row or receipt shows it."""
+
+    invoice: Invoice
+    amount: Decimal
+    tax_amount: Decimal
 
 
 class PaymentQuerySet(PayerQuerySet["Payment"]):
@@ -44,8 +55,8 @@ class Payment(AccountRecord):
 
     objects = PaymentQuerySet.as_manager()
 
-    # By due date, each with its invoice. Set by `attach_allocations`, and on a payment just recorded.
-    allocation_list: list["Allocation"]
+    # By due date. Set by `attach_allocations`, and on a payment just recorded.
+    allocation_list: list[AllocationLine]
 
     class Meta:
         default_related_name = "payments"

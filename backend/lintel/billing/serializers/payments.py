@@ -15,13 +15,12 @@ from lintel.core.fields import (
 )
 from lintel.core.serializers import AttributeSerializer
 from lintel.portfolios.fields import RecordField
-from lintel.properties.models import Unit
 
 
 class AllocationSerializer(AttributeSerializer):
     """`amount` is the part of the payment that went to `invoice`. The other fields describe that invoice."""
 
-    invoice = serializers.UUIDField(source="invoice_id")
+    invoice = serializers.UUIDField(source="invoice.id")
     amount = MoneyOutputField("invoice.currency")
     number = DocumentNumberField(source="invoice.number")
     kind = serializers.ChoiceField(InvoiceKind.choices, source="invoice.kind")
@@ -76,7 +75,7 @@ class TransferInputSerializer(serializers.Serializer[Any]):
 
 
 class RecordPaymentSerializer(TransferInputSerializer):
-    unit = RecordField(Unit.objects.only("id"))
+    unit = serializers.UUIDField(source="unit_id")
     billing_account = RecordField(BillingAccount.objects.only("unit_id"), required=False, allow_null=True)
     invoice = RecordField(Invoice.objects.all(), required=False, allow_null=True)
     currency = CurrencyField(required=False)

@@ -11,7 +11,8 @@ from django.utils.translation import gettext as _
 from lintel.billing import texts
 from lintel.billing.account_state import AccountState, load_account_states
 from lintel.billing.choices import PaymentKind, PaymentMethod
-from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
+from lintel.billing.models import BillingAccount, Invoice, Payment
+from lintel.billing.models.payments import AllocationLine
 from lintel.billing.services.accounts import require_account_currency
 from lintel.billing.services.activity import AccountActivity, record_account_activities
 from lintel.billing.services.locks import lock_account, lock_accounts
@@ -141,9 +142,7 @@ def allocate_new_payments(state: AccountState, payments: Sequence[Payment]) -> N
 
     for payment in payments:
         allocations = [
-            Allocation(
-                invoice=state.invoices[values.invoice_id], amount=values.amount, tax_amount=values.tax_amount
-            )
+            AllocationLine(state.invoices[values.invoice_id], values.amount, values.tax_amount)
             for values in state.payment_allocations[payment.id]
         ]
         payment.allocation_list = sorted(
@@ -154,10 +153,11 @@ def allocate_new_payments(state: AccountState, payments: Sequence[Payment]) -> N
             "balance_due": str(state.account.balance_due),
             "lines": [
                 {
-                    column: str(getattr(allocation, column))
-                    for column in ("invoice_id", "amount", "tax_amount")
+                    "invoice_id": str(line.invoice.id),
+                    "amount": str(line.amount),
+                    "tax_amount": str(line.tax_amount),
                 }
-                for allocation in payment.allocation_list
+                for line in payment.allocation_list
             ],
         }
 

@@ -3,13 +3,15 @@
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from django.db import transaction
 from django.utils.translation import gettext as _
 
 from lintel.billing.account_state import load_account_states
 from lintel.billing.choices import InvoiceKind
-from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
+from lintel.billing.models import BillingAccount, Invoice, Payment
+from lintel.billing.models.payments import AllocationLine
 from lintel.billing.services import emails
 from lintel.billing.services.accounts import AccountRequest, open_accounts, resolve_accounts
 from lintel.billing.services.payments import (
@@ -26,8 +28,8 @@ from lintel.properties.models import Unit
 @dataclass(frozen=True)
 class PaymentPreview:
     currency: str
-    # Unsaved, with each invoice as the payment would leave it.
-    allocations: list[Allocation]
+    # With each invoice as the payment would leave it.
+    allocations: list[AllocationLine]
     # The account's figures after the payment.
     balance_due: Decimal
     credit_amount: Decimal
@@ -39,13 +41,13 @@ class PaymentPreview:
 def record_unit_payment(
     actor: Membership,
     *,
-    unit: Unit,
+    unit_id: UUID,
     billing_account: BillingAccount | None = None,
     email_receipt: bool = False,
     **draft_fields: Any,
 ) -> Payment:
-    account = _find_account(unit, billing_account, draft_fields.get("invoice"))
-    account = account or open_accounts([AccountRequest(unit, InvoiceKind.OTHER)])[0]
+    account = _find_account(actor, unit_id, billing_account, draft_fields.get("invoice"))
+    account = account or open_accounts([_build_account_request(actor, unit_id)])[0]
     [payment] = record_payments(actor, [PaymentDraft(account=account, **draft_fields)])
     payer = payment.billing_account.payer_member
     if email_receipt and payer and emails.can_email_payer(payer.email):
@@ -54,14 +56,14 @@ def record_unit_payment(
 
 
 def preview_unit_payment(
-    *, unit: Unit, billing_account: BillingAccount | None = None, **draft_fields: Any
+    actor: Membership, *, unit_id: UUID, billing_account: BillingAccount | None = None, **draft_fields: Any
 ) -> PaymentPreview:
     """Return what `record_unit_payment` would do. Nothing is saved."""
-    account = _find_account(unit, billing_account, draft_fields.get("invoice"))
+    account = _find_account(actor, unit_id, billing_account, draft_fields.get("invoice"))
     if account:
         account = BillingAccount.objects.select_parties().get(id=account.id)
     else:
-        [account] = resolve_accounts([AccountRequest(unit, InvoiceKind.OTHER)])
+        [account] = resolve_accounts([_build_account_request(actor, unit_id)])
     payment = build_payment(None, PaymentDraft(account=account, **draft_fields), account)
     state = load_account_states([account])[account.id]
     is_duplicate = (payment.date, payment.amount) in {
@@ -74,20 +76,22 @@ def preview_unit_payment(
 
 
 def _find_account(
-    unit: Unit, account: BillingAccount | None, invoice: Invoice | None
+    actor: Membership, unit_id: UUID, account: BillingAccount | None, invoice: Invoice | None
 ) -> BillingAccount | None:
-    """Return the account that the payment is for, or None if `unit` has none yet."""
+    """Return the account that the payment is for, or None if `actor` may read none on the unit."""
     if account:
-        if account.unit_id != unit.id:
+        if account.unit_id != unit_id:
             raise InvalidInputError(
                 "billing_account", "other_unit", _("This account belongs to another unit.")
             )
         return account
     if invoice:
-        if invoice.unit_id != unit.id:
+        if invoice.unit_id != unit_id:
             raise InvalidInputError("invoice", "other_unit", _("This invoice belongs to another unit."))
         return invoice.billing_account
-    accounts = list(BillingAccount.objects.filter(unit_id=unit.id).only("is_sale"))
+    accounts = list(
+        BillingAccount.objects.filter_by_membership(actor).filter(unit_id=unit_id).only("is_sale")
+    )
     if len(accounts) > 1:
         accounts = [item for item in accounts if not _is_settled_sale(item)] or accounts
     if len(accounts) > 1:
@@ -95,6 +99,10 @@ def _find_account(
             "billing_account", "required", _("This unit has several payers. Choose who paid.")
         )
     return accounts[0] if accounts else None
+
+
+def _build_account_request(actor: Membership, unit_id: UUID) -> AccountRequest:
+    return AccountRequest(Unit.objects.get_readable(actor, unit_id), InvoiceKind.OTHER)
 
 
 def _is_settled_sale(account: BillingAccount) -> bool:

@@ -80,7 +80,7 @@ class PaymentViewSet(PortfolioViewSet[Payment]):
         """Shows how the payment would be allocated."""
         fields = self.validate_body(RecordPaymentSerializer)
         fields.pop("email_receipt", None)
-        return Response(PaymentPreviewSerializer(preview_unit_payment(**fields)).data)
+        return Response(PaymentPreviewSerializer(preview_unit_payment(request.membership, **fields)).data)
 
     @write_operation(
         "reversePayment", Permission.MANAGE_BILLING, moves_money=True, request=BillingReasonSerializer
