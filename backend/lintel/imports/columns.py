@@ -139,8 +139,8 @@ TEMPLATE_FIELDS = [
         "ownership_share",
         _("Ownership share"),
         "ownership share, share, ownership, unit entitlement, tantièmes, millièmes, quote-part, "
-        "miteigentumsanteil, mea, coeficiente, permilagem, fração ideal, millesimi, 产权份额, 持分, "
-        "حصة الملكية",
+        "miteigentumsanteil, mea, coeficiente, permilagem, fração ideal, quota-parte, millesimi, "
+        "产权份额, 持分, حصة الملكية",
     ),
 ]
 OTHER_FIELDS = [
