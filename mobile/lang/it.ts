@@ -1695,7 +1695,7 @@ export const it = {
       },
       editText: 'Puoi cambiare il testo in Modelli.',
       remindNow: 'Sollecita ora',
-      remindAll: 'Invia un sollecito',
+      remindAll: 'Invia un promemoria',
       remindMessage: '%{name} riceve un solo promemoria per tutto lo scaduto.',
       queued: 'Il promemoria è in arrivo',
     },
