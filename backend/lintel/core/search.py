@@ -15,8 +15,15 @@ from django.db.models.lookups import Exact
 from django_filters import rest_framework as filters
 
 TRIGRAM_LENGTH = 3
-SEARCH_CHARACTERS = Func(
-    "search_text", template="string_to_array(%(expressions)s, NULL)", output_field=ArrayField(TextField())
+# Every substring of one or two characters: the characters, then the pairs at even and at odd offsets.
+SHORT_SUBSTRINGS = Func(
+    "search_text",
+    template=(
+        "(string_to_array(%(expressions)s, NULL)"
+        r" || string_to_array(regexp_replace(%(expressions)s, '..', '\& ', 'g'), ' ')"
+        r" || string_to_array(regexp_replace(substr(%(expressions)s, 2), '..', '\& ', 'g'), ' '))"
+    ),
+    output_field=ArrayField(TextField()),
 )
 
 
@@ -34,8 +41,8 @@ def build_search_index(name: str) -> GinIndex:
     return GinIndex(name=name, fields=["search_text"], opclasses=["gin_trgm_ops"])
 
 
-def build_character_index(name: str) -> GinIndex:
-    return GinIndex(SEARCH_CHARACTERS, name=name)
+def build_short_word_index(name: str) -> GinIndex:
+    return GinIndex(SHORT_SUBSTRINGS, name=name)
 
 
 def build_search_condition(query: str, *columns: str) -> Q:
@@ -56,12 +63,13 @@ class SearchFilter(filters.CharFilter):
 
 
 class ShortWordSearchFilter(SearchFilter):
-    """Also uses `build_character_index`, for words without a trigram, as most Chinese words are."""
+    """Also uses `build_short_word_index`, for words without a trigram, as most Chinese words are."""
 
     def filter(self, qs: QuerySet[Any], value: str | None) -> QuerySet[Any]:
         words = normalize_text(value or "").split()
         if not words or max(map(len, words)) >= TRIGRAM_LENGTH:
             return super().filter(qs, value)
-        qs = qs.alias(characters=SEARCH_CHARACTERS).filter(characters__contains=list("".join(words)))
-        # With LIKE, the planner would count each word twice, expect few rows and sort them all.
-        return qs.filter(*(~Q(Exact(StrIndex("search_text", Value(word)), 0)) for word in words))
+        # This repeats the condition below, which is slow to evaluate in a scan. Unlike LIKE, it leaves the
+        # planner's row estimate unchanged.
+        qs = qs.filter(*(~Q(Exact(StrIndex("search_text", Value(word)), 0)) for word in words))
+        return qs.alias(substrings=SHORT_SUBSTRINGS).filter(substrings__contains=words)

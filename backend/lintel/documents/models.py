@@ -8,7 +8,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from lintel.core.models import RecordType
-from lintel.core.search import build_character_index, build_search_index, normalize_text
+from lintel.core.search import build_search_index, build_short_word_index, normalize_text
 from lintel.portfolios.audience import Audience
 from lintel.portfolios.models import AudienceModel, Membership, PortfolioModel
 from lintel.portfolios.querysets import AudienceQuerySet, PortfolioQuerySet
@@ -90,7 +90,7 @@ class Document(AudienceModel):
             models.Index(name="document_property_list", fields=["property", "created_at", "id"]),
             GinIndex(name="document_named_members", fields=["audience_member_ids"]),
             build_search_index("document_search"),
-            build_character_index("document_characters"),
+            build_short_word_index("document_short_words"),
         ]
 
     def get_audience(self) -> Audience:
