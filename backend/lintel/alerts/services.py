@@ -57,7 +57,7 @@ def sync_alerts(
 ) -> list[Alert]:
     """Make `alerts` the only open alerts of `types` for `record_ids`, and return those that are new."""
     alerts = list(alerts)
-    stored_alerts = Alert.objects.filter_open().filter(type__in=types, record_id__in=record_ids)
+    stored_alerts = Alert.objects.filter_open().filter(type__in=types, record_id__in_ids=record_ids)
     if not alerts:
         stored_alerts.update(resolved_at=timezone.now())
         return []

@@ -5,7 +5,7 @@ from django.db import models
 from django.db.models import Q
 
 from lintel.billing.choices import PaymentKind, PaymentMethod
-from lintel.billing.models.accounts import AccountRecord, PayerQuerySet
+from lintel.billing.models.accounts import AccountRecord, BillingAccount, PayerQuerySet
 from lintel.billing.models.invoices import Invoice
 from lintel.core.models import BaseModel, MoneyField
 from lintel.core.search import build_search_index
@@ -31,6 +31,7 @@ class PaymentQuerySet(PayerQuerySet["Payment"]):
 class Payment(AccountRecord):
     """Money received, or a credit that settles invoices as money does. It is reversed, never edited."""
 
+    billing_account = models.ForeignKey(BillingAccount, models.PROTECT, db_index=False)
     property = models.ForeignKey(Property, models.PROTECT, db_constraint=False, db_index=False)
     kind = models.CharField(choices=PaymentKind, default=PaymentKind.MONEY)
     # The receipt number. Only money has a receipt.
@@ -66,6 +67,12 @@ class Payment(AccountRecord):
         ]
         indexes = [
             models.Index(name="payment_list", fields=["portfolio", "date", "id"]),
+            # Every payment replays its account's earlier ones, each of which is on another table page.
+            models.Index(
+                name="payment_replay",
+                fields=["billing_account"],
+                include=["id", "date", "amount", "kind", "invoice", "reversal_date"],
+            ),
             models.Index(name="payment_property_list", fields=["property", "date", "id"]),
             models.Index(
                 name="payment_without_receipt", fields=["portfolio", "number"], condition=LACKS_STORED_RECEIPT
@@ -90,7 +97,11 @@ class Allocation(BaseModel):
     class Meta:
         default_related_name = "allocations"
         constraints = [
-            models.UniqueConstraint(name="one_allocation_per_invoice", fields=["payment", "invoice"]),
+            models.UniqueConstraint(
+                name="one_allocation_per_invoice",
+                fields=["payment", "invoice"],
+                include=["id", "amount", "tax_amount", "late_fee_amount"],
+            ),
             models.CheckConstraint(name="allocation_amount_positive", condition=Q(amount__gt=0)),
         ]
 

@@ -76,7 +76,7 @@ class TransferInputSerializer(serializers.Serializer[Any]):
 
 class RecordPaymentSerializer(TransferInputSerializer):
     unit = serializers.UUIDField(source="unit_id")
-    billing_account = RecordField(BillingAccount.objects.only("unit_id"), required=False, allow_null=True)
+    billing_account = serializers.UUIDField(source="account_id", required=False, allow_null=True)
     invoice = RecordField(Invoice.objects.all(), required=False, allow_null=True)
     currency = CurrencyField(required=False)
     date = DateInputField()

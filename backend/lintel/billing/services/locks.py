@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from lintel.billing.models import BillingAccount
+from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit
 
 LockedAccounts = dict[UUID, BillingAccount]
@@ -37,6 +38,14 @@ def lock_accounts(account_ids: Iterable[UUID]) -> LockedAccounts:
 
 def lock_account(account_id: UUID) -> BillingAccount:
     return lock_accounts([account_id])[account_id]
+
+
+def lock_readable_account(actor: Membership, account_id: UUID) -> BillingAccount:
+    """Lock an account that a request names, or raise AccessDeniedError."""
+    accounts = BillingAccount.objects.select_related("property", "unit", "payer_member")
+    account = accounts.select_for_update(of=["self"], no_key=True).get_readable(actor, account_id)
+    account.portfolio = actor.portfolio
+    return account
 
 
 def lock_units_and_accounts(unit_ids: Iterable[UUID]) -> LockedUnits:

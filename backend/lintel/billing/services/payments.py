@@ -15,7 +15,7 @@ from lintel.billing.models import BillingAccount, Invoice, Payment
 from lintel.billing.models.payments import AllocationLine
 from lintel.billing.services.accounts import require_account_currency
 from lintel.billing.services.activity import AccountActivity, record_account_activities
-from lintel.billing.services.locks import lock_account, lock_accounts
+from lintel.billing.services.locks import LockedAccounts, lock_account, lock_accounts
 from lintel.billing.services.notifications import PayerMessage, notify_payers
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.postings import build_posting
@@ -63,7 +63,12 @@ def record_payments(actor: Membership | None, drafts: Sequence[PaymentDraft]) ->
     """Record and allocate a payment for each of `drafts`, and return them in the same order."""
     if not drafts:
         return []
-    accounts = lock_accounts(draft.account.id for draft in drafts)
+    return record_locked_payments(actor, drafts, lock_accounts(draft.account.id for draft in drafts))
+
+
+def record_locked_payments(
+    actor: Membership | None, drafts: Sequence[PaymentDraft], accounts: LockedAccounts
+) -> list[Payment]:
     payments = [build_payment(actor, draft, accounts[draft.account.id]) for draft in drafts]
     receipts = [payment for payment in payments if payment.kind == PaymentKind.MONEY]
     numbers = reserve_numbers(payments[0].portfolio_id, "receipt", len(receipts))

@@ -14,11 +14,12 @@ from lintel.billing.models import BillingAccount, Invoice, Payment
 from lintel.billing.models.payments import AllocationLine
 from lintel.billing.services import emails
 from lintel.billing.services.accounts import AccountRequest, open_accounts, resolve_accounts
+from lintel.billing.services.locks import lock_readable_account
 from lintel.billing.services.payments import (
     PaymentDraft,
     allocate_new_payments,
     build_payment,
-    record_payments,
+    record_locked_payments,
 )
 from lintel.core.errors import InvalidInputError
 from lintel.portfolios.models import Membership
@@ -42,13 +43,16 @@ def record_unit_payment(
     actor: Membership,
     *,
     unit_id: UUID,
-    billing_account: BillingAccount | None = None,
+    account_id: UUID | None = None,
     email_receipt: bool = False,
     **draft_fields: Any,
 ) -> Payment:
-    account = _find_account(actor, unit_id, billing_account, draft_fields.get("invoice"))
-    account = account or open_accounts([_build_account_request(actor, unit_id)])[0]
-    [payment] = record_payments(actor, [PaymentDraft(account=account, **draft_fields)])
+    account_id = account_id or _find_account_id(actor, unit_id, draft_fields.get("invoice"))
+    account_id = account_id or open_accounts([_build_account_request(actor, unit_id)])[0].id
+    account = lock_readable_account(actor, account_id)
+    _require_unit(account, unit_id)
+    draft = PaymentDraft(account=account, **draft_fields)
+    [payment] = record_locked_payments(actor, [draft], {account.id: account})
     payer = payment.billing_account.payer_member
     if email_receipt and payer and emails.can_email_payer(payer.email):
         emails.email_receipt(actor, payment)
@@ -56,12 +60,13 @@ def record_unit_payment(
 
 
 def preview_unit_payment(
-    actor: Membership, *, unit_id: UUID, billing_account: BillingAccount | None = None, **draft_fields: Any
+    actor: Membership, *, unit_id: UUID, account_id: UUID | None = None, **draft_fields: Any
 ) -> PaymentPreview:
     """Return what `record_unit_payment` would do. Nothing is saved."""
-    account = _find_account(actor, unit_id, billing_account, draft_fields.get("invoice"))
-    if account:
-        account = BillingAccount.objects.select_parties().get(id=account.id)
+    account_id = account_id or _find_account_id(actor, unit_id, draft_fields.get("invoice"))
+    if account_id:
+        account = BillingAccount.objects.select_parties().get_readable(actor, account_id)
+        _require_unit(account, unit_id)
     else:
         [account] = resolve_accounts([_build_account_request(actor, unit_id)])
     payment = build_payment(None, PaymentDraft(account=account, **draft_fields), account)
@@ -75,20 +80,17 @@ def preview_unit_payment(
     )
 
 
-def _find_account(
-    actor: Membership, unit_id: UUID, account: BillingAccount | None, invoice: Invoice | None
-) -> BillingAccount | None:
-    """Return the account that the payment is for, or None if `actor` may read none on the unit."""
-    if account:
-        if account.unit_id != unit_id:
-            raise InvalidInputError(
-                "billing_account", "other_unit", _("This account belongs to another unit.")
-            )
-        return account
+def _require_unit(account: BillingAccount, unit_id: UUID) -> None:
+    if account.unit_id != unit_id:
+        raise InvalidInputError("billing_account", "other_unit", _("This account belongs to another unit."))
+
+
+def _find_account_id(actor: Membership, unit_id: UUID, invoice: Invoice | None) -> UUID | None:
+    """Return the account that the payment implies, or None if `actor` may read none on the unit."""
     if invoice:
         if invoice.unit_id != unit_id:
             raise InvalidInputError("invoice", "other_unit", _("This invoice belongs to another unit."))
-        return invoice.billing_account
+        return invoice.billing_account_id
     accounts = list(
         BillingAccount.objects.filter_by_membership(actor).filter(unit_id=unit_id).only("is_sale")
     )
@@ -98,7 +100,7 @@ def _find_account(
         raise InvalidInputError(
             "billing_account", "required", _("This unit has several payers. Choose who paid.")
         )
-    return accounts[0] if accounts else None
+    return accounts[0].id if accounts else None
 
 
 def _build_account_request(actor: Membership, unit_id: UUID) -> AccountRequest:
