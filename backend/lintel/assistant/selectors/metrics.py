@@ -46,7 +46,7 @@ def list_active_units(membership: Membership) -> QuerySet[Unit]:
 def calculate_occupancy(membership: Membership, **scope: UUID) -> Ratios:
     """Return occupied units over all units."""
     rows = list_active_units(membership).filter(**scope).values_list("property_id")
-    counts = rows.annotate(occupied_count=Count("id", filter=~IS_VACANT), unit_count=Count("id"))
+    counts = rows.annotate(occupied_count=Count("id", filter=~IS_VACANT), unit_count=Count("*"))
     return defaultdict(Ratio, {key: Ratio(Decimal(part), Decimal(total)) for key, part, total in counts})
 
 

@@ -3,7 +3,9 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -24,7 +26,8 @@ from django.db.models import (
 from django.db.models.functions import Coalesce, Greatest
 
 from lintel.billing.choices import ChargeFrequency, ChargeKind
-from lintel.billing.models import ChargeSchedule, EarlierTerms
+from lintel.billing.models import BillingAccount, ChargeSchedule, EarlierTerms
+from lintel.billing.models.schedules import ChargeScheduleQuerySet
 from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
 from lintel.core.dates import MONTHS_PER_PERIOD
 from lintel.portfolios.models import Membership
@@ -107,13 +110,18 @@ def _filter_units(membership: Membership, scope: dict[str, UUID]) -> QuerySet[Un
 
 def list_current_rents(membership: Membership) -> QuerySet[Any]:
     """Return the rent schedules in force, with the alias `monthly_amount`."""
-    today = membership.portfolio.get_today()
+    return _build_current_rents(membership.portfolio.get_today()).filter_by_membership(membership)
+
+
+# Resolving the subqueries takes longer than running them for a page of units.
+@lru_cache(maxsize=4)
+def _build_current_rents(today: date) -> ChargeScheduleQuerySet:
     rents = ChargeSchedule.objects.filter(kind=ChargeKind.RENT).exclude(frequency=ChargeFrequency.ONCE)
     rents = rents.filter_running_from(today)
     # The billing of a sitting tenant can start later, as it does after an import.
     earlier_rents = rents.filter(unit_id=OuterRef("unit_id"), start_date__lt=OuterRef("start_date"))
-    has_sitting_tenant = Unit.objects.filter(
-        id=OuterRef("unit_id"), tenant_member__billing_accounts=OuterRef("billing_account_id")
+    has_sitting_tenant = BillingAccount.objects.filter(
+        id=OuterRef("billing_account_id"), unit__tenant_member=F("payer_member")
     )
     is_current = Q(start_date__lte=today) | Q(Exists(has_sitting_tenant), ~Exists(earlier_rents))
 
@@ -128,5 +136,5 @@ def list_current_rents(membership: Membership) -> QuerySet[Any]:
     month_count = Case(*(When(frequency=name, then=count) for name, count in MONTHS_PER_PERIOD.items()))
     # A join with the active properties would read the property again for each rent.
     archived_property = Property.objects.filter(id=OuterRef("property_id"), archived_at__isnull=False)
-    current_rents = rents.filter_by_membership(membership).filter(is_current, ~Exists(archived_property))
+    current_rents = rents.filter(is_current, ~Exists(archived_property))
     return current_rents.alias(monthly_amount=amount / month_count)

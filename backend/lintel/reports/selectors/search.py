@@ -18,9 +18,26 @@ from lintel.core.search import build_search_condition
 from lintel.documents.models import Document
 from lintel.maintenance.models import WorkOrder
 from lintel.portfolios.models import Membership
-from lintel.portfolios.querysets import PortfolioQuerySet
 from lintel.portfolios.roles import CONTACT_PERMISSIONS, TEAM_PERMISSIONS, Permission, Role
 from lintel.properties.models import Property, Unit
+
+# Built once, since resolving the joins takes as long as running a query.
+PROPERTY_ROWS = Property.objects.order_by("search_text", "id").values_list("id", "name", "address_text")
+UNIT_ROWS = Unit.objects.order_by("property_id", "sort_text", "id").values_list(
+    "id", "property__name", "label", "tenant_member__display_name", "owner_member__display_name"
+)
+# In an indexed order, the planner would scan that index up to the name instead of using the trigrams.
+MEMBER_ROWS = (
+    Membership.objects.filter_active()
+    .order_by("display_name", "id")
+    .values_list("id", "display_name", "role", "email")
+)
+INVOICES = Invoice.objects.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount").order_by(
+    "-expected_date", "-id"
+)
+TITLED_COLUMNS = ("id", "title", "property__name", "unit__label")
+WORK_ORDER_ROWS = WorkOrder.objects.order_by("-created_at", "-id").values_list(*TITLED_COLUMNS)
+DOCUMENT_ROWS = Document.objects.order_by("-created_at", "-id").values_list(*TITLED_COLUMNS)
 
 
 class SearchResultType(models.TextChoices):
@@ -53,11 +70,10 @@ class Search:
     query: str
     row_limit: int
 
-    def find_rows(self, records: PortfolioQuerySet[Any], *columns: str) -> QuerySet[Any, Any]:
-        """Return the id and `columns` of the readable `records` whose `search_text` matches."""
-        records = records.filter_by_membership(self.membership)
-        matches = records.filter(build_search_condition(self.query, "search_text"))
-        return matches.values_list("id", *columns)[: self.row_limit]
+    def find_rows(self, rows: Any) -> QuerySet[Any, Any]:
+        """Return the readable `rows` whose `search_text` matches."""
+        readable_rows: QuerySet[Any, Any] = rows.filter_by_membership(self.membership)
+        return readable_rows.filter(build_search_condition(self.query, "search_text"))[: self.row_limit]
 
 
 def search_records(
@@ -78,29 +94,23 @@ def _join_details(*details: str | None) -> str:
 
 
 def _find_properties(search: Search) -> Iterator[SearchResult]:
-    for row in search.find_rows(Property.objects.order_by("search_text", "id"), "name", "address_text"):
+    for row in search.find_rows(PROPERTY_ROWS):
         yield SearchResult(*row)
 
 
 def _find_units(search: Search) -> Iterator[SearchResult]:
-    units = Unit.objects.order_by("property_id", "sort_text", "id")
-    columns = ("property__name", "label", "tenant_member__display_name", "owner_member__display_name")
-    for unit_id, property_name, label, *names in search.find_rows(units, *columns):
+    for unit_id, property_name, label, *names in search.find_rows(UNIT_ROWS):
         yield SearchResult(unit_id, f"{property_name} {label}", _join_details(*names))
 
 
 def _find_members(search: Search) -> Iterator[SearchResult]:
-    # In an indexed order, the planner would scan that index up to the name instead of using the trigrams.
-    members = Membership.objects.filter_active().order_by("display_name", "id")
-    for member_id, name, role, email in search.find_rows(members, "display_name", "role", "email"):
+    for member_id, name, role, email in search.find_rows(MEMBER_ROWS):
         yield SearchResult(member_id, name, _join_details(str(Role(role).label), email))
 
 
 def _find_invoices(search: Search) -> Iterator[SearchResult]:
     condition = build_numbered_search_condition(search.membership, search.query)
-    invoices = Invoice.objects.filter_by_membership(search.membership).filter(condition)
-    invoices = invoices.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount")
-    for invoice in invoices.order_by("-expected_date", "-id")[: search.row_limit]:
+    for invoice in INVOICES.filter_by_membership(search.membership).filter(condition)[: search.row_limit]:
         parties = invoice.parties
         unit_name = f"{parties['property_name']} {parties['unit_label']}"
         subtitle = _join_details(invoice.get_formatted_number(), parties["payer_name"], unit_name)
@@ -110,20 +120,17 @@ def _find_invoices(search: Search) -> Iterator[SearchResult]:
         yield SearchResult(invoice.id, title, subtitle, invoice.amount, invoice.currency)
 
 
-def _find_titled_records(search: Search, records: PortfolioQuerySet[Any]) -> Iterator[SearchResult]:
-    newest_records = records.order_by("-created_at", "-id")
-    for record_id, title, *location in search.find_rows(
-        newest_records, "title", "property__name", "unit__label"
-    ):
+def _find_titled_records(search: Search, rows: QuerySet[Any, Any]) -> Iterator[SearchResult]:
+    for record_id, title, *location in search.find_rows(rows):
         yield SearchResult(record_id, title, " ".join(filter(None, location)))
 
 
 def _find_work_orders(search: Search) -> Iterator[SearchResult]:
-    return _find_titled_records(search, WorkOrder.objects.all())
+    return _find_titled_records(search, WORK_ORDER_ROWS)
 
 
 def _find_documents(search: Search) -> Iterator[SearchResult]:
-    return _find_titled_records(search, Document.objects.all())
+    return _find_titled_records(search, DOCUMENT_ROWS)
 
 
 # For each type, the permissions of which a member needs one. A document also has its own audience.
