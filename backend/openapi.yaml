@@ -11366,10 +11366,6 @@ components:
       - shares
     BudgetShare:
       type: object
-      description: |-
-        Writes objects that have every field's source as an attribute or a method.
-
-        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         unit:
           type: string
@@ -11884,10 +11880,6 @@ components:
           description: Links it instead of recording one.
     CostAllocation:
       type: object
-      description: |-
-        Writes objects that have every field's source as an attribute or a method.
-
-        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         id:
           type: string
@@ -11946,10 +11938,6 @@ components:
       - total_weight
     CostAllocationDetail:
       type: object
-      description: |-
-        Writes objects that have every field's source as an attribute or a method.
-
-        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         id:
           type: string
@@ -12084,10 +12072,6 @@ components:
       - weight
     CostShareDetail:
       type: object
-      description: |-
-        Writes objects that have every field's source as an attribute or a method.
-
-        It skips DRF's checks for mappings and missing attributes, which take half the time of a wide list.
       properties:
         unit:
           type: string
