@@ -173,7 +173,7 @@ export const zh = {
       message: '将删除您的提问和回答，业务记录不受影响。',
     },
     actions: {
-      compose_reminder: '查看催缴提醒',
+      compose_reminder: '查看缴费提醒',
       open_collections: '查看收缴情况',
       open_profit_and_loss: '查看损益',
       share_report: '以PDF分享报告',
@@ -1521,7 +1521,7 @@ export const zh = {
     },
   },
   messages: {
-    description: '公告、模板和催缴提醒',
+    description: '公告、模板和缴费提醒',
     send: '发消息',
     subject: '主题',
     body: '内容',
@@ -1602,7 +1602,7 @@ export const zh = {
       deleteMessage: '已发送的消息不受影响。',
     },
     reminders: {
-      title: '催缴提醒',
+      title: '缴费提醒',
       intro: '提醒在白天发送，涵盖租金及其他所有费用。已付款或已申报付款的人不会收到。',
       enable: '自动发送',
       on: '已开启',
@@ -1616,7 +1616,7 @@ export const zh = {
       },
       editText: '可在“模板”中修改措辞。',
       remindNow: '立即催缴',
-      remindAll: '发送催缴提醒',
+      remindAll: '发送缴费提醒',
       remindMessage: '%{name}将收到一条涵盖所有逾期款项的提醒。',
       queued: '提醒正在发送',
     },

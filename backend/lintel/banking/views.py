@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django_filters import rest_framework as filters
 from rest_framework.decorators import action
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
@@ -9,11 +8,10 @@ from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
 from lintel.banking import selectors, serializers
-from lintel.banking.choices import BankLineGroup
-from lintel.banking.models import BankImport, BankLine, BankLineQuerySet
+from lintel.banking.filters import BankLineFilter
+from lintel.banking.models import BankImport, BankLine
 from lintel.banking.services import imports, likely_matches, review
 from lintel.core.errors import AccessDeniedError
-from lintel.core.search import SearchFilter
 from lintel.portfolios.operations import ModelT, PortfolioViewSet, read_operation, write_operation
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
@@ -104,16 +102,6 @@ class BankImportViewSet(BankViewSet[BankImport]):
         body = self.validate_body(serializers.ConfirmLikelyMatchesSerializer)
         likely_matches.confirm_likely_matches(request.membership, bank_import, **body)
         return self.build_response(bank_import)
-
-
-class BankLineFilter(filters.FilterSet):
-    bank_import = filters.UUIDFilter()
-    group = filters.ChoiceFilter(choices=BankLineGroup.choices, method="filter_group")
-    search = SearchFilter()
-
-    def filter_group(self, lines: BankLineQuerySet, name: str, group: str) -> BankLineQuerySet:
-        request: Any = self.request
-        return lines.filter_by_group(request.membership.portfolio_id, group)
 
 
 class BankLineViewSet(BankViewSet[BankLine]):

@@ -72,4 +72,5 @@ class ShortWordSearchFilter(SearchFilter):
         # This repeats the condition below, which is slow to evaluate in a scan. Unlike LIKE, it leaves the
         # planner's row estimate unchanged.
         qs = qs.filter(*(~Q(Exact(StrIndex("search_text", Value(word)), 0)) for word in words))
-        return qs.alias(substrings=SHORT_SUBSTRINGS).filter(substrings__contains=words)
+        qs = qs.alias(substrings=SHORT_SUBSTRINGS)
+        return qs.filter(substrings__contains=words)

@@ -10,9 +10,8 @@ from lintel.core.stored_text import StoredText
 from lintel.portfolios import texts
 from lintel.portfolios.activity import build_activity, publish_changes, record_activity
 from lintel.portfolios.audience import Audience
-from lintel.portfolios.grants import require_manageable
 from lintel.portfolios.models import ActivityLog, Membership, Portfolio
-from lintel.portfolios.roles import ROLE_PRESETS, TEAM_ROLES, Permission, Role
+from lintel.portfolios.roles import ROLE_PRESETS, Permission, Role
 from lintel.users.models import User
 
 
@@ -50,17 +49,6 @@ def create_portfolio(
     owner.save()
     record_portfolio_activity(owner, texts.PORTFOLIO_CREATED.bind_parameters(name=name))
     return owner
-
-
-@transaction.atomic
-def add_member(
-    actor: Membership, *, display_name: str, role: str, email: str = "", phone: str = ""
-) -> Membership:
-    member = build_membership(actor.portfolio, display_name=display_name, role=role, email=email, phone=phone)
-    if role in TEAM_ROLES:
-        require_manageable(actor, member)
-    save_new_member(actor, member)
-    return member
 
 
 def save_new_member(actor: Membership, member: Membership) -> None:

@@ -5,11 +5,12 @@ from dataclasses import dataclass
 
 from lintel.core.search import normalize_text
 from lintel.portfolios.models import Membership
-from lintel.portfolios.services import add_member, create_portfolio
+from lintel.portfolios.services import create_portfolio
 from lintel.properties.models import Unit
 from lintel.properties.services.properties import create_property
 from lintel.properties.services.units import create_units, update_unit
 from lintel.properties.unit_labels import UnitLabel, generate_unit_labels
+from lintel.workflows.services.members import create_member
 from lintel_dev.seed.logins import attach_login, get_or_create_login
 from lintel_dev.seed.names import generate_names
 
@@ -71,11 +72,11 @@ def create_portfolios() -> SeedPortfolios:
         base_currency="AED",
         time_zone="Asia/Dubai",
     )
-    attach_login(add_member(association_owner, display_name="Olivia Brennan", role="manager"), "owner")
-    attach_login(add_member(developer_owner, display_name="Olivia Brennan", role="coowner"), "owner")
+    attach_login(create_member(association_owner, display_name="Olivia Brennan", role="manager"), "owner")
+    attach_login(create_member(developer_owner, display_name="Olivia Brennan", role="coowner"), "owner")
 
     members = {
-        role: attach_login(add_member(rental_owner, display_name=name, role=role), role)
+        role: attach_login(create_member(rental_owner, display_name=name, role=role), role)
         for role, name in TEAM_LOGINS.items()
     }
     units = {unit.get_full_label(): unit for unit in _create_rental_units(rental_owner)}
@@ -118,7 +119,7 @@ def _assign_tenants(owner: Membership, units: dict[str, Unit]) -> dict[str, Memb
     for index, (full_label, unit) in enumerate(units.items()):
         if name := NAMED_TENANTS.get(full_label, next(generated_names)):
             email = f"{normalize_text(name).replace(' ', '.')}@example.com"
-            tenants[full_label] = add_member(
+            tenants[full_label] = create_member(
                 owner, display_name=name, role="tenant", email=email, phone=f"+4477009001{index:02}"
             )
         update_unit(owner, unit, tenant_member=tenants.get(full_label), area_sqm=52 + index % 4 * 9)

@@ -1,14 +1,15 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from typing import Any
 
-from django.db.models import F
+from django.db.models import F, QuerySet
 
 from lintel.billing.models import Invoice, Payment
 from lintel.billing.models.payments import AllocationLine
 from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
 
 # An invoice for each allocation, which saves building an Allocation beside it.
-ALLOCATED_INVOICES = (
+ALLOCATED_INVOICES: QuerySet[Any] = (
     Invoice.objects.only(*INVOICE_REFERENCE_COLUMNS)
     .annotate(
         payment_id=F("allocations__payment_id"),

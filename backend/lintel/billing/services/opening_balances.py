@@ -6,8 +6,8 @@ from typing import NamedTuple
 from lintel.billing.choices import InvoiceKind, PaymentKind
 from lintel.billing.models import BillingAccount
 from lintel.billing.services.invoices import InvoiceDraft, create_invoices
+from lintel.billing.services.opening_deposits import OpeningDeposit, record_opening_deposits
 from lintel.billing.services.payments import PaymentDraft, record_payments
-from lintel.billing.services.refunds import OpeningDeposit, record_opening_deposits
 from lintel.portfolios.models import Membership
 
 

@@ -1,7 +1,3 @@
-"""Pays money back, and records deposits that were held before the account was opened."""
-
-from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
@@ -13,12 +9,11 @@ from lintel.billing.account_state import calculate_account_state
 from lintel.billing.choices import PaymentMethod
 from lintel.billing.models import BillingAccount, Refund
 from lintel.billing.services.activity import AccountActivity, record_account_activities
-from lintel.billing.services.locks import lock_account, lock_accounts
+from lintel.billing.services.locks import lock_account
 from lintel.billing.services.notifications import PayerMessage, notify_payers
-from lintel.billing.services.postings import DEPOSIT, OPENING_DEPOSIT, PREPAYMENT, build_posting
+from lintel.billing.services.postings import DEPOSIT, PREPAYMENT, build_posting
 from lintel.billing.services.settlement import settle_accounts
 from lintel.billing.services.validation import validate_transfer
-from lintel.core.bulk import update_instances
 from lintel.core.errors import InvalidInputError
 from lintel.core.formatting import format_money
 from lintel.core.models import RecordType
@@ -26,13 +21,6 @@ from lintel.core.money import Money
 from lintel.core.records import RecordReference
 from lintel.ledger.services.postings import post_to_ledger
 from lintel.portfolios.models import Membership
-
-
-@dataclass(frozen=True)
-class OpeningDeposit:
-    account: BillingAccount
-    amount: Decimal
-    date: date
 
 
 @transaction.atomic
@@ -86,24 +74,3 @@ def record_refund(
     )
     notify_payers([PayerMessage(account, texts.REFUND_TITLE.bind_parameters(), money, record)])
     return refund
-
-
-@transaction.atomic
-def record_opening_deposits(actor: Membership | None, deposits: Sequence[OpeningDeposit]) -> None:
-    """Set the deposit that each account held from the start. `deposits` name distinct accounts."""
-    if not deposits:
-        return
-    accounts = lock_accounts(deposit.account.id for deposit in deposits)
-    postings, activities = [], []
-    for deposit in deposits:
-        account = accounts[deposit.account.id]
-        validate_transfer(account, deposit.amount, deposit.date)
-        account.opening_deposit_amount = deposit.amount
-        source = RecordReference(RecordType.BILLING_ACCOUNT, account.id)
-        postings.append(build_posting(account, source, deposit.date, {OPENING_DEPOSIT: deposit.amount}))
-        parameters = {"amount": Money(deposit.amount, account.currency)}
-        activities.append(AccountActivity(account, account.id, texts.OPENING_DEPOSIT_ENTERED, parameters))
-    update_instances(list(accounts.values()), ["opening_deposit_amount"])
-    settle_accounts(accounts.values())
-    post_to_ledger(deposits[0].account.portfolio, postings)
-    record_account_activities(actor, RecordType.BILLING_ACCOUNT, activities)

@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from lintel.billing.models import BillingAccount, Payment
-from lintel.billing.services.refunds import OpeningDeposit, record_opening_deposits
+from lintel.billing.services.opening_deposits import OpeningDeposit, record_opening_deposits
 from lintel.billing.tests.factories import FLAT_FEE, create_account, create_invoice, create_payment
 from lintel.billing.tests.queries import get_ledger_totals, list_invoice_values
 from tests.api_client import get_errors

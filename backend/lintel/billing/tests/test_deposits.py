@@ -6,8 +6,9 @@ import pytest
 from lintel.billing.account_state import calculate_account_state
 from lintel.billing.models import BillingAccount
 from lintel.billing.services.corrections import adjust_invoice
+from lintel.billing.services.opening_deposits import OpeningDeposit, record_opening_deposits
 from lintel.billing.services.payments import reverse_payment
-from lintel.billing.services.refunds import OpeningDeposit, record_opening_deposits, record_refund
+from lintel.billing.services.refunds import record_refund
 from lintel.billing.tests.factories import (
     advance_to_date,
     create_account,

@@ -12,11 +12,11 @@ from lintel.ledger.services.expenses import record_expense, reverse_expense
 from lintel.ledger.services.rates import add_exchange_rate
 from lintel.ledger.tasks import repeat_portfolio_expenses
 from lintel.portfolios.models import Membership
-from lintel.portfolios.services import add_member
 from lintel.properties.models import Property
 from lintel.properties.services.properties import create_property
 from lintel.properties.services.units import create_units, update_unit
 from lintel.properties.unit_labels import UnitLabel
+from lintel.workflows.services.members import create_member
 from lintel_dev.seed.portfolios import SeedPortfolios
 from lintel_dev.seed.timeline import Timeline
 
@@ -82,7 +82,7 @@ def _create_pound_property(owner: Membership, timeline: Timeline) -> Property:
         name, rent = POUND_TENANCIES[unit.label]
         email = f"{name.lower().replace(' ', '.')}@example.com"
         update_unit(
-            owner, unit, tenant_member=add_member(owner, display_name=name, role="tenant", email=email)
+            owner, unit, tenant_member=create_member(owner, display_name=name, role="tenant", email=email)
         )
         drafts.append(
             ScheduleDraft(unit=unit, kind="rent", amount=Decimal(rent), start_date=timeline.start_date)

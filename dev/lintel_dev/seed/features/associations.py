@@ -14,10 +14,10 @@ from lintel.billing.models import BillingAccount
 from lintel.billing.services.payments import PaymentDraft, record_payments
 from lintel.core.dates import add_months
 from lintel.ledger.services.expenses import record_expense
-from lintel.portfolios.services import add_member
 from lintel.properties.services.properties import create_property
 from lintel.properties.services.units import create_unit
 from lintel.properties.unit_labels import generate_unit_labels
+from lintel.workflows.services.members import create_member
 from lintel_dev.seed.logins import attach_login
 from lintel_dev.seed.names import generate_names
 from lintel_dev.seed.portfolios import SeedPortfolios
@@ -64,11 +64,11 @@ class AssociationHistory:
     def create_units(self) -> None:
         names = islice(generate_names(), 60, None)
         for label, floor in generate_unit_labels(first_floor=1, last_floor=3, units_per_floor=4):
-            unit_owner = add_member(self.owner, display_name=next(names), role="unit_owner")
+            unit_owner = create_member(self.owner, display_name=next(names), role="unit_owner")
             if label == OWNER_LOGIN_UNIT:
                 attach_login(unit_owner, "unitowner")
             tenant = (
-                add_member(self.owner, display_name=next(names), role="tenant")
+                create_member(self.owner, display_name=next(names), role="tenant")
                 if label in RENTED_UNITS
                 else None
             )

@@ -18,7 +18,7 @@ from lintel.leases.services.clauses import add_starter_clauses, save_clause
 from lintel.leases.services.drafts import create_lease
 from lintel.leases.services.review import run_lease_review
 from lintel.leases.services.settlement import SettlementRequest, settle_deposit
-from lintel.portfolios.services import add_member
+from lintel.workflows.services.members import create_member
 from lintel_dev.seed.features.billing import LATE_FEE_RULE, LEASED_UNITS, RENTS, TWO_MONTHS_LATE_UNIT
 from lintel_dev.seed.portfolios import SeedPortfolios
 from lintel_dev.seed.timeline import Timeline
@@ -110,7 +110,9 @@ class LeaseHistory:
     ) -> Lease:
         """Draft a year's lease for a new member called `tenant_name`, or else for the unit's tenant."""
         unit = self.units[unit_name]
-        new_tenant = add_member(self.owner, display_name=tenant_name, role="tenant") if tenant_name else None
+        new_tenant = (
+            create_member(self.owner, display_name=tenant_name, role="tenant") if tenant_name else None
+        )
         terms.setdefault("end_date", add_months(start_date, 12) - ONE_DAY)
         return create_lease(
             self.owner,

@@ -10,7 +10,7 @@ from lintel.maintenance.models import WorkOrder
 from lintel.maintenance.services import comments, vendors, work_orders
 from lintel.maintenance.services.alerts import report_delays
 from lintel.portfolios.models import Membership
-from lintel.portfolios.services import add_member
+from lintel.workflows.services.members import create_member
 from lintel_dev.seed import photos
 from lintel_dev.seed.portfolios import SeedPortfolios
 from lintel_dev.seed.timeline import Timeline
@@ -70,7 +70,7 @@ class RepairHistory:
         self.tenant = portfolios.rental_members["tenant"]
         self.plumber = portfolios.rental_members["vendor"]
         self.vendors = {"plumbing": self.plumber} | {
-            trade: add_member(self.manager, display_name=name, role="vendor", phone=f"+44770090030{index}")
+            trade: create_member(self.manager, display_name=name, role="vendor", phone=f"+44770090030{index}")
             for index, (trade, name) in enumerate(OTHER_VENDORS.items())
         }
 

@@ -7,7 +7,6 @@ from itertools import islice
 
 from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.services.payments import PaymentDraft, record_payments
-from lintel.portfolios.services import add_member
 from lintel.properties.models import Property, Unit
 from lintel.properties.services.properties import create_property
 from lintel.properties.services.units import create_unit
@@ -16,6 +15,7 @@ from lintel.sales.models import Milestone, PaymentPlan
 from lintel.sales.services.milestones import complete_milestone, create_milestone
 from lintel.sales.services.plans import cancel_sale, create_plan, hand_over_unit
 from lintel.sales.services.templates import create_template
+from lintel.workflows.services.members import create_member
 from lintel_dev.seed.logins import attach_login
 from lintel_dev.seed.names import generate_names
 from lintel_dev.seed.portfolios import SeedPortfolios
@@ -99,7 +99,7 @@ class SalesHistory:
 
     def _sell_unit(self, unit: Unit, milestones: list[Milestone]) -> None:
         has_login = unit.label == BUYER_LOGIN_UNIT
-        buyer = add_member(
+        buyer = create_member(
             self.owner, display_name="Leila Haddad" if has_login else next(self.names), role="unit_owner"
         )
         if has_login:
