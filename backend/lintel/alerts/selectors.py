@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
 from django.db.models import Count, Max, Min, Sum, TextField
-from django.db.models.functions import Cast
+from django.db.models.functions import Cast, Collate
 from django.utils.translation import ngettext_lazy
 
 from lintel.alerts.models import Alert, AlertSeverity, AlertType
@@ -56,6 +57,23 @@ GROUP_TITLES = {
     AlertType.LOW_TANK: ngettext_lazy("{count} tank is low", "{count} tanks are low", "count"),
 }
 
+OPEN_ALERT_TOTALS: Any = (
+    Alert.objects.filter_open()
+    .values("type")
+    .annotate(
+        alert_count=Count("*"),
+        subject_count=Count("subject_id", distinct=True),
+        rank=Min("severity_rank"),
+        total_amount=Sum("amount"),
+        min_currency=Min("currency"),
+        max_currency=Max("currency"),
+        earliest_due_date=Min("due_date"),
+        # PostgreSQL has no MIN for UUIDs.
+        first_id=Min(Collate(Cast("id", TextField()), "C")),
+    )
+    .order_by("rank", "type")
+)
+
 
 @dataclass(frozen=True)
 class AlertGroup:
@@ -72,23 +90,7 @@ class AlertGroup:
 
 def list_alert_groups(membership: Membership) -> list[AlertGroup]:
     """Return the member's open alerts grouped by type, most severe first."""
-    rows = (
-        Alert.objects.filter_by_membership(membership)
-        .filter_open()
-        .values("type")
-        .annotate(
-            alert_count=Count("*"),
-            subject_count=Count("subject_id", distinct=True),
-            rank=Min("severity_rank"),
-            total_amount=Sum("amount"),
-            min_currency=Min("currency"),
-            max_currency=Max("currency"),
-            earliest_due_date=Min("due_date"),
-            # PostgreSQL has no MIN for UUIDs.
-            first_id=Min(Cast("id", TextField())),
-        )
-        .order_by("rank", "type")
-    )
+    rows = OPEN_ALERT_TOTALS.filter_by_membership(membership)
     first_alerts = {
         alert.type: alert for alert in Alert.objects.filter(id__in=[row["first_id"] for row in rows])
     }

@@ -51,7 +51,7 @@ class MarketRentQuerySet(PortfolioQuerySet["MarketRent"]):
 class MarketRent(PortfolioModel):
     """The market rent that a member has entered for one property."""
 
-    property = models.OneToOneField(Property, models.CASCADE, related_name="+")
+    property = models.OneToOneField(Property, models.CASCADE, related_name="market_rent")
     # Per square metre and month.
     amount = MoneyField()
     currency = models.CharField(max_length=3)

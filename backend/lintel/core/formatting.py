@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from copy import copy
 from datetime import date
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 
 from babel import Locale, dates, numbers
 from django.conf import settings
@@ -36,17 +36,16 @@ def get_locale() -> Locale:
     return _parse_locale(get_active_language())
 
 
-@cache
-def _build_money_pattern(language: str, decimal_places: int) -> numbers.NumberPattern:
-    # Babel's own decimal places differ from ISO 4217 for some currencies.
-    pattern: numbers.NumberPattern = copy(_parse_locale(language).currency_formats["standard"])
-    pattern.frac_prec = (decimal_places, decimal_places)
-    return pattern
-
-
 def format_money(amount: Decimal, currency: str) -> str:
-    language = get_active_language()
-    pattern = _build_money_pattern(language, DECIMAL_PLACES[currency])
+    return _format_money(get_active_language(), amount, currency)
+
+
+# Rents repeat from row to row and from month to month.
+@lru_cache(maxsize=4096)
+def _format_money(language: str, amount: Decimal, currency: str) -> str:
+    # Babel's own decimal places differ from ISO 4217 for some currencies.
+    pattern = copy(_parse_locale(language).currency_formats["standard"])
+    pattern.frac_prec = (DECIMAL_PLACES[currency], DECIMAL_PLACES[currency])
     text = numbers.format_currency(
         round_money(amount, currency), currency, pattern, _parse_locale(language), currency_digits=False
     )

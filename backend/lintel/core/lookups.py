@@ -16,7 +16,7 @@ class InIds(Lookup[Iterable[Any]]):
 
     lookup_name = "in_ids"
 
-    def get_prep_lookup(self) -> list[UUID]:
+    def get_prep_lookup(self) -> list[UUID | str]:
         return list(self.rhs)
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:

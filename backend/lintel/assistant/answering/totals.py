@@ -65,7 +65,7 @@ def sum_by_unit(
 
     page = groups.annotate(
         unit_count=_OverAllGroups(Count("*"), function="COUNT"),
-        total=_OverAllGroups(Sum(amount), function="SUM"),
+        total=_OverAllGroups("unit_total", function="SUM"),
         min_currency=_OverAllGroups(Min("currency"), function="MIN"),
         max_currency=_OverAllGroups(Max("currency"), function="MAX"),
     )[context.get_page()]

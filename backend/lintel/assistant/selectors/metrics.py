@@ -62,11 +62,12 @@ def calculate_collection_rates(
     converter = CurrencyConverter(portfolio)
     ratios: Ratios = defaultdict(Ratio)
     for property_id, currency, *amounts in rows:
-        base_amounts = (
-            converter.calculate_total([Subtotal(currency, amount, 1)], portfolio.base_currency).amount
-            for amount in amounts
-        )
-        ratios[property_id] = sum_ratios([ratios[property_id], Ratio(*base_amounts)])
+        if currency != portfolio.base_currency:
+            subtotals = (Subtotal(currency, amount, 1) for amount in amounts)
+            amounts = [
+                converter.calculate_total([item], portfolio.base_currency).amount for item in subtotals
+            ]
+        ratios[property_id] = sum_ratios([ratios[property_id], Ratio(*amounts)])
     return ratios
 
 

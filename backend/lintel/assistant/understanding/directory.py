@@ -3,9 +3,9 @@ from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
-from lintel.core.search import build_sort_text, normalize_text
+from lintel.core.search import build_search_condition, build_sort_text, normalize_text
 from lintel.portfolios.models import Membership
 from lintel.portfolios.roles import RESIDENT_ROLES, Permission, Role
 from lintel.properties.models import Property, Unit
@@ -37,10 +37,25 @@ class Directory:
         rows = Property.objects.filter_by_membership(self._membership).order_by("search_text")
         return [NamedRecord("property_id", *row) for row in rows.values_list("id", "name")]
 
-    def find_people(self, words: Collection[str]) -> list[NamedRecord]:
-        """Return the residents and vendors whose name holds one of `words`, or else starts like one."""
-        people = self._filter_people(words)
-        return people or self._filter_people([word[:2] for word in words if len(word) > 3])
+    def find_names(self, words: Collection[str]) -> set[str]:
+        """Return the property names, and people's names that hold one of `words` or else start like one."""
+        person_names = self._find_person_names(words) or self._find_person_names(
+            [word[:2] for word in words if len(word) > 3]
+        )
+        return {record.name for record in self.properties} | person_names
+
+    def find_records(self, names: Collection[str]) -> list[NamedRecord]:
+        """Return the properties, residents and vendors that have one of `names`."""
+        # The search condition follows from the names, and selects the trigram index.
+        conditions = (build_search_condition(name, "search_text") for name in names)
+        people = self._list_people().filter(Q(*conditions, _connector=Q.OR), display_name__in=names)
+        return [
+            *(record for record in self.properties if record.name in names),
+            *(
+                NamedRecord("member_id", *row)
+                for row in people.order_by("id").values_list("id", "display_name")
+            ),
+        ]
 
     def find_units(self, labels: Collection[str]) -> list[NamedRecord]:
         if not self._has_any_permission(UNIT_PERMISSIONS):
@@ -74,16 +89,16 @@ class Directory:
     def _has_any_permission(self, permissions: Collection[Permission]) -> bool:
         return any(map(self._membership.has_permission, permissions))
 
-    def _filter_people(self, fragments: Collection[str]) -> list[NamedRecord]:
+    def _find_person_names(self, fragments: Collection[str]) -> set[str]:
         if not fragments:
-            return []
+            return set()
         condition = Q(
             *[("search_text__contains", normalize_text(fragment)) for fragment in fragments], _connector=Q.OR
         )
+        return set(self._list_people().filter(condition).values_list("display_name", flat=True))
+
+    def _list_people(self) -> QuerySet[Membership]:
         roles = set(RESIDENT_ROLES) if self._has_any_permission(RESIDENT_PERMISSIONS) else set()
         if self._membership.has_permission(Permission.VIEW_MAINTENANCE):
             roles.add(Role.VENDOR)
-        people = Membership.objects.filter_by_membership(self._membership).filter(condition, role__in=roles)
-        return [
-            NamedRecord("member_id", *row) for row in people.order_by("id").values_list("id", "display_name")
-        ]
+        return Membership.objects.filter_by_membership(self._membership).filter(role__in=roles)

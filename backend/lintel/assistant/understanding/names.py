@@ -1,6 +1,5 @@
 """Replaces the names of properties and people with placeholders whose value lists the candidates."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import groupby
 from typing import NamedTuple
@@ -30,25 +29,23 @@ def mark_names(tokens: Sequence[Token], lexicon: Lexicon, directory: Directory) 
     # Alone, "May" is the month; "May Chen" is still found by its other word.
     words = {word for word in words if (word,) not in lexicon.months.keys and not is_unspaced(word)}
     fragments = SegmentedQuestion(tokens, lexicon).list_search_fragments()
-    records_by_name = defaultdict(list)
-    for record in (*directory.properties, *directory.find_people(words | fragments)):
-        records_by_name[record.name].append(record)
     # A word that corrects to an ordinary word is a typo of that word, not of a name.
     misspelled_words = {
         token.text for token in map(lexicon.correct_spelling, tokens) if lexicon.is_unknown(token)
     }
 
     marked_tokens = list(tokens)
-    names = {name: split_words(name) for name in records_by_name}
+    names = {name: split_words(name) for name in directory.find_names(words | fragments)}
     while matches := _match_unspaced_names(marked_tokens, names, lexicon) + [
         (match, name)
         for name in names
         for match in _match_name(marked_tokens, names[name], words, misspelled_words)
     ]:
         best_match = max(match for match, _ in matches)
-        records = [
-            record for match, name in matches if match == best_match for record in records_by_name[name]
-        ]
+        records = directory.find_records({name for match, name in matches if match == best_match})
+        if not records:
+            # The person was renamed between the two queries.
+            break
         span = slice(best_match.start, best_match.start + best_match.length)
         marked_tokens[span] = [merge_tokens(marked_tokens[span], PLACEHOLDERS[records[0].field], records)]
     return marked_tokens

@@ -12,8 +12,7 @@ def split_prefixes(tokens: Sequence[Token], lexicon: Lexicon, directory: Directo
     stems = {stem.text for token in tokens for _, stem in _list_splits(token, lexicon)}
     if not stems:
         return list(tokens)
-    records = (*directory.properties, *directory.find_people(stems))
-    name_words = {word for record in records for word in split_words(record.name)}
+    name_words = {word for name in directory.find_names(stems) for word in split_words(name)}
     known_words = lexicon.vocabulary | name_words
 
     split_tokens: list[Token] = []

@@ -1,5 +1,6 @@
+from datetime import date
 from decimal import Decimal
-from typing import Self
+from typing import NamedTuple, Self
 from uuid import UUID
 
 from django.db import models
@@ -25,6 +26,25 @@ STATUS_CONDITIONS: dict[str, Q] = {
     InvoiceStatusFilter.OPEN: Q(is_open=True),
     InvoiceStatusFilter.IN_GRACE: Q(is_open=True, status__in=["due", "partial"]),
 }
+
+
+class InvoiceReference(NamedTuple):
+    """What identifies an invoice inside another record's row. It is much cheaper to build than an Invoice."""
+
+    id: UUID
+    number: int
+    kind: str
+    description: str
+    period_start_date: date | None
+    period_end_date: date | None
+    due_date: date | None
+    currency: str
+    late_fee_amount: Decimal
+    outstanding_amount: Decimal
+    status: str
+
+    def get_title(self) -> str:
+        return format_invoice_title(self.kind, self.description, self.period_start_date, self.period_end_date)
 
 
 class InvoiceQuerySet(PayerQuerySet["Invoice"]):

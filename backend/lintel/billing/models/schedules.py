@@ -20,7 +20,9 @@ HAS_REGULAR_NEXT_PERIOD = Q(effective_date__lte=F("next_due_date"), first_due_da
 
 def build_running_condition(day: date) -> Q:
     """Match the schedules that cover `day` or a later day."""
-    has_not_ended = Q(end_date=None) | (Q(end_date__gte=day) & Q(end_date__gte=F("start_date")))
+    # The first alternative is redundant, but unlike the second the planner has statistics for it.
+    has_any_day = Q(start_date__lte=day) | Q(end_date__gte=F("start_date"))
+    has_not_ended = Q(end_date=None) | (Q(end_date__gte=day) & has_any_day)
     return has_not_ended & ~Q(frequency=ChargeFrequency.ONCE, start_date__lt=day)
 
 

@@ -3,16 +3,16 @@ from uuid import UUID
 
 from lintel.billing.choices import InvoiceStatusFilter
 from lintel.billing.models import Invoice
-from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.billing.models.invoices import InvoiceReference
 
 
-def find_next_invoices(account_ids: Iterable[UUID]) -> dict[UUID, Invoice]:
+def find_next_invoices(account_ids: Iterable[UUID]) -> dict[UUID, InvoiceReference]:
     """Return, by account id, the earliest unpaid invoice that is not due yet."""
-    invoices = (
+    rows = (
         Invoice.objects.filter_by_status(InvoiceStatusFilter.UPCOMING)
         .filter(billing_account_id__in_ids=account_ids)
         .order_by("billing_account_id", "expected_date", "number")
         .distinct("billing_account_id")
-        .only("billing_account_id", *INVOICE_REFERENCE_COLUMNS)
+        .values_list("billing_account_id", *InvoiceReference._fields)
     )
-    return {invoice.billing_account_id: invoice for invoice in invoices}
+    return {account_id: InvoiceReference(*values) for account_id, *values in rows}

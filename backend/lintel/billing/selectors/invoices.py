@@ -11,19 +11,6 @@ from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
 from lintel.core.money import ZERO
 from lintel.portfolios.models import Portfolio
 
-# What identifies an invoice inside another record's row.
-INVOICE_REFERENCE_COLUMNS = (
-    "number",
-    "kind",
-    "description",
-    "period_start_date",
-    "period_end_date",
-    "due_date",
-    "currency",
-    "late_fee_amount",
-    "outstanding_amount",
-    "status",
-)
 SUMMARIZED_FILTERS = (
     InvoiceStatusFilter.OPEN,
     InvoiceStatusFilter.OVERDUE,

@@ -1,11 +1,12 @@
-from django.db.models import Q
+from django.db.models import Q, TextField
+from django.db.models.functions import Cast
 from stdnum import iso11649
 
 from lintel.billing.models import BillingAccount
 from lintel.core.search import build_search_condition
 from lintel.portfolios.models import Membership
 
-MAX_LISTED_ACCOUNT_COUNT = 200
+MAX_LISTED_ACCOUNT_COUNT = 500
 MAX_NUMBER_LENGTH = 9
 
 
@@ -21,7 +22,9 @@ def build_payer_search_condition(membership: Membership, query: str) -> Q:
     accounts = BillingAccount.objects.filter_by_membership(membership)
     accounts = accounts.filter(build_account_search_condition(query))
     # A short list of ids lets PostgreSQL use the account index. With more, a scan soon fills a page.
-    account_ids = list(accounts.values_list("id", flat=True)[: MAX_LISTED_ACCOUNT_COUNT + 1])
+    account_ids = list(
+        accounts.values_list(Cast("id", TextField()), flat=True)[: MAX_LISTED_ACCOUNT_COUNT + 1]
+    )
     if len(account_ids) > MAX_LISTED_ACCOUNT_COUNT:
         return Q(billing_account__in=accounts)
     return Q(billing_account__in_ids=account_ids)

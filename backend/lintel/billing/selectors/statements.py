@@ -10,14 +10,14 @@ from django.utils.translation import gettext as _
 
 from lintel.billing.choices import MovementType, PaymentKind, PaymentMethod
 from lintel.billing.models import Adjustment, BillingAccount, Invoice, Payment, Refund
-from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.billing.models.invoices import InvoiceReference
 from lintel.core.models import RecordType
 from lintel.core.money import ZERO
 from lintel.core.records import RecordReference
 
 TYPE_RANKS = {type: rank for rank, type in enumerate(MovementType)}
 INVOICES = Invoice.objects.filter_live().only(
-    *INVOICE_REFERENCE_COLUMNS, "billing_account_id", "charge_amount", "tax_amount", "overdue_date"
+    *InvoiceReference._fields, "billing_account_id", "charge_amount", "tax_amount", "overdue_date"
 )
 PAYMENTS = Payment.objects.only(
     "billing_account_id", "kind", "amount", "date", "method", "reference", "reversal_date", "reversal_reason"

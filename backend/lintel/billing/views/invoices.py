@@ -9,7 +9,8 @@ from rest_framework.response import Response
 from lintel.billing.choices import InvoiceKind
 from lintel.billing.filters import InvoiceFilter
 from lintel.billing.models import Adjustment, Allocation, Invoice
-from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS, summarize_invoices
+from lintel.billing.models.invoices import InvoiceReference
+from lintel.billing.selectors.invoices import summarize_invoices
 from lintel.billing.serializers.common import BillingReasonSerializer, EmailBillingDocumentSerializer
 from lintel.billing.serializers.invoices import (
     AdjustmentSerializer,
@@ -33,7 +34,7 @@ from lintel.portfolios.roles import Permission
 INVOICE_ROWS = (
     Invoice.objects.annotate_names()
     .only(
-        *INVOICE_REFERENCE_COLUMNS,
+        *InvoiceReference._fields,
         "billing_account_id",
         "property_id",
         "unit_id",

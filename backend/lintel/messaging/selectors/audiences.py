@@ -109,9 +109,9 @@ def _add_balances(values: ValuesByMember, accounts: QuerySet[BillingAccount]) ->
     next_invoices = find_next_invoices(
         [account_id for account_id, payer_id in payer_ids.items() if not values[payer_id].amounts_by_currency]
     )
-    dated_invoices = [invoice for invoice in next_invoices.values() if invoice.due_date]
-    for invoice in sorted(dated_invoices, key=lambda invoice: (invoice.due_date, invoice.number)):
-        payer_values = values[payer_ids[invoice.billing_account_id]]
+    account_ids = {invoice: account_id for account_id, invoice in next_invoices.items() if invoice.due_date}
+    for invoice in sorted(account_ids, key=lambda invoice: (invoice.due_date, invoice.number)):
+        payer_values = values[payer_ids[account_ids[invoice]]]
         if not payer_values.amounts_by_currency:
             payer_values.add_amount(invoice.outstanding_amount, invoice.currency, invoice.due_date)
 

@@ -1,19 +1,22 @@
 """Search across the kinds of record that a team member may open."""
 
-from collections.abc import Callable, Collection, Iterator
+from collections.abc import Callable, Collection
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db import models
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
+from django.db.models.fields.json import KT
 from django.utils.translation import gettext as _
 
 from lintel.billing.choices import InvoiceStatus
+from lintel.billing.labels import format_document_number
 from lintel.billing.models import Invoice
-from lintel.billing.selectors.invoices import INVOICE_REFERENCE_COLUMNS
+from lintel.billing.models.invoices import InvoiceReference
 from lintel.billing.selectors.search import build_numbered_search_condition
+from lintel.core.pipeline import fetch_pipelined
 from lintel.core.search import build_search_condition
 from lintel.documents.models import Document
 from lintel.maintenance.models import WorkOrder
@@ -32,8 +35,12 @@ MEMBER_ROWS = (
     .order_by("display_name", "id")
     .values_list("id", "display_name", "role", "email")
 )
-INVOICES = Invoice.objects.only(*INVOICE_REFERENCE_COLUMNS, "parties", "amount").order_by(
-    "-expected_date", "-id"
+INVOICE_ROWS = Invoice.objects.order_by("-expected_date", "-id").values_list(
+    KT("parties__payer_name"),
+    KT("parties__property_name"),
+    KT("parties__unit_label"),
+    "amount",
+    *InvoiceReference._fields,
 )
 TITLED_COLUMNS = ("id", "title", "property__name", "unit__label")
 WORK_ORDER_ROWS = WorkOrder.objects.order_by("-created_at", "-id").values_list(*TITLED_COLUMNS)
@@ -64,81 +71,76 @@ class SearchGroup:
     has_more: bool
 
 
-@dataclass(frozen=True)
-class Search:
-    membership: Membership
-    query: str
-    row_limit: int
+def _build_text_condition(membership: Membership, query: str) -> Q:
+    return build_search_condition(query, "search_text")
 
-    def find_rows(self, rows: Any) -> QuerySet[Any, Any]:
-        """Return the readable `rows` whose `search_text` matches."""
-        readable_rows: QuerySet[Any, Any] = rows.filter_by_membership(self.membership)
-        return readable_rows.filter(build_search_condition(self.query, "search_text"))[: self.row_limit]
+
+@dataclass(frozen=True)
+class SearchSource:
+    # A member needs one of these. A document also has its own audience.
+    permissions: Collection[Permission]
+    # A `values_list` queryset, whose columns are the arguments of `build_result`.
+    rows: Any
+    build_result: Callable[..., SearchResult]
+    build_condition: Callable[[Membership, str], Q] = _build_text_condition
+
+    def find_rows(self, membership: Membership, query: str) -> QuerySet[Any, Any]:
+        readable_rows: QuerySet[Any, Any] = self.rows.filter_by_membership(membership)
+        return readable_rows.filter(self.build_condition(membership, query))
 
 
 def search_records(
     membership: Membership, query: str, types: Collection[str], limit: int
 ) -> list[SearchGroup]:
     """Return up to `limit` results for each of `types` that has any."""
-    search = Search(membership, query, limit + 1)
-    groups = []
-    for type, (permissions, find_results) in SOURCES.items():
-        is_permitted = any(map(membership.has_permission, permissions))
-        if type in types and is_permitted and (results := list(find_results(search))):
-            groups.append(SearchGroup(type, results[:limit], len(results) > limit))
-    return groups
+    querysets = {
+        type: source.find_rows(membership, query)[: limit + 1]
+        for type, source in SOURCES.items()
+        if type in types and any(map(membership.has_permission, source.permissions))
+    }
+    return [
+        SearchGroup(type, [SOURCES[type].build_result(*row) for row in rows[:limit]], len(rows) > limit)
+        for type, rows in zip(querysets, fetch_pipelined(querysets.values()), strict=True)
+        if rows
+    ]
 
 
 def _join_details(*details: str | None) -> str:
     return " · ".join(filter(None, details))
 
 
-def _find_properties(search: Search) -> Iterator[SearchResult]:
-    for row in search.find_rows(PROPERTY_ROWS):
-        yield SearchResult(*row)
+def _build_unit_result(unit_id: UUID, property_name: str, label: str, *names: str | None) -> SearchResult:
+    return SearchResult(unit_id, f"{property_name} {label}", _join_details(*names))
 
 
-def _find_units(search: Search) -> Iterator[SearchResult]:
-    for unit_id, property_name, label, *names in search.find_rows(UNIT_ROWS):
-        yield SearchResult(unit_id, f"{property_name} {label}", _join_details(*names))
+def _build_member_result(member_id: UUID, name: str, role: str, email: str) -> SearchResult:
+    return SearchResult(member_id, name, _join_details(str(Role(role).label), email))
 
 
-def _find_members(search: Search) -> Iterator[SearchResult]:
-    for member_id, name, role, email in search.find_rows(MEMBER_ROWS):
-        yield SearchResult(member_id, name, _join_details(str(Role(role).label), email))
+def _build_invoice_result(
+    payer_name: str, property_name: str, unit_label: str, amount: Decimal, *invoice_values: Any
+) -> SearchResult:
+    invoice = InvoiceReference(*invoice_values)
+    title = _join_details(invoice.get_title(), _("Void") if invoice.status == InvoiceStatus.VOID else None)
+    subtitle = _join_details(
+        format_document_number(invoice.number), payer_name, f"{property_name} {unit_label}"
+    )
+    return SearchResult(invoice.id, title, subtitle, amount, invoice.currency)
 
 
-def _find_invoices(search: Search) -> Iterator[SearchResult]:
-    condition = build_numbered_search_condition(search.membership, search.query)
-    for invoice in INVOICES.filter_by_membership(search.membership).filter(condition)[: search.row_limit]:
-        parties = invoice.parties
-        unit_name = f"{parties['property_name']} {parties['unit_label']}"
-        subtitle = _join_details(invoice.get_formatted_number(), parties["payer_name"], unit_name)
-        title = _join_details(
-            invoice.get_title(), _("Void") if invoice.status == InvoiceStatus.VOID else None
-        )
-        yield SearchResult(invoice.id, title, subtitle, invoice.amount, invoice.currency)
+def _build_titled_result(record_id: UUID, title: str, *location: str | None) -> SearchResult:
+    return SearchResult(record_id, title, " ".join(filter(None, location)))
 
 
-def _find_titled_records(search: Search, rows: QuerySet[Any, Any]) -> Iterator[SearchResult]:
-    for record_id, title, *location in search.find_rows(rows):
-        yield SearchResult(record_id, title, " ".join(filter(None, location)))
-
-
-def _find_work_orders(search: Search) -> Iterator[SearchResult]:
-    return _find_titled_records(search, WORK_ORDER_ROWS)
-
-
-def _find_documents(search: Search) -> Iterator[SearchResult]:
-    return _find_titled_records(search, DOCUMENT_ROWS)
-
-
-# For each type, the permissions of which a member needs one. A document also has its own audience.
-SOURCES: dict[str, tuple[Collection[Permission], Callable[[Search], Iterator[SearchResult]]]] = {
-    SearchResultType.PROPERTY: ([Permission.VIEW_PROPERTIES], _find_properties),
-    SearchResultType.UNIT: ([Permission.VIEW_PROPERTIES], _find_units),
-    SearchResultType.MEMBER: (CONTACT_PERMISSIONS, _find_members),
-    SearchResultType.INVOICE: ([Permission.VIEW_BILLING], _find_invoices),
-    SearchResultType.WORK_ORDER: ([Permission.VIEW_MAINTENANCE], _find_work_orders),
-    SearchResultType.DOCUMENT: (TEAM_PERMISSIONS, _find_documents),
+SOURCES: dict[str, SearchSource] = {
+    SearchResultType.PROPERTY: SearchSource([Permission.VIEW_PROPERTIES], PROPERTY_ROWS, SearchResult),
+    SearchResultType.UNIT: SearchSource([Permission.VIEW_PROPERTIES], UNIT_ROWS, _build_unit_result),
+    SearchResultType.MEMBER: SearchSource(CONTACT_PERMISSIONS, MEMBER_ROWS, _build_member_result),
+    SearchResultType.INVOICE: SearchSource(
+        [Permission.VIEW_BILLING], INVOICE_ROWS, _build_invoice_result, build_numbered_search_condition
+    ),
+    SearchResultType.WORK_ORDER: SearchSource(
+        [Permission.VIEW_MAINTENANCE], WORK_ORDER_ROWS, _build_titled_result
+    ),
+    SearchResultType.DOCUMENT: SearchSource(TEAM_PERMISSIONS, DOCUMENT_ROWS, _build_titled_result),
 }
