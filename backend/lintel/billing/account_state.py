@@ -33,7 +33,23 @@ DERIVED_ACCOUNT_COLUMNS = (
     "reallocation_date",
 )
 REPLAYED_INVOICES = Invoice.objects.filter_live().defer(
-    "parties", "created_at", "portfolio_id", "property_id", "unit_id", "schedule_id"
+    "parties",
+    "created_at",
+    "portfolio_id",
+    "property_id",
+    "unit_id",
+    "schedule_id",
+    "issue_date",
+    "full_day_count",
+    "tax_percent",
+    "void_cause",
+    "void_reason",
+)
+REPLAYED_PAYMENT_ROWS = Payment.objects.filter(reversal_date=None).values_list(
+    "billing_account_id",
+    "allocations__id",
+    *PaymentInput._fields,
+    *(f"allocations__{column}" for column in AllocationValues._fields[1:]),
 )
 _get_derived_values = attrgetter(*DERIVED_INVOICE_COLUMNS)
 
@@ -139,11 +155,7 @@ def load_account_states(accounts: Iterable[BillingAccount]) -> dict[UUID, Accoun
     for invoice in REPLAYED_INVOICES.filter(billing_account_id__in_ids=states):
         states[invoice.billing_account_id].invoices[invoice.id] = invoice
 
-    payments = Payment.objects.filter(billing_account_id__in_ids=states, reversal_date=None)
-    allocation_columns = [f"allocations__{column}" for column in AllocationValues._fields[1:]]
-    rows = payments.values_list(
-        "billing_account_id", "allocations__id", *PaymentInput._fields, *allocation_columns
-    )
+    rows = REPLAYED_PAYMENT_ROWS.filter(billing_account_id__in_ids=states)
     payment_column_count = len(PaymentInput._fields)
     for account_id, allocation_id, *values in rows:
         state, payment = states[account_id], PaymentInput._make(values[:payment_column_count])

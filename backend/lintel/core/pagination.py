@@ -14,6 +14,7 @@ from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
 from lintel.core.errors import InvalidInputError
+from lintel.core.serializers import ShallowCopySerializer
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
@@ -24,7 +25,7 @@ class _Row(Func):
     output_field: Field[Any, Any] = Field()
 
 
-class _PageQuerySerializer(serializers.Serializer[Any]):
+class _PageQuerySerializer(ShallowCopySerializer):
     cursor = serializers.CharField(default="")
     page_size = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_PAGE_SIZE)
 

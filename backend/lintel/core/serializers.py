@@ -21,6 +21,8 @@ from lintel.core.money import serialize_money
 AnyField: TypeAlias = "serializers.Field[Any, Any, Any, Any]"
 ValueFunction = Callable[[Any], Any]
 
+NESTING_FIELDS = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
+
 
 def _format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat().replace("+00:00", "Z")
@@ -37,16 +39,18 @@ FORMATTERS: dict[Callable[..., Any], ValueFunction] = {
 }
 
 
-# Writes objects or flat dicts. As in DRF, a nullable field whose source is missing is null.
-# It has no docstring, which the OpenAPI schema of a subclass would inherit.
-class AttributeSerializer(serializers.Serializer[Any]):
+# These classes have no docstring, which the OpenAPI schema of a subclass would inherit.
+class ShallowCopySerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, AnyField]:
-        # A deep copy runs the constructor again, which only a nested serializer needs.
+        # A deep copy runs the constructor again, which only a field with children needs.
         return {
-            name: deepcopy(field) if isinstance(field, serializers.BaseSerializer) else copy(field)
+            name: deepcopy(field) if isinstance(field, NESTING_FIELDS) else copy(field)
             for name, field in self._declared_fields.items()
         }
 
+
+# Writes objects or flat dicts. As in DRF, a nullable field whose source is missing is null.
+class AttributeSerializer(ShallowCopySerializer):
     def to_representation(self, instance: Any) -> dict[str, Any]:
         if isinstance(instance, dict):
             instance = SimpleNamespace(**instance)

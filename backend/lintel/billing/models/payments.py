@@ -56,7 +56,7 @@ class Payment(AccountRecord):
 
     objects = PaymentQuerySet.as_manager()
 
-    # By due date. Set by `attach_allocations`, and on a payment just recorded.
+    # By due date. Set from `find_allocations`, and on a payment just recorded.
     allocation_list: list[AllocationLine]
 
     class Meta:

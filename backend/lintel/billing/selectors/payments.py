@@ -1,7 +1,8 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from uuid import UUID
 
-from lintel.billing.models import Allocation, Payment
+from lintel.billing.models import Allocation
 from lintel.billing.models.invoices import InvoiceReference
 from lintel.billing.models.payments import AllocationLine
 
@@ -10,11 +11,11 @@ ALLOCATION_ROWS = Allocation.objects.order_by("invoice__expected_date", "invoice
 )
 
 
-def attach_allocations(payments: Sequence[Payment]) -> None:
-    """Set `allocation_list` on each of `payments`. Unlike a prefetch, this builds no manager for each row."""
+def find_allocations(payment_ids: Sequence[UUID]) -> defaultdict[UUID, list[AllocationLine]]:
+    """Return each payment's allocations by due date. Unlike a prefetch, this builds no model instances."""
     lines = defaultdict(list)
-    rows = ALLOCATION_ROWS.filter(payment_id__in_ids=[payment.id for payment in payments])
-    for payment_id, amount, tax_amount, *invoice_values in rows:
+    for payment_id, amount, tax_amount, *invoice_values in ALLOCATION_ROWS.filter(
+        payment_id__in_ids=payment_ids
+    ):
         lines[payment_id].append(AllocationLine(InvoiceReference(*invoice_values), amount, tax_amount))
-    for payment in payments:
-        payment.allocation_list = lines[payment.id]
+    return lines

@@ -13,7 +13,7 @@ from lintel.core.fields import (
     MoneyInputField,
     MoneyOutputField,
 )
-from lintel.core.serializers import AttributeSerializer
+from lintel.core.serializers import AttributeSerializer, ShallowCopySerializer
 from lintel.portfolios.fields import RecordField
 
 
@@ -68,7 +68,7 @@ class PaymentDetailSerializer(PaymentSerializer):
         return can_email_payer(payment.payer_email)
 
 
-class TransferInputSerializer(serializers.Serializer[Any]):
+class TransferInputSerializer(ShallowCopySerializer):
     amount = MoneyInputField()
     fx_rate = ExchangeRateField(required=False, allow_null=True)
     reference = serializers.CharField(max_length=200, required=False, allow_blank=True)

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 
 from lintel.billing.filters import AccountRecordFilter, PaymentFilter
 from lintel.billing.models import Payment, Refund
-from lintel.billing.selectors.payments import attach_allocations
+from lintel.billing.selectors.payments import find_allocations
 from lintel.billing.serializers.common import BillingReasonSerializer, EmailBillingDocumentSerializer
 from lintel.billing.serializers.payments import (
     PaymentDetailSerializer,
@@ -33,6 +33,9 @@ from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
 PAYMENTS = Payment.objects.annotate_names().defer("receipt_data", "search_text").order_by("-date", "-id")
+PAYMENT_ROWS: Any = PAYMENTS.values(
+    *(str(field.source) for name, field in PaymentSerializer().fields.items() if name != "allocations")
+)
 
 
 class PaymentViewSet(PortfolioViewSet[Payment]):
@@ -41,16 +44,16 @@ class PaymentViewSet(PortfolioViewSet[Payment]):
     filterset_class = PaymentFilter
 
     def build_response(self, record: Payment, status: int = 200) -> Response:
-        attach_allocations([record])
+        record.allocation_list = find_allocations([record.id])[record.id]
         return super().build_response(record, status)
 
     @read_operation("listPayments", *READ_PERMISSIONS, responses=PaymentSerializer(many=True))
     def list(self, request: MemberRequest) -> Response:
-        rows = PAYMENTS.filter_by_membership(request.membership).defer(
-            "created_at", "portfolio_id", "recorded_by_id", "receipt_media_id"
-        )
-        payments = self.paginate_queryset(self.filter_queryset(rows)) or []
-        attach_allocations(payments)
+        rows = PAYMENT_ROWS.filter_by_membership(request.membership)
+        payments: Any = self.paginate_queryset(self.filter_queryset(rows))
+        allocations = find_allocations([payment["id"] for payment in payments])
+        for payment in payments:
+            payment["allocation_list"] = allocations[payment["id"]]
         return self.get_paginated_response(PaymentSerializer(payments, many=True).data)
 
     @read_operation("getPayment", *READ_PERMISSIONS)
