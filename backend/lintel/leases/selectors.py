@@ -1,6 +1,9 @@
+from collections import defaultdict
+from collections.abc import Iterable
 from datetime import date, timedelta
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
+from uuid import UUID
 
 from lintel.billing.calculations.late_fees import LateFeeRule, calculate_late_fee
 from lintel.billing.calculations.periods import (
@@ -9,7 +12,9 @@ from lintel.billing.calculations.periods import (
     generate_periods,
     prorate_amount,
 )
-from lintel.core.dates import MONTHS_PER_PERIOD
+from lintel.billing.models import ChargeSchedule
+from lintel.billing.selectors.schedules import build_amount_in_force
+from lintel.core.dates import MONTHS_PER_PERIOD, get_local_date
 from lintel.core.money import ZERO
 from lintel.leases.calculations import EXPIRY_THRESHOLD_DAYS
 from lintel.leases.choices import LeaseAction, LeaseStatus, RentFrequency
@@ -24,6 +29,19 @@ class LastRent(NamedTuple):
     currency: str
     due_date: date | None = None
     amount: Decimal | None = None
+
+
+def find_current_rents(leases: Iterable[Any]) -> dict[UUID, Decimal]:
+    """Return today's rent by schedule id, for `leases` that have the annotations of `annotate_names`."""
+    schedule_ids = defaultdict(list)
+    for lease in leases:
+        schedule_ids[get_local_date(lease.time_zone)].append(lease.schedule_id)
+    rents: dict[UUID, Decimal] = {}
+    for today, ids in schedule_ids.items():
+        rents.update(
+            ChargeSchedule.objects.filter(id__in_ids=ids).values_list("id", build_amount_in_force(today))
+        )
+    return rents
 
 
 def list_expiring_leases(membership: Membership) -> LeaseQuerySet:

@@ -137,6 +137,9 @@ class ActivityLog(AudienceModel):
         indexes = [
             models.Index(name="activity_log_list", fields=["portfolio", "created_at", "id"]),
             models.Index(
+                name="activity_log_property_list", fields=["audience_property_id", "created_at", "id"]
+            ),
+            models.Index(
                 name="activity_log_type_list", fields=["portfolio", "target_type", "created_at", "id"]
             ),
         ]

@@ -41,9 +41,9 @@ class LeaseSerializer(AttributeSerializer):
         today = get_local_date(instance.time_zone)
         instance.remaining_days = (instance.end_date - today).days if instance.end_date else None
         instance.is_expiring = instance.alert_threshold_days is not None
-        instance.current_rent = (
-            instance.get_terms(today).amount if instance.has_changed_terms else instance.rent
-        )
+        # A list sets it for a whole page with one query.
+        if not hasattr(instance, "current_rent"):
+            instance.current_rent = instance.get_terms(today).amount
         return super().to_representation(instance)
 
 

@@ -1,14 +1,14 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, prefetch_related_objects
+from django.db.models import F, Q
 from rest_framework.decorators import action
 from rest_framework.response import Response
 
 from lintel.documents.serializers import PrintableDocumentSerializer
 from lintel.leases.filters import LeaseFilter
 from lintel.leases.models import Lease
-from lintel.leases.selectors import list_regulation_warnings
+from lintel.leases.selectors import find_current_rents, list_regulation_warnings
 from lintel.leases.serializers.requests import RentTermsSerializer, SaveLeaseSerializer
 from lintel.leases.serializers.responses import (
     LeaseDetailSerializer,
@@ -58,8 +58,9 @@ class LeaseViewSet(BaseLeaseViewSet):
     def list(self, request: MemberRequest) -> Response:
         """Lists leases by tenant name. A unit's leases come latest first, and expiring ones soonest first."""
         leases: Any = self.paginate_queryset(self.filter_queryset(self.get_queryset().only(*ROW_COLUMNS)))
-        changed_leases = [lease for lease in leases if lease.has_changed_terms]
-        prefetch_related_objects(changed_leases, "schedule__earlier_terms")
+        rents = find_current_rents(lease for lease in leases if lease.has_changed_terms)
+        for lease in leases:
+            lease.current_rent = rents.get(lease.schedule_id, lease.rent)
         return self.get_paginated_response(LeaseSerializer(leases, many=True).data)
 
     @read_operation("getLease", *READ_PERMISSIONS)

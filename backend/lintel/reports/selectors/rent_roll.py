@@ -12,23 +12,20 @@ from uuid import UUID
 from django.db.models import (
     Case,
     Count,
-    DecimalField,
     Exists,
     F,
     OuterRef,
     Q,
     QuerySet,
-    Subquery,
     Sum,
-    Value,
     When,
 )
-from django.db.models.functions import Coalesce, Greatest
 
 from lintel.billing.choices import ChargeFrequency, ChargeKind
-from lintel.billing.models import BillingAccount, ChargeSchedule, EarlierTerms
+from lintel.billing.models import BillingAccount, ChargeSchedule
 from lintel.billing.models.schedules import ChargeScheduleQuerySet
 from lintel.billing.selectors.conversion import CurrencyConverter, Subtotal
+from lintel.billing.selectors.schedules import build_amount_in_force
 from lintel.core.dates import MONTHS_PER_PERIOD
 from lintel.portfolios.models import Membership
 from lintel.properties.models import IS_VACANT, Property, Unit
@@ -125,16 +122,8 @@ def _build_current_rents(today: date) -> ChargeScheduleQuerySet:
     )
     is_current = Q(start_date__lte=today) | Q(Exists(has_sitting_tenant), ~Exists(earlier_rents))
 
-    earlier_terms = EarlierTerms.objects.filter(
-        schedule=OuterRef("id"), effective_date__lte=Greatest(OuterRef("start_date"), Value(today))
-    ).order_by("-effective_date")
-    amount = Case(
-        When(effective_date__lte=Greatest("start_date", Value(today)), then="amount"),
-        default=Coalesce(Subquery(earlier_terms.values("amount")[:1]), "amount"),
-        output_field=DecimalField(),
-    )
     month_count = Case(*(When(frequency=name, then=count) for name, count in MONTHS_PER_PERIOD.items()))
     # A join with the active properties would read the property again for each rent.
     archived_property = Property.objects.filter(id=OuterRef("property_id"), archived_at__isnull=False)
     current_rents = rents.filter(is_current, ~Exists(archived_property))
-    return current_rents.alias(monthly_amount=amount / month_count)
+    return current_rents.alias(monthly_amount=build_amount_in_force(today) / month_count)
