@@ -1,5 +1,6 @@
 import asyncio
 import json
+from contextlib import suppress
 from enum import IntEnum
 from typing import Any
 from uuid import UUID
@@ -135,7 +136,9 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
 
     async def send_event(self, event: dict[str, str]) -> None:
         if not self.is_closed:
-            await self.send_json(event)
+            # The client can leave before its disconnect message is read.
+            with suppress(OSError):
+                await self.send_json(event)
 
     async def close_socket(self, code: CloseCode) -> None:
         if not self.is_closed:
