@@ -103,7 +103,9 @@ export class Preview {
   }
 
   async fillField(label: string, text: string) {
-    await this.page.getByLabel(label, { exact: true }).last().fill(text)
+    // A button with the same label, such as Home's Search, can render before the field.
+    const fields = this.page.locator('input, textarea')
+    await this.page.getByLabel(label, { exact: true }).and(fields).last().fill(text)
   }
 
   /** Waits for `text` and scrolls it into view. */
