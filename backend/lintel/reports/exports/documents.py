@@ -9,7 +9,6 @@ from django.utils.translation import gettext as _
 from stdnum import iso11649
 
 from lintel.billing.models import BillingAccount
-from lintel.core.errors import AccessDeniedError
 from lintel.core.pdf import MAX_PDF_ROW_COUNT
 from lintel.documents.models import build_pdf_name
 from lintel.ledger.models import LedgerEntry
@@ -72,11 +71,8 @@ def _render_statement(
 
 
 def _get_scope_name(membership: Membership, scope: dict[str, UUID]) -> str:
-    try:
-        if "unit_id" in scope:
-            return Unit.objects.filter_by_membership(membership).get(id=scope["unit_id"]).get_full_label()
-        if "property_id" in scope:
-            return Property.objects.filter_by_membership(membership).get(id=scope["property_id"]).name
-    except (Unit.DoesNotExist, Property.DoesNotExist) as error:
-        raise AccessDeniedError from error
+    if "unit_id" in scope:
+        return Unit.objects.get_readable(membership, scope["unit_id"]).get_full_label()
+    if "property_id" in scope:
+        return Property.objects.get_readable(membership, scope["property_id"]).name
     return _("Selected properties") if membership.is_property_limited else _("All properties")
