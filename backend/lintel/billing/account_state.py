@@ -1,17 +1,21 @@
 """An account's records in memory, and the columns that follow from them. Previews use it without saving."""
 
+import json
 from collections.abc import Iterable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, fields
 from datetime import date
 from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
 
 from lintel.billing.calculations.allocation import AllocationValues, PaymentInput, allocate_payments
+from lintel.billing.calculations.late_fees import build_late_fee_rule
 from lintel.billing.calculations.receivables import Increase, InvoiceInput, RefundInput
 from lintel.billing.calculations.statuses import calculate_review_date, calculate_status
-from lintel.billing.choices import InvoiceKind, InvoiceStatus, PaymentKind
+from lintel.billing.choices import InvoiceKind, InvoiceStatus, InvoiceStatusFilter, PaymentKind
 from lintel.billing.models import BillingAccount, Invoice, Payment, Refund
+from lintel.billing.models.invoice_rows import AnyInvoice, InvoiceRow
+from lintel.core.id_query import IdQuery
 from lintel.core.money import ZERO
 
 DERIVED_INVOICE_COLUMNS = (
@@ -32,24 +36,20 @@ DERIVED_ACCOUNT_COLUMNS = (
     "deposit_amount",
     "reallocation_date",
 )
-REPLAYED_INVOICES = Invoice.objects.filter_live().defer(
-    "parties",
-    "created_at",
-    "portfolio_id",
-    "property_id",
-    "unit_id",
-    "schedule_id",
-    "issue_date",
-    "full_day_count",
-    "tax_percent",
-    "void_cause",
-    "void_reason",
-)
-REPLAYED_PAYMENT_ROWS = Payment.objects.filter(reversal_date=None).values_list(
+INVOICE_COLUMNS = [column.name for column in fields(InvoiceRow)]
+LIVE_INVOICES = IdQuery(Invoice.objects.filter_live().values_list(*INVOICE_COLUMNS), "billing_account_id")
+UNPAID_INVOICES = IdQuery(
+    Invoice.objects.filter_by_status(InvoiceStatusFilter.UNPAID).values_list(*INVOICE_COLUMNS),
     "billing_account_id",
-    "allocations__id",
-    *PaymentInput._fields,
-    *(f"allocations__{column}" for column in AllocationValues._fields[1:]),
+)
+REPLAYED_PAYMENTS = IdQuery(
+    Payment.objects.filter(reversal_date=None).values_list(
+        "billing_account_id",
+        "allocations__id",
+        *PaymentInput._fields,
+        *(f"allocations__{column}" for column in AllocationValues._fields[1:]),
+    ),
+    "billing_account_id",
 )
 _get_derived_values = attrgetter(*DERIVED_INVOICE_COLUMNS)
 
@@ -58,7 +58,7 @@ _get_derived_values = attrgetter(*DERIVED_INVOICE_COLUMNS)
 class AccountState:
     account: BillingAccount
     # Void invoices and reversed payments are left out.
-    invoices: dict[UUID, Invoice] = field(default_factory=dict)
+    invoices: dict[UUID, AnyInvoice] = field(default_factory=dict)
     payments: dict[UUID, PaymentInput] = field(default_factory=dict)
     refunds: list[Refund] = field(default_factory=list)
     # The id of each Allocation row, keyed by its values.
@@ -67,7 +67,7 @@ class AccountState:
     # The results of `recalculate_allocations`.
     allocations: list[AllocationValues] = field(default_factory=list)
     payment_allocations: dict[UUID, list[AllocationValues]] = field(default_factory=dict)
-    changed_invoices: list[Invoice] = field(default_factory=list)
+    changed_invoices: list[AnyInvoice] = field(default_factory=list)
     refundable_amount: Decimal = ZERO
 
     def add_payment(self, payment: Payment) -> None:
@@ -113,11 +113,13 @@ class AccountState:
             for invoice in self.invoices.values()
         )
 
-    def _update_invoice(self, invoice: Invoice, late_fee: Decimal, paid_amount: Decimal, today: date) -> None:
+    def _update_invoice(
+        self, invoice: AnyInvoice, late_fee: Decimal, paid_amount: Decimal, today: date
+    ) -> None:
         stored_values = _get_derived_values(invoice)
         due_date, overdue_date = invoice.due_date, invoice.overdue_date
+        invoice.amount += late_fee - invoice.late_fee_amount
         invoice.late_fee_amount = late_fee
-        invoice.amount = invoice.get_amount_before_fee() + late_fee
         invoice.paid_amount = paid_amount
         invoice.outstanding_amount = invoice.amount - paid_amount
         invoice.status = calculate_status(invoice.amount, paid_amount, due_date, overdue_date, today)
@@ -152,12 +154,11 @@ class AccountState:
 def load_account_states(accounts: Iterable[BillingAccount]) -> dict[UUID, AccountState]:
     """Load the history of `accounts`, keyed by account id, with at most three queries."""
     states = {account.id: AccountState(account) for account in accounts}
-    for invoice in REPLAYED_INVOICES.filter(billing_account_id__in_ids=states):
+    for invoice in fetch_invoice_rows(LIVE_INVOICES, states):
         states[invoice.billing_account_id].invoices[invoice.id] = invoice
 
-    rows = REPLAYED_PAYMENT_ROWS.filter(billing_account_id__in_ids=states)
     payment_column_count = len(PaymentInput._fields)
-    for account_id, allocation_id, *values in rows:
+    for account_id, allocation_id, *values in REPLAYED_PAYMENTS.fetch_rows(states):
         state, payment = states[account_id], PaymentInput._make(values[:payment_column_count])
         state.payments[payment.id] = payment
         if allocation_id:
@@ -171,13 +172,22 @@ def load_account_states(accounts: Iterable[BillingAccount]) -> dict[UUID, Accoun
     return states
 
 
+def fetch_invoice_rows(query: IdQuery, account_ids: Iterable[UUID]) -> list[InvoiceRow]:
+    return [
+        InvoiceRow(json.loads(increases), *values) for increases, *values in query.fetch_rows(account_ids)
+    ]
+
+
 def calculate_account_state(account: BillingAccount) -> AccountState:
     state = load_account_states([account])[account.id]
     state.recalculate_allocations()
     return state
 
 
-def _build_invoice_input(invoice: Invoice) -> InvoiceInput:
+def _build_invoice_input(invoice: AnyInvoice) -> InvoiceInput:
+    late_fee_rule = build_late_fee_rule(
+        invoice.grace_days, invoice.late_fee_type, invoice.late_fee_value, invoice.late_fee_cap_percent
+    )
     return InvoiceInput(
         id=invoice.id,
         number=invoice.number,
@@ -191,6 +201,6 @@ def _build_invoice_input(invoice: Invoice) -> InvoiceInput:
         increases=[
             Increase(date.fromisoformat(day), Decimal(amount)) for day, amount in invoice.deferred_increases
         ],
-        late_fee_rule=None if invoice.is_fee_waived else invoice.get_late_fee_rule(),
+        late_fee_rule=None if invoice.is_fee_waived else late_fee_rule,
         stage_index=invoice.stage_index,
     )

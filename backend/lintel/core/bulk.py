@@ -50,11 +50,17 @@ def _generate_rows(instances: Sequence[Model]) -> Iterator[list[Any]]:
 
 def update_instances(instances: Sequence[Model], columns: Sequence[str]) -> None:
     """Save `columns` of `instances` with one UPDATE. Name a foreign key by its column, such as `unit_id`."""
-    if not instances:
+    if instances:
+        update_rows(type(instances[0]), instances, columns)
+
+
+def update_rows(model: type[Model], records: Sequence[object], columns: Sequence[str]) -> None:
+    """Do what `update_instances` does, for `records` that only have `id` and `columns` as attributes."""
+    if not records:
         return
-    table = f'"{instances[0]._meta.db_table}"'
+    table = f'"{model._meta.db_table}"'
     assignments = ", ".join(f'"{column}" = source."{column}"' for column in columns)
-    rows = [{column: getattr(instance, column) for column in ("id", *columns)} for instance in instances]
+    rows = [{column: getattr(record, column) for column in ("id", *columns)} for record in records]
     with connection.cursor() as cursor:
         cursor.execute(
             f"UPDATE {table} SET {assignments} FROM json_populate_recordset(NULL::{table}, %s) AS source "

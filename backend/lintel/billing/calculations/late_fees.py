@@ -16,6 +16,13 @@ class LateFeeRule:
     cap_percent: Decimal | None = None
 
 
+def build_late_fee_rule(
+    grace_days: int, type: str, value: Decimal, cap_percent: Decimal | None
+) -> LateFeeRule | None:
+    """Return None for a blank `type`, which is how a record stores that it has no rule."""
+    return LateFeeRule(grace_days, type, value, cap_percent) if type else None
+
+
 def calculate_overdue_date(due_date: date, rule: LateFeeRule | None) -> date:
     """Return the first overdue day. `due_date` is day 1 of the grace period."""
     return due_date + timedelta(days=max(rule.grace_days if rule else 0, 1))

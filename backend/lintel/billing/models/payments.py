@@ -6,6 +6,7 @@ from django.db.models import Q
 
 from lintel.billing.choices import PaymentKind, PaymentMethod
 from lintel.billing.models.accounts import AccountRecord, BillingAccount, PayerQuerySet
+from lintel.billing.models.invoice_rows import AnyInvoice
 from lintel.billing.models.invoices import Invoice, InvoiceReference
 from lintel.core.models import BaseModel, MoneyField
 from lintel.core.search import build_search_index
@@ -19,7 +20,7 @@ LACKS_STORED_RECEIPT = Q(kind="money", receipt_media=None)
 class AllocationLine(NamedTuple):
     """An allocation as a payment's row or receipt shows it."""
 
-    invoice: Invoice | InvoiceReference
+    invoice: AnyInvoice | InvoiceReference
     amount: Decimal
     tax_amount: Decimal
 

@@ -4,7 +4,7 @@ from typing import Any, Self
 from django.db import models
 from django.db.models import F, Q
 
-from lintel.billing.calculations.late_fees import LateFeeRule
+from lintel.billing.calculations.late_fees import LateFeeRule, build_late_fee_rule
 from lintel.billing.calculations.periods import ChargeTerms, Recurrence, find_terms
 from lintel.billing.choices import ChargeFrequency, ChargeKind, InvoiceKind, LateFeeType, PayerRole
 from lintel.billing.models.accounts import AccountRecord, PayerQuerySet
@@ -57,9 +57,7 @@ class LateFeeModel(models.Model):
         abstract = True
 
     def get_late_fee_rule(self) -> LateFeeRule | None:
-        if not self.late_fee_type:
-            return None
-        return LateFeeRule(
+        return build_late_fee_rule(
             self.grace_days, self.late_fee_type, self.late_fee_value, self.late_fee_cap_percent
         )
 

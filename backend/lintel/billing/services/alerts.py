@@ -8,7 +8,8 @@ from lintel.alerts.services import build_alert, sync_alerts
 from lintel.billing import texts
 from lintel.billing.calculations.statuses import UPCOMING_INTERVAL
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PayerRole
-from lintel.billing.models import BillingAccount, Invoice
+from lintel.billing.models import BillingAccount
+from lintel.billing.models.invoice_rows import AnyInvoice
 from lintel.billing.services.notifications import PayerMessage, notify_payers
 from lintel.core.models import RecordType
 from lintel.core.money import Money
@@ -26,12 +27,12 @@ SERVICE_ALERTS = AlertTypes(AlertType.SERVICE_CHARGE_UPCOMING, AlertType.SERVICE
 STAGE_ALERTS = AlertTypes(AlertType.STAGE_UPCOMING, AlertType.STAGE_OVERDUE)
 
 
-def needs_alert(invoice: Invoice, today: date) -> bool:
+def needs_alert(invoice: AnyInvoice, today: date) -> bool:
     is_near = invoice.due_date is not None and invoice.due_date <= today + UPCOMING_INTERVAL
     return is_near and invoice.outstanding_amount > 0
 
 
-def sync_invoice_alerts(invoices: Sequence[Invoice], accounts: Mapping[UUID, BillingAccount]) -> None:
+def sync_invoice_alerts(invoices: Sequence[AnyInvoice], accounts: Mapping[UUID, BillingAccount]) -> None:
     """Open, update or resolve the alerts of `invoices`, and notify the payers of new ones."""
     if not invoices:
         return
@@ -51,7 +52,7 @@ def sync_invoice_alerts(invoices: Sequence[Invoice], accounts: Mapping[UUID, Bil
     notify_invoice_payers(notified_invoices.values(), accounts)
 
 
-def notify_invoice_payers(invoices: Iterable[Invoice], accounts: Mapping[UUID, BillingAccount]) -> None:
+def notify_invoice_payers(invoices: Iterable[AnyInvoice], accounts: Mapping[UUID, BillingAccount]) -> None:
     notify_payers(
         PayerMessage(
             accounts[invoice.billing_account_id],
@@ -63,14 +64,14 @@ def notify_invoice_payers(invoices: Iterable[Invoice], accounts: Mapping[UUID, B
     )
 
 
-def _build_title(invoice: Invoice) -> StoredText:
+def _build_title(invoice: AnyInvoice) -> StoredText:
     assert invoice.due_date is not None
     template = texts.OVERDUE_TITLE if invoice.status == InvoiceStatus.OVERDUE else texts.UPCOMING_TITLE
     charge_name = texts.get_charge_name(invoice.kind, invoice.description)
     return template.bind_parameters(charge=charge_name, date=invoice.due_date)
 
 
-def _get_alert_types(invoice: Invoice, account: BillingAccount) -> AlertTypes:
+def _get_alert_types(invoice: AnyInvoice, account: BillingAccount) -> AlertTypes:
     if account.is_sale:
         return STAGE_ALERTS
     if invoice.kind in (InvoiceKind.SERVICE, InvoiceKind.SINKING):
@@ -80,7 +81,7 @@ def _get_alert_types(invoice: Invoice, account: BillingAccount) -> AlertTypes:
     return SERVICE_ALERTS
 
 
-def _build_invoice_alert(invoice: Invoice, account: BillingAccount) -> Alert:
+def _build_invoice_alert(invoice: AnyInvoice, account: BillingAccount) -> Alert:
     alert_types = _get_alert_types(invoice, account)
     type, severity = alert_types.upcoming, AlertSeverity.WARN if invoice.is_open else AlertSeverity.INFO
     if invoice.status == InvoiceStatus.OVERDUE:

@@ -8,7 +8,8 @@ from uuid import UUID
 
 from lintel.billing.calculations.allocation import AllocationValues, PaymentInput
 from lintel.billing.choices import InvoiceKind, PaymentKind
-from lintel.billing.models import BillingAccount, Invoice
+from lintel.billing.models import BillingAccount
+from lintel.billing.models.invoice_rows import AnyInvoice
 from lintel.core.records import RecordReference
 from lintel.ledger.models import LedgerAccount
 from lintel.ledger.services.postings import Posting
@@ -30,7 +31,7 @@ LEDGER_ACCOUNTS: dict[str, str] = {
 
 
 def calculate_payment_totals(
-    payment: PaymentInput, allocations: Iterable[AllocationValues], invoices: Mapping[UUID, Invoice]
+    payment: PaymentInput, allocations: Iterable[AllocationValues], invoices: Mapping[UUID, AnyInvoice]
 ) -> dict[LedgerKey, Decimal]:
     if payment.kind in (PaymentKind.OPENING_CREDIT, PaymentKind.WRITE_OFF):
         return {}

@@ -11,14 +11,16 @@ from django.utils.translation import gettext as _
 from lintel.billing.account_state import (
     DERIVED_ACCOUNT_COLUMNS,
     DERIVED_INVOICE_COLUMNS,
+    UNPAID_INVOICES,
     AccountState,
+    fetch_invoice_rows,
     load_account_states,
 )
-from lintel.billing.choices import InvoiceStatusFilter
 from lintel.billing.models import Allocation, BillingAccount, Invoice, Payment
+from lintel.billing.models.invoice_rows import AnyInvoice
 from lintel.billing.services.alerts import sync_invoice_alerts
 from lintel.billing.services.postings import build_posting, calculate_payment_totals
-from lintel.core.bulk import insert_instances, split_batches, update_instances
+from lintel.core.bulk import insert_instances, split_batches, update_instances, update_rows
 from lintel.core.errors import InvalidInputError
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
@@ -43,8 +45,7 @@ def refresh_accounts(accounts: Iterable[BillingAccount]) -> None:
     Only an account with a late fee to charge needs a replay of its history.
     """
     states = {account.id: AccountState(account) for account in accounts}
-    unpaid_invoices = Invoice.objects.filter_by_status(InvoiceStatusFilter.UNPAID).defer("parties")
-    for invoice in unpaid_invoices.filter(billing_account_id__in_ids=states):
+    for invoice in fetch_invoice_rows(UNPAID_INVOICES, states):
         states[invoice.billing_account_id].invoices[invoice.id] = invoice
     fee_accounts = {state.account for state in states.values() if state.has_unassessed_fee()}
     settle_accounts(fee_accounts)
@@ -100,9 +101,9 @@ def _build_payment_postings(
             )
 
 
-def _save_derived_columns(states: Collection[AccountState], alert_invoices: Sequence[Invoice]) -> None:
+def _save_derived_columns(states: Collection[AccountState], alert_invoices: Sequence[AnyInvoice]) -> None:
     accounts = {state.account.id: state.account for state in states}
     changed_invoices = [invoice for state in states for invoice in state.changed_invoices]
-    update_instances(changed_invoices, DERIVED_INVOICE_COLUMNS)
+    update_rows(Invoice, changed_invoices, DERIVED_INVOICE_COLUMNS)
     update_instances(list(accounts.values()), DERIVED_ACCOUNT_COLUMNS)
     sync_invoice_alerts(alert_invoices, accounts)
