@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from lintel.core.id_query import IdQuery
 from lintel.notifications.models import (
     Notification,
     NotificationChannel,
@@ -14,6 +15,7 @@ ALL_CHANNELS = frozenset(NotificationChannel.values)
 APP_CHANNELS: frozenset[str] = frozenset({NotificationChannel.IN_APP, NotificationChannel.PUSH})
 # The app shows any larger count as "99+".
 MAX_UNREAD_COUNT = 100
+PREFERENCES = IdQuery(NotificationPreference.objects.values_list("user_id", "type", "channels"), "user_id")
 
 
 def get_default_channels(type: str) -> frozenset[str]:
@@ -30,8 +32,8 @@ def get_enabled_channels(members: Iterable[Membership], type: str) -> dict[UUID,
     A member without a login has the defaults.
     """
     user_ids = {member.id: member.user_id for member in members}
-    preferences = NotificationPreference.objects.filter(type=type, user__in=set(user_ids.values()) - {None})
-    chosen_channels: dict[UUID | None, list[str]] = dict(preferences.values_list("user_id", "channels"))
+    rows = PREFERENCES.fetch_rows(filter(None, user_ids.values()))
+    chosen_channels = {user_id: channels for user_id, row_type, channels in rows if row_type == type}
     default_channels = get_default_channels(type)
     return {
         member_id: frozenset(chosen_channels.get(user_id, default_channels))

@@ -6,6 +6,7 @@ from django.db.models import QuerySet, prefetch_related_objects
 from django.utils import timezone, translation
 
 from lintel.core.bulk import insert_instances
+from lintel.core.id_query import IdQuery
 from lintel.core.records import RecordReference
 from lintel.core.stored_text import StoredText, render_text
 from lintel.notifications.models import (
@@ -20,6 +21,13 @@ from lintel.outbox.selectors import is_channel_available
 from lintel.outbox.services import build_email, build_push, build_sms, enqueue_messages
 from lintel.portfolios.models import Membership
 from lintel.users.models import SessionToken, User
+
+PUSH_SESSIONS = IdQuery(
+    SessionToken.objects.exclude(push_address="").values_list(
+        "user_id", "push_address", "user__language", "expires_at"
+    ),
+    "user_id",
+)
 
 
 def notify_members(
@@ -91,8 +99,12 @@ def _build_messages(channel: str, notifications: Sequence[Notification]) -> Iter
 def _list_recipients(channel: str, user_ids: Collection[UUID]) -> Iterable[tuple[UUID, str, str]]:
     """Return (user id, address, language) for each verified address of `user_ids` on `channel`."""
     if channel == DeliveryChannel.PUSH:
-        sessions = SessionToken.objects.filter(user__in=user_ids, expires_at__gt=timezone.now())
-        return sessions.exclude(push_address="").values_list("user_id", "push_address", "user__language")
+        now = timezone.now()
+        return [
+            (user_id, address, language)
+            for user_id, address, language, expires_at in PUSH_SESSIONS.fetch_rows(user_ids)
+            if expires_at > now
+        ]
     users = User.objects.filter(id__in=user_ids)
     if channel == DeliveryChannel.SMS:
         return users.exclude(phone="").values_list("id", "phone", "language")

@@ -6,6 +6,7 @@ from django.template.loader import render_to_string
 from django.utils.translation import gettext as _
 
 from lintel.core.after_commit import enqueue_task
+from lintel.core.bulk import insert_instances
 from lintel.core.errors import InvalidInputError
 from lintel.outbox.models import DeliveryChannel, FailureReason, OutgoingMessage
 from lintel.outbox.selectors import is_channel_available
@@ -54,7 +55,7 @@ def build_push(push_address: str, title: str, body: str, data: dict[str, str]) -
 def enqueue_messages(messages: Sequence[OutgoingMessage]) -> None:
     """Store `messages` in the current transaction, for a worker to send after commit."""
     if messages:
-        OutgoingMessage.objects.bulk_create(messages, batch_size=1000)
+        insert_instances(messages)
         enqueue_task(send_due_messages)
 
 

@@ -22,6 +22,8 @@ def notify_payers(messages: Iterable[PayerMessage]) -> None:
     notifications = []
     for account, title, money, record in messages:
         if account.payer_member:
+            # Saves the query for the sender's name.
+            account.payer_member.portfolio = account.portfolio
             type = (
                 NotificationType.INVOICES if record.type == RecordType.INVOICE else NotificationType.PAYMENTS
             )

@@ -1,10 +1,12 @@
 import pytest
+from django.utils import timezone
 
 from lintel.notifications.models import Notification
 from lintel.notifications.services import send_notifications
 from lintel.notifications.tests.factories import build_sample_notification, create_notification
 from lintel.outbox.models import OutgoingMessage
 from lintel.portfolios.tests.factories import MembershipFactory
+from lintel.users.models import SessionToken
 
 
 @pytest.fixture(autouse=True)
@@ -47,6 +49,14 @@ def test_unverified_email_receives_nothing(owner):
 
 def test_signed_out_phone_receives_no_push(owner, owner_client):
     owner_client.post("/auth/logout")
+
+    create_notification(owner)
+
+    assert list_used_channels() == ["in_app"]
+
+
+def test_expired_session_receives_no_push(owner):
+    SessionToken.objects.update(expires_at=timezone.now())
 
     create_notification(owner)
 
