@@ -1,13 +1,17 @@
+from collections.abc import Iterable, Sequence
+
 from lintel.alerts.models import Alert, AlertSeverity, AlertType
 from lintel.alerts.services import build_alert, sync_alerts
+from lintel.core.bulk import update_instances
 from lintel.core.models import RecordType
 from lintel.core.stored_text import StoredText
 from lintel.devices import texts
 from lintel.devices.choices import DeviceKind
 from lintel.devices.models import Device
-from lintel.notifications.models import NotificationType
-from lintel.notifications.services import notify_members
+from lintel.notifications.models import Notification, NotificationType
+from lintel.notifications.services import build_notification, send_notifications
 from lintel.portfolios.activity import publish_change
+from lintel.portfolios.models import Membership
 from lintel.portfolios.selectors import list_audience_members
 
 ALERT_TITLES = {
@@ -17,19 +21,29 @@ ALERT_TITLES = {
 }
 
 
-def review_alerts(device: Device) -> None:
-    """Open or resolve the alerts of the locked `device` if a cause has begun or ended."""
-    if _list_alert_types(device) != device.alert_types:
-        sync_device_alerts(device)
+def review_alerts(devices: Iterable[Device]) -> None:
+    """Open or resolve the alerts of one property's locked `devices`, where a cause has begun or ended."""
+    if changed_devices := [device for device in devices if _list_alert_types(device) != device.alert_types]:
+        sync_device_alerts(changed_devices)
         # The app refetches only device queries on a device event, and alerts show elsewhere.
-        publish_change(RecordType.PROPERTY, device.get_audience())
+        publish_change(RecordType.PROPERTY, changed_devices[0].get_audience())
 
 
-def sync_device_alerts(device: Device) -> None:
-    alert_types = _list_alert_types(device)
-    device.update_fields(alert_types=alert_types)
-    for alert in sync_alerts(ALERT_TITLES, [device.id], [_build_alert(device, type) for type in alert_types]):
-        notify_device_audience(device, alert.title)
+def sync_device_alerts(devices: Sequence[Device]) -> None:
+    """`devices` must be locked, and of one property."""
+    alerts = []
+    for device in devices:
+        device.alert_types = alert_types = _list_alert_types(device)
+        alerts += [_build_alert(device, type) for type in alert_types]
+    update_instances(devices, ["alert_types"])
+    devices_by_id = {device.id: device for device in devices}
+    if new_alerts := sync_alerts(ALERT_TITLES, devices_by_id, alerts):
+        members = list_audience_members(devices[0].get_audience())
+        send_notifications(
+            _build_notification(member, devices_by_id[alert.record_id], alert.title)
+            for alert in new_alerts
+            for member in members
+        )
 
 
 def resolve_device_alerts(device: Device) -> None:
@@ -38,7 +52,13 @@ def resolve_device_alerts(device: Device) -> None:
 
 def notify_device_audience(device: Device, title: StoredText) -> None:
     members = list_audience_members(device.get_audience())
-    notify_members(members, NotificationType.DEVICES, title, _build_detail(device), device.get_reference())
+    send_notifications(_build_notification(member, device, title) for member in members)
+
+
+def _build_notification(member: Membership, device: Device, title: StoredText) -> Notification:
+    return build_notification(
+        member, NotificationType.DEVICES, title, _build_detail(device), device.get_reference()
+    )
 
 
 def _list_alert_types(device: Device) -> list[AlertType]:

@@ -57,7 +57,7 @@ def update_device(actor: Membership, device_id: UUID, **changes: Any) -> Device:
     validate_settings(device)
     _index_device(device)
     device.save()
-    sync_device_alerts(device)
+    sync_device_alerts([device])
     enforce_stops(device)
     log_device_activity(actor, device, texts.DEVICE_UPDATED)
     return device

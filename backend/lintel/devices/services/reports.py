@@ -37,7 +37,7 @@ def record_report(device_id: UUID, report: Report) -> Device:
         changed_fields += READING_FIELDS
     device.save(update_fields=changed_fields)
 
-    review_alerts(device)
+    review_alerts([device])
     enforce_stops(device)
     if device.is_tank_full():
         for pump in lock_devices().filter(tank=device):

@@ -4,7 +4,14 @@ import pytest
 
 from lintel.devices.services.jobs import review_due_devices
 from lintel.devices.services.readings import delete_expired_samples
-from lintel.devices.tests.factories import create_device_client, get_device, send_reading, send_report
+from lintel.devices.tests.factories import (
+    TANK_SETTINGS,
+    create_device,
+    create_device_client,
+    get_device,
+    send_reading,
+    send_report,
+)
 from tests.api_client import get_errors, get_result_values
 
 
@@ -129,6 +136,38 @@ def test_offline_alert_notifies_once(owner, pump, clock):
     review_due_devices()
 
     assert owner.notifications.count() == 1
+
+
+def test_each_offline_sensor_is_notified(owner, tank, meter, clock):
+    send_reading(tank, 100)
+    send_reading(meter, 1200)
+    clock.shift(timedelta(minutes=11))
+
+    review_due_devices()
+
+    assert sorted(owner.notifications.values_list("record_id", flat=True)) == sorted([tank.id, meter.id])
+
+
+def test_reporting_sensor_gets_no_alert_beside_an_offline_one(owner_client, tank, meter, clock):
+    send_reading(tank, 100)
+    clock.shift(timedelta(minutes=11))
+    send_reading(meter, 1200)
+
+    review_due_devices()
+
+    assert get_result_values(owner_client.get("/alerts"), "record_id") == [str(tank.id)]
+
+
+@pytest.mark.parametrize("sensor_count", [2, 20])
+def test_sensor_outage_takes_a_fixed_query_count(
+    owner, property, clock, django_assert_max_num_queries, sensor_count
+):
+    for index in range(sensor_count):
+        send_reading(create_device(property, name=f"Tank {index}", **TANK_SETTINGS), 100)
+    clock.shift(timedelta(minutes=11))
+
+    with django_assert_max_num_queries(12):
+        review_due_devices()
 
 
 def test_report_resolves_the_offline_alert(owner_client, pump, clock):
