@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios'
+import { type AxiosResponse, isAxiosError } from 'axios'
 
 import { t } from '@/lang/i18n'
 import { StorageError } from '@/offline/StorageError'
@@ -17,8 +17,14 @@ export const isAccessDenied = (error: unknown): boolean => [403, 404].includes(g
 export const isTransientError = (error: unknown): boolean =>
   isNetworkError(error) || (getErrorStatus(error) ?? 0) >= 500
 
+/** A download asks for bytes, so its error body arrives unparsed. A proxy's error page is not JSON. */
+const readErrorBody = ({ data, headers }: AxiosResponse): ErrorResponse | undefined =>
+  data instanceof ArrayBuffer && headers['content-type'] === 'application/json'
+    ? JSON.parse(new TextDecoder().decode(data))
+    : data
+
 export const getErrorDetails = (error: unknown): ErrorDetail[] =>
-  (isAxiosError<ErrorResponse | undefined>(error) && error.response?.data?.errors) || []
+  (isAxiosError(error) && error.response && readErrorBody(error.response)?.errors) || []
 
 /** Returns a sentence for the user. */
 export const getErrorMessage = (error: unknown): string => {

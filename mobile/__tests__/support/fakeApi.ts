@@ -6,7 +6,7 @@ import { httpClient } from '@/services/httpClient'
 import { renderApp, storeSession } from './renderApp'
 import { FakePhone } from '../../../dev/app/fakes/FakePhone'
 
-type Reply = { status?: number; data?: unknown } | 'network error'
+type Reply = { status?: number; data?: unknown; headers?: Record<string, string> } | 'network error'
 type Handlers = Record<string, Reply | ((request: InternalAxiosRequestConfig) => Reply | Promise<Reply>)>
 
 const USER = { id: 'user-1', email: 'ana@example.com', display_name: 'Ana', language: 'en' }
@@ -50,7 +50,7 @@ export const stubApi = (handlers: Handlers) => {
     if (reply === 'network error') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
     }
-    const response = { status: 200, data: null, ...reply, statusText: '', headers: {}, config }
+    const response = { status: 200, data: null, headers: {}, ...reply, statusText: '', config }
     if (response.status >= 400) {
       throw new AxiosError('Request failed', undefined, config, null, response)
     }
