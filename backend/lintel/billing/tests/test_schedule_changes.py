@@ -1,8 +1,10 @@
+from datetime import date
 from decimal import Decimal
 
 import pytest
 
-from lintel.billing.models import BillingAccount
+from lintel.billing.models import BillingAccount, ChargeSchedule
+from lintel.billing.selectors.schedules import build_amount_in_force
 from lintel.billing.services.corrections import adjust_invoice, void_invoices, waive_late_fee
 from lintel.billing.tests.factories import FLAT_FEE, advance_to_date, create_payment, create_schedule
 from lintel.billing.tests.queries import get_invoice, list_invoice_values
@@ -41,6 +43,24 @@ def test_void_original_keeps_its_number_and_links_to_replacement(owner_client, s
 
     detail = owner_client.get(f"/invoices/{original.id}").json()
     assert (detail["number"], detail["replaced_by"]) == ("000003", str(get_invoice("2027-10-01").id))
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_amount"),
+    [
+        (date(2027, 7, 1), 1000),
+        (date(2027, 9, 30), 1000),
+        (date(2027, 10, 1), 1030),
+        (date(2027, 12, 1), 1060),
+    ],
+)
+def test_amount_in_force_is_the_same_in_sql_and_python(owner_client, schedule, day, expected_amount):
+    post_change(owner_client, schedule, "2027-10-01", amount="1030")
+    post_change(owner_client, schedule, "2027-12-01", amount="1060")
+
+    stored_schedule = ChargeSchedule.objects.annotate(sql_amount=build_amount_in_force(day)).get()
+
+    assert stored_schedule.sql_amount == stored_schedule.get_terms(day).amount == expected_amount
 
 
 def test_schedule_shows_present_amount_and_planned_change(owner_client, schedule):
