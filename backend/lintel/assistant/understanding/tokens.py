@@ -15,6 +15,7 @@ _ARABIC = r"\u0620-\u064a\u066e-\u06d3"
 _TOKEN_PATTERN = re.compile(
     rf"\{{\w+\}}|[{_UNSPACED}]|[{_ARABIC}]+|\d+(?:[.,]\d+)+k?|[^\W_{_UNSPACED}{_ARABIC}]+"
 )
+_UNSPACED_PATTERN = re.compile(f"[{_UNSPACED}]")
 _ARABIC_PUNCTUATION = str.maketrans(
     "\N{ARABIC DECIMAL SEPARATOR}\N{ARABIC THOUSANDS SEPARATOR}", ".,", "\N{ARABIC TATWEEL}"
 )
@@ -33,7 +34,7 @@ class Token:
 
 
 def is_unspaced(text: str) -> bool:
-    return re.match(f"[{_UNSPACED}]", text) is not None
+    return _UNSPACED_PATTERN.match(text) is not None
 
 
 def is_kana(text: str) -> bool:
