@@ -3,6 +3,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from lintel.billing.models import BillingAccount
+from lintel.billing.models.account_rows import AccountRow
 from lintel.core.bulk import insert_instances
 from lintel.core.models import RecordType
 from lintel.core.records import RecordReference
@@ -37,5 +38,5 @@ def record_account_activities(
     publish_account_changes(record_type, (activity.account for activity in activities))
 
 
-def publish_account_changes(record_type: RecordType, accounts: Iterable[BillingAccount]) -> None:
+def publish_account_changes(record_type: RecordType, accounts: Iterable[BillingAccount | AccountRow]) -> None:
     publish_changes(record_type, (account.get_audience() for account in accounts))

@@ -4,7 +4,8 @@
 """
 
 import json
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.db import connection
@@ -12,11 +13,12 @@ from django.db.models import Count, QuerySet, TextField
 from django.db.models.functions import Cast
 from uuid_utils import uuid7
 
-from lintel.billing.models import BillingAccount, ChargeSchedule, Invoice
+from lintel.billing.models import ChargeSchedule, Invoice
+from lintel.billing.models.account_rows import AccountRow
 from lintel.billing.models.schedules import HAS_REGULAR_NEXT_PERIOD, LateFeeModel
 from lintel.billing.services.generation import build_next_invoices, list_due_periods
 from lintel.billing.services.invoices import needs_settlement
-from lintel.billing.services.locks import LockedAccounts
+from lintel.billing.services.locks import lock_account, lock_accounts
 from lintel.billing.services.numbers import reserve_numbers
 from lintel.billing.services.settlement import settle_accounts
 from lintel.core.currencies import DECIMAL_PLACES
@@ -59,7 +61,7 @@ COLUMN_EXPRESSIONS = {
 }
 
 
-def bill_schedule_groups(schedules: QuerySet[ChargeSchedule], accounts: LockedAccounts) -> None:
+def bill_schedule_groups(schedules: QuerySet[ChargeSchedule], accounts: Mapping[UUID, AccountRow]) -> None:
     """Bill the large groups among the due `schedules` that need no proration. The others stay due."""
     groups = (
         schedules.filter(HAS_REGULAR_NEXT_PERIOD)
@@ -71,25 +73,26 @@ def bill_schedule_groups(schedules: QuerySet[ChargeSchedule], accounts: LockedAc
         )
         .filter(schedule_count__gte=MIN_GROUP_SIZE)
     )
-    unsettled_accounts: set[BillingAccount] = set()
+    unsettled_ids: set[UUID] = set()
     for group in groups:
         schedule = ChargeSchedule.objects.get(id=group["schedule_ids"][0])
-        account = accounts[schedule.billing_account_id]
+        account = lock_account(schedule.billing_account_id)
         if any(period.billed_days for period in list_due_periods(schedule, account.property.get_today())):
             continue
         group_accounts = [accounts[account_id] for account_id in group["account_ids"]]
         for invoice in build_next_invoices(schedule, account):
             _insert_copies(invoice, group["schedule_ids"], group_accounts)
-            unsettled_accounts.update(item for item in group_accounts if needs_settlement(invoice, item))
+            unsettled_ids.update(item.id for item in group_accounts if needs_settlement(invoice, item))
         with connection.cursor() as cursor:
             cursor.execute(
                 f"UPDATE {ChargeSchedule._meta.db_table} SET next_due_date = %s WHERE id = ANY(%s::uuid[])",
                 [schedule.next_due_date, format_id_array(group["schedule_ids"])],
             )
-    settle_accounts(unsettled_accounts)
+    if unsettled_ids:
+        settle_accounts(lock_accounts(unsettled_ids).values())
 
 
-def _insert_copies(invoice: Invoice, schedule_ids: Sequence[str], accounts: Sequence[BillingAccount]) -> None:
+def _insert_copies(invoice: Invoice, schedule_ids: Sequence[str], accounts: Sequence[AccountRow]) -> None:
     columns = [field.attname for field in Invoice._meta.concrete_fields]
     expressions = [COLUMN_EXPRESSIONS.get(column, f"%({column})s") for column in columns]
     parameters = {
@@ -97,7 +100,7 @@ def _insert_copies(invoice: Invoice, schedule_ids: Sequence[str], accounts: Sequ
         "schedule_ids": format_id_array(schedule_ids),
         "invoice_ids": format_id_array([str(uuid7()) for _ in schedule_ids]),
         "first_number": reserve_numbers(invoice.portfolio_id, "invoice", len(schedule_ids)).start,
-        "account_parties": json.dumps({str(account.id): account.get_parties() for account in accounts}),
+        "account_parties": json.dumps({str(account.id): account.parties for account in accounts}),
         "decimal_places": DECIMAL_PLACES[invoice.currency],
     }
     with connection.cursor() as cursor:

@@ -14,6 +14,7 @@ from lintel.billing.calculations.statuses import UPCOMING_INTERVAL
 from lintel.billing.choices import InvoiceKind
 from lintel.billing.labels import format_document_number
 from lintel.billing.models import BillingAccount, Invoice
+from lintel.billing.models.account_rows import AccountRow
 from lintel.billing.models.schedules import get_late_fee_columns
 from lintel.billing.services.activity import AccountActivity, record_account_activities
 from lintel.billing.services.alerts import needs_alert, notify_invoice_payers
@@ -127,7 +128,7 @@ def insert_invoices(invoices: Sequence[Invoice], accounts: LockedAccounts) -> li
     return list(unsettled_accounts.values())
 
 
-def needs_settlement(new_invoice: Invoice, account: BillingAccount) -> bool:
+def needs_settlement(new_invoice: Invoice, account: BillingAccount | AccountRow) -> bool:
     """Return False when `new_invoice` is certain to stay scheduled, unpaid and without an alert."""
     if account.is_sale or new_invoice.due_date is None or needs_alert(new_invoice, new_invoice.issue_date):
         return True

@@ -15,7 +15,7 @@ from lintel.billing.models import ChargeSchedule, Invoice, PayerChange
 from lintel.billing.services.activity import publish_account_changes
 from lintel.billing.services.bulk_generation import bill_schedule_groups
 from lintel.billing.services.generation import bill_schedules
-from lintel.billing.services.locks import LockedAccounts, lock_accounts
+from lintel.billing.services.locks import lock_account_rows, lock_accounts
 from lintel.billing.services.payers import apply_payer_change
 from lintel.billing.services.settlement import ACCOUNT_BATCH_SIZE, refresh_accounts
 from lintel.core.bulk import split_batches
@@ -55,17 +55,21 @@ def run_billing(portfolio_id: UUID) -> None:
 def generate_invoices(portfolio_id: UUID) -> None:
     schedules = find_due_schedules(portfolio_id=portfolio_id)
 
-    def bill_accounts(accounts: LockedAccounts) -> None:
-        due_schedules = schedules.filter(billing_account_id__in_ids=accounts)
+    def bill_accounts(account_ids: Sequence[UUID]) -> None:
+        accounts = lock_account_rows(account_ids)
+        due_schedules = schedules.filter(billing_account_id__in_ids=account_ids)
         bill_schedule_groups(due_schedules, accounts)
-        bill_schedules(list(due_schedules.order_by("id")), accounts)
+        if other_schedules := list(due_schedules.order_by("id")):
+            bill_schedules(
+                other_schedules, lock_accounts(item.billing_account_id for item in other_schedules)
+            )
+        publish_account_changes(RecordType.INVOICE, accounts.values())
 
-    _process_accounts(_list_account_ids(schedules), bill_accounts)
+    process_batches(_list_account_ids(schedules), bill_accounts)
 
 
 def review_invoices(portfolio_id: UUID) -> None:
-    account_ids = _list_account_ids(find_invoices_to_review(portfolio_id=portfolio_id))
-    _process_accounts(account_ids, lambda accounts: refresh_accounts(accounts.values()))
+    process_batches(_list_account_ids(find_invoices_to_review(portfolio_id=portfolio_id)), _review_accounts)
 
 
 def build_date_condition(column: str, scope: dict[str, UUID], lead_time: timedelta = timedelta()) -> Q:
@@ -85,15 +89,10 @@ def _list_account_ids(records: QuerySet[Any]) -> list[UUID]:
     )
 
 
-def _process_accounts(
-    account_ids: Sequence[UUID], process_accounts: Callable[[LockedAccounts], None]
-) -> None:
-    def process_batch(batch: Sequence[UUID]) -> None:
-        accounts = lock_accounts(batch)
-        process_accounts(accounts)
-        publish_account_changes(RecordType.INVOICE, accounts.values())
-
-    process_batches(account_ids, process_batch)
+def _review_accounts(account_ids: Sequence[UUID]) -> None:
+    accounts = lock_accounts(account_ids).values()
+    refresh_accounts(accounts)
+    publish_account_changes(RecordType.INVOICE, accounts)
 
 
 def process_batches(

@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from lintel.billing.models import BillingAccount
+from lintel.billing.models.account_rows import PARTIES, AccountRow
 from lintel.portfolios.models import Membership
 from lintel.properties.models import Unit
 
@@ -38,6 +39,12 @@ def lock_accounts(account_ids: Iterable[UUID]) -> LockedAccounts:
 
 def lock_account(account_id: UUID) -> BillingAccount:
     return lock_accounts([account_id])[account_id]
+
+
+def lock_account_rows(account_ids: Iterable[UUID]) -> dict[UUID, AccountRow]:
+    accounts = BillingAccount.objects.filter(id__in_ids=account_ids).order_by("id").annotate(parties=PARTIES)
+    rows = accounts.select_for_update(of=["self"], no_key=True).values_list(*AccountRow._fields)
+    return {account.id: account for account in map(AccountRow._make, rows)}
 
 
 def lock_readable_account(actor: Membership, account_id: UUID) -> BillingAccount:
