@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from lintel.billing.calculations.late_fees import LateFeeRule
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, LateFeeType
-from lintel.billing.labels import format_document_number
+from lintel.billing.labels import format_document_number, format_invoice_title
 from lintel.core.dates import validate_end_date
 from lintel.core.fields import DateInputField, EmailAddressField, MoneyInputField, MoneyOutputField
 from lintel.core.serializers import AttributeSerializer
@@ -22,6 +22,13 @@ class PercentField(serializers.DecimalField):
 class DocumentNumberField(serializers.CharField):
     def to_representation(self, value: Any) -> str:
         return format_document_number(value)
+
+
+class InvoiceTitleField(serializers.CharField):
+    def to_representation(self, value: Any) -> str:
+        return format_invoice_title(
+            value.kind, value.description, value.period_start_date, value.period_end_date
+        )
 
 
 class LateFeeRuleSerializer(serializers.Serializer[LateFeeRule]):
@@ -56,7 +63,7 @@ class InvoiceReferenceSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     number = DocumentNumberField()
     kind = serializers.ChoiceField(InvoiceKind.choices)
-    title = serializers.CharField(source="get_title")
+    title = InvoiceTitleField(source="*")
     due_date = serializers.DateField(allow_null=True)
     status = serializers.ChoiceField(InvoiceStatus.choices)
     late_fee_amount = MoneyOutputField()

@@ -121,9 +121,9 @@ def test_statement_pages_keep_running_balance(owner, owner_client, unit):
     [
         ("/billing-accounts", 4),
         ("/charge-schedules", 4),
-        ("/invoices", 3),
+        ("/invoices", 4),
         ("/invoices/summary", 3),
-        ("/payments", 4),
+        ("/payments", 5),
         ("/properties", 5),
         ("/dashboard", 10),
     ],

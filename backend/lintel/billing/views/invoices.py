@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import F, Prefetch
@@ -10,6 +11,7 @@ from lintel.billing.choices import InvoiceKind
 from lintel.billing.filters import InvoiceFilter
 from lintel.billing.models import Adjustment, Allocation, Invoice
 from lintel.billing.models.invoices import InvoiceReference
+from lintel.billing.selectors.accounts import add_account_names
 from lintel.billing.selectors.invoices import summarize_invoices
 from lintel.billing.serializers.common import BillingReasonSerializer, EmailBillingDocumentSerializer
 from lintel.billing.serializers.invoices import (
@@ -31,19 +33,15 @@ from lintel.portfolios.operations import PortfolioViewSet, read_operation, write
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
-INVOICE_ROWS = (
-    Invoice.objects.annotate_names()
-    .only(
-        *InvoiceReference._fields,
-        "billing_account_id",
-        "property_id",
-        "unit_id",
-        "expected_date",
-        "overdue_date",
-        "amount",
-        "paid_amount",
-    )
-    .order_by("expected_date", "id")
+INVOICE_ROWS: Any = Invoice.objects.order_by("expected_date", "id").values(
+    *InvoiceReference._fields,
+    "billing_account_id",
+    "property_id",
+    "unit_id",
+    "expected_date",
+    "overdue_date",
+    "amount",
+    "paid_amount",
 )
 
 
@@ -66,8 +64,10 @@ class InvoiceViewSet(PortfolioViewSet[Invoice]):
     @read_operation("listInvoices", *READ_PERMISSIONS, responses=InvoiceSerializer(many=True))
     def list(self, request: MemberRequest) -> Response:
         """Lists invoices by due date. Open ones start with the overdue; paid and void with the newest."""
-        invoices = self.filter_queryset(INVOICE_ROWS.filter_by_membership(request.membership))
-        return self.build_page_response(invoices, InvoiceSerializer)
+        rows = INVOICE_ROWS.filter_by_membership(request.membership)
+        invoices: Any = self.paginate_queryset(self.filter_queryset(rows))
+        add_account_names(invoices)
+        return self.get_paginated_response(InvoiceSerializer(invoices, many=True).data)
 
     @read_operation("getInvoiceSummary", *READ_PERMISSIONS, responses=InvoiceSummarySerializer, filters=True)
     @action(["get"], detail=False, url_path="summary")

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 
 from lintel.billing.filters import AccountRecordFilter, PaymentFilter
 from lintel.billing.models import Payment, Refund
+from lintel.billing.selectors.accounts import NAME_COLUMNS, add_account_names
 from lintel.billing.selectors.payments import find_allocations
 from lintel.billing.serializers.common import BillingReasonSerializer, EmailBillingDocumentSerializer
 from lintel.billing.serializers.payments import (
@@ -32,14 +33,22 @@ from lintel.portfolios.operations import PortfolioViewSet, read_operation, write
 from lintel.portfolios.permissions import MemberRequest
 from lintel.portfolios.roles import Permission
 
-PAYMENTS = Payment.objects.annotate_names().defer("receipt_data", "search_text").order_by("-date", "-id")
+PAYMENTS = Payment.objects.defer("receipt_data", "search_text").order_by("-date", "-id")
 PAYMENT_ROWS: Any = PAYMENTS.values(
-    *(str(field.source) for name, field in PaymentSerializer().fields.items() if name != "allocations")
+    *(
+        str(field.source)
+        for name, field in PaymentSerializer().fields.items()
+        if name not in ("allocations", *NAME_COLUMNS)
+    )
 )
 
 
 class PaymentViewSet(PortfolioViewSet[Payment]):
-    queryset = PAYMENTS.annotate_payer_email().annotate(recorded_by_name=F("recorded_by__display_name"))
+    queryset = (
+        PAYMENTS.annotate_names()
+        .annotate_payer_email()
+        .annotate(recorded_by_name=F("recorded_by__display_name"))
+    )
     serializer_class = PaymentDetailSerializer
     filterset_class = PaymentFilter
 
@@ -51,6 +60,7 @@ class PaymentViewSet(PortfolioViewSet[Payment]):
     def list(self, request: MemberRequest) -> Response:
         rows = PAYMENT_ROWS.filter_by_membership(request.membership)
         payments: Any = self.paginate_queryset(self.filter_queryset(rows))
+        add_account_names(payments)
         allocations = find_allocations([payment["id"] for payment in payments])
         for payment in payments:
             payment["allocation_list"] = allocations[payment["id"]]
