@@ -1,10 +1,11 @@
 from rest_framework import serializers
 
 from lintel.core.fields import DateInputField, MoneyOutputField
+from lintel.core.serializers import AttributeSerializer
 from lintel.properties.serializers import PropertySerializer, UnitInputSerializer
 
 
-class PropertyRowSerializer(PropertySerializer):
+class PropertyRowSerializer(PropertySerializer, AttributeSerializer):
     unit_count = serializers.IntegerField(source="figures.unit_count")
     occupied_unit_count = serializers.IntegerField(source="figures.occupied_unit_count")
     overdue_amount = MoneyOutputField(
