@@ -5,7 +5,6 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from lintel.billing.labels import format_invoice_title
 from lintel.billing.models.invoices import Invoice
 
 
@@ -42,9 +41,6 @@ class InvoiceRow:
     status: str
     is_open: bool
     review_date: date | None
-
-    def get_title(self) -> str:
-        return format_invoice_title(self.kind, self.description, self.period_start_date, self.period_end_date)
 
 
 AnyInvoice = Invoice | InvoiceRow

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from lintel.billing.choices import InvoiceKind, InvoiceStatus, PaymentKind, PaymentMethod
 from lintel.billing.models import BillingAccount, Invoice
-from lintel.billing.serializers.common import AccountRecordSerializer, DocumentNumberField
+from lintel.billing.serializers.common import AccountRecordSerializer, DocumentNumberField, InvoiceTitleField
 from lintel.billing.services.emails import can_email_payer
 from lintel.core.fields import (
     CurrencyField,
@@ -24,7 +24,7 @@ class AllocationSerializer(AttributeSerializer):
     amount = MoneyOutputField("invoice.currency")
     number = DocumentNumberField(source="invoice.number")
     kind = serializers.ChoiceField(InvoiceKind.choices, source="invoice.kind")
-    title = serializers.CharField(source="invoice.get_title")
+    title = InvoiceTitleField(source="invoice")
     due_date = serializers.DateField(source="invoice.due_date", allow_null=True)
     status = serializers.ChoiceField(InvoiceStatus.choices, source="invoice.status")
     late_fee_amount = MoneyOutputField("invoice.currency", source="invoice.late_fee_amount")
